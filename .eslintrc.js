@@ -1,0 +1,30 @@
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['build/', '!.*.js'],
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: ['tests/**'],
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-non-null-assertion': 'error',
+        '@typescript-eslint/explicit-module-boundary-types': 'error',
+      },
+    },
+    {
+      // Visible text belongs in locales/.
+      files: ['src/**/*.tsx', 'desktop/**/*.tsx'],
+      rules: { 'react/jsx-no-literals': 'error' },
+    },
+    {
+      // Cautions are bit flags.
+      files: ['src/hooks/junk/**'],
+      rules: { 'no-bitwise': 'off' },
+    },
+    {
+      files: ['desktop/**', 'bench/**', 'tests/**'],
+      env: { node: true, browser: true, es2021: true },
+    },
+  ],
+};
