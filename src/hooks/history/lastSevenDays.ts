@@ -1,0 +1,22 @@
+import sumBy from 'lodash/sumBy';
+import moment from 'moment';
+import type { CleanupRecord } from './CleanupRecord';
+
+export interface DayTotal {
+  startMs: number;
+  bytesFreed: number;
+}
+
+/** Calendar days in the phone's present time zone, today last. A day can have 23 or 25 hours. */
+export function lastSevenDays(records: readonly CleanupRecord[], nowMs: number): DayTotal[] {
+  const startOfDay = (daysAgo: number): number =>
+    moment(nowMs).subtract(daysAgo, 'days').startOf('day').valueOf();
+  return [6, 5, 4, 3, 2, 1, 0].map(daysAgo => {
+    const [startMs, endMs] = [startOfDay(daysAgo), startOfDay(daysAgo - 1)];
+    const bytesFreed = sumBy(records, record => {
+      const finishedMs = Date.parse(record.finishedAt);
+      return finishedMs >= startMs && finishedMs < endMs ? record.bytesFreed : 0;
+    });
+    return { startMs, bytesFreed };
+  });
+}

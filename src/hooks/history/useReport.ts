@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CATEGORIES, type Category, type JunkItem } from '../junk/rules/JunkItem';
+import { useFormat } from '../language/useFormat';
+import { useServices } from '../store/useStore';
+import type { CleanupRecord } from './CleanupRecord';
+
+/** Android's share sheet crashes on long text. A name has at most 255 bytes. */
+const MAX_SHARED_NAMES = 100;
+
+interface Report {
+  date: string;
+  headline: string;
+  counts: string;
+  /** The deletion ended, and nothing failed. */
+  isClean: boolean;
+  categories: { category: Category; title: string; total: string }[];
+  hasShareFailed: boolean;
+  /** The text has names only of the files that are passed in, and never a path. */
+  share(namedFiles?: readonly JunkItem[]): void;
+}
+
+/** A cleanup in words, for the screen and for sharing. */
+export function useReport(record: CleanupRecord): Report {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const services = useServices();
+  const [hasShareFailed, setHasShareFailed] = useState(false);
+
+  const date = format.dateTime(Date.parse(record.finishedAt));
+  const size = format.size(record.bytesFreed);
+  const headline = t(record.interrupted ? 'report.interrupted' : 'report.freed', { size });
+  const counts = [
+    t('report.deleted', { count: record.itemsDeleted }),
+    ...(record.itemsFailed > 0 ? [t('report.failed', { count: record.itemsFailed })] : []),
+  ].join(', ');
+  const categories = CATEGORIES.filter(category => record.byCategory[category].count > 0).map(
+    category => ({
+      category,
+      title: t(`category.${category}.title`),
+      total: format.tally(record.byCategory[category]),
+    }),
+  );
+
+  function nameLines(files: readonly JunkItem[]): string[] {
+    if (files.length === 0) return [];
+    const rest = files.length - MAX_SHARED_NAMES;
+    return [
+      t('report.namesTitle'),
+      // A name with a line break in it must not pass for a line of the report.
+      ...files.slice(0, MAX_SHARED_NAMES).map(({ name }) => `- ${name.replace(/[\r\n]+/g, ' ')}`),
+      ...(rest > 0 ? [t('report.andMore', { count: rest })] : []),
+    ];
+  }
+
+  function share(namedFiles: readonly JunkItem[] = []): void {
+    const paragraphs = [
+      [t('report.shareTitle'), date],
+      [headline, counts],
+      categories.map(({ title, total }) => `${title}: ${total}`),
+      nameLines(namedFiles),
+    ].filter(lines => lines.length > 0);
+    setHasShareFailed(false);
+    services
+      .share(paragraphs.map(lines => lines.join('\n')).join('\n\n'))
+      .catch(() => setHasShareFailed(true));
+  }
+
+  const isClean = !record.interrupted && record.itemsFailed === 0;
+  return { date, headline, counts, isClean, categories, hasShareFailed, share };
+}

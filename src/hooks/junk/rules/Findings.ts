@@ -1,0 +1,77 @@
+import sumBy from 'lodash/sumBy';
+import { CATEGORIES, byPath, type Category, type JunkItem } from './JunkItem';
+
+export interface Tally {
+  readonly count: number;
+  readonly bytes: number;
+}
+
+/** Rows that stay together: a duplicate group, a folder of large or old files, or a whole category. */
+export interface Section {
+  readonly id: string;
+  /** What is offered for deletion. Never empty. */
+  readonly items: readonly [JunkItem, ...JunkItem[]];
+  readonly bytes: number;
+  /** A duplicate group's kept copy. It is not among the items, so nothing can select or count it. */
+  readonly kept: JunkItem | null;
+}
+
+export type Findings = Readonly<Record<Category, readonly Section[]>>;
+
+export function byCategory<T>(valueOf: (category: Category) => T): Record<Category, T> {
+  const entries = CATEGORIES.map(category => [category, valueOf(category)]);
+  return Object.fromEntries(entries) as Record<Category, T>;
+}
+
+/** A list of one section, or of none if there are no items. */
+export function sectionOf(id: string, items: JunkItem[], kept: JunkItem | null = null): Section[] {
+  if (items.length === 0) return [];
+  const bytes = sumBy(items, item => item.sizeBytes);
+  return [{ id, items: items as [JunkItem, ...JunkItem[]], bytes, kept }];
+}
+
+/** Puts each category's sections in order. */
+export function findingsOf(sectionsOf: (category: Category) => readonly Section[]): Findings {
+  return byCategory(category => [...sectionsOf(category)].sort(largestSectionFirst));
+}
+
+/** Duplicate groups go by the size of their rows, folders by their total. */
+function largestSectionFirst(a: Section, b: Section): number {
+  const sizeOf = (section: Section): number => section.kept?.sizeBytes ?? section.bytes;
+  return sizeOf(b) - sizeOf(a) || byPath(a.kept ?? a.items[0], b.kept ?? b.items[0]);
+}
+
+export function withoutItems(findings: Findings, ids: ReadonlySet<number>): Findings {
+  return findingsOf(category =>
+    findings[category].flatMap(section => {
+      const left = section.items.filter(item => !ids.has(item.id));
+      return left.length === section.items.length
+        ? [section]
+        : sectionOf(section.id, left, section.kept);
+    }),
+  );
+}
+
+export function allSections(findings: Findings): Section[] {
+  return CATEGORIES.flatMap(category => findings[category]);
+}
+
+export function totalOf(sections: readonly Section[]): Tally {
+  return {
+    count: sumBy(sections, section => section.items.length),
+    bytes: sumBy(sections, section => section.bytes),
+  };
+}
+
+export function itemsWhere(
+  sections: readonly Section[],
+  test: (item: JunkItem) => boolean,
+): JunkItem[] {
+  const found: JunkItem[] = [];
+  for (const { items } of sections) {
+    items.forEach(item => {
+      if (test(item)) found.push(item);
+    });
+  }
+  return found;
+}

@@ -1,0 +1,63 @@
+import { extensionOf, mediaKindOf, type InstallerVersions } from 'storage-module';
+import { CAUTION } from './cautions';
+import type { Criteria } from './Criteria';
+import { toItem, type JunkItem, type ScannedFile } from './JunkItem';
+
+const PARTIAL = new Set('crdownload part partial download opdownload tmp !ut !qb'.split(' '));
+const INSTALLER = new Set(['apk', 'apks', 'apkm', 'xapk']);
+const PENDING = /^\.pending-/i;
+
+/** What a file can become, judged by its name, place and size alone. */
+export type FileKind = 'excluded' | 'tempDownload' | 'installer' | 'image' | 'other';
+
+export function kindOf({ name, folder, sizeBytes }: ScannedFile): FileKind {
+  if (folder.isExcluded || folder.area === 'android') return 'excluded';
+  const isDownload = folder.area === 'download';
+  if (name[0] === '.') return isDownload && PENDING.test(name) ? 'tempDownload' : 'excluded';
+  const extension = extensionOf(name);
+  const media = mediaKindOf(extension);
+  if (folder.area === 'appMedia' && !media) return 'excluded';
+  if (isDownload && (sizeBytes === 0 || PARTIAL.has(extension))) return 'tempDownload';
+  if (media) return media === 'image' && sizeBytes > 0 ? 'image' : 'other';
+  return INSTALLER.has(extension) ? 'installer' : 'other';
+}
+
+function isOld(file: ScannedFile, criteria: Criteria): boolean {
+  return file.modifiedMs !== null && file.modifiedMs < criteria.oldBeforeMs;
+}
+
+function recentCaution(file: ScannedFile, criteria: Criteria): number {
+  return file.modifiedMs !== null && file.modifiedMs > criteria.recentAfterMs ? CAUTION.recent : 0;
+}
+
+export function asTempDownload(file: ScannedFile, criteria: Criteria): JunkItem {
+  const isPartial = PENDING.test(file.name) || PARTIAL.has(extensionOf(file.name));
+  const reason = isPartial ? 'partialDownload' : 'emptyDownload';
+  return toItem(file, 'tempDownload', reason, recentCaution(file, criteria));
+}
+
+/** An installer that is neither old nor of an installed app can still be listed as large. */
+export function asInstaller(
+  file: ScannedFile,
+  versions: InstallerVersions | null,
+  criteria: Criteria,
+): JunkItem | null {
+  const backup = file.folder.area === 'download' ? 0 : CAUTION.backup;
+  if (versions && versions.installedVersionCode !== null) {
+    const update = versions.versionCode > versions.installedVersionCode ? CAUTION.update : 0;
+    return toItem(file, 'oldInstaller', 'appInstalled', backup | update);
+  }
+  if (isOld(file, criteria)) return toItem(file, 'oldInstaller', 'oldInstaller', backup);
+  const large = asLargeOrOld(file, criteria);
+  return large && { ...large, cautions: large.cautions | backup };
+}
+
+export function asLargeOrOld(file: ScannedFile, criteria: Criteria): JunkItem | null {
+  const old = isOld(file, criteria);
+  if (file.sizeBytes < criteria.largeBytes) {
+    return old ? toItem(file, 'largeOrOld', 'old', CAUTION.personal) : null;
+  }
+  const isPlainDownload = file.folder.area === 'download' && !mediaKindOf(extensionOf(file.name));
+  const cautions = (isPlainDownload ? 0 : CAUTION.personal) | recentCaution(file, criteria);
+  return toItem(file, 'largeOrOld', old ? 'largeAndOld' : 'large', cautions);
+}

@@ -1,0 +1,58 @@
+import throttle from 'lodash/throttle';
+import { scanFinished } from '../launch/launchSlice';
+import { hasAnyAccess } from '../permissions/accessRules';
+import { askForMediaAccess, readAccess } from '../permissions/permissionsSlice';
+import type { AppThunk } from '../store/createStore';
+import { messageOf } from '../store/messageOf';
+import {
+  accessRefused,
+  engineFailed,
+  scanAdvanced,
+  scanEnded,
+  scanRequested,
+  scanStarted,
+} from './junkSlice';
+import { runScan, type ScanProgress } from './runScan';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+export function scanForJunk(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { storage, now } }) => {
+    const { junk, deletion } = getState();
+    if (junk.phase === 'asking' || junk.phase === 'scanning' || deletion.phase !== 'idle') return;
+    dispatch(scanRequested());
+    const onProgress = throttle(
+      (progress: ScanProgress) => dispatch(scanAdvanced(progress)),
+      PROGRESS_INTERVAL_MS,
+    );
+    try {
+      const mayScan =
+        hasAnyAccess(await dispatch(readAccess())) ||
+        hasAnyAccess(await dispatch(askForMediaAccess()));
+      if (!mayScan) {
+        dispatch(accessRefused());
+        return;
+      }
+      dispatch(scanStarted());
+      storage.keepScreenOn(true);
+      const { largeFileMB, oldFileDays } = getState().settings;
+      const results = await runScan({
+        storage,
+        nowMs: now(),
+        thresholds: { largeFileMB, oldFileDays },
+        onProgress,
+        isCancelled: () => {
+          const state = getState().junk;
+          return state.phase === 'scanning' && state.isCancelling;
+        },
+      });
+      dispatch(scanEnded(results));
+      if (results.status !== 'cancelled') dispatch(scanFinished(new Date(now()).toISOString()));
+    } catch (error) {
+      dispatch(engineFailed(messageOf(error)));
+    } finally {
+      onProgress.cancel();
+      storage.keepScreenOn(false);
+    }
+  };
+}

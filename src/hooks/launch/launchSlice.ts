@@ -1,0 +1,35 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { flatFormat } from '../store/SavedValue';
+
+const schema = v.object({
+  onboardingDone: v.boolean(),
+  lastScanAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+  /** The screen to reopen: Android kills the app when its owner revokes access. */
+  returnTo: v.nullable(v.literal('permissions')),
+});
+
+/** What one launch leaves for the next. */
+export type LaunchState = v.InferOutput<typeof schema>;
+
+const initialState: LaunchState = { onboardingDone: false, lastScanAt: null, returnTo: null };
+
+const launchSlice = createSlice({
+  name: 'launch',
+  initialState,
+  reducers: {
+    onboardingFinished(state) {
+      state.onboardingDone = true;
+    },
+    scanFinished(state, { payload }: PayloadAction<string>) {
+      state.lastScanAt = payload;
+    },
+    screenChanged(state, { payload }: PayloadAction<LaunchState['returnTo']>) {
+      state.returnTo = payload;
+    },
+  },
+});
+
+export const { onboardingFinished, scanFinished, screenChanged } = launchSlice.actions;
+export const launchReducer = launchSlice.reducer;
+export const launchFormat = flatFormat(schema, initialState);

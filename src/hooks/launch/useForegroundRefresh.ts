@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { refreshDevice } from '../device/deviceSlice';
+import { readAccess } from '../permissions/permissionsSlice';
+import { retrySaving } from '../store/retrySaving';
+import { useAppDispatch } from '../store/useStore';
+
+/** Reads again, at the start and on each return to the foreground, all that can change behind the app's back. */
+export function useForegroundRefresh(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    function refresh(): void {
+      dispatch(refreshDevice());
+      // A scan or a deletion reads access itself, and reports a failure where it matters.
+      dispatch(readAccess()).catch(() => {});
+    }
+    refresh();
+    const subscription = AppState.addEventListener('change', state => {
+      if (state !== 'active') return;
+      refresh();
+      dispatch(retrySaving());
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
+}

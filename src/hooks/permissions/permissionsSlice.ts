@@ -1,0 +1,57 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Access, SettingsPage } from 'storage-module';
+import type { AppThunk } from '../store/createStore';
+
+export interface PermissionsState {
+  /** Null until the system has answered. */
+  access: Access | null;
+  /** The last system page or dialog could not be opened. */
+  hasOpeningFailed: boolean;
+}
+
+const initialState: PermissionsState = { access: null, hasOpeningFailed: false };
+
+const permissionsSlice = createSlice({
+  name: 'permissions',
+  initialState,
+  reducers: {
+    accessRead(state, { payload }: PayloadAction<Access>) {
+      state.access = payload;
+    },
+    systemPageTried(state, { payload: didOpen }: PayloadAction<boolean>) {
+      state.hasOpeningFailed = !didOpen;
+    },
+  },
+});
+
+const { accessRead, systemPageTried } = permissionsSlice.actions;
+export const permissionsReducer = permissionsSlice.reducer;
+
+/** Android can take access away at any time, so each scan and each deletion reads it anew. */
+export function readAccess(): AppThunk<Promise<Access>> {
+  return async (dispatch, _, { services }) =>
+    dispatch(accessRead(await services.storage.getAccess())).payload;
+}
+
+export function askForMediaAccess(): AppThunk<Promise<Access>> {
+  return async (dispatch, _, { services }) => {
+    await services.storage.requestMediaAccess();
+    return dispatch(readAccess());
+  };
+}
+
+/** Lets the owner change access in the system's media dialog, or on one of its pages. */
+export function changeAccess(where: SettingsPage | 'mediaDialog'): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services, savedData }) => {
+    // Android kills the app when access is revoked.
+    await savedData.flush();
+    try {
+      if (where === 'mediaDialog') await services.storage.requestMediaAccess();
+      const didOpen = where === 'mediaDialog' || (await services.storage.openSettings(where));
+      dispatch(systemPageTried(didOpen));
+      await dispatch(readAccess());
+    } catch {
+      dispatch(systemPageTried(false));
+    }
+  };
+}

@@ -1,0 +1,116 @@
+import {
+  configureStore,
+  type Reducer,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { deletionReducer, type DeletionState } from '../deletion/deletionSlice';
+import { deviceReducer, type DeviceState } from '../device/deviceSlice';
+import { historyFormat, historyReducer, type HistoryState } from '../history/historySlice';
+import { junkReducer, type JunkState } from '../junk/junkSlice';
+import { launchFormat, launchReducer, type LaunchState } from '../launch/launchSlice';
+import { permissionsReducer, type PermissionsState } from '../permissions/permissionsSlice';
+import { settingsFormat, settingsReducer, type Settings } from '../settings/settingsSlice';
+import { SavedValue, type SavedFormat, type SavedStatus } from './SavedValue';
+import { savingReducer, statusChanged, type SavedKey } from './savingSlice';
+import type { Services } from './Services';
+
+export interface RootState {
+  junk: JunkState;
+  deletion: DeletionState;
+  device: DeviceState;
+  permissions: PermissionsState;
+  saving: Record<SavedKey, SavedStatus>;
+  history: HistoryState;
+  settings: Settings;
+  launch: LaunchState;
+}
+
+interface SavedData {
+  values: { [Key in SavedKey]: SavedValue<RootState[Key]> };
+  /** Resolves once every change so far has been written or has failed. */
+  flush(): Promise<void>;
+}
+
+interface ThunkExtra {
+  services: Services;
+  savedData: SavedData;
+}
+
+export type AppThunk<Result> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+
+function persisted<State extends object>(
+  key: SavedKey,
+  value: SavedValue<State>,
+  reducer: Reducer<State>,
+): Reducer<State> {
+  const config = {
+    key,
+    // With a timeout, a slow read would count as "nothing saved".
+    timeout: 0,
+    serialize: false,
+    getStoredState: () => value.read() as Promise<undefined>,
+    stateReconciler: (saved: State, _: State, current: State) => value.format.merge(saved, current),
+    storage: {
+      getItem: () => value.read(),
+      setItem: (_: string, state: State) => value.write(state),
+      removeItem: () => value.discard(),
+    },
+  };
+  return persistReducer(config, reducer) as unknown as Reducer<State>;
+}
+
+/** Resolves once the saved data has been read, however long that takes. */
+export async function createStore(services: Services): Promise<AppStore> {
+  const saved = <State extends object>(
+    key: SavedKey,
+    format: SavedFormat<State>,
+  ): SavedValue<State> =>
+    new SavedValue(key, format, services.keyValueStore, change => {
+      store.dispatch(statusChanged({ key, change }));
+    });
+  const values = {
+    history: saved('history', historyFormat),
+    settings: saved('settings', settingsFormat),
+    launch: saved('launch', launchFormat),
+  };
+  const savedData: SavedData = {
+    values,
+    async flush() {
+      await persistor.flush();
+      await Promise.all(Object.values(values).map(value => value.flush()));
+    },
+  };
+  const reducer = {
+    junk: junkReducer,
+    deletion: deletionReducer,
+    device: deviceReducer,
+    permissions: permissionsReducer,
+    saving: savingReducer,
+    history: persisted('history', values.history, historyReducer),
+    settings: persisted('settings', values.settings, settingsReducer),
+    launch: persisted('launch', values.launch, launchReducer),
+  };
+  const store: AppStore = configureStore({
+    reducer,
+    devTools: false,
+    middleware: getDefault =>
+      getDefault({
+        thunk: { extraArgument: { services, savedData } },
+        // Both checks would visit every row of a scan on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  let onRead = (): void => {};
+  const persistor = persistStore(store, null, () => onRead());
+  await new Promise<void>(resolve => {
+    onRead = resolve;
+  });
+  return store;
+}

@@ -1,0 +1,34 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SavedStatus } from './SavedValue';
+
+/** Each has a key of its own, so that damage to one cannot touch another. */
+export const SAVED_KEYS = ['history', 'settings', 'launch'] as const;
+
+export type SavedKey = (typeof SAVED_KEYS)[number];
+
+const sound: SavedStatus = { isUnread: false, wasDamaged: false, isUnsaved: false };
+
+const initialState: Record<SavedKey, SavedStatus> = {
+  history: sound,
+  settings: sound,
+  launch: sound,
+};
+
+const savingSlice = createSlice({
+  name: 'saving',
+  initialState,
+  reducers: {
+    statusChanged(
+      state,
+      { payload }: PayloadAction<{ key: SavedKey; change: Partial<SavedStatus> }>,
+    ) {
+      Object.assign(state[payload.key], payload.change);
+    },
+    damageAcknowledged(state) {
+      for (const key of SAVED_KEYS) state[key].wasDamaged = false;
+    },
+  },
+});
+
+export const { statusChanged, damageAcknowledged } = savingSlice.actions;
+export const savingReducer = savingSlice.reducer;

@@ -1,0 +1,16 @@
+import memoize from 'lodash/memoize';
+import { useEffect, useState } from 'react';
+import { createStore, type AppStore } from './createStore';
+import type { Services } from './Services';
+
+// Android mounts the app anew when it recreates the Activity. A running deletion must keep its store.
+const storeFor = memoize(createStore);
+
+/** Null until the saved data has been read. */
+export function useLoadedStore(services: Services): AppStore | null {
+  const [store, setStore] = useState<AppStore | null>(null);
+  useEffect(() => {
+    storeFor(services).then(setStore);
+  }, [services]);
+  return store;
+}

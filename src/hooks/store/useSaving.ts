@@ -1,0 +1,23 @@
+import { retrySaving } from './retrySaving';
+import type { SavedStatus } from './SavedValue';
+import { damageAcknowledged, SAVED_KEYS } from './savingSlice';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+interface Saving extends SavedStatus {
+  onRetry(): void;
+  onDismissDamage(): void;
+}
+
+/** The state of all saved data taken together. */
+export function useSaving(): Saving {
+  const dispatch = useAppDispatch();
+  const saving = useAppSelector(state => state.saving);
+  const any = (problem: keyof SavedStatus): boolean => SAVED_KEYS.some(key => saving[key][problem]);
+  return {
+    isUnread: any('isUnread'),
+    wasDamaged: any('wasDamaged'),
+    isUnsaved: any('isUnsaved'),
+    onRetry: () => dispatch(retrySaving()),
+    onDismissDamage: () => dispatch(damageAcknowledged()),
+  };
+}
