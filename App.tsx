@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Splash } from './src/components/Splash';
+import { ThemeProvider } from './src/components/ThemeProvider';
+import { useI18n } from './src/hooks/language/useI18n';
+import { useForegroundRefresh } from './src/hooks/launch/useForegroundRefresh';
+import type { Services } from './src/hooks/store/Services';
+import { useLoadedStore } from './src/hooks/store/useLoadedStore';
+import { RootStack } from './src/routes/RootStack';
+
+function Running({ children }: { children: ReactNode }): ReactElement {
+  useForegroundRefresh();
+  return <I18nextProvider i18n={useI18n()}>{children}</I18nextProvider>;
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  const store = useLoadedStore(services);
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider>
+        {store ? (
+          <Provider store={store}>
+            <Running>
+              <RootStack />
+            </Running>
+          </Provider>
+        ) : (
+          <Splash />
+        )}
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { Icon, type IconName } from './Icon';
+import { radius, space, TOUCH_TARGET, useAppTheme, type AppTheme, type Tint } from './theme';
+
+type Kind = 'filled' | 'tonal' | 'text' | 'danger';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  kind?: Kind;
+  icon?: IconName;
+  disabled?: boolean;
+  /** For screen readers, where the label alone does not say what the button acts on. */
+  subject?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function tintOf(kind: Kind, disabled: boolean, { colors }: AppTheme): Tint {
+  if (kind === 'text') {
+    return { ground: 'transparent', ink: disabled ? colors.onSurfaceDisabled : colors.primary };
+  }
+  if (disabled) return { ground: colors.surfaceDisabled, ink: colors.onSurfaceDisabled };
+  return {
+    filled: { ground: colors.primary, ink: colors.onPrimary },
+    tonal: { ground: colors.secondaryContainer, ink: colors.onSecondaryContainer },
+    danger: { ground: colors.error, ink: colors.onError },
+  }[kind];
+}
+
+/** Paper's own button is 40 dp high and cuts its label to one line. */
+export function Button(props: Props): ReactElement {
+  const { label, onPress, kind = 'filled', icon, disabled = false, subject, style } = props;
+  const { ground, ink } = tintOf(kind, disabled, useAppTheme());
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={subject ? `${label}: ${subject}` : label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      borderless
+      style={[styles.button, { backgroundColor: ground }, style]}
+    >
+      <View style={[styles.content, kind === 'text' && styles.textContent]}>
+        {icon && <Icon name={icon} size={18} color={ink} />}
+        <Text variant="labelLarge" style={[styles.label, { color: ink }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.lg, maxWidth: '100%' },
+  content: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  textContent: { paddingHorizontal: space.md },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { layout } from './layout';
+import type { Tone } from './theme';
+import { Note } from './Typography';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  body?: string;
+  trailing?: ReactNode;
+}
+
+export function InfoRow({ icon, tone, title, body, trailing }: Props): ReactElement {
+  return (
+    <View style={layout.row}>
+      <IconBadge icon={icon} tone={tone} />
+      <View style={layout.fill}>
+        <Text variant="titleMedium">{title}</Text>
+        {body && <Note>{body}</Note>}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { radius, space, useAppTheme } from './theme';
+
+const ICONS = {
+  neutral: 'information-outline',
+  caution: 'alert-outline',
+  error: 'alert-circle-outline',
+} satisfies Record<string, IconName>;
+
+interface Props {
+  tone?: keyof typeof ICONS;
+  title?: string;
+  text: string;
+  action?: ReactNode;
+}
+
+export function Notice({ tone = 'neutral', title, text, action }: Props): ReactElement {
+  const { ground, ink } = useAppTheme().tints[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: ground }]}
+    >
+      <View style={styles.message}>
+        <Icon name={ICONS[tone]} size={20} color={ink} />
+        <View style={layout.fill}>
+          {title && (
+            <Text variant="titleSmall" style={{ color: ink }}>
+              {title}
+            </Text>
+          )}
+          <Text variant="bodyMedium" style={{ color: ink }}>
+            {text}
+          </Text>
+        </View>
+      </View>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.md, padding: space.md, gap: space.sm },
+  message: { flexDirection: 'row', gap: space.md },
+  action: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { layout } from './layout';
+import { space, useAppTheme } from './theme';
+import { Heading } from './Typography';
+
+interface Props {
+  title?: string;
+  onBack?(): void;
+  actions?: ReactNode;
+  /** The tab bar already keeps clear of the system's navigation. */
+  isTab?: boolean;
+  children: ReactNode;
+}
+
+const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
+
+export function Screen({ title, onBack, actions, isTab, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <SafeAreaView
+      edges={isTab ? TAB_EDGES : undefined}
+      style={[layout.fill, { backgroundColor: colors.background }]}
+    >
+      <View style={[layout.fill, layout.column]}>
+        {title && (
+          <View style={styles.header}>
+            {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+            <Heading variant="titleLarge" style={[styles.title, !onBack && styles.indented]}>
+              {title}
+            </Heading>
+            {actions}
+          </View>
+        )}
+        {children}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 64, flexDirection: 'row', alignItems: 'center', padding: space.xs },
+  title: { flex: 1, marginHorizontal: space.xs },
+  indented: { marginLeft: space.md },
+});

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { MAX_CONTENT_WIDTH, space } from './theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  /** A row whose parts drop to the next line when the text is large or the screen narrow. */
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  stack: { gap: space.md },
+  tightStack: { gap: space.xs },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  shrink: { flexShrink: 1 },
+  centredText: { textAlign: 'center' },
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { categoryLooks } from '../../components/categoryLooks';
+import { Hero } from '../../components/Hero';
+import { InfoRow } from '../../components/InfoRow';
+import { Notice } from '../../components/Notice';
+import { ScrollBody } from '../../components/ScrollBody';
+import { CATEGORIES } from '../../hooks/junk/rules/JunkItem';
+import { useScan } from '../../hooks/junk/useScan';
+import { usePermissions } from '../../hooks/permissions/usePermissions';
+import { useSettings } from '../../hooks/settings/useSettings';
+import { CoverageBanner } from './CoverageBanner';
+
+/** Before the first scan, and after one that failed or had no access. */
+export function BeforeScan(): ReactElement {
+  const { t } = useTranslation();
+  const { phase, failureCause, start } = useScan();
+  const { openSettings } = usePermissions();
+  const { largeFileMB, oldFileDays } = useSettings().settings;
+  const scan = <Button icon="magnify" label={t('clean.scan')} onPress={start} />;
+
+  if (failureCause !== null) {
+    return (
+      <ScrollBody footer={scan}>
+        <Hero
+          icon="alert-circle-outline"
+          tone="error"
+          title={t('clean.failed.title')}
+          body={t('clean.failed.body')}
+        />
+        <Notice tone="error" title={t('clean.failed.cause')} text={failureCause} />
+      </ScrollBody>
+    );
+  }
+  if (phase === 'noAccess') {
+    return (
+      <ScrollBody
+        footer={
+          <>
+            {scan}
+            <Button
+              kind="text"
+              label={t('permissions.openAppSettings')}
+              onPress={() => openSettings('media')}
+            />
+          </>
+        }
+      >
+        <Hero
+          icon="folder-lock-outline"
+          tone="caution"
+          title={t('clean.noAccess.title')}
+          body={t('clean.noAccess.body')}
+        />
+        <CoverageBanner />
+      </ScrollBody>
+    );
+  }
+  return (
+    <ScrollBody footer={scan}>
+      <CoverageBanner />
+      <Hero icon="broom" title={t('clean.intro.title')} body={t('clean.intro.body')} />
+      <Card>
+        {CATEGORIES.map(category => (
+          <InfoRow
+            key={category}
+            {...categoryLooks[category]}
+            title={t(`category.${category}.title`)}
+            body={t(`category.${category}.rule`, { largeFileMB, oldFileDays })}
+          />
+        ))}
+      </Card>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { useScan } from '../../hooks/junk/useScan';
+import { BeforeScan } from './BeforeScan';
+import { DeletionSheet } from './deletion/DeletionSheet';
+import { Results } from './results/Results';
+import { Scanning } from './Scanning';
+
+export function CleanPage(): ReactElement {
+  const { t } = useTranslation();
+  const { phase, results, start } = useScan();
+  return (
+    <Screen
+      isTab
+      title={t('clean.title')}
+      actions={
+        results && (
+          <Button kind="text" icon="refresh" label={t('clean.scanAgain')} onPress={start} />
+        )
+      }
+    >
+      {results ? (
+        <Results key={results.scanId} results={results} />
+      ) : phase === 'scanning' ? (
+        <Scanning />
+      ) : (
+        <BeforeScan />
+      )}
+      <DeletionSheet />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../../components/Button';
+import { layout } from '../../../components/layout';
+import { Meter } from '../../../components/Meter';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { Heading, Note } from '../../../components/Typography';
+import type { DeletionProgress } from '../../../hooks/deletion/deletionSlice';
+import { useFormat } from '../../../hooks/language/useFormat';
+
+interface Props {
+  total: number;
+  progress: DeletionProgress;
+  isStopping: boolean;
+  onStop(): void;
+}
+
+export function Deleting({ total, progress, isStopping, onStop }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = t(isStopping ? 'deletion.stopping' : 'deletion.sheet.deleting');
+  const { checked, bytesFreed } = progress;
+  return (
+    <ScrollBody>
+      {/* Stop is up here, away from where "Delete permanently" was just tapped. */}
+      <View style={layout.wrappingRow}>
+        <Heading variant="headlineSmall" aria-live="polite">
+          {title}
+        </Heading>
+        <Button kind="tonal" label={t('deletion.stop')} disabled={isStopping} onPress={onStop} />
+      </View>
+      <Meter fraction={checked / total} label={title} />
+      <Text variant="titleMedium">
+        {t('deletion.progress', { checked, total, size: format.size(bytesFreed) })}
+      </Text>
+      <Note>{t('deletion.keepOpen')}</Note>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import type { BulkSelection } from '../../../hooks/junk/useSelection';
+import { useFormat } from '../../../hooks/language/useFormat';
+
+interface Props {
+  bulk: BulkSelection;
+  subject?: string;
+}
+
+/** Selects what "Select all" leaves out, and names its count, size and cautions. */
+export function CautionedButton({ bulk, subject }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { count, bytes, cautions } = bulk.cautioned;
+  if (count === 0) return null;
+  const label = t('select.cautioned', {
+    count,
+    size: format.size(bytes),
+    cautions: cautions.map(caution => t(`caution.${caution}.short`)).join(', '),
+  });
+  return (
+    <Button
+      kind="tonal"
+      icon="alert-outline"
+      label={label}
+      subject={subject}
+      onPress={bulk.selectCautioned}
+    />
+  );
+}

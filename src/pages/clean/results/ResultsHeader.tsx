@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Hero } from '../../../components/Hero';
+import { Notice } from '../../../components/Notice';
+import { space } from '../../../components/theme';
+import { Heading, Note } from '../../../components/Typography';
+import type { Tally } from '../../../hooks/junk/rules/Findings';
+import type { ScanResults } from '../../../hooks/junk/runScan';
+import { useScan } from '../../../hooks/junk/useScan';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { CoverageBanner } from '../CoverageBanner';
+
+interface Props {
+  results: ScanResults;
+  total: Tally;
+}
+
+export function ResultsHeader({ results, total }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isOutdated, isAccessLost } = useScan();
+  const checked = t('clean.filesChecked', { count: results.filesChecked });
+  const isComplete = results.status === 'done';
+  return (
+    <View style={styles.header}>
+      {total.count === 0 ? (
+        <Hero
+          icon={isComplete ? 'check' : 'magnify'}
+          title={t(isComplete ? 'results.nothing' : 'results.nothingSoFar')}
+          body={checked}
+        />
+      ) : (
+        <View style={styles.total}>
+          <Heading variant="headlineMedium">
+            {t('results.toReview', { size: format.size(total.bytes) })}
+          </Heading>
+          <Note>{`${t('results.listed', { count: total.count })} · ${checked}`}</Note>
+        </View>
+      )}
+      {isAccessLost && <Notice tone="error" text={t('results.accessLost')} />}
+      {isOutdated && <Notice tone="caution" text={t('results.outdated')} />}
+      {results.status === 'cancelled' && (
+        <Notice tone="caution" title={t('results.incomplete')} text={t('results.cancelled')} />
+      )}
+      {results.limits.map(({ kind, value }) => (
+        <Notice
+          key={kind}
+          tone="caution"
+          title={kind === 'depth' ? undefined : t('results.incomplete')}
+          text={t(`results.limit.${kind}`, { value })}
+        />
+      ))}
+      {results.unreadable > 0 && (
+        <Notice tone="caution" text={t('results.unreadable', { count: results.unreadable })} />
+      )}
+      <CoverageBanner scanned={results.access} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingBottom: space.sm },
+  total: { paddingBottom: space.sm },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Icon, type IconName } from '../../../components/Icon';
+import { layout } from '../../../components/layout';
+import { radius, space, useAppTheme, type Tone } from '../../../components/theme';
+
+interface Props {
+  tone: Tone;
+  icon: IconName;
+  text: string;
+}
+
+export function Tag({ tone, icon, text }: Props): ReactElement {
+  const { ground, ink } = useAppTheme().tints[tone];
+  return (
+    <View style={[styles.tag, { backgroundColor: ground }]}>
+      <Icon name={icon} size={16} color={ink} />
+      <Text variant="labelMedium" style={[layout.shrink, { color: ink }]}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: space.xs,
+    marginTop: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+  },
+});

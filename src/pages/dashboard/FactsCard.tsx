@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Heading, Note } from '../../components/Typography';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** A value of null reads "Not available". */
+  facts: { name: string; value: string | null }[];
+  children?: ReactNode;
+}
+
+export function FactsCard({ icon, title, facts, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={layout.row}>
+        <Icon name={icon} size={20} />
+        <Heading style={layout.fill}>{title}</Heading>
+      </View>
+      {children}
+      <View style={layout.tightStack}>
+        {facts.map(({ name, value }) => (
+          <View key={name} accessible style={layout.wrappingRow}>
+            <Note>{name}</Note>
+            <Text variant="labelLarge">{value ?? t('common.notAvailable')}</Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+});

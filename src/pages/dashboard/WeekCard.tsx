@@ -1,0 +1,34 @@
+import sumBy from 'lodash/sumBy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
+import { Heading, Note } from '../../components/Typography';
+import { useHistory, useLastSevenDays } from '../../hooks/history/useHistory';
+import { useFormat } from '../../hooks/language/useFormat';
+import { WeekChart } from './WeekChart';
+
+export function WeekCard({ onOpenHistory }: { onOpenHistory(): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { records, isUnread } = useHistory();
+  const days = useLastSevenDays();
+  const summary =
+    records.length > 0
+      ? t('report.freed', { size: format.size(sumBy(days, 'bytesFreed')) })
+      : t(isUnread ? 'common.notAvailable' : 'history.empty');
+  return (
+    <Card>
+      <View style={layout.wrappingRow}>
+        <View style={layout.shrink}>
+          <Heading>{t('dashboard.week')}</Heading>
+          <Note>{summary}</Note>
+        </View>
+        <Button kind="text" icon="history" label={t('history.title')} onPress={onOpenHistory} />
+      </View>
+      {records.length > 0 && <WeekChart days={days} />}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { Icon } from '../../components/Icon';
+import { InfoRow } from '../../components/InfoRow';
+import { radius, space, useAppTheme } from '../../components/theme';
+import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
+import { useReport } from '../../hooks/history/useReport';
+
+interface Props {
+  record: CleanupRecord;
+  onPress(): void;
+}
+
+export function RecordRow({ record, onPress }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const { headline, date, counts, isClean } = useReport(record);
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={[headline, date, counts].join(', ')}
+      onPress={onPress}
+      borderless
+      style={[styles.row, { backgroundColor: colors.surface }]}
+    >
+      <InfoRow
+        icon={isClean ? 'check' : 'alert-outline'}
+        tone={isClean ? 'primary' : 'caution'}
+        title={headline}
+        body={`${date}\n${counts}`}
+        trailing={<Icon name="chevron-right" />}
+      />
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginTop: space.sm, padding: space.lg, borderRadius: radius.lg },
+});

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { QuestionSheet } from '../../components/QuestionSheet';
+import { Heading, Note } from '../../components/Typography';
+import { useHistory } from '../../hooks/history/useHistory';
+
+export function ClearHistoryCard(): ReactElement {
+  const { t } = useTranslation();
+  const { records, isUnread, clear } = useHistory();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <Card>
+      <Heading>{t('history.title')}</Heading>
+      <Note>
+        {isUnread
+          ? t('common.notAvailable')
+          : t('settings.history.count', { count: records.length })}
+      </Note>
+      <Button
+        kind="tonal"
+        label={t('settings.history.clear')}
+        disabled={records.length === 0 && !isUnread}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <QuestionSheet
+          title={t('settings.history.question')}
+          body={t('settings.history.body')}
+          confirmLabel={t('settings.history.confirm')}
+          cancelLabel={t('common.cancel')}
+          onConfirm={() => {
+            setIsAsking(false);
+            clear();
+          }}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { Heading } from '../../components/Typography';
+import { LANGUAGE_CHOICES } from '../../hooks/settings/settingRules';
+import { useSettings } from '../../hooks/settings/useSettings';
+
+export function LanguageCard(): ReactElement {
+  const { t } = useTranslation();
+  const { settings, save } = useSettings();
+  return (
+    <Card>
+      <Heading>{t('settings.language.title')}</Heading>
+      <View role="radiogroup" aria-label={t('settings.language.title')}>
+        {LANGUAGE_CHOICES.map(language => (
+          <ChoiceRow
+            key={language}
+            kind="radio"
+            label={t(`settings.language.${language}`)}
+            isOn={settings.language === language}
+            onPress={() => save({ language })}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

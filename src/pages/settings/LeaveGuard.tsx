@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QuestionSheet } from '../../components/QuestionSheet';
+
+/** Asks before the screen closes on text that was typed and not saved. */
+export function LeaveGuard({ hasUnsavedText }: { hasUnsavedText: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedText, ({ data }) => setLeaving(data.action));
+  return (
+    leaving && (
+      <QuestionSheet
+        title={t('settings.leave.title')}
+        body={t('settings.leave.body')}
+        confirmLabel={t('settings.leave.discard')}
+        cancelLabel={t('settings.leave.stay')}
+        onConfirm={() => {
+          setLeaving(null);
+          navigation.dispatch(leaving);
+        }}
+        onCancel={() => setLeaving(null)}
+      />
+    )
+  );
+}

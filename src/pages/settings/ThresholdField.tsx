@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text, TextInput } from 'react-native-paper';
+import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Note } from '../../components/Typography';
+import type { Thresholds } from '../../hooks/junk/rules/Criteria';
+import { parseThreshold, THRESHOLD_RANGES } from '../../hooks/settings/settingRules';
+
+export type ThresholdTexts = Record<keyof Thresholds, string>;
+
+interface Props {
+  control: Control<ThresholdTexts>;
+  name: keyof Thresholds;
+  onSubmit(): void;
+}
+
+export function ThresholdField({ control, name, onSubmit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const range = THRESHOLD_RANGES[name];
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: text => parseThreshold(text, range) !== null },
+  });
+  const label = t(`settings.${name}.label`);
+  return (
+    <View style={layout.tightStack}>
+      {/* Above the field, where it can wrap: Paper's floating label is cut to one line. */}
+      <Text variant="labelLarge">{label}</Text>
+      <TextInput
+        ref={field.ref}
+        mode="outlined"
+        inputMode="numeric"
+        aria-label={label}
+        value={field.value}
+        error={fieldState.invalid}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        onSubmitEditing={() => onSubmit()}
+      />
+      {fieldState.invalid ? (
+        <Notice tone="error" text={t('settings.invalid', { ...range })} />
+      ) : (
+        <Note variant="bodySmall">{t(`settings.${name}.range`, { ...range })}</Note>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
+import { Heading, Note } from '../../components/Typography';
+import { parseThreshold, THRESHOLD_RANGES } from '../../hooks/settings/settingRules';
+import { useSettings } from '../../hooks/settings/useSettings';
+import { LeaveGuard } from './LeaveGuard';
+import { ThresholdField, type ThresholdTexts } from './ThresholdField';
+
+export function ThresholdsForm(): ReactElement {
+  const { t } = useTranslation();
+  const { settings, save } = useSettings();
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, handleSubmit, reset, formState } = useForm<ThresholdTexts>({
+    values: {
+      largeFileMB: String(settings.largeFileMB),
+      oldFileDays: String(settings.oldFileDays),
+    },
+  });
+
+  const submit = handleSubmit(async texts => {
+    const largeFileMB = parseThreshold(texts.largeFileMB, THRESHOLD_RANGES.largeFileMB);
+    const oldFileDays = parseThreshold(texts.oldFileDays, THRESHOLD_RANGES.oldFileDays);
+    if (largeFileMB === null || oldFileDays === null) return;
+    reset({ largeFileMB: String(largeFileMB), oldFileDays: String(oldFileDays) });
+    setIsSaved(await save({ largeFileMB, oldFileDays }));
+  });
+
+  return (
+    <Card>
+      <Heading>{t('settings.thresholds')}</Heading>
+      <ThresholdField control={control} name="largeFileMB" onSubmit={submit} />
+      <ThresholdField control={control} name="oldFileDays" onSubmit={submit} />
+      <Button label={t('settings.save')} onPress={submit} />
+      {isSaved && !formState.isDirty && (
+        <Note aria-live="polite" style={layout.centredText}>
+          {t('settings.saved')}
+        </Note>
+      )}
+      <LeaveGuard hasUnsavedText={formState.isDirty} />
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useAppTheme } from '../components/theme';
+import { useLaunch } from '../hooks/launch/useLaunch';
+import { HistoryPage } from '../pages/history/HistoryPage';
+import { OnboardingPage } from '../pages/onboarding/OnboardingPage';
+import { PermissionsPage } from '../pages/permissions/PermissionsPage';
+import { ReportPage } from '../pages/report/ReportPage';
+import { SettingsPage } from '../pages/settings/SettingsPage';
+import { MainTabs } from './MainTabs';
+import type { StackParams } from './params';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const AT_PERMISSIONS: InitialState = { routes: [{ name: 'Tabs' }, { name: 'Permissions' }] };
+
+export function RootStack(): ReactElement {
+  const { dark, colors } = useAppTheme();
+  const { needsOnboarding, returnTo, setReturnTo } = useLaunch();
+  return (
+    <NavigationContainer
+      theme={{
+        ...DefaultTheme,
+        dark,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+      documentTitle={{ enabled: false }}
+      initialState={returnTo ? AT_PERMISSIONS : undefined}
+      onStateChange={state =>
+        setReturnTo(state?.routes.at(-1)?.name === 'Permissions' ? 'permissions' : null)
+      }
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {needsOnboarding ? (
+          <Stack.Screen name="Onboarding" component={OnboardingPage} />
+        ) : (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="Permissions">
+              {({ navigation }) => <PermissionsPage onBack={navigation.goBack} />}
+            </Stack.Screen>
+            <Stack.Screen name="Settings">
+              {({ navigation }) => <SettingsPage onBack={navigation.goBack} />}
+            </Stack.Screen>
+            <Stack.Screen name="History">
+              {({ navigation }) => (
+                <HistoryPage
+                  onBack={navigation.goBack}
+                  onOpenRecord={recordId => navigation.navigate('Report', { recordId })}
+                />
+              )}
+            </Stack.Screen>
+            <Stack.Screen name="Report">
+              {({ navigation, route }) => (
+                <ReportPage recordId={route.params.recordId} onBack={navigation.goBack} />
+              )}
+            </Stack.Screen>
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
