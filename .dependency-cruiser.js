@@ -1,0 +1,69 @@
+const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+const STORE_LIBRARIES = 'node_modules/(react-redux|redux|redux-persist|@reduxjs)/';
+const OUTSIDE_THE_FOUR_FOLDERS = '^src/(?!(components|pages|hooks|routes)/)';
+
+module.exports = {
+  forbidden: [
+    {
+      name: 'src-has-four-folders',
+      severity: 'error',
+      from: {},
+      module: { path: OUTSIDE_THE_FOUR_FOLDERS, numberOfDependentsLessThan: 100 },
+    },
+    forbid('nothing-imports-routes', { path: '^src/(?!routes/)' }, { path: '^src/routes/' }),
+    forbid('hooks-know-no-screens', { path: '^src/hooks/' }, { path: '^src/(pages|components)/' }),
+    forbid(
+      'components-know-no-store',
+      { path: '^src/components/' },
+      { path: ['^src/(pages|hooks)/', STORE_LIBRARIES] },
+    ),
+    forbid(
+      'pages-reach-state-through-hooks',
+      { path: '^src/(pages|routes)/' },
+      {
+        path: [STORE_LIBRARIES, '^src/hooks/'],
+        pathNot: ['/use(?!Store)[A-Z]\\w+\\.ts$', '/rules/', 'Rules\\.ts$'],
+        dependencyTypesNot: ['type-only'],
+      },
+    ),
+    forbid(
+      'pages-are-apart',
+      { path: '^src/pages/([^/]+)/' },
+      { path: '^src/pages/', pathNot: '^src/pages/$1/' },
+    ),
+    forbid(
+      'rules-are-pure',
+      { path: ['^src/hooks/.*/rules/', 'Rules\\.ts$'] },
+      {
+        pathNot: [
+          '/rules/',
+          '^modules/storage/contract/',
+          'node_modules/(@types/)?(lodash|moment)/',
+        ],
+      },
+    ),
+    forbid(
+      'src-sees-only-the-contract',
+      { path: '^src/' },
+      { path: '^(modules|desktop|bench|tests)/', pathNot: '^modules/storage/contract/' },
+    ),
+    forbid('modules-stand-alone', { path: '^modules/' }, { path: '^(src|desktop|bench|tests)/' }),
+    forbid(
+      'phone-has-no-desktop-or-stand-in',
+      { path: '^index\\.js$' },
+      { path: ['^desktop/', '^modules/storage/testing/'], reachable: true },
+    ),
+    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('imports-resolve', {}, { couldNotResolve: true }),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default'],
+      mainFields: ['main'],
+    },
+  },
+};

@@ -1,0 +1,86 @@
+import type { Access, StorageModule } from 'storage-module';
+import type { ScanResults } from '../src/hooks/junk/runScan';
+import { scanForJunk } from '../src/hooks/junk/scanForJunk';
+import { createStore, type AppStore } from '../src/hooks/store/createStore';
+import type { KeyValueStore, Services } from '../src/hooks/store/Services';
+import { buildEngine } from './engine/buildEngine';
+import { desktopStorage, noSystem } from './engine/desktopStorage';
+import { EngineClient } from './engine/EngineClient';
+import { spawnEngine } from './engine/spawnEngine';
+
+export interface Timing {
+  ms: number;
+  bytesRead: number;
+}
+
+export function memoryStore(values = new Map<string, string>()): KeyValueStore {
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => {
+      values.set(key, value);
+    },
+    removeItem: async key => {
+      values.delete(key);
+    },
+  };
+}
+
+export function headlessServices(storage: StorageModule): Services {
+  return {
+    storage,
+    deviceInfo: { getPowerState: async () => ({}), getTotalMemory: async () => -1 },
+    keyValueStore: memoryStore(),
+    share: () => Promise.reject(new Error('There is nowhere to share to')),
+    now: Date.now,
+    systemLocale: () => 'en',
+  };
+}
+
+/** The app's store and the real engine, without screens. Its settings are the defaults. */
+export class HeadlessApp {
+  private constructor(
+    readonly store: AppStore,
+    private readonly engine: EngineClient,
+  ) {}
+
+  static async start(
+    root: string,
+    isLimited = false,
+    javaOptions: string[] = [],
+  ): Promise<HeadlessApp> {
+    const jar = buildEngine();
+    const access: Access = { allFiles: !isLimited, media: 'granted', photoLocations: true };
+    const engine = new EngineClient({
+      connect: events => spawnEngine({ jar, roots: [root], javaOptions }, events),
+      access,
+      confirmDeletion: async () => false,
+      onStopped: () => 'The engine stopped unexpectedly.',
+    });
+    // Waits for the JVM, so that its start is not timed as part of a scan.
+    await engine.call('getAccess');
+    const store = await createStore(headlessServices(desktopStorage(engine, noSystem)));
+    return new HeadlessApp(store, engine);
+  }
+
+  get results(): ScanResults {
+    const { junk } = this.store.getState();
+    if (junk.phase === 'review') return junk.results;
+    throw new Error(`The scan failed: ${junk.phase === 'failed' ? junk.cause : junk.phase}`);
+  }
+
+  /** A scan with nothing remembered. */
+  async firstScan(): Promise<Timing> {
+    await this.engine.call('dropScan');
+    return this.rescan();
+  }
+
+  async rescan(): Promise<Timing> {
+    const startMs = performance.now();
+    await this.store.dispatch(scanForJunk());
+    return { ms: Math.round(performance.now() - startMs), bytesRead: this.results.bytesRead };
+  }
+
+  close(): void {
+    this.engine.close();
+  }
+}

@@ -1,0 +1,37 @@
+import { accessSync, constants, realpathSync, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { messageOf } from '../src/hooks/store/messageOf';
+
+/** A mistake in how a command was called. */
+export class UsageError extends Error {}
+
+/** Reports a failure in one line: exit status 2 for a bad argument, 1 for anything else. */
+export function runCommand(main: () => Promise<void>): void {
+  main().catch((error: NodeJS.ErrnoException) => {
+    console.error(messageOf(error).replace(/\s*\n\s*/g, ' '));
+    process.exit(error instanceof UsageError || error.code?.startsWith('ERR_PARSE_ARGS') ? 2 : 1);
+  });
+}
+
+/** The real path of a folder named on the command line. */
+export function folderArgument(given: string): string {
+  // npm runs scripts in the project's root, and passes the caller's folder in INIT_CWD.
+  const path = resolve(process.env.INIT_CWD ?? '.', given);
+  try {
+    if (given === '') throw new Error('the name is empty');
+    if (!statSync(path).isDirectory()) throw new Error('it is not a folder');
+    accessSync(path, constants.R_OK);
+    return realpathSync(path);
+  } catch (error) {
+    const isAbsent = (error as NodeJS.ErrnoException).code === 'ENOENT';
+    throw new UsageError(
+      `Cannot use "${given}": ${isAbsent ? 'no such folder' : messageOf(error)}.`,
+    );
+  }
+}
+
+export function integerArgument(option: string, text: string, min: number, max: number): number {
+  const value = /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
+  if (value >= min && value <= max) return value;
+  throw new UsageError(`${option} takes a whole number from ${min} to ${max}, not "${text}".`);
+}

@@ -1,0 +1,100 @@
+import { MEDIA_EXTENSIONS, type Access } from 'storage-module';
+
+/** Lines to and from one engine process. `host/Host.kt` describes them. */
+export interface EngineLink {
+  send(line: string): void;
+  close(): void;
+}
+
+export interface LinkEvents {
+  onLine(line: string): void;
+  onClose(): void;
+}
+
+export interface ClientOptions {
+  connect(events: LinkEvents): EngineLink;
+  access: Access;
+  /** Stands for the system's delete dialog. */
+  confirmDeletion(count: number): Promise<boolean>;
+  /** Told when the engine dies. Returns the message with which the calls under way fail. */
+  onStopped(): string;
+}
+
+type Argument = string | number | boolean | number[];
+
+interface Pending {
+  resolve(json: string): void;
+  reject(error: Error): void;
+}
+
+const encode = (argument: Argument): string =>
+  Array.isArray(argument) ? argument.join('+') : encodeURIComponent(argument);
+
+/** Calls the engine. If it has died, the next call starts another. */
+export class EngineClient {
+  private link: EngineLink | null = null;
+  private access: Access;
+  private callCount = 0;
+  private readonly pending = new Map<string, Pending>();
+
+  constructor(private readonly options: ClientOptions) {
+    this.access = options.access;
+  }
+
+  call(method: string, ...args: Argument[]): Promise<string> {
+    const link = this.link ?? this.connect();
+    const number = String(++this.callCount);
+    return new Promise((resolve, reject) => {
+      this.pending.set(number, { resolve, reject });
+      link.send([number, method, ...args.map(encode)].join('\t'));
+    });
+  }
+
+  async setAccess(change: Partial<Access>): Promise<Access> {
+    this.access = { ...this.access, ...change };
+    const { allFiles, media, photoLocations } = this.access;
+    await this.call('setAccess', allFiles, media, photoLocations, MEDIA_EXTENSIONS.join(' '));
+    return this.access;
+  }
+
+  /** Ends the engine at once. */
+  close(): void {
+    this.link?.close();
+    this.onClose(this.link);
+  }
+
+  private connect(): EngineLink {
+    const link: EngineLink = this.options.connect({
+      onLine: line => this.link === link && this.onLine(line),
+      onClose: () => this.onClose(link),
+    });
+    this.link = link;
+    // If this fails, so does the call behind it.
+    this.setAccess({}).catch(() => {});
+    return link;
+  }
+
+  private onLine(line: string): void {
+    const [number = '', status, json = ''] = line.split('\t');
+    if (status === 'ask') {
+      const link = this.link;
+      this.options
+        .confirmDeletion(Number(json))
+        .then(isAllowed => (this.link === link ? this.call('answer', isAllowed) : null))
+        .catch(() => this.close());
+      return;
+    }
+    const call = this.pending.get(number);
+    this.pending.delete(number);
+    if (status === 'ok') call?.resolve(json);
+    else call?.reject(new Error(JSON.parse(json) as string));
+  }
+
+  private onClose(link: EngineLink | null): void {
+    if (!link || this.link !== link) return;
+    this.link = null;
+    const error = new Error(this.options.onStopped());
+    for (const call of this.pending.values()) call.reject(error);
+    this.pending.clear();
+  }
+}

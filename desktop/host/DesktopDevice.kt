@@ -1,0 +1,58 @@
+package app.storagecleaner.desktop
+
+import app.storagecleaner.engine.Access
+import app.storagecleaner.engine.Device
+import app.storagecleaner.engine.DialogAnswer
+import app.storagecleaner.engine.InstallerVersions
+import app.storagecleaner.engine.MediaAccess
+import app.storagecleaner.engine.Volume
+import java.io.IOException
+import java.net.URI
+import java.nio.file.FileVisitResult
+import java.nio.file.Files
+import java.nio.file.Path
+import java.nio.file.Paths
+import java.nio.file.SimpleFileVisitor
+import java.nio.file.attribute.BasicFileAttributes
+
+/** Folders of a computer in the role of a phone's volumes. Permissions and the delete dialog are simulated. */
+class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: (count: Int) -> Boolean) : Device {
+    @Volatile var granted = Access(allFiles = false, media = MediaAccess.DENIED, photoLocations = false)
+
+    @Volatile var mediaExtensions = emptySet<String>()
+
+    override fun access() = granted
+
+    override fun volumes() = roots.filter { Files.isDirectory(it) }.map { Volume(it, null, it == roots[0]) }
+
+    override fun listMedia(accept: (String) -> Boolean) {
+        val visitor = object : SimpleFileVisitor<Path>() {
+            // Android does not index a folder that holds .nomedia.
+            override fun preVisitDirectory(folder: Path, attributes: BasicFileAttributes) =
+                if (Files.exists(folder.resolve(".nomedia"))) FileVisitResult.SKIP_SUBTREE else FileVisitResult.CONTINUE
+
+            override fun visitFile(file: Path, attributes: BasicFileAttributes): FileVisitResult {
+                val isMedia = file.toString().substringAfterLast('.').lowercase() in mediaExtensions
+                return if (!isMedia || accept(file.toString())) FileVisitResult.CONTINUE else FileVisitResult.TERMINATE
+            }
+
+            override fun visitFileFailed(file: Path, error: IOException) = FileVisitResult.CONTINUE
+        }
+        for (root in volumes().map { it.root.toRealPath() }.distinct()) Files.walkFileTree(root, visitor)
+    }
+
+    override fun mediaAddress(file: Path) = file.toUri().toString()
+
+    override fun askToDelete(addresses: List<String>): DialogAnswer {
+        if (!confirmDeletion(addresses.size)) return DialogAnswer.DECLINED
+        // As on a phone, the answer says nothing about single files: the engine looks for itself.
+        for (address in addresses) runCatching { Files.delete(Paths.get(URI(address))) }
+        return DialogAnswer.ALLOWED
+    }
+
+    /** A computer has no media index. */
+    override fun reportDeleted(files: List<Path>) = Unit
+
+    /** Nor has it installed apps. */
+    override fun readInstaller(file: Path): InstallerVersions? = null
+}

@@ -1,0 +1,91 @@
+package app.storagecleaner.desktop
+
+import app.storagecleaner.engine.Access
+import app.storagecleaner.engine.Engine
+import app.storagecleaner.engine.Limits
+import app.storagecleaner.engine.MediaAccess
+import app.storagecleaner.engine.toJson
+import java.io.FileDescriptor
+import java.io.FileOutputStream
+import java.net.URLDecoder
+import java.nio.file.Path
+import java.nio.file.Paths
+import java.util.concurrent.Executors
+import java.util.concurrent.LinkedBlockingQueue
+import kotlin.system.exitProcess
+
+/**
+ * Serves the engine on standard input and output, one message per line, with tabs between the fields.
+ *
+ * In: a call's number, its method and its URL-encoded arguments.
+ * Out: the number, `ok` or `error`, and JSON; or `0`, `ask` and a file count for the simulated delete dialog.
+ */
+class Host(roots: List<Path>, limits: Limits) {
+    private val output = FileOutputStream(FileDescriptor.out)
+    private val answers = LinkedBlockingQueue<Boolean>()
+    private val device = DesktopDevice(roots) { count ->
+        send("0", "ask", count.toString())
+        answers.take()
+    }
+    private val engine = Engine(device, limits)
+
+    fun serve() {
+        val workers = Executors.newCachedThreadPool()
+        System.`in`.bufferedReader().forEachLine { line ->
+            val fields = line.split('\t')
+            // A change of access must apply to every call behind it.
+            if (fields.getOrNull(1) == "setAccess") answer(fields) else workers.execute { answer(fields) }
+        }
+    }
+
+    private fun answer(fields: List<String>) {
+        try {
+            val result = call(fields[1], fields.drop(2).map { URLDecoder.decode(it, "UTF-8") })
+            send(fields[0], "ok", result as? String ?: "null")
+        } catch (error: Throwable) {
+            send(fields[0], "error", toJson(error.message ?: error.toString()))
+        }
+    }
+
+    private fun call(method: String, args: List<String>): Any = when (method) {
+        "getAccess" -> engine.getAccess()
+        "getVolumes" -> engine.getVolumes()
+        "startScan" -> engine.startScan(args[0], args[1])
+        "nextListing" -> engine.nextListing(args[0])
+        "addCandidates" -> engine.addCandidates(args[0], ids(args[1]))
+        "nextComparison" -> engine.nextComparison(args[0])
+        "readInstaller" -> engine.readInstaller(args[0], args[1].toInt())
+        "cancelScan" -> engine.cancelScan(args[0])
+        "pathOf" -> toJson(engine.pathOf(args[0], args[1].toInt()).toString())
+        "beginDeletion" -> engine.beginDeletion(args[0], ids(args[1]), ids(args[2]))
+        "continueDeletion" -> engine.continueDeletion()
+        "dropScan" -> engine.dropScan()
+        "setAccess" -> setAccess(args)
+        "answer" -> answers.put(args[0].toBoolean())
+        else -> throw IllegalArgumentException("Unknown method $method")
+    }
+
+    private fun setAccess(args: List<String>) {
+        device.granted = Access(args[0].toBoolean(), MediaAccess.valueOf(args[1].uppercase()), args[2].toBoolean())
+        device.mediaExtensions = args[3].split(' ').toSet()
+    }
+
+    private fun ids(list: String) = if (list.isEmpty()) IntArray(0) else list.split(' ').map(String::toInt).toIntArray()
+
+    private fun send(number: String, status: String, json: String) {
+        val line = "$number\t$status\t$json\n".toByteArray()
+        synchronized(output) { output.write(line) }
+    }
+}
+
+/** The arguments are the volumes' folders. System properties such as `limit.files` lower the limits. */
+fun main(args: Array<String>) {
+    val standard = Limits()
+    val limits = Limits(
+        files = Integer.getInteger("limit.files", standard.files),
+        folders = Integer.getInteger("limit.folders", standard.folders),
+        nameBytes = Integer.getInteger("limit.nameBytes", standard.nameBytes),
+    )
+    Host(args.map { Paths.get(it) }, limits).serve()
+    exitProcess(0)
+}

@@ -1,0 +1,15 @@
+import { mkdirSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+/** A file that starts with `start` and goes on with zeros, which take no room on most disks. */
+export function writeSparseFile(
+  path: string,
+  start: string | Uint8Array,
+  sizeBytes: number,
+  modifiedMs: number,
+): void {
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(path, start);
+  truncateSync(path, sizeBytes);
+  utimesSync(path, new Date(modifiedMs), new Date(modifiedMs));
+}

@@ -1,0 +1,38 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html {
+  color-scheme: light dark;
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  display: flex;
+  flex-direction: column;
+  overflow: hidden;
+}
+
+#strip {
+  padding: 4px 16px;
+  background: #2b3230;
+  color: #ecf2ef;
+  font:
+    12px/16px Roboto,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
+
+#app {
+  display: flex;
+  flex: 1;
+  min-height: 0;
+}

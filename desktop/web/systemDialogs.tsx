@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { Text } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Button } from '../../src/components/Button';
+import { ScrollBody } from '../../src/components/ScrollBody';
+import { Sheet } from '../../src/components/Sheet';
+import { ThemeProvider } from '../../src/components/ThemeProvider';
+import { Heading, Note } from '../../src/components/Typography';
+import { text } from './texts';
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+/** Shows a dialog outside the app, as the system would, and resolves with its answer. */
+function show<Answer>(render: (answer: (value: Answer) => void) => ReactElement): Promise<Answer> {
+  const root = createRoot(document.createElement('div'));
+  return new Promise<Answer>(resolve =>
+    root.render(
+      <SafeAreaProvider initialMetrics={METRICS}>
+        <ThemeProvider>{render(resolve)}</ThemeProvider>
+      </SafeAreaProvider>,
+    ),
+  ).finally(() => root.unmount());
+}
+
+/** Null when the dialog was dismissed without an answer. */
+export function askSimulated(question: string): Promise<boolean | null> {
+  return show(answer => (
+    <Sheet label={text('simulated')} onDismiss={() => answer(null)}>
+      <ScrollBody
+        footer={
+          <>
+            <Button label={text('allow')} onPress={() => answer(true)} />
+            <Button kind="tonal" label={text('deny')} onPress={() => answer(false)} />
+          </>
+        }
+      >
+        <Note variant="labelLarge">{text('simulated')}</Note>
+        <Heading variant="headlineSmall">{question}</Heading>
+      </ScrollBody>
+    </Sheet>
+  ));
+}
+
+function ShareSheet({ report, onClose }: { report: string; onClose(): void }): ReactElement {
+  const [isCopied, setIsCopied] = useState(false);
+  const copy = (): Promise<void> =>
+    navigator.clipboard.writeText(report).then(() => setIsCopied(true));
+  return (
+    <Sheet label={text('share')} onDismiss={onClose}>
+      <ScrollBody
+        footer={
+          <>
+            <Button
+              icon={isCopied ? 'check' : 'content-copy'}
+              label={text(isCopied ? 'copied' : 'copy')}
+              onPress={copy}
+            />
+            <Button kind="text" label={text('close')} onPress={onClose} />
+          </>
+        }
+      >
+        <Heading variant="headlineSmall">{text('share')}</Heading>
+        <Text selectable variant="bodyMedium">
+          {report}
+        </Text>
+      </ScrollBody>
+    </Sheet>
+  );
+}
+
+export function showSharedText(report: string): Promise<void> {
+  return show<void>(close => <ShareSheet report={report} onClose={close} />);
+}
