@@ -3,9 +3,9 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['build/', '!.*.js'],
   overrides: [
+    { files: ['tests/**', 'modules/storage/testing/**'], env: { jest: true } },
     {
       files: ['*.ts', '*.tsx'],
-      excludedFiles: ['tests/**'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { tmpdir } from 'node:os';
 import { createInterface } from 'node:readline';
 import type { EngineLink, LinkEvents } from './EngineClient';
 
@@ -11,7 +12,7 @@ export interface EngineOptions {
 }
 
 /** The engine gets no more heap than an app has on a phone. */
-const JAVA_OPTIONS = ['-Xmx256m', '-XX:+UseSerialGC', '-XX:+DisplayVMOutputToStderr'];
+const JAVA_OPTIONS = ['-Xmx256000000', '-XX:+UseSerialGC', '-XX:+DisplayVMOutputToStderr'];
 
 /** The process ends when its input does, so it never outlives its parent. */
 export function spawnEngine(options: EngineOptions, events: LinkEvents): EngineLink {
@@ -20,7 +21,12 @@ export function spawnEngine(options: EngineOptions, events: LinkEvents): EngineL
     'java',
     [...JAVA_OPTIONS, ...javaOptions, '-cp', jar, 'app.storagecleaner.desktop.HostKt', ...roots],
     // Outside a UTF-8 locale the JVM cannot name files beyond ASCII.
-    { stdio: ['pipe', 'pipe', 'inherit'], env: { ...process.env, LC_ALL: 'C.UTF-8' }, uid },
+    {
+      stdio: ['pipe', 'pipe', 'inherit'],
+      env: { ...process.env, LC_ALL: 'C.UTF-8' },
+      cwd: tmpdir(),
+      uid,
+    },
   );
   createInterface({ input: child.stdout }).on('line', events.onLine);
   // A failed start and a broken pipe both end in "close".

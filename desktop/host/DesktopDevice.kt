@@ -38,7 +38,9 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
 
             override fun visitFileFailed(file: Path, error: IOException) = FileVisitResult.CONTINUE
         }
-        for (root in volumes().map { it.root.toRealPath() }.distinct()) Files.walkFileTree(root, visitor)
+        val real = volumes().map { it.root.toRealPath() }.distinct()
+        // An index has each file once, however its roots overlap.
+        for (root in real) if (real.none { it != root && root.startsWith(it) }) Files.walkFileTree(root, visitor)
     }
 
     override fun mediaAddress(file: Path) = file.toUri().toString()

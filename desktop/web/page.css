@@ -36,3 +36,12 @@ body {
   flex: 1;
   min-height: 0;
 }
+
+/*
+ * The stack takes a covered screen out of the layout. A FlashList in it then measures its rows as
+ * having no height, and draws all of them. On a phone such a screen keeps its layout; so it does here.
+ */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { layout } from './layout';
 import type { Tone } from './theme';
-import { Note } from './Typography';
+import { Line, Note } from './Typography';
 
 interface Props {
   icon: IconName;
@@ -20,7 +19,7 @@ export function InfoRow({ icon, tone, title, body, trailing }: Props): ReactElem
     <View style={layout.row}>
       <IconBadge icon={icon} tone={tone} />
       <View style={layout.fill}>
-        <Text variant="titleMedium">{title}</Text>
+        <Line variant="titleMedium">{title}</Line>
         {body && <Note>{body}</Note>}
       </View>
       {trailing}

@@ -17,3 +17,14 @@ export function Note({ variant = 'bodyMedium', style, ...rest }: Props): ReactEl
   const { colors } = useAppTheme();
   return <Text variant={variant} style={[{ color: colors.onSurfaceVariant }, style]} {...rest} />;
 }
+
+/** One of several lines inside a control. It ends in a space, as assistive tools join such lines directly. */
+export function Line({
+  children,
+  isNote,
+  variant = 'bodySmall',
+  ...rest
+}: Props & { isNote?: boolean }): ReactElement {
+  const Kind = isNote ? Note : Text;
+  return <Kind variant={variant} {...rest}>{`${children} `}</Kind>;
+}

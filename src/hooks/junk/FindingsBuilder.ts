@@ -55,16 +55,15 @@ export class FindingsBuilder {
     }
   }
 
-  build(): Findings {
-    const sections = [...this.rows].flatMap(([key, items]) =>
+  async build(pace: () => Promise<void>): Promise<Findings> {
+    const sections = [...this.groups];
+    for (const [key, items] of this.rows) {
       // A copy's row is in its group, and a kept copy must not be offered as large or old.
-      sectionOf(
-        typeof key === 'string' ? key : `folder-${key.id}`,
-        items.filter(item => !this.groupedIds.has(item.id)),
-      ),
-    );
-    const all = sections.concat(this.groups);
-    return findingsOf(category => all.filter(section => section.items[0].category === category));
+      const ungrouped = items.filter(item => !this.groupedIds.has(item.id));
+      sections.push(...sectionOf(typeof key === 'string' ? key : `folder-${key.id}`, ungrouped));
+      await pace();
+    }
+    return findingsOf(category => sections.filter(({ items }) => items[0].category === category));
   }
 
   private addRow(item: JunkItem | null): void {

@@ -106,7 +106,7 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
       unreadable: end.unreadable + comparison.unreadable,
       bytesRead: comparison.bytesRead,
       limits: end.limits,
-      findings: builder.build(),
+      findings: await builder.build(pace),
     };
   } catch (error) {
     // The engine may be what failed, and then there is nothing left to stop.

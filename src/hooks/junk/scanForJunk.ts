@@ -2,7 +2,7 @@ import throttle from 'lodash/throttle';
 import { scanFinished } from '../launch/launchSlice';
 import { hasAnyAccess } from '../permissions/accessRules';
 import { askForMediaAccess, readAccess } from '../permissions/permissionsSlice';
-import type { AppThunk } from '../store/createStore';
+import type { AppThunk, RootState } from '../store/createStore';
 import { messageOf } from '../store/messageOf';
 import {
   accessRefused,
@@ -16,10 +16,13 @@ import { runScan, type ScanProgress } from './runScan';
 
 const PROGRESS_INTERVAL_MS = 100;
 
+function isBusy({ junk, deletion }: RootState): boolean {
+  return junk.phase === 'asking' || junk.phase === 'scanning' || deletion.phase !== 'idle';
+}
+
 export function scanForJunk(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { storage, now } }) => {
-    const { junk, deletion } = getState();
-    if (junk.phase === 'asking' || junk.phase === 'scanning' || deletion.phase !== 'idle') return;
+    if (isBusy(getState())) return;
     dispatch(scanRequested());
     const onProgress = throttle(
       (progress: ScanProgress) => dispatch(scanAdvanced(progress)),

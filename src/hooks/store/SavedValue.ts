@@ -61,21 +61,22 @@ export class SavedValue<State extends object> {
 
   /** Never rejects. */
   async read(): Promise<State | undefined> {
-    const text = await this.store.getItem(this.key).catch(() => undefined);
-    // Another read, or `discard`, came first, and what it led to may be newer than this text.
+    let stored = await this.load();
+    // The fault may lie in one reading, and not in what is stored.
+    if (stored?.text && !v.is(this.format.schema, stored.value)) stored = await this.load();
+    // Another read, or `discard`, came first, and what it led to may be newer than this one.
     if (this.isWritable) return undefined;
-    const value: unknown = text ? attempt(JSON.parse, text) : text;
-    this.isWritable = text !== undefined && !v.is(fromLaterRelease, value);
+    this.isWritable = stored !== null && !v.is(fromLaterRelease, stored.value);
     // Whatever was waiting to be written lacks what was just read.
     this.wantedText = null;
     this.report({ isUnread: !this.isWritable });
-    if (!this.isWritable || text === null || text === undefined) return undefined;
-    this.storedText = text;
-    const parsed = v.safeParse(this.format.schema, value);
+    if (!this.isWritable || !stored?.text) return undefined;
+    this.storedText = stored.text;
+    const parsed = v.safeParse(this.format.schema, stored.value);
     if (parsed.success) return parsed.output;
     this.damagedCopy = 'toMake';
     this.report({ wasDamaged: true });
-    return this.format.salvage(value);
+    return this.format.salvage(stored.value);
   }
 
   /** Never rejects. */
@@ -97,6 +98,14 @@ export class SavedValue<State extends object> {
     this.report({ isUnread: false, wasDamaged: false });
   }
 
+  /** Null when reading fails. */
+  private load(): Promise<{ text: string | null; value: unknown } | null> {
+    return this.store.getItem(this.key).then(
+      text => ({ text, value: attempt(JSON.parse, text) as unknown }),
+      () => null,
+    );
+  }
+
   private async writeWanted(): Promise<void> {
     const text = this.wantedText;
     if (!this.isWritable || text === null) return;
@@ -115,9 +124,8 @@ export class SavedValue<State extends object> {
     const task = this.damagedCopy;
     if (task === 'toRemove') await this.store.removeItem(copyKey);
     if (task === 'toMake') {
-      // Read again: if only the reading was faulty, this keeps the sound value.
-      const texts = await Promise.all([copyKey, this.key].map(key => this.store.getItem(key)));
-      await this.store.setItem(copyKey, texts.filter(Boolean).join('\n'));
+      const earlier = await this.store.getItem(copyKey);
+      await this.store.setItem(copyKey, [earlier, this.storedText].filter(Boolean).join('\n'));
     }
     if (this.damagedCopy === task) this.damagedCopy = 'none';
   }

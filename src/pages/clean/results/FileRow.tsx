@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { radius, space, useAppTheme } from '../../../components/theme';
-import { Note } from '../../../components/Typography';
+import { Line } from '../../../components/Typography';
 import { listCautions } from '../../../hooks/junk/rules/cautions';
 import type { JunkItem } from '../../../hooks/junk/rules/JunkItem';
 import { useRowSelection } from '../../../hooks/junk/useSelection';
@@ -34,10 +34,10 @@ export const FileRow = memo(function Row({ item, onCannotOpen }: Props): ReactEl
   const details = (
     <View style={styles.details}>
       <View style={layout.fill}>
-        <Text variant="titleSmall">{item.name}</Text>
-        <Note variant="bodySmall">{place}</Note>
-        <Note variant="bodySmall">{facts}</Note>
-        <Text variant="bodySmall">{reason}</Text>
+        <Line variant="titleSmall">{item.name}</Line>
+        <Line isNote>{place}</Line>
+        <Line isNote>{facts}</Line>
+        <Line>{reason}</Line>
         {isKept && <Tag tone="primary" icon="shield-check-outline" text={t('row.keep')} />}
         {cautions.map(text => (
           <Tag key={text} tone="caution" icon="alert-outline" text={text} />

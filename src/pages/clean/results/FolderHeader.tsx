@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider, Text } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { space, useAppTheme } from '../../../components/theme';
-import { Note } from '../../../components/Typography';
+import { Line, Note } from '../../../components/Typography';
 import { totalOf, type Section } from '../../../hooks/junk/rules/Findings';
 import { useBulkSelection, useSelectedCountIn } from '../../../hooks/junk/useSelection';
 import { useFormat } from '../../../hooks/language/useFormat';
@@ -58,7 +58,7 @@ export function FolderHeader({
         <View style={layout.row}>
           <Icon name={isOpen ? 'folder-open-outline' : 'folder-outline'} />
           <View style={layout.fill}>
-            <Text variant="titleSmall">{name}</Text>
+            <Line variant="titleSmall">{name}</Line>
             <Note variant="bodySmall">{summary}</Note>
           </View>
         </View>

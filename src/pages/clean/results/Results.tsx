@@ -17,12 +17,19 @@ import { keyOf, listEntries, typeOf, type ListEntry } from './listEntries';
 import { ResultsHeader } from './ResultsHeader';
 import { SelectionBar } from './SelectionBar';
 
+/** FlashList lays out every entry that it is given, so it gets more only as its end comes near. */
+const ENTRIES_PER_STEP = 1000;
+
 export function Results({ results }: { results: ScanResults }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [open, setOpen] = useState<ReadonlySet<string>>(new Set());
   const [unopenedName, setUnopenedName] = useState<string | null>(null);
-  const entries = useMemo(() => listEntries(results.findings, open), [results.findings, open]);
+  const [limit, setLimit] = useState(ENTRIES_PER_STEP);
+  const entries = useMemo(
+    () => listEntries(results.findings, open, limit),
+    [results.findings, open, limit],
+  );
   const total = useMemo(() => totalOf(allSections(results.findings)), [results.findings]);
 
   const renderEntry = useCallback(
@@ -63,6 +70,8 @@ export function Results({ results }: { results: ScanResults }): ReactElement {
           renderItem={renderEntry}
           keyExtractor={keyOf}
           getItemType={typeOf}
+          onEndReached={() => setLimit(entries.length + ENTRIES_PER_STEP)}
+          onEndReachedThreshold={4}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           ListHeaderComponent={<ResultsHeader results={results} total={total} />}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Icon, type IconName } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { radius, space, useAppTheme, type Tone } from '../../../components/theme';
+import { Line } from '../../../components/Typography';
 
 interface Props {
   tone: Tone;
@@ -16,9 +16,9 @@ export function Tag({ tone, icon, text }: Props): ReactElement {
   return (
     <View style={[styles.tag, { backgroundColor: ground }]}>
       <Icon name={icon} size={16} color={ink} />
-      <Text variant="labelMedium" style={[layout.shrink, { color: ink }]}>
+      <Line variant="labelMedium" style={[layout.shrink, { color: ink }]}>
         {text}
-      </Text>
+      </Line>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import type { Findings, Section } from '../../../hooks/junk/rules/Findings';
 import { CATEGORIES, type Category, type JunkItem } from '../../../hooks/junk/rules/JunkItem';
 
-/** File rows are the items themselves, so opening a huge folder makes no new objects. */
 export type ListEntry =
   | JunkItem
   | { kind: 'category' | 'categoryEnd'; category: Category }
@@ -17,19 +16,27 @@ export function keyOf(entry: ListEntry): string {
 }
 
 /** `open` holds the categories and the ids of the folders that are expanded. */
-export function listEntries(findings: Findings, open: ReadonlySet<string>): ListEntry[] {
-  const entries: ListEntry[] = [];
+function* allEntries(findings: Findings, open: ReadonlySet<string>): Generator<ListEntry> {
   for (const category of CATEGORIES) {
-    entries.push({ kind: 'category', category });
+    yield { kind: 'category', category };
     for (const section of open.has(category) ? findings[category] : []) {
-      if (section.kept) entries.push({ kind: 'copies', section }, section.kept);
-      if (category === 'largeOrOld') {
-        entries.push({ kind: 'folder', section });
-        if (!open.has(section.id)) continue;
-      }
-      section.items.forEach(item => entries.push(item));
+      if (section.kept) yield* [{ kind: 'copies', section }, section.kept];
+      if (category === 'largeOrOld') yield { kind: 'folder', section };
+      if (category !== 'largeOrOld' || open.has(section.id)) yield* section.items;
     }
-    entries.push({ kind: 'categoryEnd', category });
+    yield { kind: 'categoryEnd', category };
+  }
+}
+
+/** The first `limit` entries of the list. */
+export function listEntries(
+  findings: Findings,
+  open: ReadonlySet<string>,
+  limit: number,
+): ListEntry[] {
+  const entries: ListEntry[] = [];
+  for (const entry of allEntries(findings, open)) {
+    if (entries.push(entry) === limit) break;
   }
   return entries;
 }

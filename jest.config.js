@@ -1,0 +1,30 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+];
+
+module.exports = {
+  globalSetup: './tests/support/prepareEngine.js',
+  globalTeardown: './tests/support/removeEngine.js',
+  testTimeout: 120000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/{engine,rules,saving,desktop,android}/*.test.js'],
+    },
+    {
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/tests/screens/*.test.js'],
+      setupFiles: ['@shopify/flash-list/jestSetup', '<rootDir>/tests/support/setUpScreens.js'],
+      transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+    },
+  ],
+};

@@ -1,0 +1,183 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { startDemo } from '../../bench/startDemo';
+import { drawLandscape } from '../../desktop/sample/drawLandscape';
+import { expect, test } from './fixtures';
+
+const PARTS = {
+  'Download/a.part': { sizeBytes: 5e6 },
+  'Download/b.part': { sizeBytes: 4e6 },
+  'Download/c.part': { sizeBytes: 3e6 },
+};
+const picture = ageDays => ({ content: drawLandscape(1), ageDays });
+
+function killEngine(demo) {
+  execFileSync('pkill', ['-KILL', '-P', String(demo.pid), 'java']);
+}
+
+test('checks 3, 4, 11 and 12: 12 MB of real files go, and the cleanup outlives a reload', async ({
+  app,
+  page,
+  context,
+  demo,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.scan({ ...PARTS, 'Download/d.part': {} });
+  await app.sees(demo.root);
+  await app.tap(/^Temporary downloads/);
+  await expect(app.button('Delete selected')).toBeDisabled();
+  for (const name of [/^a\.part/, /^b\.part/, /^c\.part/])
+    await page.getByRole('checkbox', { name }).click();
+  await app.deleteSelected();
+  await app.sees('12 MB freed');
+  expect(app.names('Download')).toEqual(['d.part']);
+  await app.tap('Done');
+  await expect(page.getByRole('checkbox')).toHaveAccessibleName(/^d\.part/);
+
+  await page.reload();
+  await expect(
+    page.getByRole('img', { name: /^Space freed per day: (\w+ 0 B; ){6}\w+ 12 MB$/ }),
+  ).toBeVisible();
+  await app.tap('History');
+  await app.tap(/^12 MB freed/);
+  await app.tap('Share');
+  await app.tap('Copy');
+  await app.sees('Copied');
+  const shared = await page.evaluate(() => navigator.clipboard.readText());
+  expect(shared).toContain('12 MB freed\n3 files deleted');
+  expect(shared).not.toMatch(/\.part|\//);
+});
+
+test('check 6: a file removed from outside fails, and the others go', async ({ app, demo }) => {
+  await app.scan(PARTS);
+  await app.tap(/^Select all/);
+  fs.rmSync(join(demo.root, 'Download/b.part'));
+  await app.deleteSelected();
+  await app.sees('2 files deleted, 1 failed');
+  await app.sees('It was already gone');
+  expect(app.names('Download')).toEqual([]);
+});
+
+test('checks 2 and 5: with limited access a copy is shown, opened, and deleted through the dialog', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.scan(
+    { ...PARTS, 'Pictures/new.jpg': picture(2), 'Pictures/a#b%20ñ.jpg': picture(9) },
+    'Grant media access',
+  );
+  await app.sees('Partial coverage');
+  await app.sees('1 file listed · 2 files checked');
+  await app.tap(/^Duplicate images/);
+  await app.sees('Keep');
+  await expect(page.getByRole('checkbox')).toHaveAccessibleName(/^a#b%20ñ\.jpg/);
+  const thumbnail = app.button('Open a#b%20ñ.jpg');
+  await expect(thumbnail.locator('img')).toHaveJSProperty('naturalWidth', 480);
+  const [viewer] = await Promise.all([context.waitForEvent('page'), thumbnail.click()]);
+  await expect(viewer.locator('img')).toHaveJSProperty('naturalWidth', 480);
+  await viewer.close();
+
+  await app.tap(/^Select all/);
+  await app.deleteSelected();
+  await app.sees('Simulated Android dialog');
+  await app.tap('Deny');
+  await app.sees('you declined');
+  await app.tap('Done');
+  await app.deleteSelected();
+  await app.tap('Allow');
+  await app.sees('1 MB freed');
+  expect(app.names('Pictures')).toEqual(['new.jpg']);
+});
+
+test('case 15: names show as they are, and only the ticked file goes', async ({ app, page }) => {
+  const names = ['<b>x', 'a#b c', 'a#b%20c', '🐊'].map(name => `${name}.crdownload`);
+  await app.scan(Object.fromEntries(names.map(name => [`Download/${name}`, {}])));
+  await app.tap(/^Temporary downloads/);
+  for (const name of names) await app.sees(name);
+  await page.getByRole('checkbox', { name: 'a#b%20c' }).click();
+  await app.deleteSelected();
+  await app.sees('1 file deleted');
+  expect(app.names('Download')).toEqual([names[0], names[1], names[3]]);
+});
+
+test('a double tap neither confirms a deletion nor closes its summary', async ({ app, page }) => {
+  async function tapTwice(name, between) {
+    const { x, y, width, height } = await app.button(name).boundingBox();
+    const tap = () => page.mouse.click(x + width * 0.8, y + height / 2);
+    await tap();
+    await app.sees(between);
+    await tap();
+  }
+  await app.scan(PARTS);
+  await app.tap(/^Select all/);
+  await tapTwice('Delete selected', 'Delete permanently');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(app.names('Download')).toHaveLength(3);
+
+  await app.tap('Delete selected');
+  await tapTwice('Delete permanently', '12 MB freed');
+  await app.tap('Done');
+  await app.sees('Nothing to clean');
+});
+
+test('a long list scrolls to its end, and survives a screen pushed over it', async ({
+  app,
+  page,
+}) => {
+  const files = Array.from({ length: 2500 }, (_, index) => [
+    `Download/${index}.part`,
+    { sizeBytes: 9000 - index },
+  ]);
+  await app.scan(Object.fromEntries(files));
+  await app.tap(/^Temporary downloads/);
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(page.getByText(/^Not checked: apps/)).toBeInViewport({ timeout: 300 });
+    await expect(page.getByRole('checkbox', { name: /^2499\.part/ })).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+
+  await app.tab('Dashboard');
+  await app.tap('Settings');
+  await app.sees('Language');
+  expect(await page.locator('[role=checkbox]').count()).toBeLessThan(100);
+  await app.tap('Back');
+  await app.tab('Clean');
+  await expect(page.getByRole('checkbox', { name: /^2499\.part/ })).toBeVisible();
+});
+
+test('when the engine dies the screen says so, and Scan works again', async ({ app, demo }) => {
+  const endless = { content: 'A', sizeBytes: 500e9 };
+  await app.scan({ ...PARTS, 'x.jpg': endless, 'y.jpg': endless });
+  await app.sees('Comparing images');
+  killEngine(demo);
+  await app.sees('The scanner stopped');
+  await app.tap('Scan');
+  await app.sees('Comparing images');
+  await app.tap('Cancel');
+  await app.sees('Incomplete results');
+
+  await app.tap(/^Select all: Temporary/);
+  killEngine(demo);
+  await app.sees('The engine stopped unexpectedly.');
+  await app.deleteSelected();
+  await app.sees('from an earlier scan');
+  expect(app.names('Download')).toHaveLength(3);
+});
+
+test('without a folder the demo writes a sample phone with something in each group', async ({
+  page,
+}) => {
+  const sample = await startDemo();
+  try {
+    await page.goto(sample.address);
+    for (const name of ['Grant All Files Access', 'Allow', 'Free up space', 'Scan']) {
+      await page.getByRole('button', { name }).click();
+    }
+    await expect(page.getByRole('button', { name: /^Select all/ })).toHaveCount(4);
+  } finally {
+    await sample.stop();
+  }
+});

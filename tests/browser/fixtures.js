@@ -1,0 +1,68 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { startDemo } from '../../bench/startDemo';
+import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
+import { fileState } from '../../modules/storage/testing/TestPhone';
+
+export { expect };
+
+export const test = base.extend({
+  /** The demo command, on a folder of its own. */
+  demo: [
+    async ({ browserName }, provide) => {
+      const root = fs.realpathSync(fs.mkdtempSync(join(tmpdir(), `cleaner-${browserName}-`)));
+      const demo = await startDemo(root);
+      await provide({ ...demo, root });
+      await demo.stop();
+      fs.rmSync(root, { recursive: true });
+    },
+    { scope: 'worker', timeout: 300_000 },
+  ],
+
+  /** A fresh install on an empty folder. Any error in the page, or request to another address, fails the test. */
+  app: async ({ demo, page, context }, provide) => {
+    for (const name of fs.readdirSync(demo.root))
+      fs.rmSync(join(demo.root, name), { recursive: true });
+    const errors = [];
+    const urls = [];
+    page.on('pageerror', error => errors.push(error.stack));
+    page.on(
+      'console',
+      message => /Content Security Policy/.test(message.text()) && errors.push(message.text()),
+    );
+    page.on('websocket', socket => urls.push(socket.url()));
+    context.on('request', request => urls.push(request.url()));
+
+    const button = name => page.getByRole('button', { name }).first();
+    const app = {
+      button,
+      tap: name => button(name).click(),
+      tab: name => page.getByRole('tab', { name }).click(),
+      sees: text => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+      names: folder => fs.readdirSync(join(demo.root, folder)).sort(),
+      write(files) {
+        for (const [path, spec] of Object.entries(files)) {
+          const { content, sizeBytes, modifiedMs } = fileState(path, spec, Date.now());
+          writeSparseFile(join(demo.root, path), content, sizeBytes, modifiedMs);
+        }
+      },
+      async scan(files, grant = 'Grant All Files Access') {
+        app.write(files);
+        await page.goto(demo.address);
+        await app.tap(grant);
+        await app.tap('Allow');
+        await app.tab('Clean');
+        await app.tap('Scan');
+      },
+      async deleteSelected() {
+        await app.tap('Delete selected');
+        await app.tap('Delete permanently');
+      },
+    };
+    await provide(app);
+    expect(errors).toEqual([]);
+    expect([...new Set(urls.map(url => new URL(url).host))]).toEqual([new URL(demo.address).host]);
+  },
+});

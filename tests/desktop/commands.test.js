@@ -1,0 +1,85 @@
+import { spawnSync } from 'node:child_process';
+import { RealPhone } from '../support/RealPhone';
+import { copy } from '../support/withRealPhone';
+
+let phone;
+beforeAll(() => {
+  phone = new RealPhone();
+  phone.write({
+    'DCIM/ñu 写真.JPG': copy(9),
+    'Download/b.jpg': copy(2),
+    'Download/c.part': { sizeBytes: 7 },
+  });
+});
+afterAll(() => phone.close());
+
+function run(command, args, env = {}) {
+  const options = { encoding: 'utf8', env: { ...process.env, ...env } };
+  return spawnSync(
+    process.execPath,
+    ['--import', 'tsx', `desktop/${command}.ts`, ...args],
+    options,
+  );
+}
+
+const timing = bytesRead => ({ ms: expect.any(Number), bytesRead });
+
+test('scan prints one JSON object and deletes nothing, from any folder and in any locale', () => {
+  const { stdout } = run('scan', ['internal'], { INIT_CWD: phone.home, LC_ALL: 'C' });
+  const image = { sizeBytes: 1e6, category: 'duplicateImage', duplicateGroupId: 'group-1' };
+  expect(JSON.parse(stdout)).toEqual({
+    status: 'done',
+    filesChecked: 3,
+    unreadable: 0,
+    items: [
+      {
+        path: 'Download/c.part',
+        sizeBytes: 7,
+        category: 'tempDownload',
+        reason: 'partialDownload',
+        duplicateGroupId: null,
+        keep: false,
+        cautions: [],
+      },
+      { ...image, path: 'Download/b.jpg', reason: 'keptCopy', keep: true, cautions: [] },
+      {
+        ...image,
+        path: 'DCIM/ñu 写真.JPG',
+        reason: 'spareCopy',
+        keep: false,
+        cautions: ['original'],
+      },
+    ],
+    scans: [timing(2e6)],
+  });
+  expect(phone.paths()).toHaveLength(3);
+});
+
+test('scan --limited --repeat lists media, forgets between first scans, and then rescans', () => {
+  const { stdout } = run('scan', [phone.roots[0], '--limited', '--repeat', '2']);
+  expect(JSON.parse(stdout)).toMatchObject({
+    filesChecked: 2,
+    scans: [timing(2e6), timing(2e6)],
+    rescan: timing(0),
+  });
+});
+
+test.each([
+  ['scan', [], /Name one folder/],
+  ['scan', ['no/such'], /"no\/such": no such folder/],
+  ['scan', ['package.json'], /not a folder/],
+  ['scan', ['.', '--repeat', '0'], /--repeat takes a whole number/],
+  ['scan', ['.', '--fast'], /--fast/],
+  ['demo', ['no/such'], /no such folder/],
+  ['demo', ['--port', 'http'], /--port takes a whole number/],
+])('%s %j gets one line and exit status 2', (command, args, message) => {
+  const { status, stdout, stderr } = run(command, args);
+  expect([status, stdout]).toEqual([2, '']);
+  expect(stderr.trim().split('\n')).toEqual([expect.stringMatching(message)]);
+});
+
+test.each(['scan', 'demo'])('%s without a JDK gets one line', command => {
+  const { status, stderr } = run(command, [phone.roots[0]], { PATH: phone.home });
+  expect(status).toBe(1);
+  expect(stderr).toMatch(/^No JDK found[^\n]*\n$/);
+});

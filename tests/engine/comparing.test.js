@@ -1,0 +1,79 @@
+import { createHash } from 'node:crypto';
+import fc from 'fast-check';
+import groupBy from 'lodash/groupBy';
+import { canonical } from '../../bench/fclones';
+import { many, testPathOf } from '../support/Owner';
+import { copy, withRealPhone } from '../support/withRealPhone';
+
+let phone;
+const scanned = withRealPhone(fresh => (phone = fresh));
+
+const groupsOf = owner =>
+  canonical(
+    owner.results.findings.duplicateImage.map(({ kept, items }) =>
+      [kept, ...items].map(testPathOf),
+    ),
+  );
+
+test('the groups are those of SHA-256, wherever two files differ, also from memory', async () => {
+  // Around the ends of the first stretches that the engine reads.
+  const edges = [0, 1, 7, 8, 4095, 4096, 4097, 36863, 36864, 299007, 299008, 561152];
+  const image = fc.record({
+    size: fc.constantFrom(9, 4096, 4097, 561153),
+    changes: fc.array(fc.constantFrom(...edges), { maxLength: 2 }),
+  });
+  const owner = await scanned({});
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(image, { minLength: 2, maxLength: 90, size: 'max' }),
+      async images => {
+        const files = many(
+          images.length,
+          index => `run/${index}.jpg`,
+          index => {
+            const content = Buffer.alloc(images[index].size, 1);
+            for (const offset of images[index].changes) content[offset % content.length] = 2;
+            return { content, sizeBytes: content.length, modifiedMs: ++phone.nowMs };
+          },
+        );
+        phone.write(files);
+        const byHash = groupBy(Object.keys(files), path =>
+          createHash('sha256').update(files[path].content).digest('hex'),
+        );
+        const expected = canonical(Object.values(byHash).filter(group => group.length > 1));
+        expect(groupsOf(await owner.scan())).toEqual(expected);
+        expect(groupsOf(await owner.scan())).toEqual(expected);
+        expect(owner.results.bytesRead).toBe(0);
+        for (const path of Object.keys(files)) phone.remove(path);
+      },
+    ),
+    { seed: 1, numRuns: 25 },
+  );
+});
+
+test('copies are read once, and other files of their size only at the start', async () => {
+  const owner = await scanned({
+    ...many(
+      3,
+      index => `${index}.jpg`,
+      () => copy(5),
+    ),
+    'x.jpg': {},
+    'alone.jpg': { sizeBytes: 5 },
+  });
+  expect(owner.results.bytesRead).toBe(3e6 + 4096);
+});
+
+test('a rescan reads again only where a file is new or changed', async () => {
+  const B = { content: 'B', sizeBytes: 5000 };
+  const owner = await scanned({ 'a1.jpg': copy(5), 'a2.jpg': copy(6), 'b1.jpg': B, 'b2.jpg': B });
+  phone.write({ 'b2.jpg': { ...B, content: 'C', ageDays: 3 }, 'b3.jpg': B });
+  expect(groupsOf(await owner.scan())).toEqual(['a1.jpg\na2.jpg', 'b1.jpg\nb3.jpg']);
+  expect(owner.results.bytesRead).toBe(2 * 5000 + 4096);
+});
+
+test('what was learned is dropped when access changes', async () => {
+  const owner = await scanned({ 'a1.jpg': copy(5), 'a2.jpg': copy(6) });
+  await phone.setAccess({ allFiles: false });
+  expect((await owner.scan()).results.bytesRead).toBe(2e6);
+});

@@ -1,0 +1,103 @@
+import { cancelRequested } from '../../src/hooks/junk/junkSlice';
+import { many, Owner } from '../support/Owner';
+import { RealPhone } from '../support/RealPhone';
+import { copy } from '../support/withRealPhone';
+
+let phone;
+afterEach(() => phone.close());
+
+async function scanWith(javaOptions, files) {
+  phone = new RealPhone(javaOptions);
+  phone.write(files);
+  return (await Owner.of(phone)).scan();
+}
+
+/** An owner who taps Cancel when `shouldCancel` says so of an answer to `method`. */
+async function cancelling(method, shouldCancel) {
+  const answers = [];
+  async function watched(scanId) {
+    const answer = await phone.storage[method](scanId);
+    if (shouldCancel(answer, answers.push(answer))) owner.store.dispatch(cancelRequested());
+    return answer;
+  }
+  const owner = await Owner.of(phone, { storage: { ...phone.storage, [method]: watched } });
+  await owner.scan();
+  return { owner, answers };
+}
+
+test('case 18: inside one folder of 70,000 files, progress moves and Cancel answers at once', async () => {
+  phone = new RealPhone();
+  phone.write(
+    many(
+      70_000,
+      index => `DCIM/${index}.jpg`,
+      () => ({ content: '', sizeBytes: 10, ageDays: 400 }),
+    ),
+  );
+  phone.write({ 'DCIM/.stfolder': {} });
+  let batchesWithFiles = 0;
+  let cancelledAt;
+  const { owner, answers } = await cancelling('nextListing', (batch, number) => {
+    if (batch.names.length > 0 && ++batchesWithFiles === 3) cancelledAt = number;
+    return number === cancelledAt;
+  });
+  expect(answers.slice(cancelledAt).flatMap(batch => batch.names)).toEqual([]);
+  expect(owner.results.status).toBe('cancelled');
+  expect(owner.results.filesChecked).toBeLessThan(70_000);
+  expect(owner.results.findings.duplicateImage).toEqual([]);
+  // Partial results still know of the marker, wherever in the folder it came.
+  expect(new Set(Object.values(owner.rows))).toEqual(new Set(['old personal synced']));
+  expect(owner.state.launch.lastScanAt).toBeNull();
+});
+
+test('case 18: a cancel while comparing keeps the finished groups and no half-compared one', async () => {
+  phone = new RealPhone();
+  const huge = { sizeBytes: 200e9 };
+  phone.write({
+    'a.jpg': copy(5),
+    'b.jpg': copy(6),
+    'x.jpg': copy(5, huge),
+    'y.jpg': copy(6, huge),
+  });
+  const { owner } = await cancelling('nextComparison', batch => batch.groups.length > 0);
+  expect(owner.results.status).toBe('cancelled');
+  expect(owner.rows).toEqual({
+    'a.jpg': 'keptCopy',
+    'b.jpg': 'spareCopy',
+    'x.jpg': 'large personal',
+    'y.jpg': 'large personal',
+  });
+});
+
+test('a folder past 200 levels counts as unreadable, and the limit is named', async () => {
+  const old = { ageDays: 400 };
+  const deepest = `${'d/'.repeat(200)}in.txt`;
+  const owner = await scanWith([], { [deepest]: old, [`${'d/'.repeat(201)}out.txt`]: old });
+  expect(Object.keys(owner.rows)).toEqual([deepest]);
+  expect(owner.results).toMatchObject({
+    status: 'done',
+    unreadable: 1,
+    limits: [{ kind: 'depth', value: 200 }],
+  });
+});
+
+test.each([
+  ['files', 20],
+  ['folders', 10],
+  ['nameBytes', 50],
+])('past the limit of %s the scan ends as incomplete, and names it', async (kind, value) => {
+  const owner = await scanWith(
+    [`-Dlimit.${kind}=${value}`],
+    many(30, index => `f${index}/a.txt`),
+  );
+  expect(owner.results).toMatchObject({ status: 'incomplete', limits: [{ kind, value }] });
+  expect(owner.results.filesChecked).toBeLessThanOrEqual(20);
+});
+
+test('exactly as many files as the limit is a complete scan', async () => {
+  const owner = await scanWith(
+    ['-Dlimit.files=30'],
+    many(30, index => `f${index}/a.txt`),
+  );
+  expect(owner.results).toMatchObject({ status: 'done', filesChecked: 30, limits: [] });
+});

@@ -1,0 +1,122 @@
+import fs from 'node:fs';
+import fc from 'fast-check';
+import sumBy from 'lodash/sumBy';
+import { keepOriginals } from '../../src/hooks/junk/reviewActions';
+import { testPathOf } from '../support/Owner';
+import { withRealPhone } from '../support/withRealPhone';
+
+let phone;
+const scanned = withRealPhone(fresh => (phone = fresh));
+
+const FOLDERS = [
+  'DCIM/Camera',
+  'Download',
+  'Pictures',
+  'Pictures/.thumbnails',
+  'SD/Fotos ñ',
+  'Android/media/chat',
+];
+
+const file = fc.record({
+  folder: fc.constantFrom(...FOLDERS),
+  extension: fc.constantFrom('jpg', 'jpg', 'jpg', 'HEIC', 'part', 'apk', 'pdf'),
+  content: fc.constantFrom('A', 'B', 'C'),
+  sizeBytes: fc.constantFrom(0, 10, 10, 5000, 5000),
+  ageDays: fc.constantFrom(0, 5, 5, 30, 400),
+});
+const step = (...kinds) => fc.record({ kind: fc.constantFrom(...kinds), pick: fc.nat() });
+const round = fc.record({
+  review: fc.array(step('tick', 'tick', 'selectAll', 'selectCautioned', 'swap', 'originals'), {
+    minLength: 3,
+    maxLength: 15,
+  }),
+  changes: fc.array(step('remove', 'rewriteUnnoticed', 'grow', 'touch'), { maxLength: 5 }),
+});
+
+function snapshot() {
+  return new Map(
+    phone.paths().map(path => {
+      const { size, mtimeMs } = fs.statSync(phone.locate(path));
+      return [path, { bytes: fs.readFileSync(phone.locate(path), 'latin1'), size, mtimeMs }];
+    }),
+  );
+}
+
+function reviewStep(owner, { kind, pick }) {
+  const item = owner.items[pick % owner.items.length];
+  if (kind === 'originals') owner.store.dispatch(keepOriginals());
+  else if (kind === 'swap' && item?.keptId != null) owner.keepInstead(testPathOf(item));
+  else if (kind === 'tick' && item) owner.tick(testPathOf(item));
+  else if (kind.startsWith('select')) owner[kind]();
+}
+
+function change({ kind, pick }) {
+  const files = [...snapshot()];
+  if (files.length === 0) return;
+  const [path, { bytes, size, mtimeMs }] = files[pick % files.length];
+  const same = { content: bytes, sizeBytes: size, modifiedMs: mtimeMs };
+  if (kind === 'remove') phone.remove(path);
+  if (kind === 'rewriteUnnoticed') phone.write({ [path]: { ...same, content: `#${pick}` } });
+  if (kind === 'grow') phone.write({ [path]: { ...same, sizeBytes: size + 1 } });
+  if (kind === 'touch') phone.write({ [path]: { ...same, modifiedMs: mtimeMs - 1000 } });
+}
+
+test('only selected files go, no content loses its last copy, and freed bytes are exact', async () => {
+  const seen = new Set();
+  const tree = fc.array(file, { minLength: 8, maxLength: 30, size: 'max' });
+  await fc.assert(
+    fc.asyncProperty(
+      tree,
+      fc.boolean(),
+      fc.array(round, { minLength: 1, maxLength: 3 }),
+      async (files, allFiles, rounds) => {
+        for (const path of phone.paths()) phone.remove(path);
+        await phone.setAccess({ allFiles });
+        const owner = await scanned(
+          Object.fromEntries(
+            files.map((spec, index) => [`${spec.folder}/${index}.${spec.extension}`, spec]),
+          ),
+        );
+        for (const { review, changes } of rounds) {
+          for (const each of review) reviewStep(owner, each);
+          const { selected } = owner;
+          if (selected.length === 0) continue;
+          const duplicates = selected.filter(
+            path => owner.item(path).category === 'duplicateImage',
+          );
+          changes.forEach(change);
+
+          const before = snapshot();
+          const { record, failed } = await owner.delete();
+          const after = snapshot();
+          const gone = [...before.keys()].filter(path => !after.has(path));
+
+          expect(selected).toEqual(expect.arrayContaining(gone));
+          expect(after).toEqual(new Map([...before].filter(([path]) => !gone.includes(path))));
+          // A hidden copy does not count as a survivor.
+          const survivors = [...after]
+            .filter(([path]) => !path.includes('/.'))
+            .map(([, { bytes }]) => bytes);
+          for (const path of gone.filter(each => duplicates.includes(each))) {
+            expect(survivors).toContain(before.get(path).bytes);
+            seen.add('duplicate deleted');
+          }
+          expect(record).toMatchObject({
+            bytesFreed: sumBy(gone, path => before.get(path).size),
+            itemsDeleted: gone.length,
+            itemsFailed: selected.length - gone.length,
+          });
+          for (const outcome of Object.values(failed)) seen.add(outcome);
+        }
+      },
+    ),
+    { seed: 20270105, numRuns: 120 },
+  );
+  expect([...seen].sort()).toEqual([
+    'changed',
+    'duplicate deleted',
+    'keptCopyDifferent',
+    'keptCopyGone',
+    'missing',
+  ]);
+});

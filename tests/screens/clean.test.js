@@ -1,0 +1,226 @@
+import { screen } from '@testing-library/react-native';
+import {
+  button,
+  deleteSelected,
+  expectTexts,
+  openApp,
+  phoneWith,
+  returnToForeground,
+  scanned,
+  settle,
+  tap,
+} from '../support/openApp';
+import { many } from '../support/Owner';
+import { copy } from '../support/withRealPhone';
+
+const PARTS = {
+  'Download/a.part': { sizeBytes: 5e6 },
+  'Download/b.part': { sizeBytes: 4e6 },
+  'Download/c.part': { sizeBytes: 3e6 },
+};
+
+test('check 2: a limited scan shows the banner, lists only media, and says what it did not check', async () => {
+  const phone = phoneWith(
+    { ...PARTS, 'Download/old.mp4': { ageDays: 400 }, 'old.pdf': { ageDays: 400 } },
+    { allFiles: false },
+  );
+  await scanned(phone);
+  expectTexts('Partial coverage', '1 file listed · 1 file checked', 'None found');
+  expect(screen.getAllByText('Not checked: needs All Files Access')).toHaveLength(2);
+  await tap('Grant All Files Access');
+  expect(phone.openedPages).toEqual(['allFiles']);
+  await phone.setAccess({ allFiles: true });
+  await returnToForeground();
+  expectTexts(/scan again to check the rest/);
+});
+
+test('with no access Scan asks for media first, and says so if it is refused', async () => {
+  const phone = phoneWith({ 'a.jpg': {} }, { allFiles: false, media: 'denied' });
+  await scanned(phone);
+  expectTexts('Nothing could be checked');
+  phone.mediaAnswer = { media: 'granted' };
+  await tap('Scan');
+  expectTexts('Nothing to clean', '1 file checked');
+});
+
+test('check 3: nothing is selected at first, and Delete selected is disabled until something is', async () => {
+  await scanned(phoneWith(PARTS));
+  await tap(/^Temporary downloads, 3 files · 12 MB/);
+  expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(3);
+  expect(button('Delete selected')).toBeDisabled();
+  await tap(/^a\.part, Download, 5 MB · .*, Unfinished download$/, 'checkbox');
+  expect(button('Delete selected')).toBeEnabled();
+  await tap(/^Deselect 1/);
+  expect(button('Delete selected')).toBeDisabled();
+});
+
+test('check 4: three files of 12 MB go, and the summary, the Dashboard and History say so', async () => {
+  const phone = phoneWith({ ...PARTS, 'old.pdf': { ageDays: 400, sizeBytes: 988e6 } });
+  await scanned(phone);
+  await tap('Select all: Temporary downloads');
+  await tap('Delete selected');
+  expectTexts('Delete 3 files (12 MB)?', /Deletion is permanent/, 'a.part', 'b.part', 'c.part');
+  await tap('Cancel');
+  expect(phone.paths()).toHaveLength(4);
+
+  await deleteSelected();
+  expect(phone.paths()).toEqual(['old.pdf']);
+  expectTexts('12 MB freed', '3 files deleted');
+  await tap('Done');
+  expectTexts('988 MB to review');
+  await tap('Dashboard', 'tab');
+  expectTexts('12 MB freed', /^Last scan: /);
+  await tap('History');
+  expect(button(/^12 MB freed, .*, 3 files deleted$/)).toBeOnTheScreen();
+});
+
+test('check 5 and case 6: the newer copy is marked keep and has no checkbox, until they are swapped', async () => {
+  const phone = phoneWith({ 'DCIM/Camera/a.jpg': copy(100), 'Download/a (1).jpg': copy(1) });
+  await scanned(phone);
+  await tap(/^Duplicate images, 1 file · 1 MB/);
+  expectTexts('2 identical copies · 1 MB spare', 'Keep', 'Looks like the original');
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName(/^a\.jpg, DCIM\/Camera/);
+  await tap('Open a (1).jpg');
+  expect(phone.openedFiles).toEqual(['Download/a (1).jpg']);
+  await tap(/^Select all/);
+  expectTexts('Select all skipped 1 file with a caution.', '0 selected');
+  expect(screen.queryByRole('button', { name: /^Also select/ })).toBeNull();
+
+  await tap(/^Keep this one instead/);
+  await tap(/^Select all/);
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
+    /^a \(1\)\.jpg, Download/,
+  );
+});
+
+test('check 6: a file that vanished fails with its reason, and the others go', async () => {
+  const phone = phoneWith(PARTS);
+  await scanned(phone);
+  await tap(/^Select all/);
+  phone.remove('Download/b.part');
+  await deleteSelected();
+  expectTexts('8 MB freed', '2 files deleted, 1 failed', 'b.part', 'It was already gone');
+  expect(phone.paths()).toEqual([]);
+});
+
+test('case 11: old photos can be selected in bulk only folder by folder', async () => {
+  await scanned(
+    phoneWith({
+      'Download/vault.kdbx': { sizeBytes: 40e3, ageDays: 400 },
+      ...many(
+        500,
+        index => `DCIM/Camera/${index}.jpg`,
+        () => ({ ageDays: 300 }),
+      ),
+      'Download/old.iso': { sizeBytes: 700e6 },
+    }),
+  );
+  await tap(/^Large or old/);
+  await tap(/^Select all/);
+  expectTexts(
+    /^Select all skipped 501 files/,
+    '1 selected',
+    '100 MB or more, or unchanged for over 180 days',
+  );
+  expect(screen.queryByRole('button', { name: /^Also select/ })).toBeNull();
+  await tap(/^DCIM\/Camera, 500 files · 500 MB/);
+  await tap('Also select 500 files (500 MB): may be personal: DCIM/Camera');
+  await tap('Delete selected');
+  expectTexts('501 large or old files have no other known copy.', /^500 files may be personal/);
+});
+
+test('case 12: the confirm sheet says that other devices may lose a synced file', async () => {
+  await scanned(
+    phoneWith({
+      'DCIM/.stfolder/x': {},
+      'DCIM/Camera/a.jpg': copy(100),
+      'DCIM/Camera/b.jpg': copy(1),
+    }),
+  );
+  await tap(/^Select all/);
+  await tap('Also select 1 file (1 MB): synced to other devices');
+  await tap('Delete selected');
+  expectTexts('1 file is in a synced folder: other devices may lose it too.');
+});
+
+test('a scan shows its progress and keeps the screen on, and Cancel leaves results marked incomplete', async () => {
+  const phone = phoneWith(PARTS);
+  const first = phone.storage.nextListing;
+  let batch;
+  const nextListing = async scanId => {
+    if (!batch) return { ...(batch = await first(scanId)), end: null };
+    await new Promise(resolve => setTimeout(resolve, 50));
+    const isCancelled = (await first(scanId)).names.length === 0;
+    return { ...batch, folders: [], firstId: 3, names: [], end: isCancelled ? batch.end : null };
+  };
+  await scanned(phone, { storage: { ...phone.storage, nextListing } });
+  expectTexts('3 files checked', 'Download');
+  expect(phone.isScreenKeptOn).toBe(true);
+  await tap('Cancel');
+  expectTexts('Incomplete results', '12 MB to review', 'None found before the scan stopped');
+  expect(phone.isScreenKeptOn).toBe(false);
+});
+
+test('a deletion shows its progress, keeps the screen on, and can be stopped', async () => {
+  const phone = phoneWith(PARTS);
+  const continueDeletion = () =>
+    new Promise(resolve => setTimeout(resolve, 1000)).then(phone.storage.continueDeletion);
+  await scanned(phone, { storage: { ...phone.storage, continueDeletion } });
+  await tap(/^Select all/);
+  await deleteSelected();
+  await settle(1000);
+  expectTexts('1 of 3 · 5 MB freed', /^Keep the app open/);
+  expect(phone.isScreenKeptOn).toBe(true);
+  await tap('Stop');
+  await settle(1000);
+  expectTexts('9 MB freed', /1 file was left as it was/);
+  expect(phone.isScreenKeptOn).toBe(false);
+});
+
+test('a failed scan names its cause, and Scan works again', async () => {
+  const phone = phoneWith(PARTS);
+  const nextListing = jest
+    .fn(phone.storage.nextListing)
+    .mockRejectedValueOnce(new Error('Out of memory'));
+  await scanned(phone, { storage: { ...phone.storage, nextListing } });
+  expectTexts('The scanner stopped', 'Out of memory');
+  await tap('Scan');
+  expectTexts('12 MB to review');
+});
+
+test('results cannot be deleted once their access has gone', async () => {
+  const phone = phoneWith(PARTS);
+  await scanned(phone);
+  await tap(/^Select all/);
+  await phone.setAccess({ allFiles: false });
+  await returnToForeground();
+  expectTexts(/can’t be deleted/);
+  expect(button('Delete selected')).toBeDisabled();
+});
+
+test('the summary shares names only when asked, and cuts a long list', async () => {
+  const { shared } = await scanned(
+    phoneWith(many(103, index => `Download/secret/${1000 + index}.part`)),
+  );
+  await tap(/^Select all/);
+  await deleteSelected();
+  await tap('Share report');
+  await tap('Include file names', 'switch');
+  await tap('Share report');
+  expect(shared[0]).toContain('Temporary downloads: 103 files · 103 MB');
+  expect(shared[0]).not.toContain('.part');
+  expect(shared[1]).toMatch(/- 1000\.part\n[^]*- 1099\.part\nand 3 more$/);
+  expect(shared[1]).not.toContain('secret');
+});
+
+test('before a scan, Clean says what it will look for', async () => {
+  await openApp(phoneWith());
+  await tap('Free up space');
+  expectTexts(
+    'Find files you may not need',
+    'Temporary downloads',
+    'Old installers',
+    'Duplicate images',
+    'Large or old',
+  );
+});

@@ -1,0 +1,94 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join, relative } from 'node:path';
+import { fileState, FULL_ACCESS, wholeSecondNow } from 'storage-module/testing/TestPhone';
+import { desktopStorage, noSystem } from '../../desktop/engine/desktopStorage';
+import { EngineClient } from '../../desktop/engine/EngineClient';
+import { spawnEngine } from '../../desktop/engine/spawnEngine';
+import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
+
+const NOBODY = 65534;
+
+/** A `TestPhone` of real files and the real engine. */
+export class RealPhone {
+  dialogs = [];
+  answerDialog = () => true;
+  nowMs = wholeSecondNow();
+  home = fs.realpathSync(fs.mkdtempSync(join(tmpdir(), 'cleaner-test-')));
+  roots = [join(this.home, 'internal'), join(this.home, 'SD')];
+  #openFolders = new Set([tmpdir(), dirname(this.home)]);
+
+  constructor(javaOptions = []) {
+    for (const root of this.roots) {
+      fs.mkdirSync(root);
+      this.#open(root);
+    }
+    // Root ignores permission bits, so nothing could be refused.
+    const uid = process.getuid() === 0 ? NOBODY : undefined;
+    this.engine = new EngineClient({
+      connect: events =>
+        spawnEngine({ jar: process.env.ENGINE_JAR, roots: this.roots, uid, javaOptions }, events),
+      access: FULL_ACCESS,
+      confirmDeletion: async count => this.answerDialog(this.dialogs.push(count) - 1),
+      onStopped: () => 'The engine stopped',
+    });
+    this.storage = desktopStorage(this.engine, noSystem);
+  }
+
+  locate(path) {
+    return join(this.home, path.startsWith('SD/') ? '' : 'internal', path);
+  }
+
+  write(files) {
+    for (const [path, spec] of Object.entries(files)) {
+      const { content, sizeBytes, modifiedMs } = fileState(path, spec, this.nowMs);
+      writeSparseFile(this.locate(path), content, sizeBytes, modifiedMs);
+      this.#open(dirname(this.locate(path)));
+    }
+  }
+
+  remove(path) {
+    fs.rmSync(this.locate(path), { recursive: true });
+  }
+
+  paths() {
+    return fs
+      .readdirSync(this.home, { recursive: true, withFileTypes: true })
+      .filter(entry => entry.isFile())
+      .map(entry => relative(this.home, join(entry.parentPath, entry.name)))
+      .filter(path => /^(internal|SD)\//.test(path))
+      .map(path => path.replace(/^internal\//, ''))
+      .sort();
+  }
+
+  protect(folder) {
+    fs.chmodSync(this.locate(folder), 0o555);
+  }
+
+  ejectCard() {
+    fs.renameSync(join(this.home, 'SD'), join(this.home, 'ejected'));
+  }
+
+  async setAccess(change) {
+    await this.engine.setAccess(change);
+  }
+
+  restartEngine() {
+    this.engine.close();
+  }
+
+  close() {
+    this.engine.close();
+    execFileSync('chmod', ['-R', 'u+rwX', this.home]);
+    fs.rmSync(this.home, { recursive: true });
+  }
+
+  /** Lets the engine's user delete in a folder. */
+  #open(folder) {
+    if (this.#openFolders.has(folder)) return;
+    fs.chmodSync(folder, 0o777);
+    this.#openFolders.add(folder);
+    this.#open(dirname(folder));
+  }
+}
