@@ -102,6 +102,10 @@ for (const locale of ['en', 'es']) {
         await app.tap(t.clean.scan);
         await app.tap(system.allow);
         await check('scanning', t.clean.progress.comparing);
+        app.signalEngine('KILL');
+        await check('failed', t.clean.failed.title);
+        await app.tap(t.clean.scan);
+        await app.sees(t.clean.progress.comparing);
         await app.tap(t.common.cancel);
         await check('incomplete', t.results.incomplete);
         fs.rmSync(join(demo.root, 'x'), { recursive: true });
@@ -117,7 +121,9 @@ for (const locale of ['en', 'es']) {
         await app.tap(t.select.delete);
         await check('confirm', t.deletion.permanent);
         fs.rmSync(join(demo.root, 'Download/invoice.pdf'));
+        app.signalEngine('STOP');
         await app.tap(t.deletion.confirm);
+        await check('deleting', t.deletion.keepOpen).finally(() => app.signalEngine('CONT'));
         await check('summary', t.report.shareReport);
         await app.tap(t.common.done);
         await app.tab(t.dashboard.title);

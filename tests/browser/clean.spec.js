@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { startDemo } from '../../bench/startDemo';
@@ -11,10 +10,6 @@ const PARTS = {
   'Download/c.part': { sizeBytes: 3e6 },
 };
 const picture = ageDays => ({ content: drawLandscape(1), ageDays });
-
-function killEngine(demo) {
-  execFileSync('pkill', ['-KILL', '-P', String(demo.pid), 'java']);
-}
 
 test('checks 3, 4, 11 and 12: 12 MB of real files go, and the cleanup outlives a reload', async ({
   app,
@@ -148,11 +143,11 @@ test('a long list scrolls to its end, and survives a screen pushed over it', asy
   await expect(page.getByRole('checkbox', { name: /^2499\.part/ })).toBeVisible();
 });
 
-test('when the engine dies the screen says so, and Scan works again', async ({ app, demo }) => {
+test('when the engine dies the screen says so, and Scan works again', async ({ app }) => {
   const endless = { content: 'A', sizeBytes: 500e9 };
   await app.scan({ ...PARTS, 'x.jpg': endless, 'y.jpg': endless });
   await app.sees('Comparing images');
-  killEngine(demo);
+  app.signalEngine('KILL');
   await app.sees('The scanner stopped');
   await app.tap('Scan');
   await app.sees('Comparing images');
@@ -160,7 +155,7 @@ test('when the engine dies the screen says so, and Scan works again', async ({ a
   await app.sees('Incomplete results');
 
   await app.tap(/^Select all: Temporary/);
-  killEngine(demo);
+  app.signalEngine('KILL');
   await app.sees('The engine stopped unexpectedly.');
   await app.deleteSelected();
   await app.sees('from an earlier scan');

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -41,6 +42,7 @@ export const test = base.extend({
       tap: name => button(name).click(),
       tab: name => page.getByRole('tab', { name }).click(),
       sees: text => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+      signalEngine: signal => execFileSync('pkill', [`-${signal}`, '-P', String(demo.pid), 'java']),
       names: folder => fs.readdirSync(join(demo.root, folder)).sort(),
       write(files) {
         for (const [path, spec] of Object.entries(files)) {

@@ -29,7 +29,7 @@ export function planDeletion(results: ScanResults, selection: Selection): Deleti
   return {
     scanId: results.scanId,
     items,
-    bytes: sumBy(items, item => item.sizeBytes),
+    bytes: sumBy(Object.values(selection.totals), 'bytes'),
     cautions: cautions.filter(({ count }) => count > 0),
     onlyCopyCount: selection.totals.largeOrOld.count,
     isLimited: !results.access.allFiles,

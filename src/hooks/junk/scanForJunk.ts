@@ -4,6 +4,7 @@ import { hasAnyAccess } from '../permissions/accessRules';
 import { askForMediaAccess, readAccess } from '../permissions/permissionsSlice';
 import type { AppThunk, RootState } from '../store/createStore';
 import { messageOf } from '../store/messageOf';
+import { nextTask } from './createPacer';
 import {
   accessRefused,
   engineFailed,
@@ -49,6 +50,8 @@ export function scanForJunk(): AppThunk<Promise<void>> {
           return state.phase === 'scanning' && state.isCancelling;
         },
       });
+      // Drawing the results is a long task by itself.
+      await nextTask();
       dispatch(scanEnded(results));
       if (results.status !== 'cancelled') dispatch(scanFinished(new Date(now()).toISOString()));
     } catch (error) {

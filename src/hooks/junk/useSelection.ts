@@ -1,13 +1,11 @@
 import sumBy from 'lodash/sumBy';
-import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { RootState } from '../store/createStore';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import * as review from './reviewActions';
-import { listCautions, type Caution } from './rules/cautions';
-import { itemsWhere, type Section, type Tally } from './rules/Findings';
+import { type Section, type Tally } from './rules/Findings';
 import { CATEGORIES, type Category, type JunkItem } from './rules/JunkItem';
-import { isCautioned, isPlain, isSelected, type Selection } from './rules/Selection';
+import { isSelected, type Selection } from './rules/Selection';
 
 function selectSelection({ junk }: RootState): Selection | null {
   return junk.phase === 'review' ? junk.selection : null;
@@ -49,12 +47,7 @@ export function useRowSelection(item: JunkItem): RowSelection {
   };
 }
 
-export interface BulkSelection {
-  /** Rows that "Select all" leaves out. */
-  skippedCount: number;
-  /** Those of them that the second button takes. */
-  cautioned: Tally & { cautions: Caution[] };
-  originalCount: number;
+interface BulkSelection {
   selectAll(): void;
   selectCautioned(): void;
   clear(): void;
@@ -63,21 +56,10 @@ export interface BulkSelection {
 
 export function useBulkSelection(sections: readonly Section[]): BulkSelection {
   const dispatch = useAppDispatch();
-  return useMemo(() => {
-    const skipped = itemsWhere(sections, item => !isPlain(item));
-    const cautioned = skipped.filter(isCautioned);
-    return {
-      skippedCount: skipped.length,
-      cautioned: {
-        count: cautioned.length,
-        bytes: sumBy(cautioned, item => item.sizeBytes),
-        cautions: listCautions(cautioned.reduce((all, item) => all | item.cautions, 0)),
-      },
-      originalCount: skipped.length - cautioned.length,
-      selectAll: () => dispatch(review.selectAll(sections)),
-      selectCautioned: () => dispatch(review.selectCautioned(sections)),
-      clear: () => dispatch(review.clearTicks(sections)),
-      keepOriginals: () => dispatch(review.keepOriginals()),
-    };
-  }, [dispatch, sections]);
+  return {
+    selectAll: () => dispatch(review.selectAll(sections)),
+    selectCautioned: () => dispatch(review.selectCautioned(sections)),
+    clear: () => dispatch(review.clearTicks(sections)),
+    keepOriginals: () => dispatch(review.keepOriginals()),
+  };
 }

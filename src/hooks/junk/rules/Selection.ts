@@ -1,5 +1,5 @@
-import { hasCaution } from './cautions';
-import { byCategory, type Tally } from './Findings';
+import { hasCaution, listCautions, type Caution } from './cautions';
+import { byCategory, type Section, type Tally } from './Findings';
 import type { Category, JunkItem } from './JunkItem';
 
 export interface Selection {
@@ -43,4 +43,26 @@ export function isPlain(item: JunkItem): boolean {
 /** What the second button takes. An original can only be ticked by hand. */
 export function isCautioned(item: JunkItem): boolean {
   return item.cautions !== 0 && !hasCaution(item.cautions, 'original');
+}
+
+/** The rows that "Select all" leaves out. */
+export interface Skipped {
+  cautioned: Tally & { cautions: Caution[] };
+  originalCount: number;
+}
+
+export function skippedIn(sections: readonly Section[]): Skipped {
+  let [count, bytes, cautions, originalCount] = [0, 0, 0, 0];
+  for (const { items } of sections) {
+    items.forEach(item => {
+      if (isCautioned(item)) {
+        count++;
+        bytes += item.sizeBytes;
+        cautions |= item.cautions;
+      } else if (!isPlain(item)) {
+        originalCount++;
+      }
+    });
+  }
+  return { cautioned: { count, bytes, cautions: listCautions(cautions) }, originalCount };
 }

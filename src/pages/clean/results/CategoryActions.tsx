@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { layout } from '../../../components/layout';
-import { Notice } from '../../../components/Notice';
 import { space } from '../../../components/theme';
 import type { Section } from '../../../hooks/junk/rules/Findings';
 import type { Category } from '../../../hooks/junk/rules/JunkItem';
 import { useBulkSelection, useSelectedTotal } from '../../../hooks/junk/useSelection';
-import { CautionedButton } from './CautionedButton';
+import { SkippedRows } from './SkippedRows';
 
 interface Props {
   category: Category;
@@ -22,8 +21,7 @@ export function CategoryActions({ category, sections, isOpen }: Props): ReactEle
   const selected = useSelectedTotal(category);
   // Holds the category, not a flag, because the list reuses this component for other categories.
   const [selectedAllIn, setSelectedAllIn] = useState<Category | null>(null);
-  const didSkip = selectedAllIn === category && bulk.skippedCount > 0;
-  const isLargeOrOld = category === 'largeOrOld';
+  const didSelectAll = selectedAllIn === category;
   const subject = t(`category.${category}.title`);
 
   function selectAll(): void {
@@ -57,27 +55,8 @@ export function CategoryActions({ category, sections, isOpen }: Props): ReactEle
           />
         )}
       </View>
-      {(didSkip || isOpen) && (
-        <View style={styles.extras}>
-          {didSkip && (
-            <Notice
-              tone="caution"
-              text={t(isLargeOrOld ? 'select.skippedInFolders' : 'select.skipped', {
-                count: bulk.skippedCount,
-              })}
-            />
-          )}
-          {/* For large or old files this button is per folder: no two taps may take every old photo. */}
-          {!isLargeOrOld && <CautionedButton bulk={bulk} />}
-          {bulk.originalCount > 0 && (
-            <Button
-              kind="tonal"
-              icon="swap-horizontal"
-              label={t('select.keepOriginals')}
-              onPress={bulk.keepOriginals}
-            />
-          )}
-        </View>
+      {(didSelectAll || isOpen) && (
+        <SkippedRows category={category} sections={sections} didSelectAll={didSelectAll} />
       )}
     </>
   );
@@ -85,5 +64,4 @@ export function CategoryActions({ category, sections, isOpen }: Props): ReactEle
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: space.xs },
-  extras: { paddingHorizontal: space.lg, paddingBottom: space.xs, gap: space.sm },
 });

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import type { BulkSelection } from '../../../hooks/junk/useSelection';
+import type { Skipped } from '../../../hooks/junk/rules/Selection';
 import { useFormat } from '../../../hooks/language/useFormat';
 
 interface Props {
-  bulk: BulkSelection;
+  cautioned: Skipped['cautioned'];
+  onPress(): void;
   subject?: string;
 }
 
 /** Selects what "Select all" leaves out, and names its count, size and cautions. */
-export function CautionedButton({ bulk, subject }: Props): ReactElement | null {
+export function CautionedButton({ cautioned, onPress, subject }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { count, bytes, cautions } = bulk.cautioned;
+  const { count, bytes, cautions } = cautioned;
   if (count === 0) return null;
   const label = t('select.cautioned', {
     count,
@@ -21,12 +22,6 @@ export function CautionedButton({ bulk, subject }: Props): ReactElement | null {
     cautions: cautions.map(caution => t(`caution.${caution}.short`)).join(', '),
   });
   return (
-    <Button
-      kind="tonal"
-      icon="alert-outline"
-      label={label}
-      subject={subject}
-      onPress={bulk.selectCautioned}
-    />
+    <Button kind="tonal" icon="alert-outline" label={label} subject={subject} onPress={onPress} />
   );
 }

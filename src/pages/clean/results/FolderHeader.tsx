@@ -8,6 +8,7 @@ import { layout } from '../../../components/layout';
 import { space, useAppTheme } from '../../../components/theme';
 import { Line, Note } from '../../../components/Typography';
 import { totalOf, type Section } from '../../../hooks/junk/rules/Findings';
+import { skippedIn } from '../../../hooks/junk/rules/Selection';
 import { useBulkSelection, useSelectedCountIn } from '../../../hooks/junk/useSelection';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { CautionedButton } from './CautionedButton';
@@ -21,10 +22,11 @@ interface ActionsProps {
 
 function FolderActions({ section, name, selectedCount }: ActionsProps): ReactElement {
   const { t } = useTranslation();
-  const bulk = useBulkSelection(useMemo(() => [section], [section]));
+  const bulk = useBulkSelection([section]);
+  const { cautioned } = useMemo(() => skippedIn([section]), [section]);
   return (
     <View style={styles.actions}>
-      <CautionedButton bulk={bulk} subject={name} />
+      <CautionedButton cautioned={cautioned} onPress={bulk.selectCautioned} subject={name} />
       {/* Always there: if it came with the first tick, the rows would move under the finger. */}
       <Button
         kind="text"
@@ -49,7 +51,8 @@ export function FolderHeader({
   const name = format.folder(section.items[0].folder);
   const summary = [
     format.tally(totalOf([section])),
-    ...(selectedCount > 0 ? [t('select.count', { count: selectedCount })] : []),
+    // Not above open rows, which would move if it made the line wrap.
+    ...(selectedCount > 0 && !isOpen ? [t('select.count', { count: selectedCount })] : []),
   ].join(' · ');
   return (
     <View style={{ backgroundColor: colors.surface }}>

@@ -71,6 +71,7 @@ export function Results({ results }: { results: ScanResults }): ReactElement {
           keyExtractor={keyOf}
           getItemType={typeOf}
           onEndReached={() => setLimit(entries.length + ENTRIES_PER_STEP)}
+          drawDistance={200}
           onEndReachedThreshold={4}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
