@@ -1,6 +1,6 @@
 import { StandInPhone } from 'storage-module/testing/StandInPhone';
 import { settingsChanged } from '../../src/hooks/settings/settingsSlice';
-import { Owner } from '../support/Owner';
+import { many, Owner } from '../support/Owner';
 import { copy } from '../support/withRealPhone';
 
 async function rowsOf(files, settings = {}) {
@@ -60,6 +60,11 @@ test.each([
   ['the camera’s on a tie', { 'A/a.jpg': copy(5), 'dcim/z.CR3': copy(5) }, 'dcim/z.CR3'],
   ['the first by path on a tie', { 'b/a.avif': copy(5), 'a/z.webp': copy(5) }, 'a/z.webp'],
   [
+    'the first by path in nested folders',
+    { 'a/z.jpg': copy(5), 'a/b/c.jpg': copy(5) },
+    'a/b/c.jpg',
+  ],
+  [
     'one with a date before one from the future',
     { 'a.jpg': copy(-2), 'b.heic': copy(900) },
     'b.heic',
@@ -84,4 +89,14 @@ test('rows are largest first, within folders that are largest first', async () =
   const old = sizeBytes => ({ sizeBytes, ageDays: 400 });
   const rows = await rowsOf({ 'a/1': old(5), 'b/1': old(3), 'b/2': old(4), 'b/0': old(3) });
   expect(Object.keys(rows)).toEqual(['b/2', 'b/0', 'b/1', 'a/1']);
+});
+
+test('a folder of more rows than one slice sorts is still largest first', async () => {
+  const files = many(
+    9001,
+    index => `a/${index}`,
+    index => ({ sizeBytes: 1 + ((index * 7919) % 9001), ageDays: 400 }),
+  );
+  const sizes = Object.keys(await rowsOf(files)).map(path => files[path].sizeBytes);
+  expect(sizes).toEqual(Array.from({ length: 9001 }, (_, index) => 9001 - index));
 });

@@ -2,10 +2,23 @@ import type { InstallerVersions } from 'storage-module';
 import { cautionsOfPlace } from './rules/cautions';
 import { asInstaller, asLargeOrOld, asTempDownload, kindOf } from './rules/classify';
 import type { Criteria } from './rules/Criteria';
-import { duplicateGroup } from './rules/duplicateGroups';
-import { findingsOf, sectionOf, type Findings, type Section } from './rules/Findings';
+import { bestKeptFirst, duplicateGroup } from './rules/duplicateGroups';
+import {
+  byCategory,
+  largestSectionFirst,
+  sectionOf,
+  type Findings,
+  type Section,
+} from './rules/Findings';
 import type { Folder } from './rules/Folder';
-import { largestFirst, type Category, type JunkItem, type ScannedFile } from './rules/JunkItem';
+import {
+  CATEGORIES,
+  largestFirst,
+  type Category,
+  type JunkItem,
+  type ScannedFile,
+} from './rules/JunkItem';
+import type { Pacer } from './Pacer';
 
 /** Gives each file of a scan at most one row. */
 export class FindingsBuilder {
@@ -13,12 +26,13 @@ export class FindingsBuilder {
   readonly installers: ScannedFile[] = [];
   /** The rows of each section: by folder for large or old files, otherwise by category. */
   private readonly rows = new Map<Folder | Category, JunkItem[]>();
-  private readonly groups: Section[] = [];
+  private readonly sections = byCategory((): Section[] => []);
   private readonly groupedIds = new Set<number>();
 
   constructor(
     private readonly criteria: Criteria,
     private readonly locationsHidden: boolean,
+    private readonly pacer: Pacer,
   ) {}
 
   /** Returns the ids of the images that may join a duplicate group. */
@@ -38,32 +52,37 @@ export class FindingsBuilder {
     this.addRow(asInstaller(file, versions, this.criteria));
   }
 
-  addDuplicates(copies: ScannedFile[]): void {
-    for (const copy of copies) this.groupedIds.add(copy.id);
-    const id = `group-${this.groups.length + 1}`;
-    this.groups.push(...duplicateGroup(id, copies, this.locationsHidden));
+  async addDuplicates(groups: ScannedFile[][]): Promise<void> {
+    const { duplicateImage } = this.sections;
+    await this.pacer.sortEach(groups, bestKeptFirst);
+    await this.pacer.forEach(groups, copies => {
+      copies.forEach(copy => this.groupedIds.add(copy.id));
+      const id = `group-${duplicateImage.length + 1}`;
+      duplicateImage.push(...duplicateGroup(id, copies, this.locationsHidden));
+    });
   }
 
-  /** Call once, when all rows are in and the synced folders are known. */
-  async arrangeRows(pace: () => Promise<void>): Promise<void> {
-    for (const items of this.rows.values()) {
+  /** Call when all rows are in. It can run while the engine still compares. */
+  sortRows(): Promise<void> {
+    return this.pacer.sortEach([...this.rows.values()], largestFirst);
+  }
+
+  /** Call once, when the duplicates and the synced folders are known. */
+  async build(): Promise<Findings> {
+    await this.pacer.forEach([...this.rows], ([key, rows]) => {
+      // A copy's row is in its group, and a kept copy must not be offered as large or old.
+      const items = rows.filter(item => !this.groupedIds.has(item.id));
       items.forEach(item => {
         item.cautions |= cautionsOfPlace(item.folder);
       });
-      items.sort(largestFirst);
-      await pace();
-    }
-  }
-
-  async build(pace: () => Promise<void>): Promise<Findings> {
-    const sections = [...this.groups];
-    for (const [key, items] of this.rows) {
-      // A copy's row is in its group, and a kept copy must not be offered as large or old.
-      const ungrouped = items.filter(item => !this.groupedIds.has(item.id));
-      sections.push(...sectionOf(typeof key === 'string' ? key : `folder-${key.id}`, ungrouped));
-      await pace();
-    }
-    return findingsOf(category => sections.filter(({ items }) => items[0].category === category));
+      if (typeof key === 'string') this.sections[key].push(...sectionOf(key, items));
+      else this.sections.largeOrOld.push(...sectionOf(`folder-${key.id}`, items));
+    });
+    await this.pacer.sortEach(
+      CATEGORIES.map(category => this.sections[category]),
+      largestSectionFirst,
+    );
+    return this.sections;
   }
 
   private addRow(item: JunkItem | null): void {

@@ -5,9 +5,9 @@ import type {
   ListingEnd,
   StorageModule,
 } from 'storage-module';
-import { createPacer } from './createPacer';
 import { FindingsBuilder } from './FindingsBuilder';
 import { Listing } from './Listing';
+import { Pacer } from './Pacer';
 import { criteriaAt, type Thresholds } from './rules/Criteria';
 import type { Findings } from './rules/Findings';
 import { LISTING_RULES, type Folder } from './rules/Folder';
@@ -46,8 +46,8 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
   const { scanId, access, volumes } = await storage.startScan(LISTING_RULES);
   const criteria = criteriaAt(request.nowMs, thresholds);
   const listing = new Listing(volumes, criteria);
-  const builder = new FindingsBuilder(criteria, !access.allFiles && !access.photoLocations);
-  const pace = createPacer();
+  const pacer = new Pacer();
+  const builder = new FindingsBuilder(criteria, !access.allFiles && !access.photoLocations, pacer);
   let cancelled = false;
 
   async function passOnCancel(): Promise<void> {
@@ -65,7 +65,7 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
       const added = storage.addCandidates(scanId, builder.addFiles(files));
       const folder = files.at(-1)?.folder;
       if (folder) onProgress({ filesChecked: listing.fileCount, folder, compared: null });
-      const [following] = await Promise.all([next, added, pace()]);
+      const [following] = await Promise.all([next, added, pacer.pace()]);
       if (batch.end) return batch.end;
       batch = following;
     }
@@ -74,11 +74,11 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
   async function compare(): Promise<ComparisonBatch> {
     for (;;) {
       const batch = await storage.nextComparison(scanId);
-      for (const ids of batch.groups) builder.addDuplicates(ids.map(id => listing.file(id)));
+      await builder.addDuplicates(batch.groups.map(ids => ids.map(id => listing.file(id))));
       if (batch.done) return batch;
       const compared = batch.bytesTotal === 0 ? 0 : batch.bytesSettled / batch.bytesTotal;
       onProgress({ filesChecked: listing.fileCount, folder: null, compared });
-      await Promise.all([passOnCancel(), pace()]);
+      await passOnCancel();
     }
   }
 
@@ -89,7 +89,7 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
       if (cancelled) break;
       builder.addInstaller(file, await storage.readInstaller(scanId, file.id));
     }
-    await builder.arrangeRows(pace);
+    await builder.sortRows();
   }
 
   try {
@@ -106,7 +106,7 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
       unreadable: end.unreadable + comparison.unreadable,
       bytesRead: comparison.bytesRead,
       limits: end.limits,
-      findings: await builder.build(pace),
+      findings: await builder.build(),
     };
   } catch (error) {
     // The engine may be what failed, and then there is nothing left to stop.

@@ -4,7 +4,7 @@ import { hasAnyAccess } from '../permissions/accessRules';
 import { askForMediaAccess, readAccess } from '../permissions/permissionsSlice';
 import type { AppThunk, RootState } from '../store/createStore';
 import { messageOf } from '../store/messageOf';
-import { nextTask } from './createPacer';
+import { nextTask } from './Pacer';
 import {
   accessRefused,
   engineFailed,

@@ -30,19 +30,17 @@ export function sectionOf(id: string, items: JunkItem[], kept: JunkItem | null =
   return [{ id, items: items as [JunkItem, ...JunkItem[]], bytes, kept }];
 }
 
-/** Puts each category's sections in order. */
-export function findingsOf(sectionsOf: (category: Category) => readonly Section[]): Findings {
-  return byCategory(category => [...sectionsOf(category)].sort(largestSectionFirst));
-}
-
 /** Duplicate groups go by the size of their rows, folders by their total. */
-function largestSectionFirst(a: Section, b: Section): number {
-  const sizeOf = (section: Section): number => section.kept?.sizeBytes ?? section.bytes;
-  return sizeOf(b) - sizeOf(a) || byPath(a.kept ?? a.items[0], b.kept ?? b.items[0]);
+export function largestSectionFirst(a: Section, b: Section): number {
+  return (
+    (b.kept?.sizeBytes ?? b.bytes) - (a.kept?.sizeBytes ?? a.bytes) ||
+    byPath(a.kept ?? a.items[0], b.kept ?? b.items[0])
+  );
 }
 
+/** The sections that are left keep their places. */
 export function withoutItems(findings: Findings, ids: ReadonlySet<number>): Findings {
-  return findingsOf(category =>
+  return byCategory(category =>
     findings[category].flatMap(section => {
       const left = section.items.filter(item => !ids.has(item.id));
       return left.length === section.items.length

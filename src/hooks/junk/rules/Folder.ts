@@ -15,6 +15,8 @@ export interface Folder {
   readonly volume: Volume;
   /** Below the volume; empty for its root. */
   readonly path: string;
+  /** The absolute path, ending in a slash. */
+  readonly prefix: string;
   /** The top-level folder that it lies in, where that matters. */
   readonly area: 'download' | 'camera' | 'android' | 'appMedia' | 'other';
   readonly isExcluded: boolean;
@@ -36,6 +38,7 @@ export function rootFolder(id: number, volume: Volume): Folder {
     parent: null,
     volume,
     path: '',
+    prefix: `${volume.root}/`,
     area: 'other',
     isExcluded: false,
     isCache: false,
@@ -51,6 +54,7 @@ export function childFolder(id: number, parent: Folder, name: string): Folder {
     parent,
     volume: parent.volume,
     path,
+    prefix: `${parent.prefix}${name}/`,
     area: areaBelow(parent, lowerName),
     isExcluded: parent.isExcluded || LISTING_RULES.skipFolders.test(path),
     isCache: parent.isCache || lowerName === 'cache',

@@ -52,14 +52,21 @@ export function pathOf({ folder, name }: ScannedFile): string {
 }
 
 export function absolutePathOf(file: ScannedFile): string {
-  return `${file.folder.volume.root}/${pathOf(file)}`;
+  return file.folder.prefix + file.name;
 }
 
 /** Compares code units, since `localeCompare` is very slow on Hermes. */
+function byText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
+
 export function byPath(a: ScannedFile, b: ScannedFile): number {
-  const [first, second] =
-    a.folder === b.folder ? [a.name, b.name] : [absolutePathOf(a), absolutePathOf(b)];
-  return first < second ? -1 : Number(first > second);
+  if (a.folder === b.folder) return byText(a.name, b.name);
+  const [first, second] = [a.folder.prefix, b.folder.prefix];
+  // The names count only if one folder lies within the other, and joining strings is the slow part.
+  const isNested =
+    first.length < second.length ? second.startsWith(first) : first.startsWith(second);
+  return isNested ? byText(first + a.name, second + b.name) : byText(first, second);
 }
 
 export function largestFirst(a: ScannedFile, b: ScannedFile): number {

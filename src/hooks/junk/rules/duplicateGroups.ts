@@ -8,7 +8,7 @@ const isCamera = (file: ScannedFile): boolean => file.folder.area === 'camera';
 const isFleeting = (file: ScannedFile): boolean =>
   file.folder.area === 'appMedia' || file.folder.isCache;
 
-function bestKeptFirst(a: ScannedFile, b: ScannedFile): number {
+export function bestKeptFirst(a: ScannedFile, b: ScannedFile): number {
   return (
     (b.modifiedMs ?? 0) - (a.modifiedMs ?? 0) ||
     Number(isCamera(b)) - Number(isCamera(a)) ||
@@ -30,18 +30,17 @@ function originalCaution(spare: ScannedFile, kept: ScannedFile): number {
   return isOriginal ? CAUTION.original : 0;
 }
 
-/** Identical images as a section. Without `keptId` the newest is kept. */
+/** Identical images as a section. Without `keptId` the first is kept. */
 export function duplicateGroup(
   id: string,
   copies: readonly ScannedFile[],
   locationsHidden: boolean,
   keptId?: number,
 ): Section[] {
-  const ordered = [...copies].sort(bestKeptFirst);
-  const kept = ordered.find(copy => copy.id === keptId) ?? ordered[0];
+  const kept = copies.find(copy => copy.id === keptId) ?? copies[0];
   if (!kept) return [];
   const location = locationsHidden ? CAUTION.location : 0;
-  const spares = ordered
+  const spares = copies
     .filter(copy => copy !== kept)
     .map(copy => {
       const cautions = cautionsOfPlace(copy.folder) | originalCaution(copy, kept) | location;

@@ -1,0 +1,43 @@
+# Builds the release APK, signed with a throwaway debug key. This workflow has not been run yet.
+name: Android APK
+
+on:
+  workflow_dispatch:
+  pull_request:
+  push:
+    branches: [main]
+
+permissions:
+  contents: read
+
+jobs:
+  apk:
+    runs-on: ubuntu-24.04
+    timeout-minutes: 60
+    steps:
+      - uses: actions/checkout@v5
+      - uses: actions/setup-node@v5
+        with:
+          node-version: 20
+          cache: npm
+      - uses: actions/setup-java@v5
+        with:
+          distribution: temurin
+          java-version: 17
+          cache: gradle
+      - run: npm ci
+      - name: Build
+        working-directory: android
+        run: ./gradlew assembleRelease -PreactNativeArchitectures=arm64-v8a,armeabi-v7a
+      - name: Check that no library added a permission
+        run: |
+          "$ANDROID_HOME/build-tools/36.0.0/aapt2" dump permissions \
+            android/app/build/outputs/apk/release/app-release.apk | tee permissions.txt
+          if grep -o 'android\.permission\.[A-Z_]*' permissions.txt | grep -vE 'EXTERNAL_STORAGE$|READ_MEDIA_|MEDIA_LOCATION$'; then
+            exit 1
+          fi
+      - uses: actions/upload-artifact@v4
+        with:
+          name: storage-cleaner-apk
+          path: android/app/build/outputs/apk/release/app-release.apk
+          if-no-files-found: error
