@@ -31,6 +31,7 @@ export function askSimulated(question: string): Promise<boolean | null> {
   return show(answer => (
     <Sheet label={text('simulated')} onDismiss={() => answer(null)}>
       <ScrollBody
+        isInSheet
         footer={
           <>
             <Button label={text('allow')} onPress={() => answer(true)} />
@@ -52,6 +53,7 @@ function ShareSheet({ report, onClose }: { report: string; onClose(): void }): R
   return (
     <Sheet label={text('share')} onDismiss={onClose}>
       <ScrollBody
+        isInSheet
         footer={
           <>
             <Button

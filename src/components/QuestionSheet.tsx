@@ -18,6 +18,7 @@ export function QuestionSheet(props: Props): ReactElement {
   return (
     <Sheet label={props.title} onDismiss={props.onCancel}>
       <ScrollBody
+        isInSheet
         footer={
           <>
             <Button kind="danger" label={props.confirmLabel} onPress={props.onConfirm} />

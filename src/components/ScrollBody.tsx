@@ -1,18 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { layout } from './layout';
 import { space } from './theme';
 
 interface Props {
   children: ReactNode;
   /** The main actions. They stay in view below the content. */
   footer?: ReactNode;
+  isInSheet?: boolean;
 }
 
-export function ScrollBody({ children, footer }: Props): ReactElement {
+export function ScrollBody({ children, footer, isInSheet }: Props): ReactElement {
   return (
     <>
       <ScrollView
         tabIndex={0}
+        style={isInSheet && layout.snug}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

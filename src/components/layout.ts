@@ -15,6 +15,8 @@ export const layout = StyleSheet.create({
   stack: { gap: space.md },
   tightStack: { gap: space.xs },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  /** On Android, a scrolling view without this stretches its sheet to the full height. */
+  snug: { flexGrow: 0 },
   shrink: { flexShrink: 1 },
   centredText: { textAlign: 'center' },
 });

@@ -68,6 +68,8 @@ export function deleteSelected(): AppThunk<Promise<void>> {
         });
         record = withOutcomes(record, deleted.slice(deletedBefore), failures.length, now());
         if (ids.length > 0) dispatch(cleanupRecorded(record));
+        // redux-persist writes from a timer, and Android stops timers while the app is out of sight.
+        savedData.flush();
         dispatch(deletionAdvanced({ checked, bytesFreed: record.bytesFreed }));
         if (done) return;
       }

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { SavedFormat } from '../store/SavedValue';
 import { cleanupRecordSchema, type CleanupRecord } from './CleanupRecord';
 
-export const MAX_RECORDS = 365;
+const MAX_RECORDS = 365;
 
 export interface HistoryState {
   /** Newest first, in the order of saving: a clock that was set back cannot push a new record out. */

@@ -17,7 +17,7 @@ export interface ReviewState {
   selection: Selection;
 }
 
-export const scanRequested = createAction('junk/scanRequested');
+export const accessRequested = createAction('junk/accessRequested');
 export const accessRefused = createAction('junk/accessRefused');
 export const scanStarted = createAction('junk/scanStarted');
 export const scanAdvanced = createAction<ScanProgress>('junk/scanAdvanced');
@@ -81,7 +81,7 @@ export function junkReducer(
   state: JunkState = { phase: 'idle' },
   action: UnknownAction,
 ): JunkState {
-  if (scanRequested.match(action)) return { phase: 'asking' };
+  if (accessRequested.match(action)) return { phase: 'asking' };
   if (accessRefused.match(action)) return { phase: 'noAccess' };
   if (engineFailed.match(action)) return { phase: 'failed', cause: action.payload };
   if (scanStarted.match(action)) {

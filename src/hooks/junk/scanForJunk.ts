@@ -7,10 +7,10 @@ import { messageOf } from '../store/messageOf';
 import { nextTask } from './Pacer';
 import {
   accessRefused,
+  accessRequested,
   engineFailed,
   scanAdvanced,
   scanEnded,
-  scanRequested,
   scanStarted,
 } from './junkSlice';
 import { runScan, type ScanProgress } from './runScan';
@@ -24,20 +24,18 @@ function isBusy({ junk, deletion }: RootState): boolean {
 export function scanForJunk(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { storage, now } }) => {
     if (isBusy(getState())) return;
-    dispatch(scanRequested());
+    dispatch(scanStarted());
     const onProgress = throttle(
       (progress: ScanProgress) => dispatch(scanAdvanced(progress)),
       PROGRESS_INTERVAL_MS,
     );
     try {
-      const mayScan =
-        hasAnyAccess(await dispatch(readAccess())) ||
-        hasAnyAccess(await dispatch(askForMediaAccess()));
-      if (!mayScan) {
-        dispatch(accessRefused());
-        return;
+      if (!hasAnyAccess(await dispatch(readAccess()))) {
+        dispatch(accessRequested());
+        const isGranted = hasAnyAccess(await dispatch(askForMediaAccess()));
+        dispatch(isGranted ? scanStarted() : accessRefused());
+        if (!isGranted) return;
       }
-      dispatch(scanStarted());
       storage.keepScreenOn(true);
       const { largeFileMB, oldFileDays } = getState().settings;
       const results = await runScan({

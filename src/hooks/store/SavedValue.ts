@@ -3,7 +3,7 @@ import pickBy from 'lodash/pickBy';
 import * as v from 'valibot';
 import type { KeyValueStore } from './Services';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export interface SavedFormat<State> {
   schema: v.GenericSchema<unknown, State>;

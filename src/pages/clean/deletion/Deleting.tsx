@@ -23,7 +23,7 @@ export function Deleting({ total, progress, isStopping, onStop }: Props): ReactE
   const title = t(isStopping ? 'deletion.stopping' : 'deletion.sheet.deleting');
   const { checked, bytesFreed } = progress;
   return (
-    <ScrollBody>
+    <ScrollBody isInSheet>
       {/* Stop is up here, away from where "Delete permanently" was just tapped. */}
       <View style={layout.wrappingRow}>
         <Heading variant="headlineSmall" aria-live="polite">

@@ -20,6 +20,7 @@ export function SheetList<Row>({ header, rows, describe }: Props<Row>): ReactEle
     <>
       <FlatList
         tabIndex={0}
+        style={layout.snug}
         data={rows}
         windowSize={3}
         keyExtractor={row => String(describe(row).item.id)}
