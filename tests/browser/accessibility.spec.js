@@ -136,6 +136,15 @@ for (const locale of ['en', 'es']) {
         await app.tap(t.common.back);
         await app.tap(t.common.back);
 
+        await app.tab(t.clean.title);
+        for (const name of app.names('')) fs.rmSync(join(demo.root, name), { recursive: true });
+        await app.tap(t.clean.scanAgain);
+        await check('nothing', t.results.nothing);
+        app.write({ [`Download/${'W'.repeat(60)}/${'W'.repeat(120)}.part`]: {} });
+        await app.tap(t.clean.scanAgain);
+        await checkGroup('tempDownload', t.reason.partialDownload);
+
+        await app.tab(t.dashboard.title);
         await app.tap(t.settings.title);
         await page.getByRole('textbox').first().fill('1.000');
         await app.tap(t.settings.save);

@@ -66,6 +66,7 @@ export function Results({ results }: { results: ScanResults }): ReactElement {
     <>
       <View style={layout.fill}>
         <FlashList
+          tabIndex={0}
           data={entries}
           renderItem={renderEntry}
           keyExtractor={keyOf}
