@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import chunk from 'lodash/chunk';
 import { createI18n } from '../src/hooks/language/createI18n';
 import { listCautions } from '../src/hooks/junk/rules/cautions';
-import { allSections, type Section } from '../src/hooks/junk/rules/Findings';
+import { allSections, rowsOf, type Section } from '../src/hooks/junk/rules/Findings';
 import { pathOf, type JunkItem } from '../src/hooks/junk/rules/JunkItem';
 import type { ScanResults } from '../src/hooks/junk/runScan';
 import { folderArgument, integerArgument, runCommand, UsageError } from './command';
@@ -28,10 +28,7 @@ function* reportJson(results: ScanResults, timings: object): Generator<string> {
   yield `${JSON.stringify({ status, filesChecked, unreadable }).slice(0, -1)},"items":[`;
   let separator = '';
   for (const section of allSections(results.findings)) {
-    for (const items of chunk(
-      section.kept ? [section.kept, ...section.items] : section.items,
-      1000,
-    )) {
+    for (const items of chunk(rowsOf(section), 1000)) {
       yield separator + items.map(item => itemJson(item, section)).join();
       separator = ',';
     }

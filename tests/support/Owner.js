@@ -3,7 +3,7 @@ import { deleteSelected, proposeDeletion } from '../../src/hooks/deletion/delete
 import { sheetClosed } from '../../src/hooks/deletion/deletionSlice';
 import * as review from '../../src/hooks/junk/reviewActions';
 import { listCautions } from '../../src/hooks/junk/rules/cautions';
-import { allSections } from '../../src/hooks/junk/rules/Findings';
+import { allSections, rowsOf } from '../../src/hooks/junk/rules/Findings';
 import { pathOf } from '../../src/hooks/junk/rules/JunkItem';
 import { isSelected } from '../../src/hooks/junk/rules/Selection';
 import { scanForJunk } from '../../src/hooks/junk/scanForJunk';
@@ -30,9 +30,7 @@ export class Owner {
   }
 
   get items() {
-    return allSections(this.results.findings).flatMap(({ kept, items }) =>
-      kept ? [kept, ...items] : items,
-    );
+    return allSections(this.results.findings).flatMap(rowsOf);
   }
 
   /** Each row as "reason caution caution", by its path. */

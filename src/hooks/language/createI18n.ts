@@ -19,10 +19,10 @@ export function languageOf(locale: string): Language {
  * In the locale files a plural has no suffix, and only the singular has one (`_one`). That also serves
  * the form that Spanish has for millions, and Hermes, which lacks `Intl.PluralRules`.
  */
-export function createI18n(language: Language): i18n {
+export function createI18n(language: Language, texts: Record<Language, object> = { en, es }): i18n {
   const instance = createInstance({
     lng: language,
-    resources: { en: { translation: en }, es: { translation: es } },
+    resources: { [language]: { translation: texts[language] } },
     initAsync: false,
     // React shows strings as text, and file names must appear as they are.
     interpolation: { escapeValue: false },

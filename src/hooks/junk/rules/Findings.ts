@@ -73,3 +73,8 @@ export function itemsWhere(
   }
   return found;
 }
+
+/** Every row that a section shows: its kept copy, if any, then its items. */
+export function rowsOf({ kept, items }: Section): readonly JunkItem[] {
+  return kept ? [kept, ...items] : items;
+}

@@ -1,5 +1,5 @@
 import { CAUTION, cautionsOfPlace, hasCaution } from './cautions';
-import { sectionOf, type Section } from './Findings';
+import { rowsOf, sectionOf, type Section } from './Findings';
 import { byPath, toItem, type ScannedFile } from './JunkItem';
 
 const isCamera = (file: ScannedFile): boolean => file.folder.area === 'camera';
@@ -50,8 +50,12 @@ export function duplicateGroup(
 }
 
 export function withKeptCopy(group: Section, keptId: number): Section[] {
-  const copies = group.kept ? [group.kept, ...group.items] : group.items;
-  return duplicateGroup(group.id, copies, hasCaution(group.items[0].cautions, 'location'), keptId);
+  return duplicateGroup(
+    group.id,
+    rowsOf(group),
+    hasCaution(group.items[0].cautions, 'location'),
+    keptId,
+  );
 }
 
 /** The copy that "Keep the originals instead" keeps, if this group offers an original for deletion. */
