@@ -11,12 +11,16 @@ export interface DayTotal {
 export function lastSevenDays(records: readonly CleanupRecord[], nowMs: number): DayTotal[] {
   const startOfDay = (daysAgo: number): number =>
     moment(nowMs).subtract(daysAgo, 'days').startOf('day').valueOf();
+  const cleanups = records.map(({ finishedAt, bytesFreed }) => ({
+    atMs: Date.parse(finishedAt),
+    bytesFreed,
+  }));
   return [6, 5, 4, 3, 2, 1, 0].map(daysAgo => {
     const [startMs, endMs] = [startOfDay(daysAgo), startOfDay(daysAgo - 1)];
-    const bytesFreed = sumBy(records, record => {
-      const finishedMs = Date.parse(record.finishedAt);
-      return finishedMs >= startMs && finishedMs < endMs ? record.bytesFreed : 0;
-    });
+    const bytesFreed = sumBy(
+      cleanups.filter(({ atMs }) => atMs >= startMs && atMs < endMs),
+      'bytesFreed',
+    );
     return { startMs, bytesFreed };
   });
 }

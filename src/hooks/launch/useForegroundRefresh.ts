@@ -5,19 +5,20 @@ import { readAccess } from '../permissions/permissionsSlice';
 import { retrySaving } from '../store/retrySaving';
 import { useAppDispatch } from '../store/useStore';
 
-/** Reads again, at the start and on each return to the foreground, all that can change behind the app's back. */
+/** Reads again, on each return to the foreground, all that can change behind the app's back. */
 export function useForegroundRefresh(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
-    function refresh(): void {
-      dispatch(refreshDevice());
+    function refreshAccess(): void {
       // A scan or a deletion reads access itself, and reports a failure where it matters.
       dispatch(readAccess()).catch(() => {});
     }
-    refresh();
+    // At the start, the Dashboard reads the device itself.
+    refreshAccess();
     const subscription = AppState.addEventListener('change', state => {
       if (state !== 'active') return;
-      refresh();
+      refreshAccess();
+      dispatch(refreshDevice());
       dispatch(retrySaving());
     });
     return () => subscription.remove();

@@ -37,6 +37,12 @@ export interface SavedStatus {
   isUnsaved: boolean;
 }
 
+interface Stored<State> {
+  text: string | null;
+  value: unknown;
+  parsed: v.SafeParseResult<SavedFormat<State>['schema']>;
+}
+
 const fromLaterRelease = v.object({ version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)) });
 
 /**
@@ -63,7 +69,7 @@ export class SavedValue<State extends object> {
   async read(): Promise<State | undefined> {
     let stored = await this.load();
     // The fault may lie in one reading, and not in what is stored.
-    if (stored?.text && !v.is(this.format.schema, stored.value)) stored = await this.load();
+    if (stored?.text && !stored.parsed.success) stored = await this.load();
     // Another read, or `discard`, came first, and what it led to may be newer than this one.
     if (this.isWritable) return undefined;
     this.isWritable = stored !== null && !v.is(fromLaterRelease, stored.value);
@@ -72,8 +78,7 @@ export class SavedValue<State extends object> {
     this.report({ isUnread: !this.isWritable });
     if (!this.isWritable || !stored?.text) return undefined;
     this.storedText = stored.text;
-    const parsed = v.safeParse(this.format.schema, stored.value);
-    if (parsed.success) return parsed.output;
+    if (stored.parsed.success) return stored.parsed.output;
     this.damagedCopy = 'toMake';
     this.report({ wasDamaged: true });
     return this.format.salvage(stored.value);
@@ -99,9 +104,12 @@ export class SavedValue<State extends object> {
   }
 
   /** Null when reading fails. */
-  private load(): Promise<{ text: string | null; value: unknown } | null> {
+  private load(): Promise<Stored<State> | null> {
     return this.store.getItem(this.key).then(
-      text => ({ text, value: attempt(JSON.parse, text) as unknown }),
+      text => {
+        const value: unknown = attempt(JSON.parse, text);
+        return { text, value, parsed: v.safeParse(this.format.schema, value) };
+      },
       () => null,
     );
   }

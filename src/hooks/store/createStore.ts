@@ -54,7 +54,7 @@ function persisted<State extends object>(
     // With a timeout, a slow read would count as "nothing saved".
     timeout: 0,
     serialize: false,
-    getStoredState: () => value.read() as Promise<undefined>,
+    deserialize: false,
     stateReconciler: (saved: State, _: State, current: State) => value.format.merge(saved, current),
     storage: {
       getItem: () => value.read(),
