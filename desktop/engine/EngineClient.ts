@@ -20,15 +20,12 @@ export interface ClientOptions {
   onStopped(): string;
 }
 
-type Argument = string | number | boolean | number[];
+type Argument = string | number | boolean;
 
 interface Pending {
   resolve(json: string): void;
   reject(error: Error): void;
 }
-
-const encode = (argument: Argument): string =>
-  Array.isArray(argument) ? argument.join('+') : encodeURIComponent(argument);
 
 /** Calls the engine. If it has died, the next call starts another. */
 export class EngineClient {
@@ -46,7 +43,7 @@ export class EngineClient {
     const number = String(++this.callCount);
     return new Promise((resolve, reject) => {
       this.pending.set(number, { resolve, reject });
-      link.send([number, method, ...args.map(encode)].join('\t'));
+      link.send([number, method, ...args.map(encodeURIComponent)].join('\t'));
     });
   }
 

@@ -4,6 +4,7 @@ import app.storagecleaner.engine.Access
 import app.storagecleaner.engine.Engine
 import app.storagecleaner.engine.Limits
 import app.storagecleaner.engine.MediaAccess
+import app.storagecleaner.engine.dispatch
 import app.storagecleaner.engine.toJson
 import java.io.FileDescriptor
 import java.io.FileOutputStream
@@ -48,29 +49,17 @@ class Host(roots: List<Path>, limits: Limits) {
     }
 
     private fun call(method: String, args: List<String>): Any = when (method) {
-        "getAccess" -> engine.getAccess()
-        "getVolumes" -> engine.getVolumes()
-        "startScan" -> engine.startScan(args[0], args[1])
-        "nextListing" -> engine.nextListing(args[0])
-        "addCandidates" -> engine.addCandidates(args[0], ids(args[1]))
-        "nextComparison" -> engine.nextComparison(args[0])
-        "readInstaller" -> engine.readInstaller(args[0], args[1].toInt())
-        "cancelScan" -> engine.cancelScan(args[0])
         "pathOf" -> toJson(engine.pathOf(args[0], args[1].toInt()).toString())
-        "beginDeletion" -> engine.beginDeletion(args[0], ids(args[1]), ids(args[2]))
-        "continueDeletion" -> engine.continueDeletion()
         "dropScan" -> engine.dropScan()
         "setAccess" -> setAccess(args)
         "answer" -> answers.put(args[0].toBoolean())
-        else -> throw IllegalArgumentException("Unknown method $method")
+        else -> engine.dispatch(method, args)
     }
 
     private fun setAccess(args: List<String>) {
         device.granted = Access(args[0].toBoolean(), MediaAccess.valueOf(args[1].uppercase()), args[2].toBoolean())
         device.mediaExtensions = args[3].split(' ').toSet()
     }
-
-    private fun ids(list: String) = if (list.isEmpty()) IntArray(0) else list.split(' ').map(String::toInt).toIntArray()
 
     private fun send(number: String, status: String, json: String) {
         val line = "$number\t$status\t$json\n".toByteArray()

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { startDemo } from '../../bench/startDemo';
 import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
-import { fileState } from '../../modules/storage/testing/TestPhone';
+import { fileState } from '../../modules/storage/testing/fileState';
 
 export { expect };
 

@@ -1,13 +1,13 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { StandInPhone } from 'storage-module/testing/StandInPhone';
 import { keepOriginals } from '../../src/hooks/junk/reviewActions';
 import { totalOf } from '../../src/hooks/junk/rules/Findings';
 import { many, Owner } from '../support/Owner';
+import { StandInPhone } from '../support/StandInPhone';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;
-const scanned = withRealPhone(fresh => (phone = fresh));
+const scanned = withRealPhone(fresh => (phone = fresh), StandInPhone);
 
 test('case 1: a trashed copy and a thumbnail are neither listed nor kept', async () => {
   const owner = await scanned({
@@ -124,9 +124,7 @@ test('case 7: empty marker files are not temporary downloads', async () => {
   expect(owner.rows).toEqual({ 'Download/empty.pdf': 'emptyDownload' });
 });
 
-// A computer has no installed apps, so this case runs on the stand-in.
 test('case 9: Select all takes installers that the installed app has caught up with', async () => {
-  const standIn = new StandInPhone();
   const versions = {
     'Download/v19.apk': 19,
     'Download/v20.apk': 20,
@@ -134,15 +132,15 @@ test('case 9: Select all takes installers that the installed app has caught up w
     'Backups/app/base.apk': 20,
   };
   for (const [path, versionCode] of Object.entries(versions)) {
-    standIn.write({ [path]: { ageDays: 2 } });
-    standIn.installers.set(path, { versionCode, installedVersionCode: 20 });
+    phone.write({ [path]: { ageDays: 2 } });
+    phone.installers.set(path, { versionCode, installedVersionCode: 20 });
   }
-  standIn.write({ 'Download/not-installed.apk': { ageDays: 2 } });
-  standIn.installers.set('Download/not-installed.apk', {
+  phone.write({ 'Download/not-installed.apk': { ageDays: 2 } });
+  phone.installers.set('Download/not-installed.apk', {
     versionCode: 1,
     installedVersionCode: null,
   });
-  const owner = await (await Owner.of(standIn)).scan();
+  const owner = await (await Owner.of(phone)).scan();
   owner.selectAll();
   expect(owner.selected).toEqual(['Download/v19.apk', 'Download/v20.apk']);
   expect(owner.rows).toEqual({

@@ -1,10 +1,13 @@
-import { StandInPhone } from 'storage-module/testing/StandInPhone';
 import { settingsChanged } from '../../src/hooks/settings/settingsSlice';
 import { many, Owner } from '../support/Owner';
+import { RealPhone } from '../support/RealPhone';
 import { copy } from '../support/withRealPhone';
 
+const phone = new RealPhone();
+afterAll(() => phone.close());
+
 async function rowsOf(files, settings = {}) {
-  const phone = new StandInPhone();
+  for (const path of phone.paths()) phone.remove(path);
   phone.write(files);
   const owner = await Owner.of(phone);
   owner.store.dispatch(settingsChanged(settings));

@@ -1,4 +1,3 @@
-import { StandInPhone } from 'storage-module/testing/StandInPhone';
 import { memoryStore } from '../../desktop/HeadlessApp';
 import { onboardingFinished } from '../../src/hooks/launch/launchSlice';
 import { retrySaving } from '../../src/hooks/store/retrySaving';
@@ -7,6 +6,9 @@ import { Owner } from '../support/Owner';
 import { recordOf, savedWith } from '../support/savedData';
 import { withRealPhone } from '../support/withRealPhone';
 
+let phone;
+const scanned = withRealPhone(fresh => (phone = fresh));
+
 const YEAR = Array.from({ length: 365 }, (_, index) =>
   recordOf(`r${index}`, 1.79e12 - index * 864e5, 1000),
 );
@@ -14,7 +16,6 @@ const YEAR = Array.from({ length: 365 }, (_, index) =>
 const recordsIn = saved => JSON.parse(saved.get('history')).records;
 
 async function start(saved, faults = {}) {
-  const phone = new StandInPhone();
   phone.write({ 'Download/secret-name.part': {} });
   const owner = await Owner.of(phone, { keyValueStore: { ...memoryStore(saved), ...faults } });
   // Lets every write that the start causes land.
@@ -122,27 +123,22 @@ test('truncated history is replaced only once its copy has been set aside', asyn
   expect(recordsIn(saved)).toEqual([record]);
 });
 
-describe('on real files', () => {
-  let phone;
-  const scanned = withRealPhone(fresh => (phone = fresh));
+test('case 21: on a full phone all works, and is saved once there is room', async () => {
+  const saved = new Map();
+  const setItem = async (key, value) =>
+    phone.paths().length > 0 ? Promise.reject(new Error('full')) : saved.set(key, value);
+  const owner = await scanned(
+    { 'Download/a.part': {} },
+    { keyValueStore: { ...memoryStore(saved), setItem } },
+  );
+  owner.store.dispatch(onboardingFinished());
+  await owner.store.dispatch(retrySaving());
+  expect(owner.state.saving.launch.isUnsaved).toBe(true);
 
-  test('case 21: on a full phone all works, and is saved once there is room', async () => {
-    const saved = new Map();
-    const setItem = async (key, value) =>
-      phone.paths().length > 0 ? Promise.reject(new Error('full')) : saved.set(key, value);
-    const owner = await scanned(
-      { 'Download/a.part': {} },
-      { keyValueStore: { ...memoryStore(saved), setItem } },
-    );
-    owner.store.dispatch(onboardingFinished());
-    await owner.store.dispatch(retrySaving());
-    expect(owner.state.saving.launch.isUnsaved).toBe(true);
-
-    owner.selectAll();
-    const { record } = await owner.delete();
-    expect(record).toMatchObject({ bytesFreed: 1e6, interrupted: false });
-    expect(recordsIn(saved)).toEqual([record]);
-    expect(JSON.parse(saved.get('launch')).onboardingDone).toBe(true);
-    expect(Object.values(owner.state.saving).some(status => status.isUnsaved)).toBe(false);
-  });
+  owner.selectAll();
+  const { record } = await owner.delete();
+  expect(record).toMatchObject({ bytesFreed: 1e6, interrupted: false });
+  expect(recordsIn(saved)).toEqual([record]);
+  expect(JSON.parse(saved.get('launch')).onboardingDone).toBe(true);
+  expect(Object.values(owner.state.saving).some(status => status.isUnsaved)).toBe(false);
 });

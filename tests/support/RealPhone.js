@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, relative } from 'node:path';
-import { fileState, FULL_ACCESS, wholeSecondNow } from 'storage-module/testing/TestPhone';
+import { fileState, FULL_ACCESS, wholeSecondNow } from 'storage-module/testing/fileState';
 import { desktopStorage, noSystem } from '../../desktop/engine/desktopStorage';
 import { EngineClient } from '../../desktop/engine/EngineClient';
 import { spawnEngine } from '../../desktop/engine/spawnEngine';
@@ -10,7 +10,7 @@ import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
 
 const NOBODY = 65534;
 
-/** A `TestPhone` of real files and the real engine. */
+/** Real files under the real engine. Paths are below internal storage; `SD/` is a card. It starts with full access. */
 export class RealPhone {
   dialogs = [];
   answerDialog = () => true;

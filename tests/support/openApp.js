@@ -1,24 +1,57 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { StandInPhone } from 'storage-module/testing/StandInPhone';
 import { App } from '../../App';
 import { headlessServices, memoryStore } from '../../desktop/HeadlessApp';
 import { savedWith } from './savedData';
+import { StandInPhone } from './StandInPhone';
+
+const realSetImmediate = setImmediate;
+const phones = [];
+const engineCalls = new Set();
 
 // Time passes only when a test lets it, so nothing draws outside `act`.
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  await act(async () => {
+    for (const phone of phones.splice(0)) phone.close();
+  });
+  jest.useRealTimers();
+});
 
-export const settle = (ms = 200) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** Waits, in real time, until the app has nothing more to ask of the engine. */
+async function engineIdle() {
+  do {
+    await act(async () => {
+      await Promise.allSettled(engineCalls);
+      await new Promise(realSetImmediate);
+    });
+  } while (engineCalls.size > 0);
+}
+
+/** Lets `ms` of the app's time pass. The engine's answers take none of it. */
+export async function settle(ms = 600) {
+  await engineIdle();
+  for (let part = 0; part < 6; part++) {
+    await act(() => jest.advanceTimersByTimeAsync(ms / 6));
+    await engineIdle();
+  }
+}
 
 export function phoneWith(files = {}, access = {}) {
   const phone = new StandInPhone();
+  phones.push(phone);
+  const call = phone.engine.call.bind(phone.engine);
+  phone.engine.call = (...args) => {
+    const answer = call(...args).finally(() => engineCalls.delete(answer));
+    engineCalls.add(answer);
+    return answer;
+  };
   phone.write(files);
-  phone.access = { ...phone.access, ...access };
+  phone.setAccess(access);
   return phone;
 }
 
-/** Starts the whole app on the stand-in. `shared` collects what reaches the share sheet. */
+/** Starts the whole app on a phone of `phoneWith`. `shared` collects what reaches the share sheet. */
 export async function openApp(phone, { saved = savedWith(), ...overrides } = {}) {
   const shared = [];
   AppState.addEventListener.mockClear();

@@ -2,10 +2,10 @@ import { Owner } from './Owner';
 import { RealPhone } from './RealPhone';
 
 /** Gives each test of a file a fresh real phone, and `scanned`, which writes files to it and scans. */
-export function withRealPhone(onPhone) {
+export function withRealPhone(onPhone, Phone = RealPhone) {
   let phone;
   beforeEach(() => {
-    phone = new RealPhone();
+    phone = new Phone();
     onPhone(phone);
   });
   afterEach(() => phone.close());
