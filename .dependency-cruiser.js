@@ -52,7 +52,7 @@ module.exports = {
     forbid(
       'phone-has-no-desktop-or-stand-in',
       { path: '^index\\.js$' },
-      { path: ['^desktop/', '^modules/storage/testing/'], reachable: true },
+      { path: '^(desktop|tests)/', reachable: true },
     ),
     forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
     forbid('imports-resolve', {}, { couldNotResolve: true }),

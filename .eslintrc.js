@@ -3,7 +3,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['build/', '!.*.js'],
   overrides: [
-    { files: ['tests/**', 'modules/storage/testing/**'], env: { jest: true } },
+    { files: ['tests/**'], env: { jest: true } },
     {
       files: ['*.ts', '*.tsx'],
       rules: {
@@ -15,7 +15,16 @@ module.exports = {
     {
       // Visible text belongs in locales/.
       files: ['src/**/*.tsx', 'desktop/**/*.tsx'],
-      rules: { 'react/jsx-no-literals': 'error' },
+      rules: {
+        'react/jsx-no-literals': 'error',
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'JSXAttribute[name.name="aria-live"]',
+            message: 'It is silent on Android: use Live.',
+          },
+        ],
+      },
     },
     {
       // Cautions are bit flags.

@@ -3,12 +3,14 @@ import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Splash } from './src/components/Splash';
+import { DOUBLE_TAP_MS, TapGuard } from './src/components/TapGuard';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { useI18n } from './src/hooks/language/useI18n';
 import { useForegroundRefresh } from './src/hooks/launch/useForegroundRefresh';
 import type { Services } from './src/hooks/store/Services';
 import { useLoadedStore } from './src/hooks/store/useLoadedStore';
 import { RootStack } from './src/routes/RootStack';
+import { Sheets } from './src/routes/Sheets';
 
 function Running({ children }: { children: ReactNode }): ReactElement {
   useForegroundRefresh();
@@ -23,7 +25,10 @@ export function App({ services }: { services: Services }): ReactElement {
         {store ? (
           <Provider store={store}>
             <Running>
-              <RootStack />
+              <TapGuard holdMs={DOUBLE_TAP_MS}>
+                <RootStack />
+                <Sheets />
+              </TapGuard>
             </Running>
           </Provider>
         ) : (

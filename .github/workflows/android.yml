@@ -29,13 +29,11 @@ jobs:
       - name: Build
         working-directory: android
         run: ./gradlew assembleRelease -PreactNativeArchitectures=arm64-v8a,armeabi-v7a
-      - name: Check that no library added a permission
+      - name: Check that the APK asks for exactly the expected permissions
         run: |
+          set -o pipefail
           "$ANDROID_HOME/build-tools/36.0.0/aapt2" dump permissions \
-            android/app/build/outputs/apk/release/app-release.apk | tee permissions.txt
-          if grep -o 'android\.permission\.[A-Z_]*' permissions.txt | grep -vE 'EXTERNAL_STORAGE$|READ_MEDIA_|MEDIA_LOCATION$'; then
-            exit 1
-          fi
+            android/app/build/outputs/apk/release/app-release.apk | .github/check-permissions
       - uses: actions/upload-artifact@v4
         with:
           name: storage-cleaner-apk

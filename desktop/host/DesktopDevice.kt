@@ -21,6 +21,8 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
 
     @Volatile var mediaExtensions = emptySet<String>()
 
+    @Volatile var isInForeground = true
+
     override fun access() = granted
 
     override fun volumes() = roots.filter { Files.isDirectory(it) }.map { Volume(it, null, it == roots[0]) }
@@ -44,6 +46,11 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
     }
 
     override fun mediaAddress(file: Path) = file.toUri().toString()
+
+    override fun awaitForeground(timeoutMs: Long): Boolean {
+        if (!isInForeground) Thread.sleep(timeoutMs)
+        return isInForeground
+    }
 
     override fun askToDelete(addresses: List<String>): DialogAnswer {
         if (!confirmDeletion(addresses.size)) return DialogAnswer.DECLINED

@@ -52,6 +52,7 @@ class Host(roots: List<Path>, limits: Limits) {
         "pathOf" -> toJson(engine.pathOf(args[0], args[1].toInt()).toString())
         "dropScan" -> engine.dropScan()
         "setAccess" -> setAccess(args)
+        "setForeground" -> device.run { isInForeground = args[0].toBoolean() }
         "answer" -> answers.put(args[0].toBoolean())
         else -> engine.dispatch(method, args)
     }
@@ -74,6 +75,7 @@ fun main(args: Array<String>) {
         files = Integer.getInteger("limit.files", standard.files),
         folders = Integer.getInteger("limit.folders", standard.folders),
         nameBytes = Integer.getInteger("limit.nameBytes", standard.nameBytes),
+        requestMs = Integer.getInteger("limit.requestMs", standard.requestMs),
     )
     Host(args.map { Paths.get(it) }, limits).serve()
     exitProcess(0)

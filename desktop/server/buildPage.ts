@@ -22,11 +22,7 @@ export async function buildPage(): Promise<Assets> {
     logLevel: 'error',
     define: { global: 'globalThis', __DEV__: 'false' },
     resolve: {
-      alias: [
-        { find: /^react-native$/, replacement: 'react-native-web' },
-        // moment's locales load this build of it, and there must be only one.
-        { find: /^moment$/, replacement: 'moment/moment.js' },
-      ],
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS],
     },
     oxc: { jsx: { runtime: 'automatic' } },

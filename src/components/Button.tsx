@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
+import { useAreTapsHeld } from './TapGuard';
 import { radius, space, TOUCH_TARGET, useAppTheme, type AppTheme, type Tint } from './theme';
 
 type Kind = 'filled' | 'tonal' | 'text' | 'danger';
@@ -30,7 +31,7 @@ function tintOf(kind: Kind, disabled: boolean, { colors }: AppTheme): Tint {
 }
 
 /** Paper's own button is 40 dp high and cuts its label to one line. */
-export function Button(props: Props): ReactElement {
+function PlainButton(props: Props): ReactElement {
   const { label, onPress, kind = 'filled', icon, disabled = false, subject, style } = props;
   const { ground, ink } = tintOf(kind, disabled, useAppTheme());
   return (
@@ -50,6 +51,15 @@ export function Button(props: Props): ReactElement {
       </View>
     </TouchableRipple>
   );
+}
+
+/** Held taps are swallowed, but a keyboard or a screen reader would get through. */
+function DangerButton(props: Props): ReactElement {
+  return <PlainButton {...props} disabled={useAreTapsHeld() || props.disabled} />;
+}
+
+export function Button(props: Props): ReactElement {
+  return props.kind === 'danger' ? <DangerButton {...props} /> : <PlainButton {...props} />;
 }
 
 const styles = StyleSheet.create({

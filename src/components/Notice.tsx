@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
+import { Live } from './Live';
 import { radius, space, useAppTheme } from './theme';
 
 const ICONS = {
@@ -18,13 +19,13 @@ interface Props {
   action?: ReactNode;
 }
 
+const Alert = (props: ViewProps): ReactElement => <Live isUrgent role="alert" {...props} />;
+
 export function Notice({ tone = 'neutral', title, text, action }: Props): ReactElement {
   const { ground, ink } = useAppTheme().tints[tone];
+  const Frame = tone === 'error' ? Alert : View;
   return (
-    <View
-      role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: ground }]}
-    >
+    <Frame style={[styles.notice, { backgroundColor: ground }]}>
       <View style={styles.message}>
         <Icon name={ICONS[tone]} size={20} color={ink} />
         <View style={layout.fill}>
@@ -39,7 +40,7 @@ export function Notice({ tone = 'neutral', title, text, action }: Props): ReactE
         </View>
       </View>
       {action && <View style={styles.action}>{action}</View>}
-    </View>
+    </Frame>
   );
 }
 

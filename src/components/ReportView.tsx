@@ -5,7 +5,7 @@ import { Card } from './Card';
 import { categoryLooks } from './categoryLooks';
 import { Hero } from './Hero';
 import { InfoRow } from './InfoRow';
-import { Notice } from './Notice';
+import { MessageSheet } from './MessageSheet';
 
 interface Props {
   headline: string;
@@ -13,6 +13,7 @@ interface Props {
   isClean: boolean;
   categories: { category: keyof typeof categoryLooks; title: string; total: string }[];
   hasShareFailed: boolean;
+  dismissShareFailure(): void;
 }
 
 /** One cleanup's totals, right after it and later in History. */
@@ -33,7 +34,9 @@ export function ReportView(props: Props): ReactElement {
           ))}
         </Card>
       )}
-      {props.hasShareFailed && <Notice tone="error" text={t('report.shareFailed')} />}
+      {props.hasShareFailed && (
+        <MessageSheet text={t('report.shareFailed')} onClose={props.dismissShareFailure} />
+      )}
     </View>
   );
 }

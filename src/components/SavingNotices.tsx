@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { Pinned } from './Pinned';
 
 interface Props {
   isUnread: boolean;
@@ -11,11 +12,12 @@ interface Props {
   onDismissDamage(): void;
 }
 
-export function SavingNotices(props: Props): ReactElement {
+export function SavingNotices(props: Props): ReactElement | null {
   const { t } = useTranslation();
   const retry = <Button kind="text" label={t('common.tryAgain')} onPress={props.onRetry} />;
+  if (!props.isUnread && !props.isUnsaved && !props.wasDamaged) return null;
   return (
-    <>
+    <Pinned>
       {props.isUnread && <Notice tone="error" text={t('saving.unread')} action={retry} />}
       {props.isUnsaved && <Notice tone="error" text={t('saving.unsaved')} action={retry} />}
       {props.wasDamaged && (
@@ -25,6 +27,6 @@ export function SavingNotices(props: Props): ReactElement {
           action={<Button kind="text" label={t('common.ok')} onPress={props.onDismissDamage} />}
         />
       )}
-    </>
+    </Pinned>
   );
 }

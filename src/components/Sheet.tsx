@@ -1,45 +1,65 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from './layout';
+import { TapGuard, useHoldTaps, useHoldTapsOn } from './TapGuard';
 import { radius, space, useAppTheme } from './theme';
 
 interface Props {
+  /** A new label means new content, which holds taps as the sheet's opening does. */
   label: string;
   /** Called for the system's back gesture and for a tap outside the sheet. */
   onDismiss(): void;
   children: ReactNode;
 }
 
-/** A modal bottom sheet, shown while it is mounted. */
-export function Sheet({ label, onDismiss, children }: Props): ReactElement {
+const HOLD_MS = 500;
+
+function Panel({ label, onDismiss, children }: Props): ReactElement {
   const { colors } = useAppTheme();
-  const insets = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  useHoldTapsOn(label);
+  return (
+    <View
+      style={[
+        layout.fill,
+        { backgroundColor: colors.backdrop, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View
+        style={[layout.fill, { minHeight: top + space.sm }]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onDismiss}
+      />
+      <View
+        style={[
+          layout.column,
+          styles.sheet,
+          { backgroundColor: colors.surface, paddingBottom: bottom + space.xs },
+        ]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** A modal bottom sheet, shown while it is mounted. No double tap reaches into it, or out of it. */
+export function Sheet(props: Props): ReactElement {
+  const holdScreen = useHoldTaps();
+  useLayoutEffect(() => holdScreen, [holdScreen]);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={label}
-      onRequestClose={onDismiss}
+      aria-label={props.label}
+      onRequestClose={props.onDismiss}
     >
-      <View style={[layout.fill, { backgroundColor: colors.backdrop }]}>
-        <View
-          style={[layout.fill, { minHeight: insets.top + space.xl }]}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onDismiss}
-        />
-        <View
-          style={[
-            layout.column,
-            styles.sheet,
-            { backgroundColor: colors.surface, paddingBottom: insets.bottom + space.xs },
-          ]}
-        >
-          {children}
-        </View>
-      </View>
+      <TapGuard holdMs={HOLD_MS} startsHeld>
+        <Panel {...props} />
+      </TapGuard>
     </Modal>
   );
 }

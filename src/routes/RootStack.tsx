@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useHoldTaps, useHoldTapsOn } from '../components/TapGuard';
 import { useAppTheme } from '../components/theme';
 import { useLaunch } from '../hooks/launch/useLaunch';
 import { HistoryPage } from '../pages/history/HistoryPage';
@@ -18,6 +19,8 @@ const AT_PERMISSIONS: InitialState = { routes: [{ name: 'Tabs' }, { name: 'Permi
 export function RootStack(): ReactElement {
   const { dark, colors } = useAppTheme();
   const { needsOnboarding, returnTo, setReturnTo } = useLaunch();
+  const holdTaps = useHoldTaps();
+  useHoldTapsOn(needsOnboarding);
   return (
     <NavigationContainer
       theme={{
@@ -31,7 +34,7 @@ export function RootStack(): ReactElement {
         setReturnTo(state?.routes.at(-1)?.name === 'Permissions' ? 'permissions' : null)
       }
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenListeners={{ blur: holdTaps }}>
         {needsOnboarding ? (
           <Stack.Screen name="Onboarding" component={OnboardingPage} />
         ) : (

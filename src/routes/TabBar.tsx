@@ -19,7 +19,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       role="tablist"
-      style={[styles.bar, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.surface,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       {TABS.map(({ name, title, icon }) => {
         const isActive = state.routes[state.index]?.name === name;

@@ -24,7 +24,7 @@ test('the release bundle builds from the phone’s code alone, and Hermes compil
   assert.ok(sources.some(source => source.endsWith('spec/NativeStorage.ts')));
   assert.deepEqual(
     sources.filter(source =>
-      /\/(desktop|storage\/testing|react-native-web)\//.test(source.replace(process.cwd(), '')),
+      /\/(desktop|tests|react-native-web)\//.test(source.replace(process.cwd(), '')),
     ),
     [],
   );

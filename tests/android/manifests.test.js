@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 import { name as componentName } from '../../app.json';
@@ -111,4 +112,33 @@ test('the app has its own name, id, version and adaptive icon', () => {
 
 test('Play’s install referrer is left out of the build', () => {
   expect(text('android/build.gradle')).toContain('exclude group: "com.android.installreferrer"');
+});
+
+describe('the APK’s permission check', () => {
+  const expected = text('.github/release-permissions.txt').trim().split('\n');
+  const passes = names => {
+    const input = names
+      .map(name => `uses-permission: name='${name}' maxSdkVersion='32'\n`)
+      .join('');
+    return spawnSync('.github/check-permissions', { input }).status === 0;
+  };
+
+  test('passes the expected list, in any order', () => {
+    expect(passes([...expected].reverse())).toBe(true);
+  });
+
+  test.each([
+    ['an empty dump', []],
+    ['a missing permission', expected.slice(1)],
+    ['a permission of another vendor', [...expected, 'com.google.android.gms.permission.AD_ID']],
+  ])('fails on %s', (_, names) => {
+    expect(passes(names)).toBe(false);
+  });
+});
+
+test('the Activity that outlives a switch of theme colours the navigation bar itself', () => {
+  expect(application.activity[0].configChanges).toContain('uiMode');
+  expect(text('android/app/src/main/java/app/storagecleaner/MainActivity.kt')).toMatch(
+    /fun onConfigurationChanged[^}]*isAppearanceLightNavigationBars/,
+  );
 });

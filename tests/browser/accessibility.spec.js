@@ -43,7 +43,7 @@ for (const locale of ['en', 'es']) {
         async function check(name, readyText) {
           await app.sees(readyText);
           await page.mouse.move(0, 0);
-          await page.waitForTimeout(450);
+          await page.waitForTimeout(800);
           await page.screenshot({
             path: info.outputPath(`${String(shots++).padStart(2, '0')}-${name}.png`),
           });
@@ -88,7 +88,7 @@ for (const locale of ['en', 'es']) {
         await check('history-empty', t.history.emptyBody);
         await app.tap(t.common.back);
         await app.tap(t.permissions.title);
-        await check('permissions', t.permissions.limited);
+        await check('permissions', t.permissions.level.none);
         await app.tap(t.common.back);
 
         await app.tab(t.clean.title);
@@ -139,7 +139,7 @@ for (const locale of ['en', 'es']) {
         await app.tab(t.clean.title);
         for (const name of app.names('')) fs.rmSync(join(demo.root, name), { recursive: true });
         await app.tap(t.clean.scanAgain);
-        await check('nothing', t.results.nothing);
+        await check('nothing', t.results.nothingChecked);
         app.write({ [`Download/${'W'.repeat(60)}/${'W'.repeat(120)}.part`]: {} });
         await app.tap(t.clean.scanAgain);
         await checkGroup('tempDownload', t.reason.partialDownload);

@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 
-test('checks 1 and 9: onboarding shows once, and the Permission Center reopens up to date', async ({
+test('onboarding shows once, and the Permission Center reopens up to date', async ({
   app,
   page,
   demo,
@@ -14,6 +14,9 @@ test('checks 1 and 9: onboarding shows once, and the Permission Center reopens u
   await app.sees('Full access');
   await app.tap('Manage All Files Access');
   await app.tap('Deny');
+  await app.sees('No access');
+  await app.tap('Grant media access');
+  await app.tap('Allow');
   await app.sees('Limited access');
   await page.reload();
   await app.sees('Limited access');
@@ -21,7 +24,7 @@ test('checks 1 and 9: onboarding shows once, and the Permission Center reopens u
   await app.sees('No cleanups yet');
 });
 
-test('check 10: cleanups on two days are two bars, and follow a change of time zone', async ({
+test('cleanups on two days are two bars, and follow a change of time zone', async ({
   app,
   page,
   context,

@@ -5,9 +5,26 @@ import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { startDemo } from '../../bench/startDemo';
 import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
-import { fileState } from '../../modules/storage/testing/fileState';
+import { fileState } from '../support/fileState';
 
 export { expect };
+
+/** Runs in the page. */
+function doubleText() {
+  function apply() {
+    const fresh = [...document.querySelectorAll('[dir=auto]:not([data-doubled])')]
+      .map(node => [node, getComputedStyle(node)])
+      .filter(([, style]) => !style.fontFamily.includes('Icons'))
+      .map(([node, { fontSize, lineHeight }]) => [node, { fontSize, lineHeight }]);
+    for (const [node, sizes] of fresh) {
+      node.dataset.doubled = '';
+      for (const [name, size] of Object.entries(sizes))
+        node.style[name] = `${parseFloat(size) * 2}px`;
+    }
+  }
+  apply();
+  new MutationObserver(apply).observe(document.body, { childList: true, subtree: true });
+}
 
 export const test = base.extend({
   /** The demo command, on a folder of its own. */
@@ -43,6 +60,8 @@ export const test = base.extend({
       tab: name => page.getByRole('tab', { name }).click(),
       sees: text => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
       signalEngine: signal => execFileSync('pkill', [`-${signal}`, '-P', String(demo.pid), 'java']),
+      /** As Android's largest font would, from now on. Icons keep their size. */
+      doubleText: () => page.evaluate(doubleText),
       names: folder => fs.readdirSync(join(demo.root, folder)).sort(),
       write(files) {
         for (const [path, spec] of Object.entries(files)) {

@@ -1,7 +1,11 @@
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import { dirname } from 'node:path';
 import fc from 'fast-check';
 import groupBy from 'lodash/groupBy';
 import { canonical } from '../../bench/fclones';
+import { within } from '../../src/hooks/store/within';
 import { many, testPathOf } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
@@ -76,4 +80,40 @@ test('what was learned is dropped when access changes', async () => {
   const owner = await scanned({ 'a1.jpg': copy(5), 'a2.jpg': copy(6) });
   await phone.setAccess({ allFiles: false });
   expect((await owner.scan()).results.bytesRead).toBe(2e6);
+});
+
+// Other systems refuse such names.
+(process.platform === 'linux' ? test : test.skip)(
+  'names that are not UTF-8 and look alike are never taken for each other',
+  async () => {
+    for (const [name, content] of [
+      ['caf\xe9.jpg', 'A'],
+      ['caf\xe8.jpg', 'B'],
+      ['\xe9/a.jpg', 'C'],
+      ['\xe8/a.jpg', 'D'],
+    ]) {
+      const path = text => Buffer.from(phone.locate(text), 'latin1');
+      fs.mkdirSync(path(dirname(name)), { recursive: true });
+      fs.writeFileSync(path(name), content);
+      fs.utimesSync(path(name), phone.nowMs / 1000, phone.nowMs / 1000);
+    }
+    const owner = await scanned({});
+    expect([owner.results.bytesRead, groupsOf(owner)]).toEqual([4, []]);
+    expect(groupsOf(await owner.scan())).toEqual([]);
+    execFileSync('find', [phone.roots[0], '-mindepth', '1', '-delete']);
+  },
+);
+
+test('a file that turns into a pipe counts as unreadable, and holds up nothing', async () => {
+  async function addCandidates(...args) {
+    phone.remove('a.jpg');
+    execFileSync('mkfifo', ['-m', '666', phone.locate('a.jpg')]);
+    return phone.storage.addCandidates(...args);
+  }
+  const storage = { ...phone.storage, addCandidates };
+  const scan = scanned({ 'a.jpg': copy(5), 'b.jpg': copy(6) }, { storage });
+  expect((await within(20_000, scan, null)).results).toMatchObject({
+    status: 'done',
+    unreadable: 1,
+  });
 });

@@ -1,4 +1,6 @@
+import fs from 'node:fs';
 import { cancelRequested } from '../../src/hooks/junk/junkSlice';
+import { within } from '../../src/hooks/store/within';
 import { many, Owner } from '../support/Owner';
 import { RealPhone } from '../support/RealPhone';
 import { copy } from '../support/withRealPhone';
@@ -25,7 +27,7 @@ async function cancelling(method, shouldCancel) {
   return { owner, answers };
 }
 
-test('case 18: inside one folder of 70,000 files, progress moves and Cancel answers at once', async () => {
+test('inside one folder of 70,000 files, progress moves and Cancel answers at once', async () => {
   phone = new RealPhone();
   phone.write(
     many(
@@ -47,10 +49,10 @@ test('case 18: inside one folder of 70,000 files, progress moves and Cancel answ
   expect(owner.results.findings.duplicateImage).toEqual([]);
   // Partial results still know of the marker, wherever in the folder it came.
   expect(new Set(Object.values(owner.rows))).toEqual(new Set(['old personal synced']));
-  expect(owner.state.launch.lastScanAt).toBeNull();
+  expect(owner.state.launch.lastScanAt).toBeUndefined();
 });
 
-test('case 18: a cancel while comparing keeps the finished groups and no half-compared one', async () => {
+test('a cancel while comparing keeps the finished groups and no half-compared one', async () => {
   phone = new RealPhone();
   const huge = { sizeBytes: 200e9 };
   phone.write({
@@ -100,4 +102,43 @@ test('exactly as many files as the limit is a complete scan', async () => {
     many(30, index => `f${index}/a.txt`),
   );
   expect(owner.results).toMatchObject({ status: 'done', filesChecked: 30, limits: [] });
+});
+
+// These two run at a tenth of the limits, in a tenth of the heap.
+const SMALL_HEAP = ['-Xmx25600000', '-Dlimit.files=200000'];
+
+test('a few files behind 49,000 folders with long names fit the heap', async () => {
+  phone = new RealPhone(SMALL_HEAP);
+  for (let index = 0; index < 49_000; index++)
+    fs.mkdirSync(phone.locate(String(index).padEnd(64, 'x')));
+  phone.write({ [`${'d/'.repeat(50)}old.txt`]: { ageDays: 400 } });
+  const { results } = await (await Owner.of(phone)).scan();
+  expect(results).toMatchObject({ status: 'done', filesChecked: 1 });
+});
+
+test('a batch of 190,000 files fits the heap', async () => {
+  phone = new RealPhone(SMALL_HEAP);
+  const targets = Array.from({ length: 190_000 }, (_, id) => ({ id, keptId: id + 1 }));
+  await phone.storage.beginDeletion('an earlier scan', targets);
+  let refused = 0;
+  for (let done = false; !done;) {
+    const step = await phone.storage.continueDeletion();
+    refused += step.outcomes.filter(outcome => outcome === 'stale').length;
+    done = step.done;
+  }
+  expect(refused).toBe(190_000);
+});
+
+test('a scan ends while no timer fires, as when the app is out of sight', async () => {
+  phone = new RealPhone();
+  phone.write({ 'Download/a.part': {} });
+  const owner = await Owner.of(phone);
+  const scan = within(
+    20_000,
+    Promise.resolve().then(() => owner.scan()),
+    null,
+  );
+  const timers = jest.spyOn(global, 'setTimeout').mockImplementation(() => 0);
+  const ended = await scan.finally(() => timers.mockRestore());
+  expect(ended.rows).toEqual({ 'Download/a.part': 'partialDownload' });
 });

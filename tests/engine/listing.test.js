@@ -9,7 +9,7 @@ import { copy, withRealPhone } from '../support/withRealPhone';
 let phone;
 const scanned = withRealPhone(fresh => (phone = fresh), StandInPhone);
 
-test('case 1: a trashed copy and a thumbnail are neither listed nor kept', async () => {
+test('a trashed copy and a thumbnail are neither listed nor kept', async () => {
   const owner = await scanned({
     'DCIM/Camera/a.jpg': copy(90),
     'DCIM/Camera/.trashed-1800000000-a.jpg': copy(2),
@@ -39,11 +39,11 @@ test.each([true, false])('bins and Android/ are never listed (all files: %s)', a
   });
   expect(owner.rows).toEqual({
     'Trash talk/a.jpg': 'keptCopy',
-    'Backup/Android/data/a.jpg': 'spareCopy',
+    'Backup/Android/data/a.jpg': 'spareCopy inSet',
   });
 });
 
-test('case 2: old copies have one row each, and one survives selecting everything', async () => {
+test('old copies have one row each, and one survives selecting everything', async () => {
   const owner = await scanned({ 'DCIM/Camera/a.jpg': copy(400), 'Pictures/a.jpg': copy(300) });
   expect(owner.rows).toEqual({
     'Pictures/a.jpg': 'keptCopy',
@@ -58,19 +58,16 @@ test('case 2: old copies have one row each, and one survives selecting everythin
   expect(owner.rows).toEqual({});
 });
 
-test.each([true, false])(
-  'case 3: a root given twice is listed once (all files: %s)',
-  async allFiles => {
-    const link = join(phone.home, 'link');
-    fs.symlinkSync(phone.roots[0], link);
-    phone.write({ 'Pictures/a.jpg': { ageDays: 400 } });
-    phone.roots.push(link, phone.locate('Pictures'));
-    await phone.setAccess({ allFiles });
-    const owner = await scanned({});
-    expect(owner.rows).toEqual({ 'Pictures/a.jpg': 'old personal' });
-    expect(owner.results.filesChecked).toBe(1);
-  },
-);
+test.each([true, false])('a root given twice is listed once (all files: %s)', async allFiles => {
+  const link = join(phone.home, 'link');
+  fs.symlinkSync(phone.roots[0], link);
+  phone.write({ 'Pictures/a.jpg': { ageDays: 400 } });
+  phone.roots.push(link, phone.locate('Pictures'));
+  await phone.setAccess({ allFiles });
+  const owner = await scanned({});
+  expect(owner.rows).toEqual({ 'Pictures/a.jpg': 'old personal' });
+  expect(owner.results.filesChecked).toBe(1);
+});
 
 test('links are not followed, and a hard link is not a copy', async () => {
   phone.write({ 'Pictures/a.jpg': copy(5) });
@@ -82,7 +79,7 @@ test('links are not followed, and a hard link is not a copy', async () => {
   expect(owner.results).toMatchObject({ filesChecked: 2, unreadable: 0 });
 });
 
-test('case 6: the camera original needs a swap before Select all takes anything', async () => {
+test('the camera original needs a swap before Select all takes anything', async () => {
   const owner = await scanned({ 'DCIM/Camera/a.jpg': copy(100), 'Download/a (1).jpg': copy(1) });
   expect(owner.rows).toEqual({
     'Download/a (1).jpg': 'keptCopy',
@@ -108,13 +105,13 @@ test('"Keep the originals instead" swaps every group whose original was on offer
   expect(owner.rows).toEqual({
     'DCIM/a.jpg': 'keptCopy',
     'Pictures/a.jpg': 'spareCopy',
-    'Android/media/chat/a.jpg': 'spareCopy appOwned',
+    'Android/media/chat/a.jpg': 'spareCopy appOwned inSet',
     'Pictures/b.jpg': 'keptCopy',
-    'Editor/Cache/b.jpg': 'spareCopy',
+    'Editor/Cache/b.jpg': 'spareCopy inSet',
   });
 });
 
-test('case 7: empty marker files are not temporary downloads', async () => {
+test('empty marker files are not temporary downloads', async () => {
   const marker = { sizeBytes: 0, ageDays: 400 };
   const owner = await scanned({
     'Download/Sync/.stfolder': marker,
@@ -124,7 +121,7 @@ test('case 7: empty marker files are not temporary downloads', async () => {
   expect(owner.rows).toEqual({ 'Download/empty.pdf': 'emptyDownload' });
 });
 
-test('case 9: Select all takes installers that the installed app has caught up with', async () => {
+test('Select all takes installers that the installed app has caught up with', async () => {
   const versions = {
     'Download/v19.apk': 19,
     'Download/v20.apk': 20,
@@ -151,7 +148,7 @@ test('case 9: Select all takes installers that the installed app has caught up w
   });
 });
 
-test('case 10: under Android/media only media is listed, as belonging to its app', async () => {
+test('under Android/media only media is listed, as belonging to its app', async () => {
   const owner = await scanned({
     'Android/media/com.chat/Databases/msgstore.db.crypt15': { sizeBytes: 600e6 },
     'Android/media/com.chat/Media/Sent/x.jpg': copy(30),
@@ -159,11 +156,11 @@ test('case 10: under Android/media only media is listed, as belonging to its app
   });
   expect(owner.rows).toEqual({
     'Pictures/x.jpg': 'keptCopy',
-    'Android/media/com.chat/Media/Sent/x.jpg': 'spareCopy appOwned',
+    'Android/media/com.chat/Media/Sent/x.jpg': 'spareCopy appOwned inSet',
   });
 });
 
-test('case 11: Select all leaves old photos and an old vault alone', async () => {
+test('Select all leaves old photos and an old vault alone', async () => {
   const owner = await scanned({
     'Download/vault.kdbx': { sizeBytes: 40e3, ageDays: 400 },
     ...many(
@@ -174,14 +171,14 @@ test('case 11: Select all leaves old photos and an old vault alone', async () =>
     'Download/old.iso': { sizeBytes: 700e6 },
   });
   owner.selectAll();
-  expect(owner.selected).toEqual(['Download/old.iso']);
+  expect(owner.selected).toEqual([]);
   expect(owner.results.findings.largeOrOld.map(folder => totalOf([folder]))).toEqual([
     { count: 2, bytes: 700_040_000 },
     { count: 500, bytes: 500e6 },
   ]);
 });
 
-test('case 12: everything below a Syncthing marker is synced', async () => {
+test('everything below a Syncthing marker is synced', async () => {
   phone.write({
     'DCIM/Camera/a.jpg': copy(100),
     'DCIM/Camera/b.jpg': copy(1),
@@ -198,7 +195,7 @@ test('case 12: everything below a Syncthing marker is synced', async () => {
   expect(owner.openSheet().cautions).toEqual([{ caution: 'synced', count: 1 }]);
 });
 
-test('case 14: unreadable files and folders are counted, and join no group', async () => {
+test('unreadable files and folders are counted, and join no group', async () => {
   const B = { content: 'B' };
   phone.write({
     'a1.jpg': copy(5),

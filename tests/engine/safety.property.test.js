@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { keepOriginals } from '../../src/hooks/junk/reviewActions';
+import { afterEachStep } from '../support/afterEachStep';
 import { testPathOf } from '../support/Owner';
 import { withRealPhone } from '../support/withRealPhone';
 
@@ -18,6 +19,8 @@ const FOLDERS = [
 ];
 
 const file = fc.record({
+  /** A second name, as a bind mount gives. */
+  isMirrored: fc.constantFrom(false, false, false, true),
   folder: fc.constantFrom(...FOLDERS),
   extension: fc.constantFrom('jpg', 'jpg', 'jpg', 'HEIC', 'part', 'apk', 'pdf'),
   content: fc.constantFrom('A', 'B', 'C'),
@@ -31,13 +34,15 @@ const round = fc.record({
     maxLength: 15,
   }),
   changes: fc.array(step('remove', 'rewriteUnnoticed', 'grow', 'touch'), { maxLength: 5 }),
+  /** Whether a kept copy is edited after its bytes were read, and before the dialog opens. */
+  editsLate: fc.boolean(),
 });
 
 function snapshot() {
   return new Map(
     phone.paths().map(path => {
-      const { size, mtimeMs } = fs.statSync(phone.locate(path));
-      return [path, { bytes: fs.readFileSync(phone.locate(path), 'latin1'), size, mtimeMs }];
+      const { size, mtimeMs, ino } = fs.statSync(phone.locate(path));
+      return [path, { bytes: fs.readFileSync(phone.locate(path), 'latin1'), size, mtimeMs, ino }];
     }),
   );
 }
@@ -72,12 +77,18 @@ test('only selected files go, no content loses its last copy, and freed bytes ar
       async (files, allFiles, rounds) => {
         for (const path of phone.paths()) phone.remove(path);
         await phone.setAccess({ allFiles });
-        const owner = await scanned(
-          Object.fromEntries(
-            files.map((spec, index) => [`${spec.folder}/${index}.${spec.extension}`, spec]),
-          ),
-        );
-        for (const { review, changes } of rounds) {
+        files.forEach((spec, index) => {
+          const path = `${spec.folder}/${index}.${spec.extension}`;
+          phone.write({ [path]: spec });
+          if (spec.isMirrored)
+            fs.linkSync(phone.locate(path), phone.locate(`z${index}.${spec.extension}`));
+        });
+        let onVerified = null;
+        const storage = afterEachStep(phone.storage, ({ done }) => {
+          if (!allFiles && !done && phone.dialogs.length === 0) onVerified?.();
+        });
+        const owner = await scanned({}, { storage });
+        for (const { review, changes, editsLate } of rounds) {
           for (const each of review) reviewStep(owner, each);
           const { selected } = owner;
           if (selected.length === 0) continue;
@@ -86,7 +97,19 @@ test('only selected files go, no content loses its last copy, and freed bytes ar
           );
           changes.forEach(change);
 
-          const before = snapshot();
+          const keptOf = path =>
+            testPathOf(owner.items.find(({ id }) => id === owner.item(path).keptId));
+          const keptPaths = new Map(duplicates.map(path => [path, keptOf(path)]));
+          let before = snapshot();
+          const [edited] = [...keptPaths.values()].filter(path => before.has(path));
+          phone.dialogs = [];
+          onVerified = () => {
+            onVerified = null;
+            if (!editsLate || !edited) return;
+            phone.edit(edited);
+            before = snapshot();
+            seen.add('edited late');
+          };
           const { record, failed } = await owner.delete();
           const after = snapshot();
           const gone = [...before.keys()].filter(path => !after.has(path));
@@ -99,6 +122,9 @@ test('only selected files go, no content loses its last copy, and freed bytes ar
             .map(([, { bytes }]) => bytes);
           for (const path of gone.filter(each => duplicates.includes(each))) {
             expect(survivors).toContain(before.get(path).bytes);
+            // Had the kept copy gone under a second name, a mount would have taken both.
+            const { ino } = before.get(keptPaths.get(path));
+            expect(gone.map(each => before.get(each).ino)).not.toContain(ino);
             seen.add('duplicate deleted');
           }
           expect(record).toMatchObject({
@@ -115,6 +141,8 @@ test('only selected files go, no content loses its last copy, and freed bytes ar
   expect([...seen].sort()).toEqual([
     'changed',
     'duplicate deleted',
+    'edited late',
+    'keptCopyChanged',
     'keptCopyDifferent',
     'keptCopyGone',
     'missing',

@@ -2,7 +2,7 @@ import desktopEn from '../../locales/desktop/en.json';
 import desktopEs from '../../locales/desktop/es.json';
 import en from '../../locales/en.json';
 import es from '../../locales/es.json';
-import { createI18n, languageOf } from '../../src/hooks/language/createI18n';
+import { createI18n, languageOf, localeFor } from '../../src/hooks/language/createI18n';
 import { createFormat } from '../../src/hooks/language/useFormat';
 import { parseThreshold } from '../../src/hooks/settings/settingRules';
 
@@ -29,10 +29,32 @@ test.each([
   expect([formatIn('en').size(bytes), formatIn('es').size(bytes)]).toEqual([english, spanish]);
 });
 
-test('dates follow the language', () => {
+test.each([
+  ['en', 'en-US', 'Jan 5, 2027, 3:04 PM', '1.5 kB'],
+  ['en', 'en-GB-u-mu-celsius', '5 Jan 2027, 15:04', '1.5 kB'],
+  ['es', 'es_ES', '5 ene 2027, 15:04', '1,5 kB'],
+  ['es', 'es-MX', '5 ene 2027, 3:04 p.m.', '1.5 kB'],
+  ['en', 'zh-Hant-HK', '5 Jan 2027, 3:04 pm', '1.5 kB'],
+  ['es', '', '5 ene 2027, 15:04', '1,5 kB'],
+])('in %s on a system of %j, formats follow the region', (language, system, date, size) => {
+  const format = formatIn(localeFor(language, system));
   const ms = new Date(2027, 0, 5, 15, 4).getTime();
-  expect(formatIn('en').dateTime(ms)).toBe('Jan 5, 2027 3:04 PM');
-  expect(formatIn('es').dateTime(ms)).toBe('5 de ene. de 2027 15:04');
+  expect([format.dateTime(ms).replace(/\s/g, ' '), format.size(1500)]).toEqual([date, size]);
+});
+
+test('a lower bound is rounded down', () => {
+  expect([19_990_000, 999_999].map(bytes => formatIn('en').size(bytes, 'down'))).toEqual([
+    '19.9 MB',
+    '999 kB',
+  ]);
+});
+
+test('3,000 different numbers make one number formatter', () => {
+  const made = jest.spyOn(Intl, 'NumberFormat');
+  const { t } = createI18n('en');
+  for (let count = 0; count < 3000; count++) t('clean.filesChecked', { count });
+  expect(made).toHaveBeenCalledTimes(1);
+  made.mockRestore();
 });
 
 test.each([true, false])(

@@ -1,7 +1,13 @@
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import { memoryStore } from '../../desktop/HeadlessApp';
+import { stopRequested } from '../../src/hooks/deletion/deletionSlice';
 import { onboardingFinished } from '../../src/hooks/launch/launchSlice';
+import { selectSettings, settingsChanged } from '../../src/hooks/settings/settingsSlice';
 import { retrySaving } from '../../src/hooks/store/retrySaving';
+import { within } from '../../src/hooks/store/within';
 import sample from '../saved/version-1.json';
+import { afterEachStep } from '../support/afterEachStep';
 import { Owner } from '../support/Owner';
 import { recordOf, savedWith } from '../support/savedData';
 import { withRealPhone } from '../support/withRealPhone';
@@ -28,14 +34,94 @@ async function cleanUp(owner) {
   return (await owner.delete()).record;
 }
 
-test('data saved in format 1 opens whole, and is not rewritten', async () => {
+test('data saved in format 1 opens whole, is saved as format 2, and opens the same again', async () => {
   const saved = new Map(Object.entries(sample));
-  const { state } = await start(saved);
-  expect(state.history.records).toHaveLength(2);
-  for (const key of ['history', 'settings', 'launch']) {
-    expect({ version: 1, ...state[key], _persist: undefined }).toEqual(JSON.parse(sample[key]));
+  const [killed, whole] = JSON.parse(sample.history).records;
+  const added = { source: 'clean', itemsMoved: 0, bytesMoved: 0 };
+  for (const version of [1, 2]) {
+    expect(JSON.parse(saved.get('history')).version).toBe(version);
+    const { state } = await start(saved);
+    expect(state.history.records).toEqual([
+      { ...killed, ...added, byCategory: pick(killed.byCategory, 'largeOrOld') },
+      { ...whole, ...added, byCategory: omit(whole.byCategory, 'largeOrOld') },
+    ]);
+    for (const key of ['settings', 'launch']) {
+      expect({ version: 1, ...state[key], _persist: undefined }).toEqual(JSON.parse(sample[key]));
+    }
+    expect([...saved.keys()]).toEqual(['history', 'settings', 'launch']);
   }
-  expect(Object.fromEntries(saved)).toEqual(sample);
+});
+
+test('a field or a category that is absent gets its default, and is no damage', async () => {
+  const { id, finishedAt, byCategory } = YEAR[0];
+  const saved = savedWith([{ id, finishedAt, byCategory }]).set(
+    'settings',
+    '{"version":1,"language":"es"}',
+  );
+  const { state } = await start(saved);
+  expect(state.history.records).toEqual([YEAR[0]]);
+  expect(selectSettings(state)).toMatchObject({ largeFileMB: 100, language: 'es' });
+  expect(Object.values(state.saving).some(status => status.wasDamaged)).toBe(false);
+});
+
+test('one bad field costs only itself', async () => {
+  const saved = savedWith([{ ...YEAR[0], itemsFailed: 'x' }]);
+  saved.set('settings', '{"version":1,"largeFileMB":-1,"oldFileDays":90,"language":"es"}');
+  const { state } = await start(saved);
+  expect(selectSettings(state)).toMatchObject({
+    largeFileMB: 100,
+    oldFileDays: 90,
+    language: 'es',
+  });
+  expect(state.history.records).toEqual([YEAR[0]]);
+  expect([state.saving.settings.wasDamaged, state.saving.history.wasDamaged]).toEqual([true, true]);
+});
+
+test('a default that was saved while reading failed stays once reading works', async () => {
+  const saved = new Map(Object.entries(sample));
+  const getItem = jest.fn().mockRejectedValue(new Error('I/O'));
+  const owner = await start(saved, { getItem });
+  owner.store.dispatch(settingsChanged({ largeFileMB: 100 }));
+  getItem.mockImplementation(memoryStore(saved).getItem);
+  await owner.store.dispatch(retrySaving());
+  expect(JSON.parse(saved.get('settings'))).toMatchObject({ largeFileMB: 100, oldFileDays: 365 });
+});
+
+test('an empty stored value is reported as damage', async () => {
+  const { state } = await start(savedWith().set('history', ''));
+  expect(state.saving.history.wasDamaged).toBe(true);
+});
+
+test('damage is set aside once, however many launches find it', async () => {
+  const saved = savedWith().set('history', '{"rec');
+  const setItem = async (key, value) =>
+    key === 'history' ? Promise.reject(new Error('full')) : saved.set(key, value);
+  for (let launch = 0; launch < 3; launch++) await start(saved, { setItem });
+  expect(saved.get('history.damaged')).toBe('{"rec');
+});
+
+test('a deletion starts, stops and ends while a write never answers', async () => {
+  const storage = afterEachStep(phone.storage, () => owner.store.dispatch(stopRequested()));
+  const keyValueStore = { ...memoryStore(), setItem: () => new Promise(() => {}) };
+  const huge = { content: 'A', sizeBytes: 1e9 };
+  const owner = await scanned(
+    { 'Download/a.part': {}, 'a.jpg': huge, 'b.jpg': huge },
+    { storage, keyValueStore },
+  );
+  owner.selectAll();
+  const summary = await within(20_000, owner.delete(), null);
+  expect(summary).toMatchObject({ freed: 1e6, untouchedCount: 1 });
+  expect(owner.state.saving.history.isUnsaved).toBe(true);
+});
+
+test('a declined deletion leaves no record, and pushes none out', async () => {
+  const saved = savedWith(YEAR);
+  await phone.setAccess({ allFiles: false });
+  phone.answerDialog = () => false;
+  const owner = await scanned({ 'a.jpg': { ageDays: 400 } }, { keyValueStore: memoryStore(saved) });
+  owner.tick('a.jpg');
+  expect(await owner.delete()).toMatchObject({ failures: [], untouchedCount: 1 });
+  expect(recordsIn(saved)).toEqual(YEAR);
 });
 
 test('history keeps the newest 365 records, and no file name', async () => {
@@ -45,7 +131,7 @@ test('history keeps the newest 365 records, and no file name', async () => {
   expect([...saved.values()].join()).not.toMatch(/secret-name|Download\//);
 });
 
-describe('case 19: 365 records survive', () => {
+describe('365 records survive', () => {
   test('a failed read, and join the cleanups made meanwhile once it works', async () => {
     const saved = savedWith(YEAR);
     let isBroken = true;
@@ -83,7 +169,7 @@ describe('case 19: 365 records survive', () => {
       expect(recordsIn(saved)).toEqual(YEAR);
       expect(state.saving.settings.wasDamaged).toBe(true);
       expect(saved.get('settings.damaged')).toBe(damaged);
-      expect(JSON.parse(saved.get('settings'))).toMatchObject({ largeFileMB: 100 });
+      expect(selectSettings(state).largeFileMB).toBe(100);
     },
   );
 
@@ -103,7 +189,7 @@ describe('case 19: 365 records survive', () => {
   });
 
   test('an older release of the app', async () => {
-    const later = JSON.stringify({ version: 2, cleanups: YEAR });
+    const later = JSON.stringify({ version: 3, cleanups: YEAR });
     const saved = savedWith().set('history', later);
     await cleanUp(await start(saved));
     expect(saved.get('history')).toBe(later);
@@ -123,7 +209,7 @@ test('truncated history is replaced only once its copy has been set aside', asyn
   expect(recordsIn(saved)).toEqual([record]);
 });
 
-test('case 21: on a full phone all works, and is saved once there is room', async () => {
+test('on a full phone all works, and is saved once there is room', async () => {
   const saved = new Map();
   const setItem = async (key, value) =>
     phone.paths().length > 0 ? Promise.reject(new Error('full')) : saved.set(key, value);

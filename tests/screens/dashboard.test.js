@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { memoryStore } from '../../desktop/HeadlessApp';
 import {
   button,
@@ -44,7 +44,7 @@ test('what the system withholds reads "Not available", whatever device-info make
   expect(screen.getAllByText('Not available')).toHaveLength(8);
 });
 
-test('check 10: two days with cleanups are two bars and five zeros, which move on at midnight', async () => {
+test('two days with cleanups are two bars and five zeros, which move on at midnight', async () => {
   jest.setSystemTime(new Date(2027, 0, 20, 23, 59));
   const records = [
     recordOf('c', noon(20), 5e6),
@@ -58,7 +58,7 @@ test('check 10: two days with cleanups are two bars and five zeros, which move o
   expect(chartSizes()).toEqual(['0 B', '0 B', '3 GB', '0 B', '0 B', '5 MB', '0 B']);
 });
 
-test('case 13: summary, chart and History agree after a refusal, and free space is read again', async () => {
+test('summary, chart and History agree after a refusal, and free space is read again', async () => {
   const big = { sizeBytes: 120e6 };
   const phone = phoneWith({
     'a/x.jpg': copy(3, big),
@@ -69,6 +69,7 @@ test('case 13: summary, chart and History agree after a refusal, and free space 
   await scanned(phone);
   expectTexts('2 files · 240 MB');
   await tap(/^Select all/);
+  await tap(/^Also select/);
   await deleteSelected();
   expectTexts('120 MB freed', '1 file deleted, 1 failed', 'The system refused to delete it');
   await tap('Done');
@@ -79,21 +80,22 @@ test('case 13: summary, chart and History agree after a refusal, and free space 
   expect(button(/^120 MB freed, .*1 failed$/)).toBeOnTheScreen();
 });
 
-test('check 12: History is newest first, and a record shares its totals', async () => {
+test('History is newest first, and a record shares its totals', async () => {
   const records = [
-    { ...recordOf('b', noon(4), 7e6), interrupted: true },
+    { ...recordOf('b', noon(4), 7_999_000), interrupted: true },
     recordOf('a', noon(2), 12e6),
   ];
   const { shared } = await openApp(phoneWith(), { saved: savedWith(records) });
   await tap('History');
   expect(screen.getAllByText(/MB freed$/).map(text => text.props.children.trim())).toEqual([
-    'Interrupted: at least 7 MB freed',
+    'Interrupted: at least 7.99 MB freed',
     '12 MB freed',
   ]);
+  expectTexts(/at least 2 files deleted/);
   await tap(/^12 MB freed/);
   await tap('Share');
-  expect(shared).toEqual([
-    'Storage Cleaner report\nJan 2, 2027 12:00 PM\n\n12 MB freed\n2 files deleted\n\nTemporary downloads: 2 files · 12 MB',
+  expect(shared.map(text => text.replace(/\u202f/g, ' '))).toEqual([
+    'Storage Cleaner report\nJan 2, 2027, 12:00 PM\n\n12 MB freed\n2 files deleted\n\nTemporary downloads: 2 files · 12 MB',
   ]);
 });
 
@@ -114,4 +116,33 @@ test('damaged data is reported until its owner has seen it', async () => {
   expectTexts(/has been set aside/);
   await tap('OK');
   expect(screen.queryByText(/has been set aside/)).toBeNull();
+});
+
+test('a reading that hangs hides no other, and ends as "Not available"', async () => {
+  const phone = phoneWith();
+  await openApp(phone, { storage: { ...phone.storage, getVitals: () => new Promise(() => {}) } });
+  expectTexts('32 GB free', 'No cleanups yet', 'Reading…');
+  await settle(6000);
+  expect(screen.queryByText('Reading…')).toBeNull();
+  expectTexts('Not available');
+});
+
+test('Refresh shows that it runs, and when it ran', async () => {
+  await openApp(phoneWith());
+  fireEvent.press(button('Refresh'));
+  await settle(300);
+  expectTexts('Reading…');
+  await settle();
+  expectTexts(/^Updated at/);
+});
+
+test('a report that cannot be shared says so above everything else', async () => {
+  const saved = savedWith([recordOf('a', Date.now(), 12e6)]);
+  await openApp(phoneWith(), { saved, share: () => Promise.reject(new Error('No app')) });
+  await tap('History');
+  await tap(/^12 MB freed/);
+  await tap('Share');
+  expectTexts(/could not be shared/);
+  await tap('OK');
+  expect(screen.queryByText(/could not be shared/)).toBeNull();
 });

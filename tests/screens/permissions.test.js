@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { memoryStore } from '../../desktop/HeadlessApp';
-import { expectTexts, openApp, phoneWith, returnToForeground, tap } from '../support/openApp';
+import {
+  expectTexts,
+  openApp,
+  phoneWith,
+  returnToForeground,
+  settle,
+  tap,
+} from '../support/openApp';
 
 const NO_ACCESS = { allFiles: false, media: 'denied' };
 
@@ -9,7 +16,7 @@ async function relaunch(phone, saved) {
   await openApp(phone, { saved: new Map(saved) });
 }
 
-test('check 1: the first run is onboarding, and Continue limited leads to an empty Dashboard', async () => {
+test('the first run is onboarding, and Continue limited leads to an empty Dashboard', async () => {
   const phone = phoneWith({}, NO_ACCESS);
   const { saved } = await openApp(phone, { saved: new Map() });
   expectTexts('Everything stays on this phone', 'Nothing is deleted automatically');
@@ -41,14 +48,14 @@ test('Grant media access asks the system, and the Permission Center shows the an
   expect(phone.openedPages).toEqual(['media']);
 });
 
-test('case 21: onboarding works when nothing can be saved, and the failure is shown', async () => {
+test('onboarding works when nothing can be saved, and the failure is shown', async () => {
   const keyValueStore = { ...memoryStore(), setItem: () => Promise.reject(new Error('full')) };
   await openApp(phoneWith({}, NO_ACCESS), { keyValueStore });
   await tap('Continue limited');
   expectTexts('No cleanups yet', /could not be saved/);
 });
 
-test('check 9: revoked access shows on return, and after Android has killed the app', async () => {
+test('revoked access shows on return, and after Android has killed the app', async () => {
   const phone = phoneWith();
   const { saved } = await openApp(phone);
   await tap('Permission Center');
@@ -70,6 +77,7 @@ test('the app reopens on the Dashboard once the Permission Center has been left'
   await tap('Permission Center');
   await tap('Back');
   await relaunch(phone, saved);
+  expectTexts('No cleanups yet');
   expect(screen.queryByText('Full access')).toBeNull();
 });
 
@@ -79,4 +87,29 @@ test('a phone without the settings page gets directions', async () => {
   await tap('Permission Center');
   await tap('Manage All Files Access');
   expectTexts(/could not be opened/);
+});
+
+test('a grant that fails in onboarding says so', async () => {
+  const phone = phoneWith({}, NO_ACCESS);
+  const storage = { ...phone.storage, openSettings: async () => false };
+  await openApp(phone, { saved: new Map(), storage });
+  await tap('Grant All Files Access');
+  expectTexts(/could not be opened/);
+  await tap('OK');
+  await tap('Permission Center');
+  expectTexts('No access');
+  expect(screen.queryByText(/could not be opened|Limited access/)).toBeNull();
+});
+
+test('the Permission Center says that it waits, that reading failed, and tries again', async () => {
+  const phone = phoneWith();
+  const getAccess = jest.fn(() => new Promise(() => {}));
+  await openApp(phone, { storage: { ...phone.storage, getAccess } });
+  await tap('Permission Center');
+  expectTexts('Reading…');
+  await settle(6000);
+  expectTexts(/did not say/);
+  getAccess.mockImplementation(phone.storage.getAccess);
+  await tap('Try again');
+  expectTexts('Full access');
 });

@@ -2,11 +2,11 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, relative } from 'node:path';
-import { fileState, FULL_ACCESS, wholeSecondNow } from 'storage-module/testing/fileState';
 import { desktopStorage, noSystem } from '../../desktop/engine/desktopStorage';
 import { EngineClient } from '../../desktop/engine/EngineClient';
 import { spawnEngine } from '../../desktop/engine/spawnEngine';
 import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
+import { fileState, FULL_ACCESS, wholeSecondNow } from './fileState';
 
 const NOBODY = 65534;
 
@@ -20,6 +20,7 @@ export class RealPhone {
   #openFolders = new Set([tmpdir(), dirname(this.home)]);
 
   constructor(javaOptions = []) {
+    this.javaOptions = javaOptions;
     for (const root of this.roots) {
       fs.mkdirSync(root);
       this.#open(root);
@@ -28,7 +29,10 @@ export class RealPhone {
     const uid = process.getuid() === 0 ? NOBODY : undefined;
     this.engine = new EngineClient({
       connect: events =>
-        spawnEngine({ jar: process.env.ENGINE_JAR, roots: this.roots, uid, javaOptions }, events),
+        spawnEngine(
+          { jar: process.env.ENGINE_JAR, roots: this.roots, uid, javaOptions: this.javaOptions },
+          events,
+        ),
       access: FULL_ACCESS,
       confirmDeletion: async count => this.answerDialog(this.dialogs.push(count) - 1),
       onStopped: () => 'The engine stopped',
@@ -62,6 +66,11 @@ export class RealPhone {
       .sort();
   }
 
+  /** Overwrites the first bytes in place, as an editor would. */
+  edit(path) {
+    fs.writeFileSync(this.locate(path), 'edited', { flag: 'r+' });
+  }
+
   protect(folder) {
     fs.chmodSync(this.locate(folder), 0o555);
   }
@@ -74,7 +83,8 @@ export class RealPhone {
     await this.engine.setAccess(change);
   }
 
-  restartEngine() {
+  restartEngine(javaOptions = this.javaOptions) {
+    this.javaOptions = javaOptions;
     this.engine.close();
   }
 

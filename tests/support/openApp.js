@@ -66,10 +66,20 @@ export async function openApp(phone, { saved = savedWith(), ...overrides } = {})
     now: () => Date.now(),
     ...overrides,
   };
-  render(<App services={services} />);
-  await settle();
-  await settle();
-  return { saved, shared };
+  async function mount() {
+    render(<App services={services} />);
+    await settle();
+  }
+  await mount();
+  return {
+    saved,
+    shared,
+    /** As when Android recreates the Activity: the screens start afresh, and the store lives on. */
+    remount() {
+      screen.unmount();
+      return mount();
+    },
+  };
 }
 
 export const button = name => screen.getByRole('button', { name });

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { refreshDevice } from '../device/deviceSlice';
 import { emptyRecord, withOutcomes } from '../history/CleanupRecord';
 import { cleanupRecorded } from '../history/historySlice';
-import { engineFailed, itemsGone, itemsUnticked } from '../junk/junkSlice';
+import { engineFailed, filesGone, itemsUnticked } from '../junk/junkSlice';
 import type { JunkItem } from '../junk/rules/JunkItem';
 import { selectIsAccessLost } from '../junk/useScan';
 import { readAccess } from '../permissions/permissionsSlice';
@@ -27,14 +27,11 @@ export function proposeDeletion(): AppThunk<void> {
   };
 }
 
-/** Rows whose file is gone leave the list. A refused row loses its tick, unless its owner only said "not now". */
-function updateRows(deleted: JunkItem[], failures: Failure[]): AppThunk<void> {
-  return dispatch => {
-    const missing = failures.filter(({ outcome }) => outcome === 'missing');
-    const refused = failures.filter(({ outcome }) => outcome !== 'declined');
-    dispatch(itemsUnticked(refused.map(({ item }) => item)));
-    dispatch(itemsGone(deleted.concat(missing.map(({ item }) => item))));
-  };
+/** The files that a failure shows to be gone or changed. When two copies differ, either may be the one that changed. */
+function idsGoneIn({ item: { id, keptId }, outcome }: Failure): number[] {
+  if (outcome === 'missing' || outcome === 'changed') return [id];
+  if (keptId === null || !outcome.startsWith('keptCopy')) return [];
+  return outcome === 'keptCopyDifferent' ? [id, keptId] : [keptId];
 }
 
 /** The only way in which the app deletes files. */
@@ -48,6 +45,8 @@ export function deleteSelected(): AppThunk<Promise<void>> {
     const itemsById = new Map(items.map(item => [item.id, item]));
     const deleted: JunkItem[] = [];
     const failures: Failure[] = [];
+    let lostKeptIds: number[] = [];
+    let wasDeclined = false;
     let record = emptyRecord(nanoid(), now());
 
     function isStopping(): boolean {
@@ -56,10 +55,12 @@ export function deleteSelected(): AppThunk<Promise<void>> {
     }
 
     async function deleteInSteps(): Promise<void> {
-      const targets = items.map(({ id, keptId }) => ({ id, keptId }));
-      await storage.beginDeletion(scanId, targets);
+      await storage.beginDeletion(scanId, items);
       while (!isStopping()) {
-        const { ids, outcomes, checked, done } = await storage.continueDeletion();
+        const step = await storage.continueDeletion();
+        const { ids, outcomes, checked, done } = step;
+        lostKeptIds = lostKeptIds.concat(step.lostKeptIds);
+        wasDeclined = step.declined;
         const deletedBefore = deleted.length;
         outcomes.forEach((outcome, index) => {
           const item = itemsById.get(ids[index] ?? -1);
@@ -87,7 +88,9 @@ export function deleteSelected(): AppThunk<Promise<void>> {
       }
       record = { ...withOutcomes(record, [], failures.length, now()), interrupted: false };
       dispatch(cleanupRecorded(record));
-      dispatch(updateRows(deleted, failures));
+      dispatch(itemsUnticked(failures.map(({ item }) => item)));
+      const deletedIds = deleted.map(({ id }) => id);
+      dispatch(filesGone(new Set(deletedIds.concat(failures.flatMap(idsGoneIn), lostKeptIds))));
     } catch (error) {
       dispatch(engineFailed(messageOf(error)));
     }
@@ -95,7 +98,10 @@ export function deleteSelected(): AppThunk<Promise<void>> {
     // On a full phone, this is the first moment at which there is room to save.
     await dispatch(retrySaving());
     const untouchedCount = record.interrupted ? 0 : items.length - deleted.length - failures.length;
-    dispatch(deletionEnded({ record, deleted, failures, untouchedCount }));
+    const lostKeptCount = lostKeptIds.length;
+    dispatch(
+      deletionEnded({ record, deleted, failures, untouchedCount, wasDeclined, lostKeptCount }),
+    );
     await dispatch(refreshDevice());
   };
 }

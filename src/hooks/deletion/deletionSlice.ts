@@ -18,8 +18,11 @@ export interface DeletionSummary {
   record: CleanupRecord;
   deleted: JunkItem[];
   failures: Failure[];
-  /** Files that were not tried because the owner stopped the deletion. */
+  /** Files that were not tried because the owner stopped the deletion, or declined the system's dialog. */
   untouchedCount: number;
+  wasDeclined: boolean;
+  /** Deleted copies whose kept copy vanished or changed while the system's dialog was open. */
+  lostKeptCount: number;
 }
 
 export type DeletionState =

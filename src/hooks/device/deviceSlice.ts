@@ -1,25 +1,54 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Vitals, VolumeUsage } from 'storage-module';
 import type { AppThunk } from '../store/createStore';
-import { readSnapshot, type DeviceSnapshot } from './DeviceSnapshot';
+import type { DeviceInfo } from '../store/Services';
+import { within } from '../store/within';
 
-export interface DeviceState {
-  snapshot: DeviceSnapshot | null;
+/** A reading is absent until it first comes, and null when it failed. */
+export interface Readings {
+  volumes?: VolumeUsage[] | null;
+  vitals?: Vitals | null;
+  power?: Awaited<ReturnType<DeviceInfo['getPowerState']>> | null;
+  ramTotalBytes?: number | null;
 }
 
-const initialState: DeviceState = { snapshot: null };
+export interface DeviceState extends Readings {
+  /** When the last refresh ended. */
+  takenAtMs?: number;
+}
+
+/** A call to the system that takes longer counts as failed. */
+export const SYSTEM_PATIENCE_MS = 5000;
+
+const initialState: DeviceState = {};
 
 const deviceSlice = createSlice({
   name: 'device',
   initialState,
   reducers: {
-    deviceRead: (_, { payload }: PayloadAction<DeviceSnapshot>) => ({ snapshot: payload }),
+    deviceRead: (state, { payload }: PayloadAction<DeviceState>) => ({ ...state, ...payload }),
   },
 });
 
+const { deviceRead } = deviceSlice.actions;
 export const deviceReducer = deviceSlice.reducer;
 
+/** Each reading shows as it comes: one that fails or hangs does not hide the others. */
 export function refreshDevice(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { services }) => {
-    dispatch(deviceSlice.actions.deviceRead(await readSnapshot(services)));
+  return async (dispatch, _, { services: { storage, deviceInfo, now } }) => {
+    async function read<Name extends keyof Readings>(
+      name: Name,
+      reading: Promise<Readings[Name]>,
+    ): Promise<void> {
+      const value = await within(SYSTEM_PATIENCE_MS, reading, null).catch(() => null);
+      dispatch(deviceRead({ [name]: value }));
+    }
+    await Promise.all([
+      read('volumes', storage.getVolumes()),
+      read('vitals', storage.getVitals()),
+      read('power', deviceInfo.getPowerState()),
+      read('ramTotalBytes', deviceInfo.getTotalMemory()),
+    ]);
+    dispatch(deviceRead({ takenAtMs: now() }));
   };
 }

@@ -1,33 +1,83 @@
 import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
-import { byCategory } from '../junk/rules/Findings';
+import type { Tally } from '../junk/rules/Findings';
 import type { JunkItem } from '../junk/rules/JunkItem';
+import { isFields, soundFields } from '../store/SavedFormat';
 
-const amount = v.pipe(v.number(), v.integer(), v.minValue(0));
+const SOURCES = ['clean', 'files', 'safety', 'bin'] as const;
 
 /** A cleanup as it is saved: totals only, never a file's name. */
-export const cleanupRecordSchema = v.object({
+export interface CleanupRecord {
+  id: string;
+  finishedAt: string;
+  source: (typeof SOURCES)[number];
+  itemsDeleted: number;
+  itemsFailed: number;
+  bytesFreed: number;
+  /** What went to the bin. It is not among the deleted files or the freed bytes. */
+  itemsMoved: number;
+  bytesMoved: number;
+  /** Only the categories that it has. */
+  byCategory: Readonly<Record<string, Tally>>;
+  /** True until the deletion has ended, so it stays true if the app is killed. */
+  interrupted: boolean;
+}
+
+const amount = v.pipe(v.number(), v.integer(), v.minValue(0));
+const tally = v.object({ count: amount, bytes: amount });
+
+const schemas = {
   id: v.string(),
   finishedAt: v.pipe(v.string(), v.isoTimestamp()),
+  source: v.picklist(SOURCES),
   itemsDeleted: amount,
   itemsFailed: amount,
   bytesFreed: amount,
-  byCategory: v.object(byCategory(() => v.object({ count: amount, bytes: amount }))),
-  /** True until the deletion has ended, so it stays true if the app is killed. */
+  itemsMoved: amount,
+  bytesMoved: amount,
+  byCategory: v.record(v.string(), v.unknown()),
   interrupted: v.boolean(),
-});
-
-export type CleanupRecord = v.InferOutput<typeof cleanupRecordSchema>;
+};
 
 export function emptyRecord(id: string, nowMs: number): CleanupRecord {
   return {
     id,
     finishedAt: new Date(nowMs).toISOString(),
+    source: 'clean',
     itemsDeleted: 0,
     itemsFailed: 0,
     bytesFreed: 0,
-    byCategory: byCategory(() => ({ count: 0, bytes: 0 })),
+    itemsMoved: 0,
+    bytesMoved: 0,
+    byCategory: {},
     interrupted: true,
+  };
+}
+
+export function isEmptyRecord(record: CleanupRecord): boolean {
+  return record.itemsDeleted + record.itemsMoved + record.itemsFailed === 0;
+}
+
+/** Null for a record without its id or its time. Any other bad field costs only itself. */
+export function readRecord(saved: unknown, onDamage: () => void): CleanupRecord | null {
+  const fields = soundFields(schemas, isFields(saved) ? saved : {}, onDamage);
+  if (fields.id === undefined || fields.finishedAt === undefined) {
+    onDamage();
+    return null;
+  }
+  const byCategory: Record<string, Tally> = {};
+  for (const [category, total] of Object.entries(fields.byCategory ?? {})) {
+    if (v.is(tally, total)) byCategory[category] = total;
+    else onDamage();
+  }
+  const totals = fields.itemsMoved ? [] : Object.values(byCategory);
+  return {
+    ...emptyRecord(fields.id, 0),
+    itemsDeleted: sumBy(totals, 'count'),
+    bytesFreed: sumBy(totals, 'bytes'),
+    interrupted: false,
+    ...fields,
+    byCategory,
   };
 }
 
@@ -37,16 +87,17 @@ export function withOutcomes(
   itemsFailed: number,
   nowMs: number,
 ): CleanupRecord {
+  const byCategory = { ...record.byCategory };
+  for (const { category, sizeBytes } of newlyDeleted) {
+    const { count = 0, bytes = 0 } = byCategory[category] ?? {};
+    byCategory[category] = { count: count + 1, bytes: bytes + sizeBytes };
+  }
   return {
     ...record,
     finishedAt: new Date(nowMs).toISOString(),
     itemsDeleted: record.itemsDeleted + newlyDeleted.length,
     itemsFailed,
     bytesFreed: record.bytesFreed + sumBy(newlyDeleted, 'sizeBytes'),
-    byCategory: byCategory(category => {
-      const items = newlyDeleted.filter(item => item.category === category);
-      const { count, bytes } = record.byCategory[category];
-      return { count: count + items.length, bytes: bytes + sumBy(items, 'sizeBytes') };
-    }),
+    byCategory,
   };
 }

@@ -1,8 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import compact from 'lodash/compact';
+import omitBy from 'lodash/omitBy';
 import unionBy from 'lodash/unionBy';
-import * as v from 'valibot';
-import type { SavedFormat } from '../store/SavedValue';
-import { cleanupRecordSchema, type CleanupRecord } from './CleanupRecord';
+import { isFields, type Fields, type SavedFormat } from '../store/SavedFormat';
+import { isEmptyRecord, readRecord, type CleanupRecord } from './CleanupRecord';
 
 const MAX_RECORDS = 365;
 
@@ -13,16 +14,20 @@ export interface HistoryState {
 
 const initialState: HistoryState = { records: [] };
 
-function joined(newer: CleanupRecord[], older: CleanupRecord[]): HistoryState {
-  return { records: unionBy(newer, older, 'id').slice(0, MAX_RECORDS) };
+function joined(newer: CleanupRecord[], older: CleanupRecord[], limit = MAX_RECORDS): HistoryState {
+  return { records: unionBy(newer, older, 'id').slice(0, limit) };
 }
 
 const historySlice = createSlice({
   name: 'history',
   initialState,
   reducers: {
-    cleanupRecorded: (state, { payload }: PayloadAction<CleanupRecord>) =>
-      joined([payload], state.records),
+    /** A run in which nothing has gone or failed pushes no record out, and leaves none when it ends. */
+    cleanupRecorded({ records }, { payload: record }: PayloadAction<CleanupRecord>) {
+      if (!isEmptyRecord(record)) return joined([record], records);
+      if (record.interrupted) return joined([record], records, MAX_RECORDS + 1);
+      return { records: records.filter(({ id }) => id !== record.id) };
+    },
     historyCleared: () => initialState,
   },
 });
@@ -30,12 +35,24 @@ const historySlice = createSlice({
 export const { cleanupRecorded, historyCleared } = historySlice.actions;
 export const historyReducer = historySlice.reducer;
 
+/** In version 1 every record came from Clean, and listed all four categories. */
+function toVersion2(history: Fields): Fields {
+  if (!Array.isArray(history.records)) return history;
+  const records = history.records.map((record: unknown) => {
+    if (!isFields(record) || !isFields(record.byCategory)) return record;
+    const byCategory = omitBy(record.byCategory, total => isFields(total) && total.count === 0);
+    return { source: 'clean', ...record, byCategory };
+  });
+  return { records };
+}
+
 export const historyFormat: SavedFormat<HistoryState> = {
-  schema: v.object({ records: v.array(cleanupRecordSchema) }),
-  salvage: damaged => ({
-    records: v.is(v.object({ records: v.array(v.unknown()) }), damaged)
-      ? damaged.records.filter(record => v.is(cleanupRecordSchema, record))
-      : [],
-  }),
+  migrations: [toVersion2],
+  read({ records = [] }, onDamage) {
+    if (Array.isArray(records))
+      return { records: compact(records.map(record => readRecord(record, onDamage))) };
+    onDamage();
+    return initialState;
+  },
   merge: (saved, current) => joined(current.records, saved.records),
 };

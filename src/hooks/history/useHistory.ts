@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { useEffect, useReducer } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { useDevice } from '../device/useDevice';
 import type { AppThunk } from '../store/createStore';
 import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
@@ -19,15 +19,39 @@ interface History {
   records: CleanupRecord[];
   /** The saved records could not be read, so an empty list does not mean that there are none. */
   isUnread: boolean;
-  clear(): Promise<void>;
 }
 
 export function useHistory(): History {
-  const dispatch = useAppDispatch();
   return {
     records: useAppSelector(({ history }) => history.records),
     isUnread: useAppSelector(({ saving }) => saving.history.isUnread),
-    clear: () => dispatch(clearHistory()),
+  };
+}
+
+interface HistoryClearing {
+  /** Something is stored, be it only damaged data, or a clearing that did not reach the disk. */
+  canClear: boolean;
+  isUnsaved: boolean;
+  clear(): Promise<void>;
+}
+
+export function useHistoryClearing(): HistoryClearing {
+  const dispatch = useAppDispatch();
+  const { records } = useHistory();
+  const { isUnread, isUnsaved } = useAppSelector(({ saving }) => saving.history);
+  const [holdsDamagedData, setHoldsDamagedData] = useState(false);
+  useEffect(() => {
+    dispatch((_, __, { savedData }) => savedData.values.history.holdsDamagedData()).then(
+      setHoldsDamagedData,
+    );
+  }, [dispatch]);
+  return {
+    canClear: records.length > 0 || isUnread || isUnsaved || holdsDamagedData,
+    isUnsaved,
+    async clear() {
+      setHoldsDamagedData(false);
+      await dispatch(clearHistory());
+    },
   };
 }
 

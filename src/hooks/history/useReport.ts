@@ -16,6 +16,7 @@ interface Report {
   isClean: boolean;
   categories: { category: Category; title: string; total: string }[];
   hasShareFailed: boolean;
+  dismissShareFailure(): void;
   /** The text has names only of the files that are passed in, and never a path. */
   share(namedFiles?: readonly JunkItem[]): void;
 }
@@ -28,19 +29,23 @@ export function useReport(record: CleanupRecord): Report {
   const [hasShareFailed, setHasShareFailed] = useState(false);
 
   const date = format.dateTime(Date.parse(record.finishedAt));
-  const size = format.size(record.bytesFreed);
+  // An interrupted record knows only lower bounds.
+  const rounding = record.interrupted ? 'down' : 'nearest';
+  const bound = (text: string): string =>
+    record.interrupted ? t('report.atLeast', { text }) : text;
+  const size = format.size(record.bytesFreed, rounding);
   const headline = t(record.interrupted ? 'report.interrupted' : 'report.freed', { size });
   const counts = [
     t('report.deleted', { count: record.itemsDeleted }),
     ...(record.itemsFailed > 0 ? [t('report.failed', { count: record.itemsFailed })] : []),
-  ].join(', ');
-  const categories = CATEGORIES.filter(category => record.byCategory[category].count > 0).map(
-    category => ({
-      category,
-      title: t(`category.${category}.title`),
-      total: format.tally(record.byCategory[category]),
-    }),
-  );
+  ]
+    .map(bound)
+    .join(', ');
+  const categories = CATEGORIES.flatMap(category => {
+    const total = record.byCategory[category];
+    const title = t(`category.${category}.title`);
+    return total ? [{ category, title, total: bound(format.tally(total, rounding)) }] : [];
+  });
 
   function nameLines(files: readonly JunkItem[]): string[] {
     if (files.length === 0) return [];
@@ -60,12 +65,21 @@ export function useReport(record: CleanupRecord): Report {
       categories.map(({ title, total }) => `${title}: ${total}`),
       nameLines(namedFiles),
     ].filter(lines => lines.length > 0);
-    setHasShareFailed(false);
     services
       .share(paragraphs.map(lines => lines.join('\n')).join('\n\n'))
       .catch(() => setHasShareFailed(true));
   }
 
   const isClean = !record.interrupted && record.itemsFailed === 0;
-  return { date, headline, counts, isClean, categories, hasShareFailed, share };
+  const dismissShareFailure = (): void => setHasShareFailed(false);
+  return {
+    date,
+    headline,
+    counts,
+    isClean,
+    categories,
+    hasShareFailed,
+    dismissShareFailure,
+    share,
+  };
 }

@@ -1,8 +1,9 @@
 import type { InstallerVersions } from 'storage-module';
 import { cautionsOfPlace } from './rules/cautions';
 import { asInstaller, asLargeOrOld, asTempDownload, kindOf } from './rules/classify';
+import { CompanionFinder } from './rules/CompanionFinder';
 import type { Criteria } from './rules/Criteria';
-import { bestKeptFirst, duplicateGroup } from './rules/duplicateGroups';
+import { bestKeptFirst, duplicateGroup, type CopyFacts } from './rules/duplicateGroups';
 import {
   byCategory,
   largestSectionFirst,
@@ -24,14 +25,15 @@ import type { Pacer } from './Pacer';
 export class FindingsBuilder {
   /** They get their rows once their versions are known. */
   readonly installers: ScannedFile[] = [];
+  readonly companions = new CompanionFinder();
   /** The rows of each section: by folder for large or old files, otherwise by category. */
   private readonly rows = new Map<Folder | Category, JunkItem[]>();
   private readonly sections = byCategory((): Section[] => []);
+  private readonly groups: ScannedFile[][] = [];
   private readonly groupedIds = new Set<number>();
 
   constructor(
     private readonly criteria: Criteria,
-    private readonly locationsHidden: boolean,
     private readonly pacer: Pacer,
   ) {}
 
@@ -53,12 +55,13 @@ export class FindingsBuilder {
   }
 
   async addDuplicates(groups: ScannedFile[][]): Promise<void> {
-    const { duplicateImage } = this.sections;
     await this.pacer.sortEach(groups, bestKeptFirst);
     await this.pacer.forEach(groups, copies => {
-      copies.forEach(copy => this.groupedIds.add(copy.id));
-      const id = `group-${duplicateImage.length + 1}`;
-      duplicateImage.push(...duplicateGroup(id, copies, this.locationsHidden));
+      this.groups.push(copies);
+      copies.forEach(copy => {
+        this.groupedIds.add(copy.id);
+        this.companions.lookFor(copy);
+      });
     });
   }
 
@@ -67,8 +70,12 @@ export class FindingsBuilder {
     return this.pacer.sortEach([...this.rows.values()], largestFirst);
   }
 
-  /** Call once, when the duplicates and the synced folders are known. */
-  async build(): Promise<Findings> {
+  /** Call once, when the duplicates and the marked folders are known. */
+  async build(facts: CopyFacts): Promise<Findings> {
+    const { duplicateImage } = this.sections;
+    await this.pacer.forEach(this.groups, copies => {
+      duplicateImage.push(...duplicateGroup(`group-${duplicateImage.length + 1}`, copies, facts));
+    });
     await this.pacer.forEach([...this.rows], ([key, rows]) => {
       // A copy's row is in its group, and a kept copy must not be offered as large or old.
       const items = rows.filter(item => !this.groupedIds.has(item.id));

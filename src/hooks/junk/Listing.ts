@@ -14,7 +14,7 @@ function required<T>(value: T | undefined): T {
 export class Listing {
   fileCount = 0;
   private readonly folders: Folder[] = [];
-  private readonly batches: ListingBatch[] = [];
+  readonly batches: ListingBatch[] = [];
 
   constructor(
     private readonly volumes: Volume[],
@@ -35,10 +35,12 @@ export class Listing {
     return batch.names.map((_, row) => this.fileIn(batch, row));
   }
 
-  markSynced(folderIds: number[]): void {
-    const marked = new Set(folderIds);
+  /** `markedFolderIds` follows the marker names: `.nomedia` first, then those of sync apps. */
+  mark([noMediaIds, ...syncedIds]: number[][]): void {
+    const [noMedia, synced] = [new Set(noMediaIds), new Set(syncedIds.flat())];
     for (const folder of this.folders) {
-      folder.isSynced = marked.has(folder.id) || folder.parent?.isSynced === true;
+      folder.isSynced = synced.has(folder.id) || folder.parent?.isSynced === true;
+      folder.isBelowNoMedia = noMedia.has(folder.id) || folder.parent?.isBelowNoMedia === true;
     }
   }
 

@@ -5,18 +5,16 @@ const PIECE = 4096;
 
 type Compare<T> = (a: T, b: T) => number;
 
-export function nextTask(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
-
 /** Does long work in slices, between which the screen can draw and take taps. */
 export class Pacer {
   private sliceStartMs = Date.now();
 
+  constructor(private readonly nextTask: () => Promise<unknown>) {}
+
   /** Await this between pieces of work. It waits only when the slice is used up. */
   async pace(): Promise<void> {
     if (!this.isDue()) return;
-    await nextTask();
+    await this.nextTask();
     this.sliceStartMs = Date.now();
   }
 

@@ -1,6 +1,6 @@
 import { createAction, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
-import { originalOf, withKeptCopy } from './rules/duplicateGroups';
-import { withoutItems, type Findings, type Section } from './rules/Findings';
+import { duplicateGroup, originalOf } from './rules/duplicateGroups';
+import { byCategory, rowsOf, sectionOf, type Findings, type Section } from './rules/Findings';
 import type { JunkItem } from './rules/JunkItem';
 import { emptySelection, withTicks, type Selection } from './rules/Selection';
 import type { ScanProgress, ScanResults } from './runScan';
@@ -26,7 +26,8 @@ export const scanEnded = createAction<ScanResults>('junk/scanEnded');
 export const engineFailed = createAction<string>('junk/engineFailed');
 export const itemsTicked = createAction<readonly JunkItem[]>('junk/itemsTicked');
 export const itemsUnticked = createAction<readonly JunkItem[]>('junk/itemsUnticked');
-export const itemsGone = createAction<readonly JunkItem[]>('junk/itemsGone');
+/** Deleted, or found to be missing or changed. */
+export const filesGone = createAction<ReadonlySet<number>>('junk/filesGone');
 export const keptCopyChosen = createAction<JunkItem>('junk/keptCopyChosen');
 export const originalsChosen = createAction('junk/originalsChosen');
 
@@ -47,16 +48,36 @@ function withSwaps(
   state: ReviewState,
   keptIdFor: (group: Section) => number | undefined,
 ): ReviewState {
-  const { findings } = state.results;
+  const { findings, copyFacts } = state.results;
   const untick: (readonly JunkItem[])[] = [];
   const groups = findings.duplicateImage.flatMap(group => {
     const keptId = keptIdFor(group);
     if (keptId === undefined) return [group];
     untick.push(group.items);
-    return withKeptCopy(group, keptId);
+    return duplicateGroup(group.id, rowsOf(group), copyFacts, keptId);
   });
   // Not sorted again, so that a group stays under the finger that swapped it.
   return withFindings(state, { ...findings, duplicateImage: groups }, untick.flat());
+}
+
+/** The sections that are left keep their places. A group without its kept copy is formed again, and loses its ticks. */
+function withoutFiles(state: ReviewState, ids: ReadonlySet<number>): ReviewState {
+  const { findings, copyFacts } = state.results;
+  const untick: (readonly JunkItem[])[] = [];
+
+  function without(section: Section): Section[] {
+    const left = section.items.filter(item => !ids.has(item.id));
+    if (section.kept && ids.has(section.kept.id)) {
+      untick.push(section.items);
+      return duplicateGroup(section.id, left, copyFacts);
+    }
+    if (left.length === section.items.length) return [section];
+    untick.push(section.items.filter(item => ids.has(item.id)));
+    return sectionOf(section.id, left, section.kept);
+  }
+
+  const left = byCategory(category => findings[category].flatMap(without));
+  return withFindings(state, left, untick.flat());
 }
 
 function review(state: ReviewState, action: UnknownAction): ReviewState {
@@ -64,10 +85,7 @@ function review(state: ReviewState, action: UnknownAction): ReviewState {
     const isTicked = action.type === itemsTicked.type;
     return { ...state, selection: withTicks(state.selection, action.payload, isTicked) };
   }
-  if (itemsGone.match(action)) {
-    const ids = new Set(action.payload.map(item => item.id));
-    return withFindings(state, withoutItems(state.results.findings, ids), action.payload);
-  }
+  if (filesGone.match(action)) return withoutFiles(state, action.payload);
   if (keptCopyChosen.match(action)) {
     const { id, keptId } = action.payload;
     return withSwaps(state, group => (group.kept?.id === keptId ? id : undefined));

@@ -9,6 +9,7 @@ import { FindingsBuilder } from './FindingsBuilder';
 import { Listing } from './Listing';
 import { Pacer } from './Pacer';
 import { criteriaAt, type Thresholds } from './rules/Criteria';
+import type { CopyFacts } from './rules/duplicateGroups';
 import type { Findings } from './rules/Findings';
 import { LISTING_RULES, type Folder } from './rules/Folder';
 
@@ -29,6 +30,7 @@ export interface ScanResults {
   unreadable: number;
   bytesRead: number;
   limits: LimitReached[];
+  copyFacts: CopyFacts;
   findings: Findings;
 }
 
@@ -46,8 +48,8 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
   const { scanId, access, volumes } = await storage.startScan(LISTING_RULES);
   const criteria = criteriaAt(request.nowMs, thresholds);
   const listing = new Listing(volumes, criteria);
-  const pacer = new Pacer();
-  const builder = new FindingsBuilder(criteria, !access.allFiles && !access.photoLocations, pacer);
+  const pacer = new Pacer(storage.nextTask);
+  const builder = new FindingsBuilder(criteria, pacer);
   let cancelled = false;
 
   async function passOnCancel(): Promise<void> {
@@ -94,9 +96,17 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
 
   try {
     const end = await list();
-    listing.markSynced(end.markedFolderIds);
+    listing.mark(end.markedFolderIds);
     const [comparison] = await Promise.all([compare(), finishRows()]);
     const isCutShort = end.limits.some(limit => limit.kind !== 'depth');
+    const { companions } = builder;
+    await pacer.forEach(listing.batches, ({ firstId, folderIds, names }) =>
+      names.forEach((name, row) => companions.see(firstId + row, folderIds[row] ?? -1, name)),
+    );
+    const copyFacts = {
+      locationsHidden: !access.allFiles && !access.photoLocations,
+      withCompanion: isCutShort ? null : companions.foundIds,
+    };
     return {
       scanId,
       status: cancelled ? 'cancelled' : isCutShort ? 'incomplete' : 'done',
@@ -106,7 +116,8 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
       unreadable: end.unreadable + comparison.unreadable,
       bytesRead: comparison.bytesRead,
       limits: end.limits,
-      findings: await builder.build(),
+      copyFacts,
+      findings: await builder.build(copyFacts),
     };
   } catch (error) {
     // The engine may be what failed, and then there is nothing left to stop.

@@ -2,9 +2,9 @@ import throttle from 'lodash/throttle';
 import { scanFinished } from '../launch/launchSlice';
 import { hasAnyAccess } from '../permissions/accessRules';
 import { askForMediaAccess, readAccess } from '../permissions/permissionsSlice';
+import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk, RootState } from '../store/createStore';
 import { messageOf } from '../store/messageOf';
-import { nextTask } from './Pacer';
 import {
   accessRefused,
   accessRequested,
@@ -37,7 +37,7 @@ export function scanForJunk(): AppThunk<Promise<void>> {
         if (!isGranted) return;
       }
       storage.keepScreenOn(true);
-      const { largeFileMB, oldFileDays } = getState().settings;
+      const { largeFileMB, oldFileDays } = selectSettings(getState());
       const results = await runScan({
         storage,
         nowMs: now(),
@@ -49,7 +49,7 @@ export function scanForJunk(): AppThunk<Promise<void>> {
         },
       });
       // Drawing the results is a long task by itself.
-      await nextTask();
+      await storage.nextTask();
       dispatch(scanEnded(results));
       if (results.status !== 'cancelled') dispatch(scanFinished(new Date(now()).toISOString()));
     } catch (error) {

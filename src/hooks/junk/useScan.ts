@@ -1,4 +1,5 @@
-import { accessCovers } from '../permissions/accessRules';
+import { accessCovers, hasAnyAccess } from '../permissions/accessRules';
+import { selectSettings } from '../settings/settingsSlice';
 import type { RootState } from '../store/createStore';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { cancelRequested, type JunkState } from './junkSlice';
@@ -20,16 +21,22 @@ export function selectIsAccessLost({ junk, permissions: { access } }: RootState)
   return junk.phase === 'review' && access !== null && !accessCovers(access, junk.results.access);
 }
 
-function selectIsOutdated({ junk, settings }: RootState): boolean {
+function selectIsOutdated(state: RootState): boolean {
+  const [junk, settings] = [state.junk, selectSettings(state)];
   if (junk.phase !== 'review') return false;
   const { largeFileMB, oldFileDays } = junk.results.thresholds;
   return largeFileMB !== settings.largeFileMB || oldFileDays !== settings.oldFileDays;
 }
 
+/** A refusal stands only until access is granted, wherever that happens. */
+function selectPhase({ junk, permissions: { access } }: RootState): JunkState['phase'] {
+  return junk.phase === 'noAccess' && access && hasAnyAccess(access) ? 'idle' : junk.phase;
+}
+
 export function useScan(): Scan {
   const dispatch = useAppDispatch();
   return {
-    phase: useAppSelector(({ junk }) => junk.phase),
+    phase: useAppSelector(selectPhase),
     results: useAppSelector(({ junk }) => (junk.phase === 'review' ? junk.results : null)),
     failureCause: useAppSelector(({ junk }) => (junk.phase === 'failed' ? junk.cause : null)),
     isOutdated: useAppSelector(selectIsOutdated),

@@ -1,16 +1,17 @@
 import type { TFunction } from 'i18next';
-import moment from 'moment';
-import 'moment/locale/es';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Volume } from 'storage-module';
 import type { Tally } from '../junk/rules/Findings';
 import type { Folder } from '../junk/rules/Folder';
+import { formatDate } from './formatDate';
+
+type Rounding = 'nearest' | 'down';
 
 export interface Format {
-  size(bytes: number): string;
+  size(bytes: number, rounding?: Rounding): string;
   /** "3 files · 12 MB" */
-  tally(tally: Tally): string;
+  tally(tally: Tally, rounding?: Rounding): string;
   date(ms: number): string;
   dateTime(ms: number): string;
   time(ms: number): string;
@@ -21,13 +22,11 @@ export interface Format {
 
 const UNITS = ['B', 'kB', 'MB', 'GB', 'TB'] as const;
 
-export function createFormat(t: TFunction, language: string): Format {
-  const local = (ms: number, pattern: string): string =>
-    moment(ms).locale(language).format(pattern);
-
+export function createFormat(t: TFunction, locale: string): Format {
   /** Powers of 1000, as in Android's Settings, to three digits. */
-  function size(bytes: number): string {
-    const rounded = Number(bytes.toPrecision(3));
+  function size(bytes: number, rounding: Rounding = 'nearest'): string {
+    const step = 10 ** Math.max(String(bytes).length - 3, 0);
+    const rounded = (rounding === 'down' ? Math.floor : Math.round)(bytes / step) * step;
     const power = Math.min(Math.floor((String(rounded).length - 1) / 3), UNITS.length - 1);
     return t(`size.${UNITS[power] ?? 'B'}`, { value: rounded / 1000 ** power });
   }
@@ -37,11 +36,12 @@ export function createFormat(t: TFunction, language: string): Format {
 
   return {
     size,
-    tally: ({ count, bytes }) => t('common.tally', { count, size: size(bytes) }),
-    date: ms => local(ms, 'll'),
-    dateTime: ms => local(ms, 'lll'),
-    time: ms => local(ms, 'LTS'),
-    weekday: (ms, length) => local(ms, length === 'short' ? 'ddd' : 'dddd').replace('.', ''),
+    tally: ({ count, bytes }, rounding) =>
+      t('common.tally', { count, size: size(bytes, rounding) }),
+    date: ms => formatDate(ms, locale, 'date'),
+    dateTime: ms => formatDate(ms, locale, 'dateTime'),
+    time: ms => formatDate(ms, locale, 'time'),
+    weekday: (ms, length) => formatDate(ms, locale, `${length}Weekday`),
     volume,
     folder(folder) {
       if (folder.path === '') return volume(folder.volume);

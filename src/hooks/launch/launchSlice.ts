@@ -1,18 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { flatFormat } from '../store/SavedValue';
+import { flatFormat, type Sound } from '../store/SavedFormat';
 
-const schema = v.object({
+const schemas = {
   onboardingDone: v.boolean(),
   lastScanAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
   /** The screen to reopen: Android kills the app when its owner revokes access. */
   returnTo: v.nullable(v.literal('permissions')),
-});
+};
 
 /** What one launch leaves for the next. */
-export type LaunchState = v.InferOutput<typeof schema>;
+export type LaunchState = Sound<typeof schemas>;
 
-const initialState: LaunchState = { onboardingDone: false, lastScanAt: null, returnTo: null };
+const initialState: LaunchState = {};
 
 const launchSlice = createSlice({
   name: 'launch',
@@ -32,4 +32,4 @@ const launchSlice = createSlice({
 
 export const { onboardingFinished, scanFinished, screenChanged } = launchSlice.actions;
 export const launchReducer = launchSlice.reducer;
-export const launchFormat = flatFormat(schema, initialState);
+export const launchFormat = flatFormat(schemas);

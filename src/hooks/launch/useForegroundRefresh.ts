@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { refreshDevice } from '../device/deviceSlice';
-import { readAccess } from '../permissions/permissionsSlice';
+import { refreshAccess } from '../permissions/permissionsSlice';
 import { retrySaving } from '../store/retrySaving';
 import { useAppDispatch } from '../store/useStore';
 
@@ -9,15 +9,11 @@ import { useAppDispatch } from '../store/useStore';
 export function useForegroundRefresh(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
-    function refreshAccess(): void {
-      // A scan or a deletion reads access itself, and reports a failure where it matters.
-      dispatch(readAccess()).catch(() => {});
-    }
     // At the start, the Dashboard reads the device itself.
-    refreshAccess();
+    dispatch(refreshAccess());
     const subscription = AppState.addEventListener('change', state => {
       if (state !== 'active') return;
-      refreshAccess();
+      dispatch(refreshAccess());
       dispatch(refreshDevice());
       dispatch(retrySaving());
     });

@@ -10,3 +10,8 @@ export function hasAnyAccess(access: Access): boolean {
 export function accessCovers(now: Access, earlier: Access): boolean {
   return now.allFiles || (!earlier.allFiles && REACH[now.media] >= REACH[earlier.media]);
 }
+
+export function levelOf(access: Access): 'full' | 'limited' | 'none' {
+  if (access.allFiles) return 'full';
+  return hasAnyAccess(access) ? 'limited' : 'none';
+}

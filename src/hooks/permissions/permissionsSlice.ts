@@ -1,15 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Access, SettingsPage } from 'storage-module';
+import { SYSTEM_PATIENCE_MS } from '../device/deviceSlice';
 import type { AppThunk } from '../store/createStore';
+import { within } from '../store/within';
 
 export interface PermissionsState {
   /** Null until the system has answered. */
   access: Access | null;
+  /** The last reading of access failed, or is overdue. */
+  hasReadingFailed: boolean;
   /** The last system page or dialog could not be opened. */
   hasOpeningFailed: boolean;
 }
 
-const initialState: PermissionsState = { access: null, hasOpeningFailed: false };
+const initialState: PermissionsState = {
+  access: null,
+  hasReadingFailed: false,
+  hasOpeningFailed: false,
+};
 
 const permissionsSlice = createSlice({
   name: 'permissions',
@@ -17,6 +25,13 @@ const permissionsSlice = createSlice({
   reducers: {
     accessRead(state, { payload }: PayloadAction<Access>) {
       state.access = payload;
+      state.hasReadingFailed = false;
+    },
+    readingFailed(state) {
+      state.hasReadingFailed = true;
+    },
+    failureAcknowledged(state) {
+      state.hasOpeningFailed = false;
     },
     systemPageTried(state, { payload: didOpen }: PayloadAction<boolean>) {
       state.hasOpeningFailed = !didOpen;
@@ -24,13 +39,22 @@ const permissionsSlice = createSlice({
   },
 });
 
-const { accessRead, systemPageTried } = permissionsSlice.actions;
+const { accessRead, readingFailed, systemPageTried } = permissionsSlice.actions;
+export const { failureAcknowledged } = permissionsSlice.actions;
 export const permissionsReducer = permissionsSlice.reducer;
 
 /** Android can take access away at any time, so each scan and each deletion reads it anew. */
 export function readAccess(): AppThunk<Promise<Access>> {
   return async (dispatch, _, { services }) =>
     dispatch(accessRead(await services.storage.getAccess())).payload;
+}
+
+/** For the screens. Never rejects. */
+export function refreshAccess(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const access = await within(SYSTEM_PATIENCE_MS, dispatch(readAccess()), null).catch(() => null);
+    if (!access) dispatch(readingFailed());
+  };
 }
 
 export function askForMediaAccess(): AppThunk<Promise<Access>> {
@@ -49,9 +73,9 @@ export function changeAccess(where: SettingsPage | 'mediaDialog'): AppThunk<Prom
       if (where === 'mediaDialog') await services.storage.requestMediaAccess();
       const didOpen = where === 'mediaDialog' || (await services.storage.openSettings(where));
       dispatch(systemPageTried(didOpen));
-      await dispatch(readAccess());
     } catch {
       dispatch(systemPageTried(false));
     }
+    await dispatch(refreshAccess());
   };
 }

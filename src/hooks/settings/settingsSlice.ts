@@ -1,20 +1,23 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { flatFormat } from '../store/SavedValue';
+import type { RootState } from '../store/createStore';
+import { flatFormat, type Sound } from '../store/SavedFormat';
 import { LANGUAGE_CHOICES, THRESHOLD_RANGES, type Range } from './settingRules';
 
 const within = ({ min, max }: Range): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
-const schema = v.object({
+const schemas = {
   largeFileMB: within(THRESHOLD_RANGES.largeFileMB),
   oldFileDays: within(THRESHOLD_RANGES.oldFileDays),
   language: v.picklist(LANGUAGE_CHOICES),
-});
+};
 
-export type Settings = v.InferOutput<typeof schema>;
+export type SettingsState = Sound<typeof schemas>;
+export type Settings = Required<SettingsState>;
 
-const initialState: Settings = { largeFileMB: 100, oldFileDays: 180, language: 'system' };
+const initialState: SettingsState = {};
+const DEFAULTS: Settings = { largeFileMB: 100, oldFileDays: 180, language: 'system' };
 
 const settingsSlice = createSlice({
   name: 'settings',
@@ -29,4 +32,9 @@ const settingsSlice = createSlice({
 
 export const { settingsChanged } = settingsSlice.actions;
 export const settingsReducer = settingsSlice.reducer;
-export const settingsFormat = flatFormat(schema, initialState);
+export const settingsFormat = flatFormat(schemas);
+
+export const selectSettings: (state: RootState) => Settings = createSelector(
+  (state: RootState) => state.settings,
+  settings => ({ ...DEFAULTS, ...settings }),
+);

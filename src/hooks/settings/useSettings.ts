@@ -1,6 +1,6 @@
 import type { AppThunk } from '../store/createStore';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { settingsChanged, type Settings } from './settingsSlice';
+import { selectSettings, settingsChanged, type Settings } from './settingsSlice';
 
 function saveSettings(change: Partial<Settings>): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { savedData }) => {
@@ -20,7 +20,7 @@ interface SettingsAccess {
 export function useSettings(): SettingsAccess {
   const dispatch = useAppDispatch();
   return {
-    settings: useAppSelector(({ settings }) => settings),
+    settings: useAppSelector(selectSettings),
     save: change => dispatch(saveSettings(change)),
   };
 }

@@ -1,32 +1,9 @@
-import attempt from 'lodash/attempt';
-import pickBy from 'lodash/pickBy';
-import * as v from 'valibot';
+import { decode, versionOf, type Decoded, type SavedFormat } from './SavedFormat';
 import type { KeyValueStore } from './Services';
+import { within } from './within';
 
-const FORMAT_VERSION = 1;
-
-export interface SavedFormat<State> {
-  schema: v.GenericSchema<unknown, State>;
-  /** What can still be used of a value that does not fit the schema. */
-  salvage(damaged: unknown): State | undefined;
-  /** Joins what was read with what has happened in the app meanwhile. */
-  merge(saved: State, current: State): State;
-}
-
-/** For a few independent fields: those that were changed in the app win over the saved ones. */
-export function flatFormat<State extends object>(
-  schema: SavedFormat<State>['schema'],
-  initial: State,
-): SavedFormat<State> {
-  return {
-    schema,
-    salvage: () => undefined,
-    merge: (saved, current) => ({
-      ...saved,
-      ...pickBy(current, (value, field) => value !== initial[field as keyof State]),
-    }),
-  };
-}
+/** Nothing waits longer than this for the store: a deletion must start and stop even if it never answers. */
+export const PATIENCE_MS = 1000;
 
 export interface SavedStatus {
   /** Reading failed, or a later release wrote the value. Nothing is written over it. */
@@ -37,13 +14,9 @@ export interface SavedStatus {
   isUnsaved: boolean;
 }
 
-interface Stored<State> {
+interface Stored<State> extends Partial<Decoded<State>> {
   text: string | null;
-  value: unknown;
-  parsed: v.SafeParseResult<SavedFormat<State>['schema']>;
 }
-
-const fromLaterRelease = v.object({ version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)) });
 
 /**
  * One key of the key-value store, as redux-persist's storage.
@@ -69,31 +42,35 @@ export class SavedValue<State extends object> {
   async read(): Promise<State | undefined> {
     let stored = await this.load();
     // The fault may lie in one reading, and not in what is stored.
-    if (stored?.text && !stored.parsed.success) stored = await this.load();
+    if (stored?.isDamaged) stored = await this.load();
     // Another read, or `discard`, came first, and what it led to may be newer than this one.
     if (this.isWritable) return undefined;
-    this.isWritable = stored !== null && !v.is(fromLaterRelease, stored.value);
+    this.isWritable = stored !== null;
     // Whatever was waiting to be written lacks what was just read.
     this.wantedText = null;
-    this.report({ isUnread: !this.isWritable });
-    if (!this.isWritable || !stored?.text) return undefined;
-    this.storedText = stored.text;
-    if (stored.parsed.success) return stored.parsed.output;
-    this.damagedCopy = 'toMake';
-    this.report({ wasDamaged: true });
-    return this.format.salvage(stored.value);
+    this.storedText = stored?.text ?? null;
+    if (stored?.isDamaged) this.damagedCopy = 'toMake';
+    this.report({ isUnread: !this.isWritable, wasDamaged: stored?.isDamaged === true });
+    return stored?.state;
   }
 
-  /** Never rejects. */
-  write(state: State): Promise<void> {
-    this.wantedText = JSON.stringify({ version: FORMAT_VERSION, ...state, _persist: undefined });
-    return this.flush();
+  write(state: State): void {
+    const version = versionOf(this.format);
+    this.wantedText = JSON.stringify({ version, ...state, _persist: undefined });
+    this.flush();
   }
 
-  /** Writes the newest state, unless that has been done. */
-  flush(): Promise<void> {
+  /** Writes the newest state, unless that has been done. A write that is slow counts as failed until it lands. */
+  async flush(): Promise<void> {
     this.writes = this.writes.then(() => this.writeWanted());
-    return this.writes;
+    if ((await within(PATIENCE_MS, this.writes, 'late')) === 'late')
+      this.report({ isUnsaved: true });
+  }
+
+  /** Whether damaged data is stored under this key, or is set aside beside it. Never rejects. */
+  async holdsDamagedData(): Promise<boolean> {
+    if (this.damagedCopy !== 'none') return true;
+    return (await this.store.getItem(this.copyKey).catch(() => null)) !== null;
   }
 
   /** The owner wants what is stored gone, whether or not it can be read. */
@@ -103,12 +80,16 @@ export class SavedValue<State extends object> {
     this.report({ isUnread: false, wasDamaged: false });
   }
 
-  /** Null when reading fails. */
+  private get copyKey(): string {
+    return `${this.key}.damaged`;
+  }
+
+  /** Null when reading fails, or a later release wrote the value. */
   private load(): Promise<Stored<State> | null> {
     return this.store.getItem(this.key).then(
       text => {
-        const value: unknown = attempt(JSON.parse, text);
-        return { text, value, parsed: v.safeParse(this.format.schema, value) };
+        const decoded = text === null ? {} : decode(this.format, text);
+        return decoded && { text, ...decoded };
       },
       () => null,
     );
@@ -128,12 +109,17 @@ export class SavedValue<State extends object> {
   }
 
   private async settleDamagedCopy(): Promise<void> {
-    const copyKey = `${this.key}.damaged`;
     const task = this.damagedCopy;
-    if (task === 'toRemove') await this.store.removeItem(copyKey);
-    if (task === 'toMake') {
-      const earlier = await this.store.getItem(copyKey);
-      await this.store.setItem(copyKey, [earlier, this.storedText].filter(Boolean).join('\n'));
+    if (task === 'toRemove') await this.store.removeItem(this.copyKey);
+    if (task === 'toMake' && this.storedText) {
+      const earlier = await this.store.getItem(this.copyKey);
+      // While the value cannot be replaced, each launch finds the same damage.
+      if (!earlier?.endsWith(this.storedText)) {
+        await this.store.setItem(
+          this.copyKey,
+          [earlier, this.storedText].filter(Boolean).join('\n'),
+        );
+      }
     }
     if (this.damagedCopy === task) this.damagedCopy = 'none';
   }

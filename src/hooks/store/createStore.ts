@@ -13,8 +13,9 @@ import { historyFormat, historyReducer, type HistoryState } from '../history/his
 import { junkReducer, type JunkState } from '../junk/junkSlice';
 import { launchFormat, launchReducer, type LaunchState } from '../launch/launchSlice';
 import { permissionsReducer, type PermissionsState } from '../permissions/permissionsSlice';
-import { settingsFormat, settingsReducer, type Settings } from '../settings/settingsSlice';
-import { SavedValue, type SavedFormat, type SavedStatus } from './SavedValue';
+import { settingsFormat, settingsReducer, type SettingsState } from '../settings/settingsSlice';
+import type { SavedFormat } from './SavedFormat';
+import { SavedValue, type SavedStatus } from './SavedValue';
 import { savingReducer, statusChanged, type SavedKey } from './savingSlice';
 import type { Services } from './Services';
 
@@ -25,13 +26,13 @@ export interface RootState {
   permissions: PermissionsState;
   saving: Record<SavedKey, SavedStatus>;
   history: HistoryState;
-  settings: Settings;
+  settings: SettingsState;
   launch: LaunchState;
 }
 
 interface SavedData {
   values: { [Key in SavedKey]: SavedValue<RootState[Key]> };
-  /** Resolves once every change so far has been written or has failed. */
+  /** Resolves once every change so far has been written, has failed or is overdue. */
   flush(): Promise<void>;
 }
 
@@ -58,7 +59,7 @@ function persisted<State extends object>(
     stateReconciler: (saved: State, _: State, current: State) => value.format.merge(saved, current),
     storage: {
       getItem: () => value.read(),
-      setItem: (_: string, state: State) => value.write(state),
+      setItem: async (_: string, state: State) => value.write(state),
       removeItem: () => value.discard(),
     },
   };

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { useHoldTapsOn } from '../../components/TapGuard';
 import { useScan } from '../../hooks/junk/useScan';
 import { BeforeScan } from './BeforeScan';
-import { DeletionSheet } from './deletion/DeletionSheet';
 import { Results } from './results/Results';
 import { Scanning } from './Scanning';
 
 export function CleanPage(): ReactElement {
   const { t } = useTranslation();
   const { phase, results, start } = useScan();
+  useHoldTapsOn(phase);
   return (
     <Screen
       isTab
@@ -28,7 +29,6 @@ export function CleanPage(): ReactElement {
       ) : (
         <BeforeScan />
       )}
-      <DeletionSheet />
     </Screen>
   );
 }

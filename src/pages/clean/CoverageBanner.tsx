@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Access } from 'storage-module';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { hasAnyAccess } from '../../hooks/permissions/accessRules';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 
 interface Props {
@@ -12,24 +13,23 @@ interface Props {
 
 export function CoverageBanner({ scanned }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { access, hasOpeningFailed, openSettings } = usePermissions();
+  const { access, openSettings } = usePermissions();
   const shown = scanned ?? access;
   if (!shown || shown.allFiles) return null;
   if (access?.allFiles) return <Notice title={t('coverage.title')} text={t('coverage.nowFull')} />;
+  const hasAccess = hasAnyAccess(shown);
+  const reach = shown.media === 'limited' ? 'someMedia' : 'mediaOnly';
   return (
-    <>
-      <Notice
-        title={t('coverage.title')}
-        text={t(shown.media === 'limited' ? 'coverage.someMedia' : 'coverage.mediaOnly')}
-        action={
-          <Button
-            kind="text"
-            label={t('permissions.grantAllFiles')}
-            onPress={() => openSettings('allFiles')}
-          />
-        }
-      />
-      {hasOpeningFailed && <Notice tone="error" text={t('permissions.openingFailed')} />}
-    </>
+    <Notice
+      title={t(hasAccess ? 'coverage.title' : 'permissions.level.none')}
+      text={t(hasAccess ? `coverage.${reach}` : 'coverage.none')}
+      action={
+        <Button
+          kind="text"
+          label={t('permissions.grantAllFiles')}
+          onPress={() => openSettings('allFiles')}
+        />
+      }
+    />
   );
 }

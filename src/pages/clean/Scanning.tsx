@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
+import { Loading } from '../../components/Loading';
 import { Meter } from '../../components/Meter';
 import { ScrollBody } from '../../components/ScrollBody';
-import { space, useAppTheme } from '../../components/theme';
-import { Heading, Note } from '../../components/Typography';
+import { space } from '../../components/theme';
+import { Note } from '../../components/Typography';
 import { useRunningScan } from '../../hooks/junk/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
 
 export function Scanning(): ReactElement | null {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const format = useFormat();
   const scan = useRunningScan();
   if (!scan) return null;
@@ -22,11 +22,7 @@ export function Scanning(): ReactElement | null {
   const title = t(`clean.progress.${stage}`);
   return (
     <ScrollBody>
-      <View style={styles.centre}>
-        <ActivityIndicator size={64} color={colors.primary} aria-label={title} />
-        <Heading variant="headlineSmall" aria-live="polite" style={layout.centredText}>
-          {title}
-        </Heading>
+      <Loading label={title}>
         <Text variant="titleMedium">{t('clean.filesChecked', { count: filesChecked })}</Text>
         <View style={styles.detail}>
           {folder && (
@@ -49,12 +45,11 @@ export function Scanning(): ReactElement | null {
           disabled={scan.isCancelling}
           onPress={scan.cancel}
         />
-      </View>
+      </Loading>
     </ScrollBody>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg },
   detail: { alignSelf: 'stretch', minHeight: 48, gap: space.sm, paddingHorizontal: space.xl },
 });

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
+import { Live } from '../../components/Live';
 import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -24,19 +24,34 @@ interface Props {
   onOpenSettings(): void;
 }
 
+/** A reading takes moments, too few to show that it ran. */
+const VISIBLE_MS = 500;
+
 export function DashboardPage(props: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const saving = useSaving();
-  const { snapshot, refresh } = useDevice();
-  useFocusEffect(refresh);
+  const { volumes, battery, ram, takenAtMs, refresh } = useDevice();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      refresh();
+    }, [refresh]),
+  );
+
+  async function refreshVisibly(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.all([refresh(), new Promise<void>(resolve => setTimeout(resolve, VISIBLE_MS))]);
+    setIsRefreshing(false);
+  }
+
   return (
     <Screen
       isTab
       title={t('dashboard.title')}
       actions={
         <>
-          <IconButton icon="refresh" label={t('dashboard.refresh')} onPress={refresh} />
+          <IconButton icon="refresh" label={t('dashboard.refresh')} onPress={refreshVisibly} />
           <IconButton
             icon="shield-key-outline"
             label={t('permissions.title')}
@@ -50,24 +65,27 @@ export function DashboardPage(props: Props): ReactElement {
         </>
       }
     >
-      {snapshot && (
-        <ScrollBody>
-          <SavingNotices {...saving} />
-          <StorageCard volumes={snapshot.volumes} onOpenClean={props.onOpenClean} />
-          <WeekCard onOpenHistory={props.onOpenHistory} />
-          <View style={styles.pair}>
-            <BatteryCard snapshot={snapshot} />
-            <MemoryCard snapshot={snapshot} />
-          </View>
-          <Note variant="bodySmall" aria-live="polite" style={layout.centredText}>
-            {t('dashboard.updated', { time: format.time(snapshot.takenAtMs) })}
-          </Note>
-        </ScrollBody>
-      )}
+      <Live style={styles.updated}>
+        <Note variant="bodySmall">
+          {isRefreshing || takenAtMs === undefined
+            ? t('common.reading')
+            : t('dashboard.updated', { time: format.time(takenAtMs) })}
+        </Note>
+      </Live>
+      <SavingNotices {...saving} />
+      <ScrollBody>
+        <StorageCard volumes={volumes} onOpenClean={props.onOpenClean} />
+        <WeekCard onOpenHistory={props.onOpenHistory} />
+        <View style={styles.pair}>
+          <BatteryCard battery={battery} />
+          <MemoryCard ram={ram} />
+        </View>
+      </ScrollBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  updated: { paddingHorizontal: space.lg, paddingBottom: space.sm, marginTop: -space.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

@@ -6,12 +6,12 @@ import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Heading, Note } from '../../components/Typography';
+import type { Fact } from '../../hooks/device/deviceFacts';
 
 interface Props {
   icon: IconName;
   title: string;
-  /** A value of null reads "Not available". */
-  facts: { name: string; value: string | null }[];
+  facts: { name: string; value: Fact<string> }[];
   children?: ReactNode;
 }
 
@@ -28,7 +28,9 @@ export function FactsCard({ icon, title, facts, children }: Props): ReactElement
         {facts.map(({ name, value }) => (
           <View key={name} accessible style={layout.wrappingRow}>
             <Note>{name}</Note>
-            <Text variant="labelLarge">{value ?? t('common.notAvailable')}</Text>
+            <Text variant="labelLarge">
+              {value ?? t(value === null ? 'common.notAvailable' : 'common.reading')}
+            </Text>
           </View>
         ))}
       </View>

@@ -1,25 +1,23 @@
+import isNil from 'lodash/isNil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Meter } from '../../components/Meter';
-import type { DeviceSnapshot } from '../../hooks/device/DeviceSnapshot';
+import type { Ram } from '../../hooks/device/deviceFacts';
 import { useFormat } from '../../hooks/language/useFormat';
 import { FactsCard } from './FactsCard';
 
-export function MemoryCard({ snapshot }: { snapshot: DeviceSnapshot }): ReactElement {
+export function MemoryCard({ ram }: { ram: Ram }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { ramTotalBytes: total, ramAvailableBytes: available } = snapshot;
-  const used = total === null || available === null ? null : total - available;
+  const { totalBytes: total, availableBytes: available, usedBytes: used } = ram;
   const facts = Object.entries({
     [t('memory.used')]: used,
     [t('memory.available')]: available,
     [t('memory.total')]: total,
-  }).map(([name, bytes]) => ({ name, value: bytes === null ? null : format.size(bytes) }));
+  }).map(([name, bytes]) => ({ name, value: isNil(bytes) ? bytes : format.size(bytes) }));
   return (
     <FactsCard icon="memory" title={t('memory.title')} facts={facts}>
-      {used !== null && total !== null && (
-        <Meter fraction={used / total} label={t('memory.title')} />
-      )}
+      {!isNil(used) && !isNil(total) && <Meter fraction={used / total} label={t('memory.title')} />}
     </FactsCard>
   );
 }

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Meter } from '../../components/Meter';
 import { Heading, Note } from '../../components/Typography';
+import type { Fact } from '../../hooks/device/deviceFacts';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useLastScanMs } from '../../hooks/launch/useLaunch';
 
@@ -40,17 +41,9 @@ function VolumeBar({ volume }: { volume: VolumeUsage }): ReactElement {
 }
 
 interface Props {
-  volumes: VolumeUsage[];
+  volumes: Fact<VolumeUsage[]>;
   onOpenClean(): void;
 }
-
-const UNKNOWN_VOLUME: VolumeUsage = {
-  root: '',
-  label: null,
-  isPrimary: true,
-  totalBytes: null,
-  freeBytes: null,
-};
 
 export function StorageCard({ volumes, onOpenClean }: Props): ReactElement {
   const { t } = useTranslation();
@@ -58,9 +51,15 @@ export function StorageCard({ volumes, onOpenClean }: Props): ReactElement {
   const lastScanMs = useLastScanMs();
   return (
     <Card>
-      {(volumes.length > 0 ? volumes : [UNKNOWN_VOLUME]).map(volume => (
+      {volumes?.map(volume => (
         <VolumeBar key={volume.root} volume={volume} />
       ))}
+      {!volumes?.length && (
+        <View style={layout.tightStack}>
+          <Heading>{t('volume.internal')}</Heading>
+          <Note>{t(volumes === undefined ? 'common.reading' : 'common.notAvailable')}</Note>
+        </View>
+      )}
       <Button icon="broom" label={t('dashboard.freeUp')} onPress={onOpenClean} />
       <Note variant="bodySmall" style={layout.centredText}>
         {lastScanMs === null

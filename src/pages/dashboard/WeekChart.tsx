@@ -8,10 +8,7 @@ import { Note } from '../../components/Typography';
 import type { DayTotal } from '../../hooks/history/lastSevenDays';
 import { useFormat } from '../../hooks/language/useFormat';
 
-const TALLEST_BAR = 72;
-const SHORTEST_BAR = 6;
-const ZERO_BAR = 2;
-
+/** A row for each day. Seven columns would leave a size no room when the text is large. */
 export function WeekChart({ days }: { days: DayTotal[] }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -21,31 +18,37 @@ export function WeekChart({ days }: { days: DayTotal[] }): ReactElement {
     .map(day => `${format.weekday(day.startMs, 'long')} ${format.size(day.bytesFreed)}`)
     .join('; ');
   return (
-    <View accessible role="img" aria-label={t('dashboard.chart', { days: inWords })}>
-      <View style={styles.bars}>
-        {days.map(({ startMs, bytesFreed }) => {
-          const bar =
-            bytesFreed === 0
-              ? { height: ZERO_BAR, backgroundColor: colors.outline }
-              : {
-                  height: Math.max(SHORTEST_BAR, (bytesFreed / most) * TALLEST_BAR),
-                  backgroundColor: colors.primary,
-                };
-          return (
-            <View key={startMs} style={styles.day}>
-              <Text variant="labelSmall" style={layout.centredText}>
-                {format.size(bytesFreed)}
-              </Text>
-              <View style={[styles.bar, bar]} />
-            </View>
-          );
-        })}
-      </View>
-      <View style={styles.names}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('dashboard.chart', { days: inWords })}
+      style={layout.row}
+    >
+      <View>
         {days.map(({ startMs }) => (
-          <Note key={startMs} variant="labelSmall" style={[layout.fill, layout.centredText]}>
+          <Note key={startMs} variant="labelLarge">
             {format.weekday(startMs, 'short')}
           </Note>
+        ))}
+      </View>
+      <View style={styles.bars}>
+        {days.map(({ startMs, bytesFreed }) => (
+          <View
+            key={startMs}
+            style={[
+              styles.bar,
+              bytesFreed === 0
+                ? { backgroundColor: colors.outlineVariant }
+                : { width: `${(bytesFreed / most) * 100}%`, backgroundColor: colors.primary },
+            ]}
+          />
+        ))}
+      </View>
+      <View style={styles.sizes}>
+        {days.map(({ startMs, bytesFreed }) => (
+          <Text key={startMs} variant="labelLarge">
+            {format.size(bytesFreed)}
+          </Text>
         ))}
       </View>
     </View>
@@ -53,13 +56,7 @@ export function WeekChart({ days }: { days: DayTotal[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bars: { flexDirection: 'row', alignItems: 'flex-end', minHeight: TALLEST_BAR },
-  day: { flex: 1, gap: space.xs },
-  bar: {
-    width: '60%',
-    alignSelf: 'center',
-    borderTopLeftRadius: radius.sm,
-    borderTopRightRadius: radius.sm,
-  },
-  names: { flexDirection: 'row', paddingTop: space.xs },
+  bars: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-around', alignItems: 'flex-start' },
+  bar: { height: space.md, minWidth: space.xs, borderRadius: radius.sm },
+  sizes: { alignItems: 'flex-end' },
 });

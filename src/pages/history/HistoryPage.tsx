@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Hero } from '../../components/Hero';
 import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
@@ -19,12 +19,11 @@ interface Props {
 export function HistoryPage({ onBack, onOpenRecord }: Props): ReactElement {
   const { t } = useTranslation();
   const { records, isUnread } = useHistory();
-  const notices = <SavingNotices {...useSaving()} />;
   return (
     <Screen title={t('history.title')} onBack={onBack}>
+      <SavingNotices {...useSaving()} />
       {records.length === 0 ? (
         <ScrollBody>
-          {notices}
           {!isUnread && (
             <Hero icon="history" title={t('history.empty')} body={t('history.emptyBody')} />
           )}
@@ -34,7 +33,6 @@ export function HistoryPage({ onBack, onOpenRecord }: Props): ReactElement {
           data={records}
           keyExtractor={record => record.id}
           contentContainerStyle={styles.list}
-          ListHeaderComponent={<View style={styles.notices}>{notices}</View>}
           renderItem={({ item }) => (
             <RecordRow record={item} onPress={() => onOpenRecord(item.id)} />
           )}
@@ -46,5 +44,4 @@ export function HistoryPage({ onBack, onOpenRecord }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  notices: { gap: space.sm },
 });

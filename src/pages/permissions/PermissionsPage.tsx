@@ -2,35 +2,56 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Hero } from '../../components/Hero';
 import { InfoRow } from '../../components/InfoRow';
-import { Notice } from '../../components/Notice';
+import { Live } from '../../components/Live';
+import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { hasAnyAccess } from '../../hooks/permissions/accessRules';
+import { levelOf } from '../../hooks/permissions/accessRules';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { PermissionCard } from './PermissionCard';
 
+const LOOKS = {
+  full: { icon: 'shield-check-outline', tone: 'primary' },
+  limited: { icon: 'shield-half-full', tone: 'caution' },
+  none: { icon: 'shield-off-outline', tone: 'caution' },
+} as const;
+
 export function PermissionsPage({ onBack }: { onBack(): void }): ReactElement {
   const { t } = useTranslation();
-  const { access, hasOpeningFailed, askForMedia, openSettings } = usePermissions();
-  const reach = access?.allFiles
-    ? 'everything'
-    : access && hasAnyAccess(access)
-      ? 'media'
-      : 'nothing';
+  const { access, hasReadingFailed, refresh, askForMedia, openSettings } = usePermissions();
+  const level = access && levelOf(access);
   return (
     <Screen title={t('permissions.title')} onBack={onBack}>
-      {access && (
+      {hasReadingFailed ? (
+        <ScrollBody
+          footer={
+            <>
+              <Button label={t('common.tryAgain')} onPress={refresh} />
+              <Button
+                kind="text"
+                label={t('permissions.openAppSettings')}
+                onPress={() => openSettings('media')}
+              />
+            </>
+          }
+        >
+          <Hero icon="alert-circle-outline" tone="error" title={t('permissions.unread')} />
+        </ScrollBody>
+      ) : !level ? (
+        <Loading label={t('common.reading')} />
+      ) : (
         <ScrollBody>
-          <Card aria-live="polite">
-            <InfoRow
-              icon={access.allFiles ? 'shield-check-outline' : 'shield-half-full'}
-              tone={access.allFiles ? 'primary' : 'caution'}
-              title={t(access.allFiles ? 'permissions.full' : 'permissions.limited')}
-              body={t(`permissions.reach.${reach}`)}
-            />
-          </Card>
-          {hasOpeningFailed && <Notice tone="error" text={t('permissions.openingFailed')} />}
+          <Live>
+            <Card>
+              <InfoRow
+                {...LOOKS[level]}
+                title={t(`permissions.level.${level}`)}
+                body={t(`permissions.reach.${level}`)}
+              />
+            </Card>
+          </Live>
           <PermissionCard permission="allFiles" status={access.allFiles ? 'granted' : 'denied'}>
             <Button
               kind={access.allFiles ? 'tonal' : 'filled'}

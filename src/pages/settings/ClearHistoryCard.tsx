@@ -4,11 +4,12 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { QuestionSheet } from '../../components/QuestionSheet';
 import { Heading, Note } from '../../components/Typography';
-import { useHistory } from '../../hooks/history/useHistory';
+import { useHistory, useHistoryClearing } from '../../hooks/history/useHistory';
 
 export function ClearHistoryCard(): ReactElement {
   const { t } = useTranslation();
-  const { records, isUnread, clear } = useHistory();
+  const { records, isUnread } = useHistory();
+  const { canClear, isUnsaved, clear } = useHistoryClearing();
   const [isAsking, setIsAsking] = useState(false);
   return (
     <Card>
@@ -16,12 +17,14 @@ export function ClearHistoryCard(): ReactElement {
       <Note>
         {isUnread
           ? t('common.notAvailable')
-          : t('settings.history.count', { count: records.length })}
+          : t(isUnsaved ? 'settings.history.unsaved' : 'settings.history.count', {
+              count: records.length,
+            })}
       </Note>
       <Button
         kind="tonal"
         label={t('settings.history.clear')}
-        disabled={records.length === 0 && !isUnread}
+        disabled={!canClear}
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (

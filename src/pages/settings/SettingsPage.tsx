@@ -16,11 +16,11 @@ export function SettingsPage({ onBack }: { onBack(): void }): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Screen title={t('settings.title')} onBack={onBack}>
         <ScrollBody>
-          <SavingNotices {...useSaving()} />
           <ThresholdsForm />
           <LanguageCard />
           <ClearHistoryCard />
         </ScrollBody>
+        <SavingNotices {...useSaving()} />
       </Screen>
     </KeyboardAvoidingView>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
+import { Live } from '../../components/Live';
 import { Heading, Note } from '../../components/Typography';
 import { parseThreshold, THRESHOLD_RANGES } from '../../hooks/settings/settingRules';
 import { useSettings } from '../../hooks/settings/useSettings';
@@ -35,11 +36,11 @@ export function ThresholdsForm(): ReactElement {
       <ThresholdField control={control} name="largeFileMB" onSubmit={submit} />
       <ThresholdField control={control} name="oldFileDays" onSubmit={submit} />
       <Button label={t('settings.save')} onPress={submit} />
-      {isSaved && !formState.isDirty && (
-        <Note aria-live="polite" style={layout.centredText}>
-          {t('settings.saved')}
-        </Note>
-      )}
+      <Live>
+        {isSaved && !formState.isDirty && (
+          <Note style={layout.centredText}>{t('settings.saved')}</Note>
+        )}
+      </Live>
       <LeaveGuard hasUnsavedText={formState.isDirty} />
     </Card>
   );

@@ -38,18 +38,6 @@ export function largestSectionFirst(a: Section, b: Section): number {
   );
 }
 
-/** The sections that are left keep their places. */
-export function withoutItems(findings: Findings, ids: ReadonlySet<number>): Findings {
-  return byCategory(category =>
-    findings[category].flatMap(section => {
-      const left = section.items.filter(item => !ids.has(item.id));
-      return left.length === section.items.length
-        ? [section]
-        : sectionOf(section.id, left, section.kept);
-    }),
-  );
-}
-
 export function allSections(findings: Findings): Section[] {
   return CATEGORIES.flatMap(category => findings[category]);
 }

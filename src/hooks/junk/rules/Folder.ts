@@ -2,10 +2,14 @@ import type { ListingRules, Volume } from 'storage-module';
 
 const BINS = String.raw`trash|trashbin|recycle|recyclebin|\$recycle\.bin|lost\.dir`;
 
+/** Sync apps mark their folders with one of these. */
+export const SYNC_MARKERS = ['.stfolder', '.ttxfolder', '.sync'];
+export const NO_MEDIA = '.nomedia';
+
 export const LISTING_RULES: ListingRules = {
   // Hidden folders, bins, and all of Android/ but Android/media.
   skipFolders: new RegExp(String.raw`(^|/)(\.[^/]*|${BINS})$|^android/(?!media$)[^/]*$`, 'i'),
-  markerName: '.stfolder',
+  markerNames: [NO_MEDIA, ...SYNC_MARKERS],
 };
 
 /** A folder, with all that the rules need to know about the place of a file in it. */
@@ -18,19 +22,24 @@ export interface Folder {
   /** The absolute path, ending in a slash. */
   readonly prefix: string;
   /** The top-level folder that it lies in, where that matters. */
-  readonly area: 'download' | 'camera' | 'android' | 'appMedia' | 'other';
+  readonly area: 'download' | 'camera' | 'pictures' | 'movies' | 'android' | 'appMedia' | 'other';
   readonly isExcluded: boolean;
   readonly isCache: boolean;
-  /** Known only once the listing has ended. */
+  /** These two are known only once the listing has ended. */
   isSynced: boolean;
+  isBelowNoMedia: boolean;
 }
 
 const AREAS = new Map<string, Folder['area']>([
   ['download', 'download'],
   ['downloads', 'download'],
   ['dcim', 'camera'],
+  ['pictures', 'pictures'],
+  ['movies', 'movies'],
   ['android', 'android'],
 ]);
+
+const CACHES = new Set(['cache', 'temp', 'tmp']);
 
 export function rootFolder(id: number, volume: Volume): Folder {
   return {
@@ -43,6 +52,7 @@ export function rootFolder(id: number, volume: Volume): Folder {
     isExcluded: false,
     isCache: false,
     isSynced: false,
+    isBelowNoMedia: false,
   };
 }
 
@@ -57,12 +67,22 @@ export function childFolder(id: number, parent: Folder, name: string): Folder {
     prefix: `${parent.prefix}${name}/`,
     area: areaBelow(parent, lowerName),
     isExcluded: parent.isExcluded || LISTING_RULES.skipFolders.test(path),
-    isCache: parent.isCache || lowerName === 'cache',
+    isCache: parent.isCache || CACHES.has(lowerName),
     isSynced: false,
+    isBelowNoMedia: false,
   };
 }
 
 function areaBelow(parent: Folder, lowerName: string): Folder['area'] {
   if (!parent.parent) return AREAS.get(lowerName) ?? 'other';
   return parent.area === 'android' && lowerName === 'media' ? 'appMedia' : parent.area;
+}
+
+export function isTopFolder(folder: Folder): boolean {
+  return folder.parent?.parent === null;
+}
+
+/** `Download` itself, where browsers put files. Its subfolders are someone's arrangement. */
+export function isDownloadFolder(folder: Folder): boolean {
+  return folder.area === 'download' && isTopFolder(folder);
 }

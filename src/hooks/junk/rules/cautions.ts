@@ -1,6 +1,6 @@
 import type { Folder } from './Folder';
 
-/** Reasons for "Select all" to leave a row out. They are bit flags, as a scan can list a million rows. */
+/** Reasons for "Select all" to leave a row out: a row has none only where a rule calls it safe. They are bit flags, as a scan can list a million rows. */
 export const CAUTION = {
   personal: 1,
   recent: 2,
@@ -10,6 +10,7 @@ export const CAUTION = {
   appOwned: 32,
   original: 64,
   location: 128,
+  inSet: 256,
 } as const;
 
 export type Caution = keyof typeof CAUTION;

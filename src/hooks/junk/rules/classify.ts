@@ -1,11 +1,15 @@
 import { extensionOf, mediaKindOf, type InstallerVersions } from 'storage-module';
 import { CAUTION } from './cautions';
 import type { Criteria } from './Criteria';
+import { isDownloadFolder } from './Folder';
 import { toItem, type JunkItem, type ScannedFile } from './JunkItem';
 
 const PARTIAL = new Set('crdownload part partial download opdownload tmp !ut !qb'.split(' '));
 const INSTALLER = new Set(['apk', 'apks', 'apkm', 'xapk']);
 const PENDING = /^\.pending-/i;
+/** Names that only a downloader gives. `wheel.part`, `a.tmp` or an empty file may belong to a project. */
+const SURELY_PARTIAL =
+  /^\.pending-|\.(crdownload|opdownload|!ut|!qb)$|[^.]\.[a-z\d]*[a-z][a-z\d]*\.part$/i;
 
 /** What a file can become, judged by its name, place and size alone. */
 export type FileKind = 'excluded' | 'tempDownload' | 'installer' | 'image' | 'other';
@@ -22,6 +26,10 @@ export function kindOf({ name, folder, sizeBytes }: ScannedFile): FileKind {
   return INSTALLER.has(extension) ? 'installer' : 'other';
 }
 
+export function isInstallerName(name: string): boolean {
+  return INSTALLER.has(extensionOf(name));
+}
+
 function isOld(file: ScannedFile, criteria: Criteria): boolean {
   return file.modifiedMs !== null && file.modifiedMs < criteria.oldBeforeMs;
 }
@@ -33,7 +41,8 @@ function recentCaution(file: ScannedFile, criteria: Criteria): number {
 export function asTempDownload(file: ScannedFile, criteria: Criteria): JunkItem {
   const isPartial = PENDING.test(file.name) || PARTIAL.has(extensionOf(file.name));
   const reason = isPartial ? 'partialDownload' : 'emptyDownload';
-  return toItem(file, 'tempDownload', reason, recentCaution(file, criteria));
+  const inSet = isDownloadFolder(file.folder) || SURELY_PARTIAL.test(file.name) ? 0 : CAUTION.inSet;
+  return toItem(file, 'tempDownload', reason, inSet | recentCaution(file, criteria));
 }
 
 /** An installer that is neither old nor of an installed app can still be listed as large. */
@@ -42,7 +51,7 @@ export function asInstaller(
   versions: InstallerVersions | null,
   criteria: Criteria,
 ): JunkItem | null {
-  const backup = file.folder.area === 'download' ? 0 : CAUTION.backup;
+  const backup = isDownloadFolder(file.folder) ? 0 : CAUTION.backup;
   if (versions && versions.installedVersionCode !== null) {
     const update = versions.versionCode > versions.installedVersionCode ? CAUTION.update : 0;
     return toItem(file, 'oldInstaller', 'appInstalled', backup | update);
@@ -57,7 +66,6 @@ export function asLargeOrOld(file: ScannedFile, criteria: Criteria): JunkItem | 
   if (file.sizeBytes < criteria.largeBytes) {
     return old ? toItem(file, 'largeOrOld', 'old', CAUTION.personal) : null;
   }
-  const isPlainDownload = file.folder.area === 'download' && !mediaKindOf(extensionOf(file.name));
-  const cautions = (isPlainDownload ? 0 : CAUTION.personal) | recentCaution(file, criteria);
+  const cautions = CAUTION.personal | recentCaution(file, criteria);
   return toItem(file, 'largeOrOld', old ? 'largeAndOld' : 'large', cautions);
 }

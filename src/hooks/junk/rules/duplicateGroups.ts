@@ -1,12 +1,25 @@
 import { CAUTION, cautionsOfPlace, hasCaution } from './cautions';
-import { rowsOf, sectionOf, type Section } from './Findings';
+import { sectionOf, type Section } from './Findings';
+import { isDownloadFolder, isTopFolder, type Folder } from './Folder';
 import { byPath, toItem, type ScannedFile } from './JunkItem';
+
+/** What a scan learned about its copies, besides their places. */
+export interface CopyFacts {
+  /** Android blanked the location in the photos that were compared. */
+  locationsHidden: boolean;
+  /** Null when the listing was cut short, so that any file may have a companion. */
+  withCompanion: ReadonlySet<number> | null;
+}
+
+const GALLERY = new Set<Folder['area']>(['camera', 'pictures', 'movies']);
 
 const isCamera = (file: ScannedFile): boolean => file.folder.area === 'camera';
 
 /** An app may remove its own media or its cache at any time. */
 const isFleeting = (file: ScannedFile): boolean =>
-  file.folder.area === 'appMedia' || file.folder.isCache;
+  file.folder.area === 'appMedia' || file.folder.isCache || file.folder.isBelowNoMedia;
+
+const isAlbum = (folder: Folder): boolean => folder.area === 'pictures' && !isTopFolder(folder);
 
 export function bestKeptFirst(a: ScannedFile, b: ScannedFile): number {
   return (
@@ -30,32 +43,38 @@ function originalCaution(spare: ScannedFile, kept: ScannedFile): number {
   return isOriginal ? CAUTION.original : 0;
 }
 
-/** Identical images as a section. Without `keptId` the first is kept. */
+/** Whether other files may need this copy where it is. */
+function isInSet({ id, folder }: ScannedFile, kept: ScannedFile, facts: CopyFacts): boolean {
+  const isLoose = !folder.parent || isDownloadFolder(folder) || GALLERY.has(folder.area);
+  return (
+    !isLoose ||
+    folder.isBelowNoMedia ||
+    (facts.withCompanion?.has(id) ?? true) ||
+    (folder !== kept.folder && isAlbum(folder) && isAlbum(kept.folder))
+  );
+}
+
+/** Identical images as a section. Without `keptId` the newest is kept. */
 export function duplicateGroup(
   id: string,
   copies: readonly ScannedFile[],
-  locationsHidden: boolean,
+  facts: CopyFacts,
   keptId?: number,
 ): Section[] {
-  const kept = copies.find(copy => copy.id === keptId) ?? copies[0];
-  if (!kept) return [];
-  const location = locationsHidden ? CAUTION.location : 0;
+  if (copies.length === 0) return [];
+  const kept =
+    copies.find(copy => copy.id === keptId) ??
+    copies.reduce((best, copy) => (bestKeptFirst(copy, best) < 0 ? copy : best));
+  const location = facts.locationsHidden ? CAUTION.location : 0;
   const spares = copies
     .filter(copy => copy !== kept)
     .map(copy => {
-      const cautions = cautionsOfPlace(copy.folder) | originalCaution(copy, kept) | location;
+      const inSet = isInSet(copy, kept, facts) ? CAUTION.inSet : 0;
+      const cautions =
+        cautionsOfPlace(copy.folder) | originalCaution(copy, kept) | location | inSet;
       return toItem(copy, 'duplicateImage', 'spareCopy', cautions, kept.id);
     });
   return sectionOf(id, spares, toItem(kept, 'duplicateImage', 'keptCopy', 0));
-}
-
-export function withKeptCopy(group: Section, keptId: number): Section[] {
-  return duplicateGroup(
-    group.id,
-    rowsOf(group),
-    hasCaution(group.items[0].cautions, 'location'),
-    keptId,
-  );
 }
 
 /** The copy that "Keep the originals instead" keeps, if this group offers an original for deletion. */

@@ -18,10 +18,14 @@ interface Props extends DisclosureState {
 }
 
 /** "None found" is a claim, and only a scan that could see everything may make it. */
-function emptyText(category: Category, results: ScanResults): 'unseen' | 'noneSoFar' | 'none' {
+function emptyText(
+  category: Category,
+  results: ScanResults,
+): 'unseen' | 'stopped' | 'unread' | 'none' {
   const needsAllFiles = category === 'tempDownload' || category === 'oldInstaller';
   if (needsAllFiles && !results.access.allFiles) return 'unseen';
-  return results.status === 'done' ? 'none' : 'noneSoFar';
+  if (results.status !== 'done') return 'stopped';
+  return results.filesChecked === 0 ? 'unread' : 'none';
 }
 
 export function CategoryHeader({ category, results, isOpen, onToggle }: Props): ReactElement {

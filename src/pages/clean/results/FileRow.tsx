@@ -5,6 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
+import { useHoldTaps } from '../../../components/TapGuard';
 import { radius, space, useAppTheme } from '../../../components/theme';
 import { Line } from '../../../components/Typography';
 import { listCautions } from '../../../hooks/junk/rules/cautions';
@@ -24,6 +25,7 @@ export const FileRow = memo(function Row({ item, onCannotOpen }: Props): ReactEl
   const { colors } = useAppTheme();
   const format = useFormat();
   const { isTicked, toggle, keepInstead } = useRowSelection(item);
+  const holdTaps = useHoldTaps();
   const place = format.folder(item.folder);
   const date = item.modifiedMs === null ? t('row.unknownDate') : format.date(item.modifiedMs);
   const facts = `${format.size(item.sizeBytes)} · ${date}`;
@@ -75,7 +77,10 @@ export const FileRow = memo(function Row({ item, onCannotOpen }: Props): ReactEl
             kind="text"
             label={t('row.keepInstead')}
             subject={`${place}/${item.name}`}
-            onPress={keepInstead}
+            onPress={() => {
+              holdTaps();
+              keepInstead();
+            }}
             style={styles.swap}
           />
         )}

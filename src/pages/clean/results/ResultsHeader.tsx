@@ -16,18 +16,25 @@ interface Props {
   total: Tally;
 }
 
+/** "Nothing to clean" is a claim about the whole phone. */
+function emptyVerdict(results: ScanResults): 'nothing' | 'nothingSeen' | 'nothingChecked' {
+  if (results.filesChecked === 0) return 'nothingChecked';
+  const sawAll = results.status === 'done' && results.access.allFiles && results.unreadable === 0;
+  return sawAll ? 'nothing' : 'nothingSeen';
+}
+
 export function ResultsHeader({ results, total }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { isOutdated, isAccessLost } = useScan();
   const checked = t('clean.filesChecked', { count: results.filesChecked });
-  const isComplete = results.status === 'done';
+  const verdict = emptyVerdict(results);
   return (
     <View style={styles.header}>
       {total.count === 0 ? (
         <Hero
-          icon={isComplete ? 'check' : 'magnify'}
-          title={t(isComplete ? 'results.nothing' : 'results.nothingSoFar')}
+          icon={verdict === 'nothing' ? 'check' : 'magnify'}
+          title={t(`results.${verdict}`)}
           body={checked}
         />
       ) : (

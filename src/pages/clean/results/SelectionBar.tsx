@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/Button';
 import { layout } from '../../../components/layout';
+import { Live } from '../../../components/Live';
 import { space, useAppTheme } from '../../../components/theme';
 import { Note } from '../../../components/Typography';
 import { useDeletion } from '../../../hooks/deletion/useDeletion';
@@ -20,10 +21,10 @@ export function SelectionBar(): ReactElement {
   const { propose } = useDeletion();
   return (
     <View style={[layout.wrappingRow, styles.bar, { borderColor: colors.outlineVariant }]}>
-      <View aria-live="polite">
+      <Live>
         <Text variant="titleMedium">{format.size(bytes)}</Text>
         <Note variant="bodySmall">{t('select.count', { count })}</Note>
-      </View>
+      </Live>
       <Button label={t('select.delete')} disabled={count === 0 || isAccessLost} onPress={propose} />
     </View>
   );

@@ -6,6 +6,7 @@ import type { MediaKind } from 'storage-module';
 import { categoryLooks } from '../../../components/categoryLooks';
 import { Icon, type IconName } from '../../../components/Icon';
 import { radius, space, useAppTheme } from '../../../components/theme';
+import { isInstallerName } from '../../../hooks/junk/rules/classify';
 import type { JunkItem } from '../../../hooks/junk/rules/JunkItem';
 import { usePreview } from '../../../hooks/junk/usePreview';
 
@@ -27,7 +28,7 @@ export function Thumbnail({ item, onCannotOpen }: Props): ReactElement {
   const tile = [styles.tile, { backgroundColor: ground }];
 
   // There is nothing to see in half a download, and opening an installer would install it.
-  if (!mediaKind && (item.category === 'tempDownload' || item.category === 'oldInstaller')) {
+  if (isInstallerName(item.name) || (!mediaKind && item.category === 'tempDownload')) {
     return (
       <View style={tile}>
         <Icon name={categoryLooks[item.category].icon} color={ink} />

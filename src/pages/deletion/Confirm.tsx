@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { Footer } from '../../../components/ScrollBody';
-import { Heading } from '../../../components/Typography';
-import type { DeletionPlan } from '../../../hooks/deletion/DeletionPlan';
-import { useFormat } from '../../../hooks/language/useFormat';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Footer } from '../../components/ScrollBody';
+import { Heading } from '../../components/Typography';
+import type { DeletionPlan } from '../../hooks/deletion/DeletionPlan';
+import { useFormat } from '../../hooks/language/useFormat';
 import { SheetList } from './SheetList';
 
 interface Props {
@@ -37,7 +37,6 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
     <>
       <SheetList header={header} rows={plan.items} describe={item => ({ item })} />
       <Footer>
-        {/* Cancel lies where "Delete selected" was, so that a double tap cannot confirm. */}
         <Button kind="text" label={t('common.cancel')} onPress={onCancel} />
         <Button
           kind="danger"

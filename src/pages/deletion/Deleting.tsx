@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button } from '../../../components/Button';
-import { layout } from '../../../components/layout';
-import { Meter } from '../../../components/Meter';
-import { ScrollBody } from '../../../components/ScrollBody';
-import { Heading, Note } from '../../../components/Typography';
-import type { DeletionProgress } from '../../../hooks/deletion/deletionSlice';
-import { useFormat } from '../../../hooks/language/useFormat';
+import { Button } from '../../components/Button';
+import { layout } from '../../components/layout';
+import { Live } from '../../components/Live';
+import { Meter } from '../../components/Meter';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Heading, Note } from '../../components/Typography';
+import type { DeletionProgress } from '../../hooks/deletion/deletionSlice';
+import { useFormat } from '../../hooks/language/useFormat';
 
 interface Props {
   total: number;
@@ -24,16 +25,19 @@ export function Deleting({ total, progress, isStopping, onStop }: Props): ReactE
   const { checked, bytesFreed } = progress;
   return (
     <ScrollBody isInSheet>
-      {/* Stop is up here, away from where "Delete permanently" was just tapped. */}
       <View style={layout.wrappingRow}>
-        <Heading variant="headlineSmall" aria-live="polite">
-          {title}
-        </Heading>
+        <Live>
+          <Heading variant="headlineSmall">{title}</Heading>
+        </Live>
         <Button kind="tonal" label={t('deletion.stop')} disabled={isStopping} onPress={onStop} />
       </View>
       <Meter fraction={checked / total} label={title} />
       <Text variant="titleMedium">
-        {t('deletion.progress', { checked, total, size: format.size(bytesFreed) })}
+        {t('deletion.progress', {
+          checked: Math.floor(checked),
+          total,
+          size: format.size(bytesFreed),
+        })}
       </Text>
       <Note>{t('deletion.keepOpen')}</Note>
     </ScrollBody>

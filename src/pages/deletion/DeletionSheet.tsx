@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Sheet } from '../../../components/Sheet';
-import { useDeletion } from '../../../hooks/deletion/useDeletion';
+import { Sheet } from '../../components/Sheet';
+import { useDeletion } from '../../hooks/deletion/useDeletion';
 import { Confirm } from './Confirm';
 import { Deleting } from './Deleting';
 import { Summary } from './Summary';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import { layout } from '../../../components/layout';
-import { space } from '../../../components/theme';
-import { Note } from '../../../components/Typography';
-import type { JunkItem } from '../../../hooks/junk/rules/JunkItem';
-import { useFormat } from '../../../hooks/language/useFormat';
+import { layout } from '../../components/layout';
+import { space } from '../../components/theme';
+import { Note } from '../../components/Typography';
+import type { JunkItem } from '../../hooks/junk/rules/JunkItem';
+import { useFormat } from '../../hooks/language/useFormat';
 
 interface Props<Row> {
   header: ReactElement;

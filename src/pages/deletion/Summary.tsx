@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { layout } from '../../../components/layout';
-import { Notice } from '../../../components/Notice';
-import { ReportView } from '../../../components/ReportView';
-import { SavingNotices } from '../../../components/SavingNotices';
-import { Footer } from '../../../components/ScrollBody';
-import { space, TOUCH_TARGET } from '../../../components/theme';
-import { Heading, Note } from '../../../components/Typography';
-import type { DeletionSummary } from '../../../hooks/deletion/deletionSlice';
-import { useReport } from '../../../hooks/history/useReport';
-import { useSaving } from '../../../hooks/store/useSaving';
+import { Button } from '../../components/Button';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { ReportView } from '../../components/ReportView';
+import { SavingNotices } from '../../components/SavingNotices';
+import { Footer } from '../../components/ScrollBody';
+import { space } from '../../components/theme';
+import { Heading, Note } from '../../components/Typography';
+import type { DeletionSummary } from '../../hooks/deletion/deletionSlice';
+import { useReport } from '../../hooks/history/useReport';
+import { useSaving } from '../../hooks/store/useSaving';
 import { SheetList } from './SheetList';
 
 interface Props {
@@ -22,15 +22,23 @@ interface Props {
 
 export function Summary({ summary, onDone }: Props): ReactElement {
   const { t } = useTranslation();
-  const { record, deleted, failures, untouchedCount } = summary;
+  const { record, deleted, failures, untouchedCount, wasDeclined, lostKeptCount } = summary;
   const report = useReport(record);
   const saving = useSaving();
   const [includesNames, setIncludesNames] = useState(false);
   const header = (
     <>
       <ReportView {...report} />
-      {untouchedCount > 0 && <Notice text={t('deletion.stopped', { count: untouchedCount })} />}
-      <SavingNotices {...saving} />
+      {lostKeptCount > 0 && (
+        <Notice tone="error" text={t('deletion.keptLost', { count: lostKeptCount })} />
+      )}
+      {untouchedCount > 0 && (
+        <Notice
+          text={t(wasDeclined ? 'deletion.declined' : 'deletion.stopped', {
+            count: untouchedCount,
+          })}
+        />
+      )}
       {failures.length > 0 && <Heading variant="titleSmall">{t('deletion.failuresTitle')}</Heading>}
     </>
   );
@@ -41,6 +49,7 @@ export function Summary({ summary, onDone }: Props): ReactElement {
         rows={failures}
         describe={({ item, outcome }) => ({ item, remark: t(`outcome.${outcome}`) })}
       />
+      <SavingNotices {...saving} />
       <Footer>
         <ChoiceRow
           kind="switch"
@@ -58,12 +67,9 @@ export function Summary({ summary, onDone }: Props): ReactElement {
           />
           <Button label={t('common.done')} onPress={onDone} style={styles.button} />
         </View>
-        {/* Text lies where "Delete permanently" was, so that a double tap cannot close the summary. */}
-        <View style={styles.note}>
-          <Note variant="bodySmall" style={layout.centredText}>
-            {t('report.noPaths')}
-          </Note>
-        </View>
+        <Note variant="bodySmall" style={layout.centredText}>
+          {t('report.noPaths')}
+        </Note>
       </Footer>
     </>
   );
@@ -72,5 +78,4 @@ export function Summary({ summary, onDone }: Props): ReactElement {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1 },
-  note: { minHeight: TOUCH_TARGET - space.sm, justifyContent: 'center' },
 });

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { ScrollBody } from './ScrollBody';
+import { Sheet } from './Sheet';
+
+/** Says that what was just tapped did not work, wherever on the screen that was. */
+export function MessageSheet({ text, onClose }: { text: string; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet label={text} onDismiss={onClose}>
+      <ScrollBody isInSheet footer={<Button label={t('common.ok')} onPress={onClose} />}>
+        <Notice tone="error" text={text} />
+      </ScrollBody>
+    </Sheet>
+  );
+}

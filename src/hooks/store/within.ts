@@ -1,0 +1,8 @@
+/** What `work` gives, or `otherwise` if it takes longer than `ms`. The work itself goes on. */
+export function within<T, Late>(ms: number, work: Promise<T>, otherwise: Late): Promise<T | Late> {
+  let timer: ReturnType<typeof setTimeout>;
+  const late = new Promise<Late>(resolve => {
+    timer = setTimeout(() => resolve(otherwise), ms);
+  });
+  return Promise.race([work, late]).finally(() => clearTimeout(timer));
+}
