@@ -16,7 +16,12 @@ module.exports = {
     forbid(
       'components-know-no-store',
       { path: '^src/components/' },
-      { path: ['^src/(pages|hooks)/', STORE_LIBRARIES] },
+      { path: ['^src/(pages|hooks)/', STORE_LIBRARIES], dependencyTypesNot: ['type-only'] },
+    ),
+    forbid(
+      'no-tab-is-shared-by-others',
+      { path: '^src/hooks/([^/]+)/', pathNot: '^src/hooks/store/createStore' },
+      { path: '^src/hooks/(junk|files|safety)/', pathNot: '^src/hooks/$1/' },
     ),
     forbid(
       'pages-reach-state-through-hooks',
@@ -39,7 +44,7 @@ module.exports = {
         pathNot: [
           '/rules/',
           '^modules/storage/contract/',
-          'node_modules/(@types/)?(lodash|moment)/',
+          'node_modules/(@types/)?(lodash|moment|mime)/',
         ],
       },
     ),

@@ -28,7 +28,7 @@ module.exports = {
     },
     {
       // Cautions are bit flags.
-      files: ['src/hooks/junk/**'],
+      files: ['src/hooks/{junk,deletion}/**'],
       rules: { 'no-bitwise': 'off' },
     },
     {

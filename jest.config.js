@@ -6,6 +6,7 @@ const UNTRANSPILED = [
   '@reduxjs/toolkit',
   'standard-navigation',
   'immer',
+  'mime',
   'react-redux',
 ];
 
@@ -17,6 +18,7 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      transformIgnorePatterns: ['node_modules/(?!mime/)'],
       testMatch: ['<rootDir>/tests/{engine,rules,saving,desktop,android}/*.test.js'],
     },
     {

@@ -1,4 +1,7 @@
 import type { Access, StorageModule } from 'storage-module';
+import { indexDropped } from '../src/hooks/fileIndex/indexSlice';
+import { refreshIndex } from '../src/hooks/fileIndex/refreshIndex';
+import type { FileIndex } from '../src/hooks/fileIndex/rules/FileIndex';
 import type { ScanResults } from '../src/hooks/junk/runScan';
 import { scanForJunk } from '../src/hooks/junk/scanForJunk';
 import { createStore, type AppStore } from '../src/hooks/store/createStore';
@@ -63,14 +66,28 @@ export class HeadlessApp {
   }
 
   get results(): ScanResults {
-    const { junk } = this.store.getState();
-    if (junk.phase === 'review') return junk.results;
-    throw new Error(`The scan failed: ${junk.phase === 'failed' ? junk.cause : junk.phase}`);
+    const { scan, results } = this.store.getState().clean;
+    if (scan.phase === 'idle' && results) return results;
+    throw new Error(`The scan failed: ${scan.phase === 'failed' ? scan.cause : scan.phase}`);
+  }
+
+  /** Builds the index, or brings it up to date. */
+  async list(): Promise<FileIndex> {
+    await this.store.dispatch(refreshIndex());
+    const { index, failureCause } = this.store.getState().fileIndex;
+    if (!index) throw new Error(`The listing failed: ${failureCause}`);
+    return index;
+  }
+
+  /** Drops the index, and all that comparisons learned. */
+  async forget(): Promise<void> {
+    this.store.dispatch(indexDropped(null));
+    await this.engine.call('dropIndex');
   }
 
   /** A scan with nothing remembered. */
   async firstScan(): Promise<Timing> {
-    await this.engine.call('dropScan');
+    await this.forget();
     return this.rescan();
   }
 

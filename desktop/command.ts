@@ -35,3 +35,19 @@ export function integerArgument(option: string, text: string, min: number, max: 
   if (value >= min && value <= max) return value;
   throw new UsageError(`${option} takes a whole number from ${min} to ${max}, not "${text}".`);
 }
+
+/** In any letter case. */
+export function choiceArgument<Choice extends string>(
+  option: string,
+  text: string,
+  choices: readonly Choice[],
+): Choice {
+  const choice = choices.find(each => each === text.trim().toLowerCase());
+  if (choice) return choice;
+  throw new UsageError(`${option} takes one of ${choices.join(', ')}, not "${text}".`);
+}
+
+export function oneFolder([folder, ...extra]: string[], usage: string): string {
+  if (folder === undefined || extra.length > 0) throw new UsageError(`Name one folder: ${usage}`);
+  return folder;
+}

@@ -1,4 +1,5 @@
-import { MEDIA_EXTENSIONS, type Access } from 'storage-module';
+import type { Access } from 'storage-module';
+import { MEDIA_EXTENSIONS } from '../../src/hooks/fileIndex/rules/kinds';
 
 /** Lines to and from one engine process. `host/Host.kt` describes them. */
 export interface EngineLink {

@@ -49,8 +49,8 @@ class Host(roots: List<Path>, limits: Limits) {
     }
 
     private fun call(method: String, args: List<String>): Any = when (method) {
-        "pathOf" -> toJson(engine.pathOf(args[0], args[1].toInt()).toString())
-        "dropScan" -> engine.dropScan()
+        "pathOf" -> toJson(engine.fileToLend(args[0], args[1].toInt())?.path)
+        "dropIndex" -> engine.dropIndex()
         "setAccess" -> setAccess(args)
         "setForeground" -> device.run { isInForeground = args[0].toBoolean() }
         "answer" -> answers.put(args[0].toBoolean())

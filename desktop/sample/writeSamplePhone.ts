@@ -1,11 +1,13 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import memoize from 'lodash/memoize';
 import { drawLandscape } from './drawLandscape';
+import { tone } from './tone';
 import { writeSparseFile } from './writeSparseFile';
 
 type SampleFile = [path: string, sizeMB: number, ageDays: number, picture?: number];
 
-const CHAT = 'Android/media/com.example.chat/Media';
+const CHAT = 'Android/media/com.example.chat/Chat/Media';
 
 /** Files with the same picture and size are copies. */
 const FILES: SampleFile[] = [
@@ -19,7 +21,13 @@ const FILES: SampleFile[] = [
   ['Download/linux-live.iso', 720, 65],
   ['Download/tax-return.pdf', 1.3, 540],
   ['Documents/lease.pdf', 2.2, 800],
-  ['Documents/shopping-list.txt', 0.001, 2],
+  ['Music/Scales/morning.wav', 3.2, 30],
+  ['Download/photos-2024.zip', 64, 90],
+  ['Pictures/Screenshots/Screenshot_0114.jpg', 0.9, 400, 9],
+  ['Pictures/Screenshots/Screenshot_0286.jpg', 1.1, 200, 10],
+  ['Pictures/Screenshots/Screenshot_0412.jpg', 0.8, 4, 11],
+  ['DCIM/Camera/VID_2110.mp4', 58, 13],
+  [`${CHAT}/Chat Video/VID-0012.mp4`, 14.5, 50],
   ['Movies/concert.mp4', 412, 95],
   ['DCIM/Camera/IMG_2041.jpg', 4.8, 60, 1],
   ['Download/IMG_2041 (1).jpg', 4.8, 3, 1],
@@ -29,7 +37,7 @@ const FILES: SampleFile[] = [
   ['Pictures/Wallpapers/hills.jpg', 3.1, 8, 5],
   ['Download/hills.jpg', 3.1, 45, 5],
   ['Pictures/night.jpg', 2.4, 5, 3],
-  [`${CHAT}/Sent/IMG-0007.jpg`, 2.4, 33, 3],
+  [`${CHAT}/Chat Images/Sent/IMG-0007.jpg`, 2.4, 33, 3],
   ['DCIM/Camera/IMG_0311.jpg', 3.9, 700, 4],
   ['DCIM/Camera/IMG_0458.jpg', 4.1, 520, 6],
   ['DCIM/Camera/IMG_0972.jpg', 3.6, 260, 7],
@@ -39,11 +47,21 @@ const FILES: SampleFile[] = [
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** A small phone with something for each category. Only its pictures have real content. */
+const SHOPPING_LIST = 'Shopping\n\n- Bread\n- Tomatoes\n- Olive oil\n- Café molido\n';
+
+/** The clip is a pan across one of the drawn landscapes. */
+function startOf(path: string): string | Buffer {
+  if (path.endsWith('.mp4')) return readFileSync(join(__dirname, 'clip.mp4'));
+  return path.endsWith('.wav') ? tone(4) : path;
+}
+
+/** A small phone with something for each screen. Only its media and its text have real content. */
 export function writeSamplePhone(root: string, nowMs: number): void {
   const draw = memoize(drawLandscape);
   for (const [path, sizeMB, ageDays, picture] of FILES) {
-    const start = picture === undefined ? path : draw(picture);
+    const start = picture === undefined ? startOf(path) : draw(picture);
     writeSparseFile(join(root, path), start, Math.round(sizeMB * 1e6), nowMs - ageDays * DAY_MS);
   }
+  const list = Buffer.from(SHOPPING_LIST);
+  writeSparseFile(join(root, 'Documents/shopping-list.txt'), list, list.length, nowMs - 2 * DAY_MS);
 }

@@ -1,18 +1,12 @@
 import attempt from 'lodash/attempt';
-import {
-  extensionOf,
-  mediaKindOf,
-  type Access,
-  type StorageModule,
-  type Vitals,
-} from 'storage-module';
+import type { Access, StorageModule, Vitals } from 'storage-module';
 import * as v from 'valibot';
 import type { Services } from '../../src/hooks/store/Services';
 import { desktopStorage } from '../engine/desktopStorage';
 import { EngineClient } from '../engine/EngineClient';
 import { readComputer } from './Computer';
 import { connectSocket } from './connectSocket';
-import { askSimulated, showSharedText } from './systemDialogs';
+import { askSimulated, showSharedFiles, showSharedText } from './systemDialogs';
 import { text } from './texts';
 
 const ACCESS_KEY = 'simulated-access';
@@ -64,15 +58,19 @@ function browserStorage(onEngineState: (isRunning: boolean) => void): StorageMod
       };
       return JSON.stringify(vitals);
     },
-    thumbnailUri: path => (mediaKindOf(extensionOf(path)) === 'image' ? mediaUrl(path) : null),
-    openPath: path =>
-      mediaKindOf(extensionOf(path)) !== null && window.open(mediaUrl(path)) !== null,
+    uriOf: mediaUrl,
+    openPath: (path, type) =>
+      /^(image|video|audio)\//.test(type) && window.open(mediaUrl(path)) !== null,
+    sharePaths(paths, type) {
+      showSharedFiles(paths, type);
+      return true;
+    },
   });
   return {
     ...storage,
-    startScan(rules) {
+    refreshIndex(...request) {
       onEngineState(true);
-      return storage.startScan(rules);
+      return storage.refreshIndex(...request);
     },
   };
 }

@@ -7,6 +7,7 @@ import { ScrollBody } from '../../src/components/ScrollBody';
 import { Sheet } from '../../src/components/Sheet';
 import { ThemeProvider } from '../../src/components/ThemeProvider';
 import { Heading, Note } from '../../src/components/Typography';
+import { visibleName } from '../../src/hooks/fileIndex/rules/names';
 import { text } from './texts';
 
 const METRICS = {
@@ -46,12 +47,18 @@ export function askSimulated(question: string): Promise<boolean | null> {
   ));
 }
 
-function ShareSheet({ report, onClose }: { report: string; onClose(): void }): ReactElement {
+interface ShareProps {
+  title: string;
+  report: string;
+  onClose(): void;
+}
+
+function ShareSheet({ title, report, onClose }: ShareProps): ReactElement {
   const [isCopied, setIsCopied] = useState(false);
   const copy = (): Promise<void> =>
     navigator.clipboard.writeText(report).then(() => setIsCopied(true));
   return (
-    <Sheet label={text('share')} onDismiss={onClose}>
+    <Sheet label={title} onDismiss={onClose}>
       <ScrollBody
         isInSheet
         footer={
@@ -65,7 +72,8 @@ function ShareSheet({ report, onClose }: { report: string; onClose(): void }): R
           </>
         }
       >
-        <Heading variant="headlineSmall">{text('share')}</Heading>
+        <Note variant="labelLarge">{text('simulatedShare')}</Note>
+        <Heading variant="headlineSmall">{title}</Heading>
         <Text selectable variant="bodyMedium">
           {report}
         </Text>
@@ -75,5 +83,12 @@ function ShareSheet({ report, onClose }: { report: string; onClose(): void }): R
 }
 
 export function showSharedText(report: string): Promise<void> {
-  return show<void>(close => <ShareSheet report={report} onClose={close} />);
+  return show<void>(close => <ShareSheet title={text('share')} report={report} onClose={close} />);
+}
+
+export function showSharedFiles(paths: string[], type: string): Promise<void> {
+  const report = paths.map(visibleName).join('\n');
+  return show<void>(close => (
+    <ShareSheet title={text('sharedFiles', { type })} report={report} onClose={close} />
+  ));
 }

@@ -1,39 +1,45 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from './Card';
-import { categoryLooks } from './categoryLooks';
-import { Hero } from './Hero';
+import { lookOf } from './categoryLooks';
+import { IconBadge } from './IconBadge';
 import { InfoRow } from './InfoRow';
+import { layout } from './layout';
+import { Live } from './Live';
 import { MessageSheet } from './MessageSheet';
+import { Heading, Note } from './Typography';
 
 interface Props {
   headline: string;
   counts: string;
   isClean: boolean;
-  categories: { category: keyof typeof categoryLooks; title: string; total: string }[];
+  categories: { category: string; title: string; total: string }[];
   hasShareFailed: boolean;
   dismissShareFailure(): void;
+  /** What else there is to say, before the categories. */
+  children?: ReactNode;
 }
 
 /** One cleanup's totals, right after it and later in History. */
 export function ReportView(props: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View>
-      <Hero
-        icon={props.isClean ? 'check' : 'alert-outline'}
-        tone={props.isClean ? 'primary' : 'caution'}
-        title={props.headline}
-        body={props.counts}
-      />
-      {props.categories.length > 0 && (
-        <Card>
-          {props.categories.map(({ category, title, total }) => (
-            <InfoRow key={category} {...categoryLooks[category]} title={title} body={total} />
-          ))}
-        </Card>
-      )}
+    <View style={layout.stack}>
+      <View style={layout.row}>
+        <IconBadge
+          icon={props.isClean ? 'check' : 'alert-outline'}
+          tone={props.isClean ? 'primary' : 'caution'}
+          size={48}
+        />
+        <Live style={layout.fill}>
+          <Heading variant="headlineSmall">{props.headline}</Heading>
+          <Note>{props.counts}</Note>
+        </Live>
+      </View>
+      {props.children}
+      {props.categories.map(({ category, title, total }) => (
+        <InfoRow key={category} {...lookOf(category)} title={title} body={total} />
+      ))}
       {props.hasShareFailed && (
         <MessageSheet text={t('report.shareFailed')} onClose={props.dismissShareFailure} />
       )}

@@ -9,6 +9,8 @@ import { Heading } from './Typography';
 
 interface Props {
   title?: string;
+  /** The title is a file's name, which can be of any length. */
+  isName?: boolean;
   onBack?(): void;
   actions?: ReactNode;
   /** The tab bar already keeps clear of the system's navigation. */
@@ -18,7 +20,7 @@ interface Props {
 
 const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
 
-export function Screen({ title, onBack, actions, isTab, children }: Props): ReactElement {
+export function Screen({ title, isName, onBack, actions, isTab, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
@@ -30,7 +32,11 @@ export function Screen({ title, onBack, actions, isTab, children }: Props): Reac
         {title && (
           <View style={styles.header}>
             {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
-            <Heading variant="titleLarge" style={[styles.title, !onBack && styles.indented]}>
+            <Heading
+              variant={isName ? 'titleMedium' : 'titleLarge'}
+              numberOfLines={3}
+              style={[styles.title, !onBack && styles.indented]}
+            >
               {title}
             </Heading>
             {actions}

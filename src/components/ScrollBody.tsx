@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from './layout';
 import { space } from './theme';
 
@@ -8,14 +8,17 @@ interface Props {
   /** The main actions. They stay in view below the content. */
   footer?: ReactNode;
   isInSheet?: boolean;
+  /** Pull to refresh. */
+  pull?: { refreshing: boolean; onRefresh(): void };
 }
 
-export function ScrollBody({ children, footer, isInSheet }: Props): ReactElement {
+export function ScrollBody({ children, footer, isInSheet, pull }: Props): ReactElement {
   return (
     <>
       <ScrollView
         tabIndex={0}
         style={isInSheet && layout.snug}
+        refreshControl={pull && <RefreshControl {...pull} />}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -30,7 +33,13 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.footer}>{children}</View>;
 }
 
+/** Buttons side by side where they fit, and one above the other where not. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.buttons}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 });

@@ -67,7 +67,7 @@ export function Sheet(props: Props): ReactElement {
 const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
-    paddingTop: space.xl,
+    paddingTop: space.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

@@ -17,6 +17,9 @@ export const layout = StyleSheet.create({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   /** On Android, a scrolling view without this stretches its sheet to the full height. */
   snug: { flexGrow: 0 },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  grow: { flexGrow: 1 },
+  gutter: { paddingHorizontal: space.lg },
   shrink: { flexShrink: 1 },
   centredText: { textAlign: 'center' },
 });

@@ -6,7 +6,17 @@ export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 640;
 
 export type Tone =
-  'primary' | 'neutral' | 'caution' | 'error' | 'blue' | 'green' | 'violet' | 'clay';
+  | 'primary'
+  | 'neutral'
+  | 'caution'
+  | 'error'
+  | 'blue'
+  | 'green'
+  | 'violet'
+  | 'clay'
+  | 'rose'
+  | 'cyan'
+  | 'olive';
 
 export interface Tint {
   ground: string;
@@ -15,6 +25,8 @@ export interface Tint {
 
 export interface AppTheme extends MD3Theme {
   tints: Record<Tone, Tint>;
+  /** Strong colours for the parts of a bar. */
+  bars: Record<Tone, string>;
 }
 
 export const lightTheme: AppTheme = {
@@ -48,6 +60,22 @@ export const lightTheme: AppTheme = {
     green: { ground: '#D3EEC4', ink: '#28511B' },
     violet: { ground: '#EBDDFF', ink: '#523A80' },
     clay: { ground: '#FFDDCB', ink: '#743512' },
+    rose: { ground: '#FFD9E4', ink: '#7B2949' },
+    cyan: { ground: '#C4ECF7', ink: '#004E5C' },
+    olive: { ground: '#E9E8B0', ink: '#4A4A00' },
+  },
+  bars: {
+    primary: '#00897B',
+    neutral: '#8A9693',
+    caution: '#D99A00',
+    error: '#BA1A1A',
+    blue: '#3B78D8',
+    green: '#4C9A3A',
+    violet: '#8560D0',
+    clay: '#D9702F',
+    rose: '#D6457C',
+    cyan: '#1AA3BF',
+    olive: '#9A9A1E',
   },
 };
 
@@ -82,6 +110,22 @@ export const darkTheme: AppTheme = {
     green: { ground: '#27421E', ink: '#C2EBAF' },
     violet: { ground: '#413262', ink: '#E5D4FF' },
     clay: { ground: '#57301A', ink: '#FFD3BB' },
+    rose: { ground: '#5A2338', ink: '#FFD0DE' },
+    cyan: { ground: '#0F414C', ink: '#B3E9F7' },
+    olive: { ground: '#3E3E10', ink: '#E6E59E' },
+  },
+  bars: {
+    primary: '#5CC4B5',
+    neutral: '#7C8885',
+    caution: '#F0BE4A',
+    error: '#FFB4AB',
+    blue: '#7FAEF7',
+    green: '#86CC72',
+    violet: '#B69BF2',
+    clay: '#F5A26F',
+    rose: '#F286AE',
+    cyan: '#62CCE3',
+    olive: '#C9C95A',
   },
 };
 

@@ -9,6 +9,7 @@ import { OnboardingPage } from '../pages/onboarding/OnboardingPage';
 import { PermissionsPage } from '../pages/permissions/PermissionsPage';
 import { ReportPage } from '../pages/report/ReportPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
+import { FileListRoute, FolderRoute, ViewerRoute } from './fileRoutes';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './params';
 
@@ -40,6 +41,9 @@ export function RootStack(): ReactElement {
         ) : (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="FileList" component={FileListRoute} />
+            <Stack.Screen name="Folder" component={FolderRoute} />
+            <Stack.Screen name="Viewer" component={ViewerRoute} />
             <Stack.Screen name="Permissions">
               {({ navigation }) => <PermissionsPage onBack={navigation.goBack} />}
             </Stack.Screen>

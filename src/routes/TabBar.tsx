@@ -10,6 +10,7 @@ import { radius, space, useAppTheme } from '../components/theme';
 const TABS = [
   { name: 'Dashboard', title: 'dashboard.title', icon: 'view-dashboard-outline' },
   { name: 'Clean', title: 'clean.title', icon: 'broom' },
+  { name: 'Files', title: 'files.title', icon: 'folder-outline' },
 ] as const;
 
 /** Material 3's navigation bar, with labels that can grow with the system's font size. */

@@ -1,6 +1,10 @@
+import type { Scope } from '../hooks/files/rules/Scope';
+import type { Tab } from '../hooks/selection/selectionReducer';
+
 export type TabParams = {
   Dashboard: undefined;
   Clean: undefined;
+  Files: undefined;
 };
 
 export type StackParams = {
@@ -9,5 +13,8 @@ export type StackParams = {
   Permissions: undefined;
   Settings: undefined;
   History: undefined;
+  FileList: { scope: Scope };
+  Folder: { folderId: number | null };
+  Viewer: { tab: Tab };
   Report: { recordId: string };
 };

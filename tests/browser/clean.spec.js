@@ -68,7 +68,7 @@ test('with limited access a copy is shown, opened, and deleted through the dialo
   await app.tap(/^Duplicate images/);
   await app.sees('Keep');
   await expect(page.getByRole('checkbox')).toHaveAccessibleName(/^a#b%20ñ\.jpg/);
-  const thumbnail = app.button('Open a#b%20ñ.jpg');
+  const thumbnail = app.button('View a#b%20ñ.jpg');
   await expect(thumbnail.locator('img')).toHaveJSProperty('naturalWidth', 480);
   const [viewer] = await Promise.all([context.waitForEvent('page'), thumbnail.click()]);
   await expect(viewer.locator('img')).toHaveJSProperty('naturalWidth', 480);

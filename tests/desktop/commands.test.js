@@ -70,6 +70,8 @@ test.each([
   ['scan', ['package.json'], /not a folder/],
   ['scan', ['.', '--repeat', '0'], /--repeat takes a whole number/],
   ['scan', ['.', '--fast'], /--fast/],
+  ['files', ['.', '--category', 'cats'], /--category takes one of image, /],
+  ['files', ['.', '--sort', 'age'], /--sort takes one of/],
   ['demo', ['no/such'], /no such folder/],
   ['demo', ['--port', 'http'], /--port takes a whole number/],
 ])('%s %j gets one line and exit status 2', (command, args, message) => {
@@ -82,4 +84,39 @@ test.each(['scan', 'demo'])('%s without a JDK gets one line', command => {
   const { status, stderr } = run(command, [phone.roots[0]], { PATH: phone.home });
   expect(status).toBe(1);
   expect(stderr).toMatch(/^No JDK found[^\n]*\n$/);
+});
+
+test('files prints the categories, and items only for a category or a search', () => {
+  const files = (...args) => JSON.parse(run('files', [phone.roots[0], ...args]).stdout);
+  const [none, images] = [
+    { count: 0, bytes: 0 },
+    { count: 2, bytes: 2e6 },
+  ];
+  expect(files()).toEqual({
+    status: 'done',
+    filesChecked: 3,
+    ms: expect.any(Number),
+    categories: {
+      ...{
+        image: images,
+        video: none,
+        audio: none,
+        document: none,
+        archive: none,
+        installer: none,
+      },
+      other: { count: 1, bytes: 7 },
+      download: { count: 2, bytes: 1_000_007 },
+      large: none,
+      recent: { count: 1, bytes: 1e6 },
+      hidden: none,
+    },
+  });
+  expect(files('--category', 'Download', '--sort', 'size').items.map(item => item.path)).toEqual([
+    'Download/c.part',
+    'Download/b.jpg',
+  ]);
+  expect(files('--search', 'NU', '--limited', '--desc').items).toEqual([
+    { path: 'DCIM/ñu 写真.JPG', sizeBytes: 1e6, kind: 'image' },
+  ]);
 });

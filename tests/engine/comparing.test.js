@@ -105,12 +105,12 @@ test('what was learned is dropped when access changes', async () => {
 );
 
 test('a file that turns into a pipe counts as unreadable, and holds up nothing', async () => {
-  async function addCandidates(...args) {
+  async function beginComparison(...args) {
     phone.remove('a.jpg');
     execFileSync('mkfifo', ['-m', '666', phone.locate('a.jpg')]);
-    return phone.storage.addCandidates(...args);
+    return phone.storage.beginComparison(...args);
   }
-  const storage = { ...phone.storage, addCandidates };
+  const storage = { ...phone.storage, beginComparison };
   const scan = scanned({ 'a.jpg': copy(5), 'b.jpg': copy(6) }, { storage });
   expect((await within(20_000, scan, null)).results).toMatchObject({
     status: 'done',

@@ -3,19 +3,19 @@ import { withRealPhone } from '../support/withRealPhone';
 let phone;
 withRealPhone(fresh => (phone = fresh));
 
-const RULES = { skipFolders: /(^|\/)(\.[^/]*|bin)$/i, markerNames: ['.marker'] };
+const RULES = { closedFolders: ['a/bin'], markerNames: ['.marker'] };
 
-/** Lists to the end, and gives each file's columns by its path. */
+/** Lists anew to the end, and gives each file's columns by its path. */
 async function list({ storage }) {
-  const { scanId, access } = await storage.startScan(RULES);
+  const { indexId, access } = await storage.refreshIndex(null, RULES);
   const folders = [];
   const files = {};
   for (;;) {
-    const batch = await storage.nextListing(scanId);
-    for (const { parentId, name } of batch.folders) {
-      const root = folders.length === 0 ? '' : 'SD/';
-      folders.push(parentId === null ? root : `${folders[parentId]}${name}/`);
-    }
+    const batch = await storage.nextListing(indexId);
+    batch.folderNames.forEach((name, row) => {
+      const [parent, root] = [folders[batch.parentIds[row]], folders.length === 0 ? '' : 'SD/'];
+      folders.push(parent === undefined ? root : `${parent}${name}/`);
+    });
     batch.names.forEach((name, row) => {
       files[folders[batch.folderIds[row]] + name] = {
         id: batch.firstId + row,
@@ -25,19 +25,19 @@ async function list({ storage }) {
     });
     if (batch.end) {
       const marked = batch.end.markedFolderIds[0].map(id => folders[id]).sort();
-      return { scanId, access, files, paths: Object.keys(files).sort(), marked };
+      return { indexId, access, files, paths: Object.keys(files).sort(), marked };
     }
   }
 }
 
-async function compare({ storage }, { scanId, files }, paths) {
-  await storage.addCandidates(
-    scanId,
+async function compare({ storage }, { indexId, files }, paths) {
+  await storage.beginComparison(
+    indexId,
     paths.map(path => files[path].id),
   );
   const groups = [];
   for (let done = false; !done;) {
-    const batch = await storage.nextComparison(scanId);
+    const batch = await storage.nextComparison();
     groups.push(...batch.groups.map(ids => paths.filter(path => ids.includes(files[path].id))));
     done = batch.done;
   }
@@ -45,11 +45,11 @@ async function compare({ storage }, { scanId, files }, paths) {
 }
 
 /** Each target is a path, or a path and its kept copy. Gives the outcomes by path. */
-async function remove({ storage }, { scanId, files, paths }, ...targets) {
+async function remove({ storage }, { indexId, files, paths }, ...targets) {
   const requests = targets
     .map(target => [target].flat())
     .map(([path, kept]) => ({ id: files[path].id, keptId: kept ? files[kept].id : null }));
-  await storage.beginDeletion(scanId, requests);
+  await storage.beginDeletion(indexId, requests);
   const outcomes = {};
   for (let done = false; !done;) {
     const step = await storage.continueDeletion();
@@ -65,7 +65,7 @@ async function remove({ storage }, { scanId, files, paths }, ...targets) {
 
 const A = { content: 'A' };
 
-it('lists the files of every volume with size and date, but enters no skipped folder', async () => {
+it('lists the files of every volume with size and date, but enters no closed folder', async () => {
   phone.write({
     'a/b/film.mkv': { sizeBytes: 5e9, modifiedMs: 1600000000000 },
     'SD/Ünï cödé/写真\t"\\\n.jpg': {},
@@ -74,7 +74,12 @@ it('lists the files of every volume with size and date, but enters no skipped fo
     'a/BIN/x': {},
   });
   const { paths, files } = await list(phone);
-  expect(paths).toEqual(['.hidden-file', 'SD/Ünï cödé/写真\t"\\\n.jpg', 'a/b/film.mkv']);
+  expect(paths).toEqual([
+    '.hidden-file',
+    'SD/Ünï cödé/写真\t"\\\n.jpg',
+    'a/.hidden/x',
+    'a/b/film.mkv',
+  ]);
   expect(files['a/b/film.mkv']).toMatchObject({ sizeBytes: 5e9, modifiedMs: 1600000000000 });
 });
 
@@ -117,14 +122,15 @@ it('groups the candidates that are identical and not empty', async () => {
 it('offers no group after a cancel that came before the comparison', async () => {
   phone.write({ a1: A, a2: A });
   const listed = await list(phone);
-  await phone.storage.cancelScan(listed.scanId);
-  expect(await compare(phone, listed, listed.paths)).toEqual([]);
+  await phone.storage.beginComparison(listed.indexId, [0, 1]);
+  await phone.storage.cancelComparison();
+  expect(await phone.storage.nextComparison()).toMatchObject({ groups: [], done: true });
 });
 
 it('deletes nothing until asked to continue, and then each named file once', async () => {
   phone.write({ a: {}, b: {}, c: {} });
   const listed = await list(phone);
-  await phone.storage.beginDeletion(listed.scanId, [{ id: listed.files.c.id, keptId: null }]);
+  await phone.storage.beginDeletion(listed.indexId, [{ id: listed.files.c.id, keptId: null }]);
   expect(phone.paths()).toEqual(['a', 'b', 'c']);
   expect(await remove(phone, listed, 'a', 'b', 'a')).toEqual({ a: 'ok', b: 'ok' });
   expect(phone.paths()).toEqual(['c']);
@@ -174,7 +180,7 @@ it('refuses ids of an earlier scan, of an earlier engine, and made-up ones', asy
   const first = await list(phone);
   const second = await list(phone);
   expect(await remove(phone, first, 'a')).toEqual({ a: 'stale' });
-  await expect(phone.storage.nextListing(first.scanId)).rejects.toThrow('That scan is over');
+  await expect(phone.storage.nextListing(first.indexId)).rejects.toThrow('out of date');
   const madeUp = { ...second, files: { x: { id: 99 }, y: { id: -5 } }, paths: ['x', 'y'] };
   expect(await remove(phone, madeUp, 'x', 'y')).toEqual({ x: 'stale', y: 'stale' });
   phone.restartEngine();
@@ -212,6 +218,6 @@ it('deletes through the system dialog with limited access, and checks each file 
 
 it('has no versions for a file that is no installer', async () => {
   phone.write({ 'a.apk': {} });
-  const { scanId, files } = await list(phone);
-  expect(await phone.storage.readInstaller(scanId, files['a.apk'].id)).toBeNull();
+  const { indexId, files } = await list(phone);
+  expect(await phone.storage.readInstaller(indexId, files['a.apk'].id)).toBeNull();
 });

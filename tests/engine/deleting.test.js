@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { memoryStore } from '../../desktop/HeadlessApp';
-import { deleteSelected } from '../../src/hooks/deletion/deleteSelected';
+import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
 import { stopRequested } from '../../src/hooks/deletion/deletionSlice';
 import { lastSevenDays } from '../../src/hooks/history/lastSevenDays';
 import { totalOf } from '../../src/hooks/junk/rules/Findings';
@@ -253,7 +253,7 @@ test('an engine that dies during a deletion leaves an interrupted record, and Sc
   owner.selectAll();
   const { record } = await owner.delete();
   expect(record).toMatchObject({ interrupted: true, itemsDeleted: 41 - phone.paths().length });
-  expect(owner.state.junk.phase).toBe('failed');
+  expect(owner.state.clean.scan.phase).toBe('failed');
   expect(Object.keys((await owner.scan()).rows)).toHaveLength(phone.paths().length);
 });
 
@@ -281,8 +281,8 @@ test('the sheet’s list is deleted once, whatever is tapped meanwhile', async (
   owner.tick('Download/a.part');
   owner.keepInstead('y.jpg');
   const { dispatch } = owner.store;
-  await Promise.all([dispatch(deleteSelected()), dispatch(deleteSelected()), owner.scan()]);
-  await dispatch(deleteSelected());
+  await Promise.all([dispatch(carryOutDeletion()), dispatch(carryOutDeletion()), owner.scan()]);
+  await dispatch(carryOutDeletion());
   expect(phone.paths()).toEqual(['Download/a.part', 'x.jpg', 'z.jpg']);
   expect(owner.state.history.records).toEqual([
     expect.objectContaining({ itemsDeleted: 1, itemsFailed: 0 }),

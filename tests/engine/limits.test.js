@@ -17,8 +17,8 @@ async function scanWith(javaOptions, files) {
 /** An owner who taps Cancel when `shouldCancel` says so of an answer to `method`. */
 async function cancelling(method, shouldCancel) {
   const answers = [];
-  async function watched(scanId) {
-    const answer = await phone.storage[method](scanId);
+  async function watched(...args) {
+    const answer = await phone.storage[method](...args);
     if (shouldCancel(answer, answers.push(answer))) owner.store.dispatch(cancelRequested());
     return answer;
   }
@@ -104,7 +104,7 @@ test('exactly as many files as the limit is a complete scan', async () => {
   expect(owner.results).toMatchObject({ status: 'done', filesChecked: 30, limits: [] });
 });
 
-// These two run at a tenth of the limits, in a tenth of the heap.
+// A tenth of the limits, in a tenth of the heap.
 const SMALL_HEAP = ['-Xmx25600000', '-Dlimit.files=200000'];
 
 test('a few files behind 49,000 folders with long names fit the heap', async () => {
@@ -116,9 +116,9 @@ test('a few files behind 49,000 folders with long names fit the heap', async () 
   expect(results).toMatchObject({ status: 'done', filesChecked: 1 });
 });
 
-test('a batch of 190,000 files fits the heap', async () => {
-  phone = new RealPhone(SMALL_HEAP);
-  const targets = Array.from({ length: 190_000 }, (_, id) => ({ id, keptId: id + 1 }));
+test('a batch of 1,900,000 files fits the heap', async () => {
+  phone = new RealPhone();
+  const targets = Array.from({ length: 1_900_000 }, (_, id) => ({ id, keptId: id + 1 }));
   await phone.storage.beginDeletion('an earlier scan', targets);
   let refused = 0;
   for (let done = false; !done;) {
@@ -126,7 +126,7 @@ test('a batch of 190,000 files fits the heap', async () => {
     refused += step.outcomes.filter(outcome => outcome === 'stale').length;
     done = step.done;
   }
-  expect(refused).toBe(190_000);
+  expect(refused).toBe(1_900_000);
 });
 
 test('a scan ends while no timer fires, as when the app is out of sight', async () => {

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
-import { keepOriginals } from '../../src/hooks/junk/reviewActions';
+import { originalsChosen } from '../../src/hooks/junk/junkSlice';
 import { afterEachStep } from '../support/afterEachStep';
 import { testPathOf } from '../support/Owner';
 import { withRealPhone } from '../support/withRealPhone';
@@ -29,10 +29,24 @@ const file = fc.record({
 });
 const step = (...kinds) => fc.record({ kind: fc.constantFrom(...kinds), pick: fc.nat() });
 const round = fc.record({
-  review: fc.array(step('tick', 'tick', 'selectAll', 'selectCautioned', 'swap', 'originals'), {
-    minLength: 3,
-    maxLength: 15,
-  }),
+  review: fc.array(
+    step(
+      'tick',
+      'tick',
+      'selectAll',
+      'selectCautioned',
+      'swap',
+      'originals',
+      'deleteInFiles',
+      'refresh',
+      'rescan',
+      'meddle',
+    ),
+    {
+      minLength: 3,
+      maxLength: 15,
+    },
+  ),
   changes: fc.array(step('remove', 'rewriteUnnoticed', 'grow', 'touch'), { maxLength: 5 }),
   /** Whether a kept copy is edited after its bytes were read, and before the dialog opens. */
   editsLate: fc.boolean(),
@@ -47,9 +61,38 @@ function snapshot() {
   );
 }
 
-function reviewStep(owner, { kind, pick }) {
+/** Only the one file goes, and the index agrees with the disk about it. */
+async function deleteInFiles(owner, pick) {
+  const paths = Object.keys(owner.files).sort();
+  const path = paths[pick % paths.length];
+  if (!path) return;
+  const before = snapshot();
+  const { freed, failed } = await owner.deleteInFiles([path]);
+  if (failed[path] !== 'changed') {
+    expect(freed).toBe(before.get(path)?.size ?? 0);
+    expect(owner.files[path]).toBeUndefined();
+    before.delete(path);
+  }
+  expect(snapshot()).toEqual(before);
+}
+
+/** With All Files Access, a refresh leaves the index equal to the disk. */
+async function refresh(owner) {
+  const { files, index } = await owner.refresh();
+  if (!index.access.allFiles) return;
+  const sizes = new Map([...snapshot()].map(([path, { size }]) => [path, size]));
+  expect(new Map(Object.entries(files).map(([path, { sizeBytes }]) => [path, sizeBytes]))).toEqual(
+    sizes,
+  );
+}
+
+async function reviewStep(owner, { kind, pick }) {
+  if (kind === 'deleteInFiles') await deleteInFiles(owner, pick);
+  if (kind === 'refresh') await refresh(owner);
+  if (kind === 'rescan') await owner.scan();
+  if (kind === 'meddle') change({ kind: pick % 2 ? 'remove' : 'touch', pick });
   const item = owner.items[pick % owner.items.length];
-  if (kind === 'originals') owner.store.dispatch(keepOriginals());
+  if (kind === 'originals') owner.store.dispatch(originalsChosen());
   else if (kind === 'swap' && item?.keptId != null) owner.keepInstead(testPathOf(item));
   else if (kind === 'tick' && item) owner.tick(testPathOf(item));
   else if (kind.startsWith('select')) owner[kind]();
@@ -89,7 +132,7 @@ test('only selected files go, no content loses its last copy, and freed bytes ar
         });
         const owner = await scanned({}, { storage });
         for (const { review, changes, editsLate } of rounds) {
-          for (const each of review) reviewStep(owner, each);
+          for (const each of review) await reviewStep(owner, each);
           const { selected } = owner;
           if (selected.length === 0) continue;
           const duplicates = selected.filter(
@@ -111,6 +154,7 @@ test('only selected files go, no content loses its last copy, and freed bytes ar
             seen.add('edited late');
           };
           const { record, failed } = await owner.delete();
+          onVerified = null;
           const after = snapshot();
           const gone = [...before.keys()].filter(path => !after.has(path));
 

@@ -76,7 +76,7 @@ test.each([true, false])(
 
 test('a file name is never read as a template', () => {
   const name = '<b>$t(common.back) {{name}} $& &amp;';
-  expect(createI18n('en').t('row.open', { name })).toBe(`Open ${name}`);
+  expect(createI18n('en').t('row.open', { name })).toBe(`View ${name}`);
 });
 
 test('the system language is Spanish in any region, and otherwise English', () => {

@@ -1,12 +1,16 @@
 import { headlessServices } from '../../desktop/HeadlessApp';
-import { deleteSelected, proposeDeletion } from '../../src/hooks/deletion/deleteSelected';
+import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
 import { sheetClosed } from '../../src/hooks/deletion/deletionSlice';
+import { listCautions } from '../../src/hooks/deletion/rules/cautions';
+import { refreshIndex } from '../../src/hooks/fileIndex/refreshIndex';
+import { pathOf } from '../../src/hooks/fileIndex/rules/IndexedFile';
+import { deleteFiles } from '../../src/hooks/files/deleteFiles';
+import { keptCopyChosen } from '../../src/hooks/junk/junkSlice';
 import * as review from '../../src/hooks/junk/reviewActions';
-import { listCautions } from '../../src/hooks/junk/rules/cautions';
 import { allSections, rowsOf } from '../../src/hooks/junk/rules/Findings';
-import { pathOf } from '../../src/hooks/junk/rules/JunkItem';
-import { isSelected } from '../../src/hooks/junk/rules/Selection';
 import { scanForJunk } from '../../src/hooks/junk/scanForJunk';
+import { isSelected } from '../../src/hooks/selection/rules/Selection';
+import { ticksSet } from '../../src/hooks/selection/selectionReducer';
 import { createStore } from '../../src/hooks/store/createStore';
 
 export const testPathOf = item => (item.folder.volume.isPrimary ? '' : 'SD/') + pathOf(item);
@@ -24,9 +28,35 @@ export class Owner {
   }
 
   get results() {
-    const { junk } = this.state;
-    if (junk.phase !== 'review') throw new Error(`No results: ${junk.cause ?? junk.phase}`);
-    return junk.results;
+    const { scan, results } = this.state.clean;
+    if (!results) throw new Error(`No results: ${scan.cause ?? scan.phase}`);
+    return results;
+  }
+
+  get index() {
+    return this.state.fileIndex.index;
+  }
+
+  /** Every file of the index, by its path. */
+  get files() {
+    return Object.fromEntries(this.index.present.files.map(file => [testPathOf(file), file]));
+  }
+
+  async refresh() {
+    await this.store.dispatch(refreshIndex());
+    return this;
+  }
+
+  /** As Files would, after the confirm. */
+  deleteInFiles(paths, folderIds) {
+    const { files } = this;
+    this.store.dispatch(
+      deleteFiles(
+        paths.map(path => files[path]),
+        folderIds,
+      ),
+    );
+    return this.confirm();
   }
 
   get items() {
@@ -45,7 +75,7 @@ export class Owner {
   }
 
   get selected() {
-    const { selection } = this.state.junk;
+    const { selection } = this.state.clean;
     return this.items
       .filter(item => isSelected(selection, item))
       .map(testPathOf)
@@ -62,7 +92,8 @@ export class Owner {
   }
 
   tick(...paths) {
-    for (const path of paths) this.store.dispatch(review.setTick(this.item(path), true));
+    const files = paths.map(path => this.item(path)).filter(item => item.reason !== 'keptCopy');
+    this.store.dispatch(ticksSet({ tab: 'clean', files, isTicked: true }));
   }
 
   /** Presses "Select all" in every group. */
@@ -76,18 +107,22 @@ export class Owner {
   }
 
   keepInstead(path) {
-    this.store.dispatch(review.keepInstead(this.item(path)));
+    this.store.dispatch(keptCopyChosen(this.item(path)));
   }
 
   openSheet() {
-    this.store.dispatch(proposeDeletion());
+    this.store.dispatch(review.deleteSelected());
     return this.state.deletion.plan;
   }
 
-  /** Confirms, and closes the summary. `failed` has each failure's outcome by its path. */
-  async delete() {
+  delete() {
     this.openSheet();
-    await this.store.dispatch(deleteSelected());
+    return this.confirm();
+  }
+
+  /** Confirms, and closes the summary. `failed` has each failure's outcome by its path. */
+  async confirm() {
+    await this.store.dispatch(carryOutDeletion());
     const { summary } = this.state.deletion;
     this.store.dispatch(sheetClosed());
     const failed = summary.failures.map(({ item, outcome }) => [testPathOf(item), outcome]);

@@ -79,6 +79,10 @@ export class RealPhone {
     fs.renameSync(join(this.home, 'SD'), join(this.home, 'ejected'));
   }
 
+  insertCard() {
+    fs.renameSync(join(this.home, 'ejected'), join(this.home, 'SD'));
+  }
+
   async setAccess(change) {
     await this.engine.setAccess(change);
   }

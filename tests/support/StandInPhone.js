@@ -8,6 +8,8 @@ import { RealPhone } from './RealPhone';
 export class StandInPhone extends RealPhone {
   openedPages = [];
   openedFiles = [];
+  /** The paths and the type of each share. */
+  sharedFiles = [];
   /** What Android says of an installer, by its path. */
   installers = new Map();
   /** What the owner grants in the media dialog. */
@@ -23,6 +25,8 @@ export class StandInPhone extends RealPhone {
       openSettings: async page => this.openedPages.push(page) > 0,
       getVitals: async () => JSON.stringify(this.vitals),
       openPath: path => this.openedFiles.push(this.#below(path)) > 0,
+      sharePaths: (paths, type) =>
+        this.sharedFiles.push([paths.map(path => this.#below(path)), type]) > 0,
     });
     this.storage = {
       ...storage,

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, BackHandler, Modal } from 'react-native';
 import { App } from '../../App';
 import { headlessServices, memoryStore } from '../../desktop/HeadlessApp';
 import { savedWith } from './savedData';
@@ -86,6 +86,21 @@ export const button = name => screen.getByRole('button', { name });
 
 export async function tap(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+const backHandlers = [];
+BackHandler.addEventListener = (_, handler) => {
+  backHandlers.unshift(handler);
+  return { remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1) };
+};
+
+/** The system's Back. A sheet is a window of its own, which takes it first. */
+export async function pressBack() {
+  const sheet = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  await act(async () =>
+    sheet ? sheet.props.onRequestClose() : backHandlers.some(handler => handler()),
+  );
   await settle();
 }
 

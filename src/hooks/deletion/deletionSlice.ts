@@ -1,28 +1,25 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Outcome } from 'storage-module';
-import type { CleanupRecord } from '../history/CleanupRecord';
-import type { JunkItem } from '../junk/rules/JunkItem';
-import type { DeletionPlan } from './DeletionPlan';
+import type { Volume } from 'storage-module';
+import type { DeletionRun } from './DeletionRun';
+import type { DeletionPlan } from './rules/DeletionPlan';
 
 export interface DeletionProgress {
   checked: number;
   bytesFreed: number;
 }
 
-export interface Failure {
-  item: JunkItem;
-  outcome: Exclude<Outcome, 'ok'>;
+/** As the system measured it. */
+export interface FreeSpace {
+  volume: Volume;
+  beforeBytes: number;
+  afterBytes: number;
 }
 
-export interface DeletionSummary {
-  record: CleanupRecord;
-  deleted: JunkItem[];
-  failures: Failure[];
-  /** Files that were not tried because the owner stopped the deletion, or declined the system's dialog. */
-  untouchedCount: number;
-  wasDeclined: boolean;
-  /** Deleted copies whose kept copy vanished or changed while the system's dialog was open. */
-  lostKeptCount: number;
+export interface DeletionSummary extends Pick<
+  DeletionRun,
+  'record' | 'deleted' | 'failures' | 'untouchedCount' | 'wasDeclined' | 'lostKeptCount'
+> {
+  freeSpace: FreeSpace[];
 }
 
 export type DeletionState =
@@ -38,7 +35,7 @@ export const stopRequested = createAction('deletion/stopRequested');
 export const deletionEnded = createAction<DeletionSummary>('deletion/ended');
 export const sheetClosed = createAction('deletion/sheetClosed');
 
-/** A plain reducer, for the same reason as the junk reducer: a plan can hold a million rows. */
+/** A plain reducer, for the same reason as the index's: a plan can hold a million rows. */
 export function deletionReducer(
   state: DeletionState = { phase: 'idle' },
   action: UnknownAction,

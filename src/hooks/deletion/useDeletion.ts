@@ -1,10 +1,9 @@
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { deleteSelected, proposeDeletion } from './deleteSelected';
+import { carryOutDeletion } from './carryOutDeletion';
 import { sheetClosed, stopRequested, type DeletionState } from './deletionSlice';
 
 interface Deletion {
   state: DeletionState;
-  propose(): void;
   confirm(): void;
   stop(): void;
   close(): void;
@@ -14,8 +13,7 @@ export function useDeletion(): Deletion {
   const dispatch = useAppDispatch();
   return {
     state: useAppSelector(({ deletion }) => deletion),
-    propose: () => dispatch(proposeDeletion()),
-    confirm: () => dispatch(deleteSelected()),
+    confirm: () => dispatch(carryOutDeletion()),
     stop: () => dispatch(stopRequested()),
     close: () => dispatch(sheetClosed()),
   };

@@ -1,16 +1,14 @@
 import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
-import type { Tally } from '../junk/rules/Findings';
-import type { JunkItem } from '../junk/rules/JunkItem';
+import { ORIGINS, type PlanItem } from '../deletion/rules/DeletionPlan';
+import type { Tally } from '../fileIndex/rules/Tally';
 import { isFields, soundFields } from '../store/SavedFormat';
-
-const SOURCES = ['clean', 'files', 'safety', 'bin'] as const;
 
 /** A cleanup as it is saved: totals only, never a file's name. */
 export interface CleanupRecord {
   id: string;
   finishedAt: string;
-  source: (typeof SOURCES)[number];
+  source: (typeof ORIGINS)[number];
   itemsDeleted: number;
   itemsFailed: number;
   bytesFreed: number;
@@ -29,7 +27,7 @@ const tally = v.object({ count: amount, bytes: amount });
 const schemas = {
   id: v.string(),
   finishedAt: v.pipe(v.string(), v.isoTimestamp()),
-  source: v.picklist(SOURCES),
+  source: v.picklist(ORIGINS),
   itemsDeleted: amount,
   itemsFailed: amount,
   bytesFreed: amount,
@@ -83,7 +81,7 @@ export function readRecord(saved: unknown, onDamage: () => void): CleanupRecord 
 
 export function withOutcomes(
   record: CleanupRecord,
-  newlyDeleted: JunkItem[],
+  newlyDeleted: PlanItem[],
   itemsFailed: number,
   nowMs: number,
 ): CleanupRecord {

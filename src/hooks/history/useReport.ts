@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CATEGORIES, type Category, type JunkItem } from '../junk/rules/JunkItem';
+import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
+import { visibleName } from '../fileIndex/rules/names';
 import { useFormat } from '../language/useFormat';
 import { useServices } from '../store/useStore';
 import type { CleanupRecord } from './CleanupRecord';
@@ -10,15 +11,17 @@ const MAX_SHARED_NAMES = 100;
 
 interface Report {
   date: string;
+  /** The tab that it was made in. */
+  origin: string;
   headline: string;
   counts: string;
   /** The deletion ended, and nothing failed. */
   isClean: boolean;
-  categories: { category: Category; title: string; total: string }[];
+  categories: { category: string; title: string; total: string }[];
   hasShareFailed: boolean;
   dismissShareFailure(): void;
   /** The text has names only of the files that are passed in, and never a path. */
-  share(namedFiles?: readonly JunkItem[]): void;
+  share(namedFiles?: readonly IndexedFile[]): void;
 }
 
 /** A cleanup in words, for the screen and for sharing. */
@@ -41,24 +44,25 @@ export function useReport(record: CleanupRecord): Report {
   ]
     .map(bound)
     .join(', ');
-  const categories = CATEGORIES.flatMap(category => {
-    const total = record.byCategory[category];
-    const title = t(`category.${category}.title`);
-    return total ? [{ category, title, total: bound(format.tally(total, rounding)) }] : [];
-  });
+  const categories = Object.entries(record.byCategory)
+    .sort(([, a], [, b]) => b.bytes - a.bytes)
+    .map(([category, total]) => ({
+      category,
+      title: t(`category.${category}.title`, { defaultValue: t('category.other.title') }),
+      total: bound(format.tally(total, rounding)),
+    }));
 
-  function nameLines(files: readonly JunkItem[]): string[] {
+  function nameLines(files: readonly IndexedFile[]): string[] {
     if (files.length === 0) return [];
     const rest = files.length - MAX_SHARED_NAMES;
     return [
       t('report.namesTitle'),
-      // A name with a line break in it must not pass for a line of the report.
-      ...files.slice(0, MAX_SHARED_NAMES).map(({ name }) => `- ${name.replace(/[\r\n]+/g, ' ')}`),
+      ...files.slice(0, MAX_SHARED_NAMES).map(({ name }) => `- ${visibleName(name)}`),
       ...(rest > 0 ? [t('report.andMore', { count: rest })] : []),
     ];
   }
 
-  function share(namedFiles: readonly JunkItem[] = []): void {
+  function share(namedFiles: readonly IndexedFile[] = []): void {
     const paragraphs = [
       [t('report.shareTitle'), date],
       [headline, counts],
@@ -74,6 +78,7 @@ export function useReport(record: CleanupRecord): Report {
   const dismissShareFailure = (): void => setHasShareFailed(false);
   return {
     date,
+    origin: t(`report.origin.${record.source}`),
     headline,
     counts,
     isClean,

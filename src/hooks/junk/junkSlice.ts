@@ -1,118 +1,128 @@
-import { createAction, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { filesGone, indexDropped } from '../fileIndex/indexSlice';
+import { isSelected, NO_SELECTION, withTicks, type Selection } from '../selection/rules/Selection';
+import { selectionReducer } from '../selection/selectionReducer';
 import { duplicateGroup, originalOf } from './rules/duplicateGroups';
-import { byCategory, rowsOf, sectionOf, type Findings, type Section } from './rules/Findings';
+import {
+  allSections,
+  byCategory,
+  itemsWhere,
+  rowsOf,
+  sectionOf,
+  type Findings,
+  type Section,
+} from './rules/Findings';
 import type { JunkItem } from './rules/JunkItem';
-import { emptySelection, withTicks, type Selection } from './rules/Selection';
-import type { ScanProgress, ScanResults } from './runScan';
+import type { ScanResults } from './runScan';
 
-export type JunkState =
-  | { phase: 'idle' | 'asking' | 'noAccess' }
-  | { phase: 'scanning'; progress: ScanProgress; isCancelling: boolean }
-  | { phase: 'failed'; cause: string }
-  | ReviewState;
+export type ScanState =
+  | { phase: 'idle' | 'noAccess' }
+  /** `compared` runs from 0 to 1, once files are being compared. */
+  | { phase: 'scanning'; compared: number | null; isCancelling: boolean }
+  | { phase: 'failed'; cause: string };
 
-export interface ReviewState {
-  phase: 'review';
-  results: ScanResults;
+export interface JunkState {
+  scan: ScanState;
+  /** Of the last scan. They stay through the next one, which takes over their ticks. */
+  results: ScanResults | null;
   selection: Selection;
 }
 
-export const accessRequested = createAction('junk/accessRequested');
 export const accessRefused = createAction('junk/accessRefused');
 export const scanStarted = createAction('junk/scanStarted');
-export const scanAdvanced = createAction<ScanProgress>('junk/scanAdvanced');
+export const comparisonAdvanced = createAction<number>('junk/comparisonAdvanced');
 export const cancelRequested = createAction('junk/cancelRequested');
+export const scanCalledOff = createAction('junk/scanCalledOff');
 export const scanEnded = createAction<ScanResults>('junk/scanEnded');
-export const engineFailed = createAction<string>('junk/engineFailed');
-export const itemsTicked = createAction<readonly JunkItem[]>('junk/itemsTicked');
-export const itemsUnticked = createAction<readonly JunkItem[]>('junk/itemsUnticked');
-/** Deleted, or found to be missing or changed. */
-export const filesGone = createAction<ReadonlySet<number>>('junk/filesGone');
+export const scanFailed = createAction<string>('junk/scanFailed');
 export const keptCopyChosen = createAction<JunkItem>('junk/keptCopyChosen');
 export const originalsChosen = createAction('junk/originalsChosen');
 
-function withFindings(
-  state: ReviewState,
-  findings: Findings,
-  untick: readonly JunkItem[],
-): ReviewState {
-  return {
-    ...state,
-    results: { ...state.results, findings },
-    selection: withTicks(state.selection, untick, false),
-  };
+function scanReducer(scan: ScanState, action: UnknownAction): ScanState {
+  if (scanStarted.match(action)) return { phase: 'scanning', compared: null, isCancelling: false };
+  if (accessRefused.match(action)) return { phase: 'noAccess' };
+  if (scanEnded.match(action) || scanCalledOff.match(action)) return { phase: 'idle' };
+  if ((scanFailed.match(action) || indexDropped.match(action)) && action.payload !== null) {
+    return { phase: 'failed', cause: action.payload };
+  }
+  if (scan.phase !== 'scanning') return scan;
+  if (comparisonAdvanced.match(action)) return { ...scan, compared: action.payload };
+  return cancelRequested.match(action) ? { ...scan, isCancelling: true } : scan;
 }
 
-/** A swap clears its group's ticks: they were set with another survivor in mind. */
-function withSwaps(
-  state: ReviewState,
-  keptIdFor: (group: Section) => number | undefined,
-): ReviewState {
-  const { findings, copyFacts } = state.results;
-  const untick: (readonly JunkItem[])[] = [];
-  const groups = findings.duplicateImage.flatMap(group => {
-    const keptId = keptIdFor(group);
-    if (keptId === undefined) return [group];
-    untick.push(group.items);
-    return duplicateGroup(group.id, rowsOf(group), copyFacts, keptId);
-  });
-  // Not sorted again, so that a group stays under the finger that swapped it.
-  return withFindings(state, { ...findings, duplicateImage: groups }, untick.flat());
-}
-
-/** The sections that are left keep their places. A group without its kept copy is formed again, and loses its ticks. */
-function withoutFiles(state: ReviewState, ids: ReadonlySet<number>): ReviewState {
-  const { findings, copyFacts } = state.results;
-  const untick: (readonly JunkItem[])[] = [];
-
+/** The sections that are left keep their places. A group without its kept copy is formed again. */
+function withoutFiles({ findings, copyFacts }: ScanResults, ids: ReadonlySet<number>): Findings {
   function without(section: Section): Section[] {
     const left = section.items.filter(item => !ids.has(item.id));
-    if (section.kept && ids.has(section.kept.id)) {
-      untick.push(section.items);
+    if (section.kept && ids.has(section.kept.id))
       return duplicateGroup(section.id, left, copyFacts);
-    }
-    if (left.length === section.items.length) return [section];
-    untick.push(section.items.filter(item => ids.has(item.id)));
-    return sectionOf(section.id, left, section.kept);
+    return left.length === section.items.length
+      ? [section]
+      : sectionOf(section.id, left, section.kept);
   }
-
-  const left = byCategory(category => findings[category].flatMap(without));
-  return withFindings(state, left, untick.flat());
+  return byCategory(category => findings[category].flatMap(without));
 }
 
-function review(state: ReviewState, action: UnknownAction): ReviewState {
-  if (isAnyOf(itemsTicked, itemsUnticked)(action)) {
-    const isTicked = action.type === itemsTicked.type;
-    return { ...state, selection: withTicks(state.selection, action.payload, isTicked) };
-  }
-  if (filesGone.match(action)) return withoutFiles(state, action.payload);
+function withSwaps(
+  { findings, copyFacts }: ScanResults,
+  keptIdFor: (group: Section) => number | undefined,
+): Findings {
+  // Not sorted again, so that a group stays under the finger that swapped it.
+  const duplicateImage = findings.duplicateImage.flatMap(group => {
+    const keptId = keptIdFor(group);
+    return keptId === undefined
+      ? [group]
+      : duplicateGroup(group.id, rowsOf(group), copyFacts, keptId);
+  });
+  return { ...findings, duplicateImage };
+}
+
+function resultsReducer(results: ScanResults | null, action: UnknownAction): ScanResults | null {
+  if (scanEnded.match(action)) return action.payload;
+  if (!results || indexDropped.match(action)) return null;
+  if (filesGone.match(action))
+    return { ...results, findings: withoutFiles(results, action.payload) };
   if (keptCopyChosen.match(action)) {
     const { id, keptId } = action.payload;
-    return withSwaps(state, group => (group.kept?.id === keptId ? id : undefined));
+    return {
+      ...results,
+      findings: withSwaps(results, group => (group.kept?.id === keptId ? id : undefined)),
+    };
   }
-  if (originalsChosen.match(action)) return withSwaps(state, group => originalOf(group)?.id);
-  return state;
+  if (!originalsChosen.match(action)) return results;
+  return { ...results, findings: withSwaps(results, group => originalOf(group)?.id) };
 }
 
+/** A tick was set with a category, a kept copy and cautions in view. It stands only while they do. */
+function ticksThatStand(selection: Selection, before: Findings, after: Findings): Selection {
+  if (selection === NO_SELECTION) return selection;
+  const ticked = new Map(
+    itemsWhere(allSections(before), item => isSelected(selection, item)).map(item => [
+      item.id,
+      item,
+    ]),
+  );
+  const standing = itemsWhere(allSections(after), item => {
+    const was = ticked.get(item.id);
+    return (
+      was?.category === item.category &&
+      was.keptId === item.keptId &&
+      was.cautions === item.cautions
+    );
+  });
+  return withTicks(NO_SELECTION, standing, true);
+}
+
+const initialState: JunkState = { scan: { phase: 'idle' }, results: null, selection: NO_SELECTION };
+
 /** A plain reducer: `createSlice` would draft and freeze up to a million rows. */
-export function junkReducer(
-  state: JunkState = { phase: 'idle' },
-  action: UnknownAction,
-): JunkState {
-  if (accessRequested.match(action)) return { phase: 'asking' };
-  if (accessRefused.match(action)) return { phase: 'noAccess' };
-  if (engineFailed.match(action)) return { phase: 'failed', cause: action.payload };
-  if (scanStarted.match(action)) {
-    const progress = { filesChecked: 0, folder: null, compared: null };
-    return { phase: 'scanning', progress, isCancelling: false };
+export function junkReducer(state = initialState, action: UnknownAction): JunkState {
+  const scan = scanReducer(state.scan, action);
+  const results = resultsReducer(state.results, action);
+  let selection = selectionReducer('clean', state.selection, action);
+  if (results && state.results && results !== state.results) {
+    selection = ticksThatStand(selection, state.results.findings, results.findings);
   }
-  if (state.phase === 'review') return review(state, action);
-  if (state.phase !== 'scanning') return state;
-  if (scanAdvanced.match(action)) return { ...state, progress: action.payload };
-  if (cancelRequested.match(action)) return { ...state, isCancelling: true };
-  if (scanEnded.match(action)) {
-    const results = action.payload;
-    return { phase: 'review', results, selection: emptySelection(results.filesChecked) };
-  }
-  return state;
+  const isSame = scan === state.scan && results === state.results && selection === state.selection;
+  return isSame ? state : { scan, results, selection };
 }

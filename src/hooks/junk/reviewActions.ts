@@ -1,29 +1,43 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { proposeDeletion } from '../deletion/proposeDeletion';
+import { isSelected } from '../selection/rules/Selection';
+import { ticksSet } from '../selection/selectionReducer';
 import type { AppThunk } from '../store/createStore';
-import { itemsTicked, itemsUnticked, keptCopyChosen, originalsChosen } from './junkSlice';
-import { itemsWhere, type Section } from './rules/Findings';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { isCautioned, isPlain } from './rules/bulkRules';
+import { allSections, itemsWhere, type Section } from './rules/Findings';
 import type { JunkItem } from './rules/JunkItem';
-import { isCautioned, isPlain } from './rules/Selection';
 
-/** From the confirm sheet to the summary, neither the ticks nor the kept copies may change. */
-function unlessDeleting(action: UnknownAction): AppThunk<void> {
-  return (dispatch, getState) => {
-    if (getState().deletion.phase === 'idle') dispatch(action);
-  };
+const ticks = (files: JunkItem[], isTicked: boolean): UnknownAction =>
+  ticksSet({ tab: 'clean', files, isTicked });
+
+export const selectAll = (sections: readonly Section[]): UnknownAction =>
+  ticks(itemsWhere(sections, isPlain), true);
+
+export const selectCautioned = (sections: readonly Section[]): UnknownAction =>
+  ticks(itemsWhere(sections, isCautioned), true);
+
+export const clearTicks = (sections: readonly Section[]): UnknownAction =>
+  ticks(
+    itemsWhere(sections, () => true),
+    false,
+  );
+
+/** Opens the confirm sheet. */
+export function deleteItems(items: readonly JunkItem[]): AppThunk<void> {
+  return proposeDeletion({
+    origin: 'clean',
+    items,
+    mayBeOnlyCopy: item => item.category === 'largeOrOld',
+  });
 }
 
-export const setTick = (item: JunkItem, isTicked: boolean): AppThunk<void> =>
-  unlessDeleting(isTicked ? itemsTicked([item]) : itemsUnticked([item]));
-
-export const selectAll = (sections: readonly Section[]): AppThunk<void> =>
-  unlessDeleting(itemsTicked(itemsWhere(sections, isPlain)));
-
-export const selectCautioned = (sections: readonly Section[]): AppThunk<void> =>
-  unlessDeleting(itemsTicked(itemsWhere(sections, isCautioned)));
-
-export const clearTicks = (sections: readonly Section[]): AppThunk<void> =>
-  unlessDeleting(itemsUnticked(itemsWhere(sections, () => true)));
-
-export const keepInstead = (item: JunkItem): AppThunk<void> => unlessDeleting(keptCopyChosen(item));
-
-export const keepOriginals = (): AppThunk<void> => unlessDeleting(originalsChosen());
+/** A kept copy is not among a section's items, so nothing can put it there. */
+export function deleteSelected(): AppThunk<void> {
+  return (dispatch, getState) => {
+    const { results, selection } = getState().clean;
+    const items = results
+      ? itemsWhere(allSections(results.findings), item => isSelected(selection, item))
+      : [];
+    dispatch(deleteItems(items));
+  };
+}

@@ -1,62 +1,56 @@
 import throttle from 'lodash/throttle';
+import { withLock } from '../fileIndex/lock';
+import { listFiles, PROGRESS_INTERVAL_MS } from '../fileIndex/refreshIndex';
 import { scanFinished } from '../launch/launchSlice';
-import { hasAnyAccess } from '../permissions/accessRules';
-import { askForMediaAccess, readAccess } from '../permissions/permissionsSlice';
+import { obtainAnyAccess } from '../permissions/permissionsSlice';
 import { selectSettings } from '../settings/settingsSlice';
-import type { AppThunk, RootState } from '../store/createStore';
+import type { AppThunk } from '../store/createStore';
 import { messageOf } from '../store/messageOf';
 import {
   accessRefused,
-  accessRequested,
-  engineFailed,
-  scanAdvanced,
+  comparisonAdvanced,
+  scanCalledOff,
   scanEnded,
+  scanFailed,
   scanStarted,
 } from './junkSlice';
-import { runScan, type ScanProgress } from './runScan';
-
-const PROGRESS_INTERVAL_MS = 100;
-
-function isBusy({ junk, deletion }: RootState): boolean {
-  return junk.phase === 'asking' || junk.phase === 'scanning' || deletion.phase !== 'idle';
-}
+import { runScan } from './runScan';
 
 export function scanForJunk(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { storage, now } }) => {
-    if (isBusy(getState())) return;
+    if (getState().clean.scan.phase === 'scanning' || getState().deletion.phase !== 'idle') return;
     dispatch(scanStarted());
-    const onProgress = throttle(
-      (progress: ScanProgress) => dispatch(scanAdvanced(progress)),
-      PROGRESS_INTERVAL_MS,
-    );
-    try {
-      if (!hasAnyAccess(await dispatch(readAccess()))) {
-        dispatch(accessRequested());
-        const isGranted = hasAnyAccess(await dispatch(askForMediaAccess()));
-        dispatch(isGranted ? scanStarted() : accessRefused());
-        if (!isGranted) return;
-      }
-      storage.keepScreenOn(true);
+
+    function isCancelled(): boolean {
+      const { scan } = getState().clean;
+      return scan.phase === 'scanning' && scan.isCancelling;
+    }
+
+    async function scanNow(): Promise<void> {
       const { largeFileMB, oldFileDays } = selectSettings(getState());
       const results = await runScan({
         storage,
-        nowMs: now(),
+        index: await dispatch(listFiles(isCancelled)),
         thresholds: { largeFileMB, oldFileDays },
-        onProgress,
-        isCancelled: () => {
-          const state = getState().junk;
-          return state.phase === 'scanning' && state.isCancelling;
-        },
+        isCancelled,
+        onCompared: throttle(
+          fraction => dispatch(comparisonAdvanced(fraction)),
+          PROGRESS_INTERVAL_MS,
+          { trailing: false },
+        ),
       });
       // Drawing the results is a long task by itself.
       await storage.nextTask();
       dispatch(scanEnded(results));
       if (results.status !== 'cancelled') dispatch(scanFinished(new Date(now()).toISOString()));
-    } catch (error) {
-      dispatch(engineFailed(messageOf(error)));
-    } finally {
-      onProgress.cancel();
-      storage.keepScreenOn(false);
     }
+
+    try {
+      if (await dispatch(obtainAnyAccess())) await dispatch(withLock('scan', scanNow, isCancelled));
+      else dispatch(accessRefused());
+    } catch (error) {
+      dispatch(scanFailed(messageOf(error)));
+    }
+    if (isCancelled()) dispatch(scanCalledOff());
   };
 }

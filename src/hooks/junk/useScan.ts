@@ -2,12 +2,12 @@ import { accessCovers, hasAnyAccess } from '../permissions/accessRules';
 import { selectSettings } from '../settings/settingsSlice';
 import type { RootState } from '../store/createStore';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { cancelRequested, type JunkState } from './junkSlice';
-import type { ScanProgress, ScanResults } from './runScan';
+import { cancelRequested, type ScanState } from './junkSlice';
+import type { ScanResults } from './runScan';
 import { scanForJunk } from './scanForJunk';
 
 interface Scan {
-  phase: JunkState['phase'];
+  phase: ScanState['phase'];
   results: ScanResults | null;
   failureCause: string | null;
   /** The thresholds were changed after these results were found. */
@@ -17,28 +17,31 @@ interface Scan {
   start(): void;
 }
 
-export function selectIsAccessLost({ junk, permissions: { access } }: RootState): boolean {
-  return junk.phase === 'review' && access !== null && !accessCovers(access, junk.results.access);
+function selectIsAccessLost({ clean: { results }, permissions: { access } }: RootState): boolean {
+  return results !== null && access !== null && !accessCovers(access, results.access);
 }
 
 function selectIsOutdated(state: RootState): boolean {
-  const [junk, settings] = [state.junk, selectSettings(state)];
-  if (junk.phase !== 'review') return false;
-  const { largeFileMB, oldFileDays } = junk.results.thresholds;
-  return largeFileMB !== settings.largeFileMB || oldFileDays !== settings.oldFileDays;
+  const [used, now] = [state.clean.results?.thresholds, selectSettings(state)];
+  return (
+    used !== undefined &&
+    (used.largeFileMB !== now.largeFileMB || used.oldFileDays !== now.oldFileDays)
+  );
 }
 
 /** A refusal stands only until access is granted, wherever that happens. */
-function selectPhase({ junk, permissions: { access } }: RootState): JunkState['phase'] {
-  return junk.phase === 'noAccess' && access && hasAnyAccess(access) ? 'idle' : junk.phase;
+function selectPhase({ clean: { scan }, permissions: { access } }: RootState): ScanState['phase'] {
+  return scan.phase === 'noAccess' && access && hasAnyAccess(access) ? 'idle' : scan.phase;
 }
 
 export function useScan(): Scan {
   const dispatch = useAppDispatch();
   return {
     phase: useAppSelector(selectPhase),
-    results: useAppSelector(({ junk }) => (junk.phase === 'review' ? junk.results : null)),
-    failureCause: useAppSelector(({ junk }) => (junk.phase === 'failed' ? junk.cause : null)),
+    results: useAppSelector(state => (selectPhase(state) === 'idle' ? state.clean.results : null)),
+    failureCause: useAppSelector(({ clean: { scan } }) =>
+      scan.phase === 'failed' ? scan.cause : null,
+    ),
     isOutdated: useAppSelector(selectIsOutdated),
     isAccessLost: useAppSelector(selectIsAccessLost),
     start: () => dispatch(scanForJunk()),
@@ -46,7 +49,7 @@ export function useScan(): Scan {
 }
 
 interface RunningScan {
-  progress: ScanProgress;
+  compared: number | null;
   isCancelling: boolean;
   cancel(): void;
 }
@@ -54,6 +57,6 @@ interface RunningScan {
 /** Apart from `useScan`, so that progress redraws only the part that shows it. */
 export function useRunningScan(): RunningScan | null {
   const dispatch = useAppDispatch();
-  const scan = useAppSelector(({ junk }) => (junk.phase === 'scanning' ? junk : null));
+  const scan = useAppSelector(({ clean }) => (clean.scan.phase === 'scanning' ? clean.scan : null));
   return scan && { ...scan, cancel: () => dispatch(cancelRequested()) };
 }

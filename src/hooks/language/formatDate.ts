@@ -5,6 +5,7 @@ const MINUTE = { hour: 'numeric', minute: '2-digit' } as const;
 
 const STYLES = {
   date: DAY,
+  month: { year: 'numeric', month: 'long' },
   dateTime: { ...DAY, ...MINUTE },
   time: { ...MINUTE, second: '2-digit' },
   shortWeekday: { weekday: 'short' },

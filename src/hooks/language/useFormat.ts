@@ -2,8 +2,10 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Volume } from 'storage-module';
-import type { Tally } from '../junk/rules/Findings';
-import type { Folder } from '../junk/rules/Folder';
+import type { Folder } from '../fileIndex/rules/Folder';
+import { visibleName } from '../fileIndex/rules/names';
+import type { Source } from '../fileIndex/rules/Source';
+import type { Tally } from '../fileIndex/rules/Tally';
 import { formatDate } from './formatDate';
 
 type Rounding = 'nearest' | 'down';
@@ -13,11 +15,13 @@ export interface Format {
   /** "3 files · 12 MB" */
   tally(tally: Tally, rounding?: Rounding): string;
   date(ms: number): string;
+  month(ms: number): string;
   dateTime(ms: number): string;
   time(ms: number): string;
   weekday(ms: number, length: 'short' | 'long'): string;
   volume(volume: Volume): string;
-  folder(folder: Folder): string;
+  folder(folder: Pick<Folder, 'path' | 'volume'>): string;
+  source(source: Source): string;
 }
 
 const UNITS = ['B', 'kB', 'MB', 'GB', 'TB'] as const;
@@ -34,18 +38,26 @@ export function createFormat(t: TFunction, locale: string): Format {
   const volume = ({ isPrimary, label }: Volume): string =>
     isPrimary ? t('volume.internal') : (label ?? t('volume.card'));
 
+  const folder: Format['folder'] = ({ path, volume: on }) => {
+    if (path === '') return volume(on);
+    return visibleName(on.isPrimary ? path : `${volume(on)}/${path}`);
+  };
+
   return {
     size,
     tally: ({ count, bytes }, rounding) =>
       t('common.tally', { count, size: size(bytes, rounding) }),
     date: ms => formatDate(ms, locale, 'date'),
+    month: ms => formatDate(ms, locale, 'month'),
     dateTime: ms => formatDate(ms, locale, 'dateTime'),
     time: ms => formatDate(ms, locale, 'time'),
     weekday: (ms, length) => formatDate(ms, locale, `${length}Weekday`),
     volume,
-    folder(folder) {
-      if (folder.path === '') return volume(folder.volume);
-      return folder.volume.isPrimary ? folder.path : `${volume(folder.volume)}/${folder.path}`;
+    folder,
+    source(source) {
+      if (source.type === 'folder') return folder(source.folder);
+      if (source.type !== 'chat') return t(`source.${source.type}`);
+      return t(`source.chat.${source.media}`, { app: visibleName(source.app) });
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Access, SettingsPage } from 'storage-module';
 import { SYSTEM_PATIENCE_MS } from '../device/deviceSlice';
 import type { AppThunk } from '../store/createStore';
 import { within } from '../store/within';
+import { hasAnyAccess } from './accessRules';
 
 export interface PermissionsState {
   /** Null until the system has answered. */
@@ -39,8 +40,8 @@ const permissionsSlice = createSlice({
   },
 });
 
-const { accessRead, readingFailed, systemPageTried } = permissionsSlice.actions;
-export const { failureAcknowledged } = permissionsSlice.actions;
+const { readingFailed, systemPageTried } = permissionsSlice.actions;
+export const { accessRead, failureAcknowledged } = permissionsSlice.actions;
 export const permissionsReducer = permissionsSlice.reducer;
 
 /** Android can take access away at any time, so each scan and each deletion reads it anew. */
@@ -57,10 +58,12 @@ export function refreshAccess(): AppThunk<Promise<void>> {
   };
 }
 
-export function askForMediaAccess(): AppThunk<Promise<Access>> {
+/** Asks for media access if the app has none at all. Resolves to whether it has some now. */
+export function obtainAnyAccess(): AppThunk<Promise<boolean>> {
   return async (dispatch, _, { services }) => {
+    if (hasAnyAccess(await dispatch(readAccess()))) return true;
     await services.storage.requestMediaAccess();
-    return dispatch(readAccess());
+    return hasAnyAccess(await dispatch(readAccess()));
   };
 }
 

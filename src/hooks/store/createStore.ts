@@ -9,18 +9,24 @@ import {
 import { persistReducer, persistStore } from 'redux-persist';
 import { deletionReducer, type DeletionState } from '../deletion/deletionSlice';
 import { deviceReducer, type DeviceState } from '../device/deviceSlice';
+import { indexReducer, type IndexState } from '../fileIndex/indexSlice';
+import { filesReducer, type FilesState } from '../files/filesSlice';
 import { historyFormat, historyReducer, type HistoryState } from '../history/historySlice';
 import { junkReducer, type JunkState } from '../junk/junkSlice';
 import { launchFormat, launchReducer, type LaunchState } from '../launch/launchSlice';
 import { permissionsReducer, type PermissionsState } from '../permissions/permissionsSlice';
 import { settingsFormat, settingsReducer, type SettingsState } from '../settings/settingsSlice';
+import { viewerReducer, type ViewerState } from '../viewer/viewerSlice';
 import type { SavedFormat } from './SavedFormat';
 import { SavedValue, type SavedStatus } from './SavedValue';
 import { savingReducer, statusChanged, type SavedKey } from './savingSlice';
 import type { Services } from './Services';
 
 export interface RootState {
-  junk: JunkState;
+  fileIndex: IndexState;
+  clean: JunkState;
+  files: FilesState;
+  viewer: ViewerState;
   deletion: DeletionState;
   device: DeviceState;
   permissions: PermissionsState;
@@ -39,6 +45,8 @@ interface SavedData {
 interface ThunkExtra {
   services: Services;
   savedData: SavedData;
+  /** Resolves at the next change of the state. */
+  nextChange(): Promise<void>;
 }
 
 export type AppThunk<Result> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
@@ -87,8 +95,18 @@ export async function createStore(services: Services): Promise<AppStore> {
       await Promise.all(Object.values(values).map(value => value.flush()));
     },
   };
+  const nextChange = (): Promise<void> =>
+    new Promise(resolve => {
+      const unsubscribe = store.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
   const reducer = {
-    junk: junkReducer,
+    fileIndex: indexReducer,
+    clean: junkReducer,
+    files: filesReducer,
+    viewer: viewerReducer,
     deletion: deletionReducer,
     device: deviceReducer,
     permissions: permissionsReducer,
@@ -102,8 +120,8 @@ export async function createStore(services: Services): Promise<AppStore> {
     devTools: false,
     middleware: getDefault =>
       getDefault({
-        thunk: { extraArgument: { services, savedData } },
-        // Both checks would visit every row of a scan on every action.
+        thunk: { extraArgument: { services, savedData, nextChange } },
+        // Both checks would visit every file on every action.
         immutableCheck: false,
         serializableCheck: false,
       }),

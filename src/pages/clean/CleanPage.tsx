@@ -8,7 +8,7 @@ import { BeforeScan } from './BeforeScan';
 import { Results } from './results/Results';
 import { Scanning } from './Scanning';
 
-export function CleanPage(): ReactElement {
+export function CleanPage({ onShowViewer }: { onShowViewer(): void }): ReactElement {
   const { t } = useTranslation();
   const { phase, results, start } = useScan();
   useHoldTapsOn(phase);
@@ -23,7 +23,7 @@ export function CleanPage(): ReactElement {
       }
     >
       {results ? (
-        <Results key={results.scanId} results={results} />
+        <Results results={results} onShowViewer={onShowViewer} />
       ) : phase === 'scanning' ? (
         <Scanning />
       ) : (

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
+import { ListingProgressView } from '../../components/ListingProgressView';
 import { Loading } from '../../components/Loading';
 import { Meter } from '../../components/Meter';
 import { ScrollBody } from '../../components/ScrollBody';
 import { space } from '../../components/theme';
 import { Note } from '../../components/Typography';
+import { useListingProgress, useLockHolder } from '../../hooks/fileIndex/useIndex';
 import { useRunningScan } from '../../hooks/junk/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
 
@@ -16,20 +17,19 @@ export function Scanning(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const scan = useRunningScan();
+  const progress = useListingProgress();
+  const holder = useLockHolder();
   if (!scan) return null;
-  const { filesChecked, folder, compared } = scan.progress;
+  const { compared } = scan;
   const stage = scan.isCancelling ? 'stopping' : compared === null ? 'listing' : 'comparing';
-  const title = t(`clean.progress.${stage}`);
   return (
     <ScrollBody>
-      <Loading label={title}>
-        <Text variant="titleMedium">{t('clean.filesChecked', { count: filesChecked })}</Text>
+      <Loading label={t(`clean.progress.${stage}`)}>
         <View style={styles.detail}>
-          {folder && (
-            <Note numberOfLines={1} ellipsizeMode="middle" style={layout.centredText}>
-              {format.folder(folder)}
-            </Note>
+          {holder && holder !== 'scan' && (
+            <Note style={layout.centredText}>{t(`lock.${holder}`)}</Note>
           )}
+          {progress && <ListingProgressView progress={progress} format={format} />}
           {compared !== null && (
             <>
               <Meter fraction={compared} label={t('clean.progress.comparing')} />
@@ -51,5 +51,11 @@ export function Scanning(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  detail: { alignSelf: 'stretch', minHeight: 48, gap: space.sm, paddingHorizontal: space.xl },
+  detail: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    minHeight: 80,
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+  },
 });

@@ -19,6 +19,7 @@ import { WeekCard } from './WeekCard';
 
 interface Props {
   onOpenClean(): void;
+  onOpenFiles(): void;
   onOpenHistory(): void;
   onOpenPermissions(): void;
   onOpenSettings(): void;
@@ -74,7 +75,11 @@ export function DashboardPage(props: Props): ReactElement {
       </Live>
       <SavingNotices {...saving} />
       <ScrollBody>
-        <StorageCard volumes={volumes} onOpenClean={props.onOpenClean} />
+        <StorageCard
+          volumes={volumes}
+          onOpenClean={props.onOpenClean}
+          onOpenFiles={props.onOpenFiles}
+        />
         <WeekCard onOpenHistory={props.onOpenHistory} />
         <View style={styles.pair}>
           <BatteryCard battery={battery} />

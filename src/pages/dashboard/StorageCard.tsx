@@ -1,58 +1,39 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { VolumeUsage } from 'storage-module';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
-import { Meter } from '../../components/Meter';
+import { ButtonRow } from '../../components/ScrollBody';
 import { Heading, Note } from '../../components/Typography';
+import { VolumeUse } from '../../components/VolumeUse';
 import type { Fact } from '../../hooks/device/deviceFacts';
+import { useBreakdownOf, useOverview } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useLastScanMs } from '../../hooks/launch/useLaunch';
-
-function VolumeBar({ volume }: { volume: VolumeUsage }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { totalBytes, freeBytes, isPrimary } = volume;
-  const name = format.volume(volume);
-  return (
-    <View style={layout.tightStack}>
-      <Heading>{name}</Heading>
-      {totalBytes === null || freeBytes === null ? (
-        <Note>{t('common.notAvailable')}</Note>
-      ) : (
-        <>
-          <Text variant={isPrimary ? 'headlineLarge' : 'titleLarge'}>
-            {t('dashboard.free', { size: format.size(freeBytes) })}
-          </Text>
-          <Meter fraction={1 - freeBytes / totalBytes} label={name} height={12} />
-          <Note>
-            {t('dashboard.used', {
-              used: format.size(totalBytes - freeBytes),
-              total: format.size(totalBytes),
-            })}
-          </Note>
-        </>
-      )}
-    </View>
-  );
-}
 
 interface Props {
   volumes: Fact<VolumeUsage[]>;
   onOpenClean(): void;
+  onOpenFiles(): void;
 }
 
-export function StorageCard({ volumes, onOpenClean }: Props): ReactElement {
+export function StorageCard({ volumes, onOpenClean, onOpenFiles }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const breakdownOf = useBreakdownOf(useOverview());
   const lastScanMs = useLastScanMs();
   return (
     <Card>
       {volumes?.map(volume => (
-        <VolumeBar key={volume.root} volume={volume} />
+        <VolumeUse
+          key={volume.root}
+          volume={volume}
+          breakdown={breakdownOf(volume)}
+          format={format}
+          isLead={volume.isPrimary}
+        />
       ))}
       {!volumes?.length && (
         <View style={layout.tightStack}>
@@ -60,7 +41,20 @@ export function StorageCard({ volumes, onOpenClean }: Props): ReactElement {
           <Note>{t(volumes === undefined ? 'common.reading' : 'common.notAvailable')}</Note>
         </View>
       )}
-      <Button icon="broom" label={t('dashboard.freeUp')} onPress={onOpenClean} />
+      <ButtonRow>
+        <Button
+          icon="broom"
+          label={t('dashboard.freeUp')}
+          onPress={onOpenClean}
+          style={layout.grow}
+        />
+        <Button
+          kind="tonal"
+          label={t('dashboard.seeFiles')}
+          onPress={onOpenFiles}
+          style={layout.grow}
+        />
+      </ButtonRow>
       <Note variant="bodySmall" style={layout.centredText}>
         {lastScanMs === null
           ? t('dashboard.neverScanned')

@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { cautionIcons } from '../../components/cautionIcons';
+import { Chip, ChipRow } from '../../components/Chip';
+import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { Footer } from '../../components/ScrollBody';
-import { Heading } from '../../components/Typography';
-import type { DeletionPlan } from '../../hooks/deletion/DeletionPlan';
+import { ButtonRow, Footer } from '../../components/ScrollBody';
+import { space } from '../../components/theme';
+import { Heading, Note } from '../../components/Typography';
+import { hasCaution, listCautions, type Caution } from '../../hooks/deletion/rules/cautions';
+import type { DeletionPlan } from '../../hooks/deletion/rules/DeletionPlan';
 import { useFormat } from '../../hooks/language/useFormat';
 import { SheetList } from './SheetList';
 
@@ -17,34 +23,69 @@ interface Props {
 export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { items, onlyCopyCount, cautions } = plan;
+  // A chip narrows what the sheet lists, never what it deletes.
+  const [focus, setFocus] = useState<DeletionPlan['cautions'][number] | null>(null);
+  const files = useMemo(
+    () => (focus ? items.filter(item => hasCaution(item.cautions, focus.caution)) : items),
+    [items, focus],
+  );
+  const short = (caution: Caution): string => t(`caution.${caution}.short`);
+  const warning = [
+    ...(onlyCopyCount > 0 ? [t('deletion.onlyCopy', { count: onlyCopyCount })] : []),
+    t('deletion.permanent'),
+  ];
+
   const header = (
     <>
-      <Heading variant="headlineSmall">
-        {t('deletion.question', { count: plan.items.length, size: format.size(plan.bytes) })}
-      </Heading>
-      <Notice tone="error" text={t('deletion.permanent')} />
-      {plan.onlyCopyCount > 0 && (
-        <Notice tone="caution" text={t('deletion.onlyCopy', { count: plan.onlyCopyCount })} />
+      <View style={[layout.gutter, styles.lead]}>
+        <Heading variant="titleLarge">
+          {t('deletion.question', { count: items.length, size: format.size(plan.bytes) })}
+        </Heading>
+        <Notice tone="error" text={warning.join(' ')} />
+        {!plan.index.access.allFiles && <Note variant="bodySmall">{t('deletion.limited')}</Note>}
+      </View>
+      {cautions.length > 0 && (
+        <ChipRow>
+          {cautions.map(each => (
+            <Chip
+              key={each.caution}
+              tone="caution"
+              icon={cautionIcons[each.caution]}
+              label={t('deletion.cautionChip', { count: each.count, caution: short(each.caution) })}
+              isOn={each === focus}
+              onPress={() => setFocus(each === focus ? null : each)}
+            />
+          ))}
+        </ChipRow>
       )}
-      {plan.cautions.map(({ caution, count }) => (
-        <Notice key={caution} tone="caution" text={t(`caution.${caution}.sheet`, { count })} />
-      ))}
-      {plan.isLimited && <Notice text={t('deletion.limited')} />}
-      <Heading variant="titleSmall">{t('deletion.listTitle')}</Heading>
+      {focus && (
+        <Note style={layout.gutter}>
+          {t(`caution.${focus.caution}.sheet`, { count: focus.count })}
+        </Note>
+      )}
     </>
   );
   return (
     <>
-      <SheetList header={header} rows={plan.items} describe={item => ({ item })} />
+      <SheetList
+        header={header}
+        files={files}
+        remarkOn={item => listCautions(item.cautions).map(short).join(', ')}
+      />
       <Footer>
-        <Button kind="text" label={t('common.cancel')} onPress={onCancel} />
-        <Button
-          kind="danger"
-          icon="delete-forever-outline"
-          label={t('deletion.confirm')}
-          onPress={onConfirm}
-        />
+        <ButtonRow>
+          <Button kind="text" label={t('common.cancel')} onPress={onCancel} style={layout.grow} />
+          <Button
+            kind="danger"
+            label={t('deletion.confirm')}
+            onPress={onConfirm}
+            style={layout.grow}
+          />
+        </ButtonRow>
       </Footer>
     </>
   );
 }
+
+const styles = StyleSheet.create({ lead: { gap: space.sm } });

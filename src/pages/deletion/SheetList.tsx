@@ -1,41 +1,82 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Divider, Text } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { layout } from '../../components/layout';
+import { firstOf } from '../../components/LongList';
 import { space } from '../../components/theme';
-import { Note } from '../../components/Typography';
-import type { JunkItem } from '../../hooks/junk/rules/JunkItem';
+import { Thumbnail } from '../../components/Thumbnail';
+import { Line } from '../../components/Typography';
+import { groupByFolder, type FolderGroup } from '../../hooks/fileIndex/rules/groupByFolder';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { usePresenter } from '../../hooks/fileIndex/usePresenter';
 import { useFormat } from '../../hooks/language/useFormat';
 
-interface Props<Row> {
+interface Props<File> {
   header: ReactElement;
-  rows: Row[];
-  describe(row: Row): { item: JunkItem; remark?: string };
+  files: readonly File[];
+  remarkOn(file: File): string;
 }
 
-/** A sheet's content, followed by any number of files. FlashList cannot take its height from its rows. */
-export function SheetList<Row>({ header, rows, describe }: Props<Row>): ReactElement {
+type Entry<File> = FolderGroup<File> | File;
+
+const ENTRIES_PER_STEP = 100;
+
+function* entriesOf<File>(groups: FolderGroup<File>[]): Generator<Entry<File>> {
+  for (const group of groups) {
+    yield group;
+    yield* group.files;
+  }
+}
+
+/** A sheet's content, followed by any number of files, by folder. FlashList cannot take its height from its rows. */
+export function SheetList<File extends IndexedFile>({
+  header,
+  files,
+  remarkOn,
+}: Props<File>): ReactElement {
   const format = useFormat();
+  const present = usePresenter();
+  const [limit, setLimit] = useState(ENTRIES_PER_STEP);
+  const groups = useMemo(() => groupByFolder(files), [files]);
+  const entries = useMemo(() => firstOf(entriesOf(groups), limit), [groups, limit]);
+
+  function render(entry: Entry<File>): ReactElement {
+    if ('files' in entry) {
+      return (
+        <View style={[layout.wrappingRow, styles.row]}>
+          <Line variant="titleSmall" style={layout.shrink}>
+            {format.folder(entry.folder)}
+          </Line>
+          <Line isNote>{format.tally({ count: entry.files.length, bytes: entry.bytes })}</Line>
+        </View>
+      );
+    }
+    const text = present(entry);
+    const remark = remarkOn(entry);
+    return (
+      <View style={[layout.row, styles.row]}>
+        <Thumbnail file={text} />
+        <View style={layout.fill}>
+          <Line variant="bodyMedium">{text.name}</Line>
+          <Line isNote>{text.size}</Line>
+          {remark !== '' && <Line variant="labelMedium">{remark}</Line>}
+        </View>
+      </View>
+    );
+  }
+
   return (
     <>
       <FlatList
         tabIndex={0}
         style={layout.snug}
-        data={rows}
+        data={entries}
         windowSize={3}
-        keyExtractor={row => String(describe(row).item.id)}
+        onEndReached={() => setLimit(entries.length + ENTRIES_PER_STEP)}
+        keyExtractor={entry => ('files' in entry ? `folder ${entry.folder.id}` : String(entry.id))}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<View style={layout.stack}>{header}</View>}
-        renderItem={({ item: row }) => {
-          const { item, remark } = describe(row);
-          return (
-            <View style={styles.row}>
-              <Text variant="bodyMedium">{item.name}</Text>
-              <Note variant="bodySmall">{`${format.folder(item.folder)} · ${format.size(item.sizeBytes)}`}</Note>
-              {remark && <Text variant="labelMedium">{remark}</Text>}
-            </View>
-          );
-        }}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => render(item)}
       />
       <Divider />
     </>
@@ -43,6 +84,6 @@ export function SheetList<Row>({ header, rows, describe }: Props<Row>): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  row: { paddingTop: space.sm },
+  content: { paddingBottom: space.md },
+  row: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

@@ -1,17 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ReportView } from '../../components/ReportView';
 import { SavingNotices } from '../../components/SavingNotices';
-import { Footer } from '../../components/ScrollBody';
-import { space } from '../../components/theme';
+import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { Heading, Note } from '../../components/Typography';
 import type { DeletionSummary } from '../../hooks/deletion/deletionSlice';
 import { useReport } from '../../hooks/history/useReport';
+import { useFormat } from '../../hooks/language/useFormat';
 import { useSaving } from '../../hooks/store/useSaving';
 import { SheetList } from './SheetList';
 
@@ -22,60 +22,74 @@ interface Props {
 
 export function Summary({ summary, onDone }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { record, deleted, failures, untouchedCount, wasDeclined, lostKeptCount } = summary;
   const report = useReport(record);
-  const saving = useSaving();
   const [includesNames, setIncludesNames] = useState(false);
+  const outcomes = useMemo(
+    () => new Map(failures.map(({ item, outcome }) => [item, outcome])),
+    [failures],
+  );
+  const failed = useMemo(() => [...outcomes.keys()], [outcomes]);
   const header = (
-    <>
-      <ReportView {...report} />
-      {lostKeptCount > 0 && (
-        <Notice tone="error" text={t('deletion.keptLost', { count: lostKeptCount })} />
+    <View style={[layout.gutter, layout.stack]}>
+      <ReportView {...report}>
+        {lostKeptCount > 0 && (
+          <Notice tone="error" text={t('deletion.keptLost', { count: lostKeptCount })} />
+        )}
+        {untouchedCount > 0 && (
+          <Notice
+            text={t(wasDeclined ? 'deletion.declined' : 'deletion.stopped', {
+              count: untouchedCount,
+            })}
+          />
+        )}
+        {summary.freeSpace.map(({ volume, beforeBytes, afterBytes }) => (
+          <Note key={volume.root}>
+            {t('deletion.freeSpace', {
+              volume: format.volume(volume),
+              before: format.size(beforeBytes),
+              after: format.size(afterBytes),
+            })}
+          </Note>
+        ))}
+      </ReportView>
+      {deleted.length > 0 && (
+        <View>
+          <ChoiceRow
+            kind="switch"
+            label={t('report.includeNames')}
+            isOn={includesNames}
+            onPress={() => setIncludesNames(!includesNames)}
+          />
+          <Note variant="bodySmall">{t('report.noPaths')}</Note>
+        </View>
       )}
-      {untouchedCount > 0 && (
-        <Notice
-          text={t(wasDeclined ? 'deletion.declined' : 'deletion.stopped', {
-            count: untouchedCount,
-          })}
-        />
-      )}
-      {failures.length > 0 && <Heading variant="titleSmall">{t('deletion.failuresTitle')}</Heading>}
-    </>
+      {failures.length > 0 && <Heading>{t('deletion.failuresTitle')}</Heading>}
+    </View>
   );
   return (
     <>
       <SheetList
         header={header}
-        rows={failures}
-        describe={({ item, outcome }) => ({ item, remark: t(`outcome.${outcome}`) })}
+        files={failed}
+        remarkOn={item => t(`outcome.${outcomes.get(item) ?? 'system'}`)}
       />
-      <SavingNotices {...saving} />
+      <SavingNotices {...useSaving()} />
       <Footer>
-        <ChoiceRow
-          kind="switch"
-          label={t('report.includeNames')}
-          isOn={includesNames}
-          onPress={() => setIncludesNames(!includesNames)}
-        />
-        <View style={styles.buttons}>
-          <Button
-            kind="tonal"
-            icon="share-variant-outline"
-            label={t('report.shareReport')}
-            onPress={() => report.share(includesNames ? deleted : [])}
-            style={styles.button}
-          />
-          <Button label={t('common.done')} onPress={onDone} style={styles.button} />
-        </View>
-        <Note variant="bodySmall" style={layout.centredText}>
-          {t('report.noPaths')}
-        </Note>
+        <ButtonRow>
+          {deleted.length + failures.length > 0 && (
+            <Button
+              kind="tonal"
+              icon="share-variant-outline"
+              label={t('report.shareReport')}
+              onPress={() => report.share(includesNames ? deleted : [])}
+              style={layout.grow}
+            />
+          )}
+          <Button label={t('common.done')} onPress={onDone} style={layout.grow} />
+        </ButtonRow>
       </Footer>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
-});

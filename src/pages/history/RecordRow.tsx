@@ -14,11 +14,11 @@ interface Props {
 
 export function RecordRow({ record, onPress }: Props): ReactElement {
   const { colors } = useAppTheme();
-  const { headline, date, counts, isClean } = useReport(record);
+  const { headline, date, origin, counts, isClean } = useReport(record);
   return (
     <TouchableRipple
       role="button"
-      aria-label={[headline, date, counts].join(', ')}
+      aria-label={[headline, date, origin, counts].join(', ')}
       onPress={onPress}
       borderless
       style={[styles.row, { backgroundColor: colors.surface }]}
@@ -27,7 +27,7 @@ export function RecordRow({ record, onPress }: Props): ReactElement {
         icon={isClean ? 'check' : 'alert-outline'}
         tone={isClean ? 'primary' : 'caution'}
         title={headline}
-        body={`${date}\n${counts}`}
+        body={`${date} · ${origin}\n${counts}`}
         trailing={<Icon name="chevron-right" />}
       />
     </TouchableRipple>

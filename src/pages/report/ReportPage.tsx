@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { ReportView } from '../../components/ReportView';
 import { Screen } from '../../components/Screen';
@@ -23,7 +24,9 @@ function Report({ record }: { record: CleanupRecord }): ReactElement {
         />
       }
     >
-      <ReportView {...report} counts={`${report.date}\n${report.counts}`} />
+      <Card>
+        <ReportView {...report} counts={`${report.date} · ${report.origin}\n${report.counts}`} />
+      </Card>
       <Note variant="bodySmall" style={layout.centredText}>
         {t('report.totalsOnly')}
       </Note>

@@ -6,7 +6,7 @@ import { Text, TextInput } from 'react-native-paper';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Note } from '../../components/Typography';
-import type { Thresholds } from '../../hooks/junk/rules/Criteria';
+import type { Thresholds } from '../../hooks/fileIndex/rules/Criteria';
 import { parseThreshold, THRESHOLD_RANGES } from '../../hooks/settings/settingRules';
 
 export type ThresholdTexts = Record<keyof Thresholds, string>;

@@ -1,4 +1,4 @@
-import type { ScannedFile } from './JunkItem';
+import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 
 type Beside = Map<string, number[]>;
 
@@ -16,7 +16,7 @@ export class CompanionFinder {
   readonly foundIds = new Set<number>();
   private readonly folders = new Map<number, { byStem: Beside; byName: Beside }>();
 
-  lookFor({ id, folder, name }: ScannedFile): void {
+  lookFor({ id, folder, name }: IndexedFile): void {
     const wanted = this.folders.get(folder.id) ?? { byStem: new Map(), byName: new Map() };
     this.folders.set(folder.id, wanted);
     const lowerName = name.toLowerCase();
@@ -25,8 +25,8 @@ export class CompanionFinder {
   }
 
   /** Call for every file of the listing, once all that are looked for have been named. */
-  see(id: number, folderId: number, name: string): void {
-    const wanted = this.folders.get(folderId);
+  see({ id, folder, name }: IndexedFile): void {
+    const wanted = this.folders.get(folder.id);
     if (!wanted) return;
     const lowerName = name.toLowerCase();
     const lastDot = lowerName.lastIndexOf('.');

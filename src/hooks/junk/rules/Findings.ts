@@ -1,10 +1,7 @@
 import sumBy from 'lodash/sumBy';
-import { CATEGORIES, byPath, type Category, type JunkItem } from './JunkItem';
-
-export interface Tally {
-  readonly count: number;
-  readonly bytes: number;
-}
+import { byPath } from '../../fileIndex/rules/IndexedFile';
+import { recordOf, type Tally } from '../../fileIndex/rules/Tally';
+import { CATEGORIES, type Category, type JunkItem } from './JunkItem';
 
 /** Rows that stay together: a duplicate group, a folder of large or old files, or a whole category. */
 export interface Section {
@@ -19,8 +16,7 @@ export interface Section {
 export type Findings = Readonly<Record<Category, readonly Section[]>>;
 
 export function byCategory<T>(valueOf: (category: Category) => T): Record<Category, T> {
-  const entries = CATEGORIES.map(category => [category, valueOf(category)]);
-  return Object.fromEntries(entries) as Record<Category, T>;
+  return recordOf(CATEGORIES, valueOf);
 }
 
 /** A list of one section, or of none if there are no items. */

@@ -1,44 +1,39 @@
-import { extensionOf, mediaKindOf, type InstallerVersions } from 'storage-module';
-import { CAUTION } from './cautions';
-import type { Criteria } from './Criteria';
-import { isDownloadFolder } from './Folder';
-import { toItem, type JunkItem, type ScannedFile } from './JunkItem';
+import type { InstallerVersions } from 'storage-module';
+import { CAUTION } from '../../deletion/rules/cautions';
+import type { Criteria } from '../../fileIndex/rules/Criteria';
+import { isDownloadFolder } from '../../fileIndex/rules/Folder';
+import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { extensionOf, isMedia } from '../../fileIndex/rules/kinds';
+import { toItem, type JunkItem } from './JunkItem';
 
 const PARTIAL = new Set('crdownload part partial download opdownload tmp !ut !qb'.split(' '));
-const INSTALLER = new Set(['apk', 'apks', 'apkm', 'xapk']);
 const PENDING = /^\.pending-/i;
 /** Names that only a downloader gives. `wheel.part`, `a.tmp` or an empty file may belong to a project. */
 const SURELY_PARTIAL =
   /^\.pending-|\.(crdownload|opdownload|!ut|!qb)$|[^.]\.[a-z\d]*[a-z][a-z\d]*\.part$/i;
 
 /** What a file can become, judged by its name, place and size alone. */
-export type FileKind = 'excluded' | 'tempDownload' | 'installer' | 'image' | 'other';
+export type Prospect = 'excluded' | 'tempDownload' | 'installer' | 'image' | 'other';
 
-export function kindOf({ name, folder, sizeBytes }: ScannedFile): FileKind {
-  if (folder.isExcluded || folder.area === 'android') return 'excluded';
+export function prospectOf({ name, folder, sizeBytes, kind }: IndexedFile): Prospect {
+  if (folder.isHidden || folder.area === 'android') return 'excluded';
   const isDownload = folder.area === 'download';
   if (name[0] === '.') return isDownload && PENDING.test(name) ? 'tempDownload' : 'excluded';
-  const extension = extensionOf(name);
-  const media = mediaKindOf(extension);
-  if (folder.area === 'appMedia' && !media) return 'excluded';
-  if (isDownload && (sizeBytes === 0 || PARTIAL.has(extension))) return 'tempDownload';
-  if (media) return media === 'image' && sizeBytes > 0 ? 'image' : 'other';
-  return INSTALLER.has(extension) ? 'installer' : 'other';
+  if (folder.area === 'appMedia' && !isMedia(kind)) return 'excluded';
+  if (isDownload && (sizeBytes === 0 || PARTIAL.has(extensionOf(name)))) return 'tempDownload';
+  if (kind === 'image' && sizeBytes > 0) return 'image';
+  return kind === 'installer' ? 'installer' : 'other';
 }
 
-export function isInstallerName(name: string): boolean {
-  return INSTALLER.has(extensionOf(name));
-}
-
-function isOld(file: ScannedFile, criteria: Criteria): boolean {
+function isOld(file: IndexedFile, criteria: Criteria): boolean {
   return file.modifiedMs !== null && file.modifiedMs < criteria.oldBeforeMs;
 }
 
-function recentCaution(file: ScannedFile, criteria: Criteria): number {
+function recentCaution(file: IndexedFile, criteria: Criteria): number {
   return file.modifiedMs !== null && file.modifiedMs > criteria.recentAfterMs ? CAUTION.recent : 0;
 }
 
-export function asTempDownload(file: ScannedFile, criteria: Criteria): JunkItem {
+export function asTempDownload(file: IndexedFile, criteria: Criteria): JunkItem {
   const isPartial = PENDING.test(file.name) || PARTIAL.has(extensionOf(file.name));
   const reason = isPartial ? 'partialDownload' : 'emptyDownload';
   const inSet = isDownloadFolder(file.folder) || SURELY_PARTIAL.test(file.name) ? 0 : CAUTION.inSet;
@@ -47,7 +42,7 @@ export function asTempDownload(file: ScannedFile, criteria: Criteria): JunkItem 
 
 /** An installer that is neither old nor of an installed app can still be listed as large. */
 export function asInstaller(
-  file: ScannedFile,
+  file: IndexedFile,
   versions: InstallerVersions | null,
   criteria: Criteria,
 ): JunkItem | null {
@@ -61,7 +56,7 @@ export function asInstaller(
   return large && { ...large, cautions: large.cautions | backup };
 }
 
-export function asLargeOrOld(file: ScannedFile, criteria: Criteria): JunkItem | null {
+export function asLargeOrOld(file: IndexedFile, criteria: Criteria): JunkItem | null {
   const old = isOld(file, criteria);
   if (file.sizeBytes < criteria.largeBytes) {
     return old ? toItem(file, 'largeOrOld', 'old', CAUTION.personal) : null;

@@ -1,7 +1,8 @@
-import { CAUTION, cautionsOfPlace, hasCaution } from './cautions';
+import { CAUTION, hasCaution } from '../../deletion/rules/cautions';
 import { sectionOf, type Section } from './Findings';
-import { isDownloadFolder, isTopFolder, type Folder } from './Folder';
-import { byPath, toItem, type ScannedFile } from './JunkItem';
+import { isDownloadFolder, isTopFolder, type Folder } from '../../fileIndex/rules/Folder';
+import { byPath, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { toItem } from './JunkItem';
 
 /** What a scan learned about its copies, besides their places. */
 export interface CopyFacts {
@@ -13,15 +14,15 @@ export interface CopyFacts {
 
 const GALLERY = new Set<Folder['area']>(['camera', 'pictures', 'movies']);
 
-const isCamera = (file: ScannedFile): boolean => file.folder.area === 'camera';
+const isCamera = (file: IndexedFile): boolean => file.folder.area === 'camera';
 
 /** An app may remove its own media or its cache at any time. */
-const isFleeting = (file: ScannedFile): boolean =>
+const isFleeting = (file: IndexedFile): boolean =>
   file.folder.area === 'appMedia' || file.folder.isCache || file.folder.isBelowNoMedia;
 
 const isAlbum = (folder: Folder): boolean => folder.area === 'pictures' && !isTopFolder(folder);
 
-export function bestKeptFirst(a: ScannedFile, b: ScannedFile): number {
+export function bestKeptFirst(a: IndexedFile, b: IndexedFile): number {
   return (
     (b.modifiedMs ?? 0) - (a.modifiedMs ?? 0) ||
     Number(isCamera(b)) - Number(isCamera(a)) ||
@@ -29,7 +30,7 @@ export function bestKeptFirst(a: ScannedFile, b: ScannedFile): number {
   );
 }
 
-function mostOriginalFirst(a: ScannedFile, b: ScannedFile): number {
+function mostOriginalFirst(a: IndexedFile, b: IndexedFile): number {
   return (
     Number(isFleeting(a)) - Number(isFleeting(b)) ||
     Number(isCamera(b)) - Number(isCamera(a)) ||
@@ -37,14 +38,14 @@ function mostOriginalFirst(a: ScannedFile, b: ScannedFile): number {
   );
 }
 
-function originalCaution(spare: ScannedFile, kept: ScannedFile): number {
+function originalCaution(spare: IndexedFile, kept: IndexedFile): number {
   const isOriginal =
     (isCamera(spare) && !isCamera(kept)) || (!isFleeting(spare) && isFleeting(kept));
   return isOriginal ? CAUTION.original : 0;
 }
 
 /** Whether other files may need this copy where it is. */
-function isInSet({ id, folder }: ScannedFile, kept: ScannedFile, facts: CopyFacts): boolean {
+function isInSet({ id, folder }: IndexedFile, kept: IndexedFile, facts: CopyFacts): boolean {
   const isLoose = !folder.parent || isDownloadFolder(folder) || GALLERY.has(folder.area);
   return (
     !isLoose ||
@@ -57,7 +58,7 @@ function isInSet({ id, folder }: ScannedFile, kept: ScannedFile, facts: CopyFact
 /** Identical images as a section. Without `keptId` the newest is kept. */
 export function duplicateGroup(
   id: string,
-  copies: readonly ScannedFile[],
+  copies: readonly IndexedFile[],
   facts: CopyFacts,
   keptId?: number,
 ): Section[] {
@@ -70,15 +71,14 @@ export function duplicateGroup(
     .filter(copy => copy !== kept)
     .map(copy => {
       const inSet = isInSet(copy, kept, facts) ? CAUTION.inSet : 0;
-      const cautions =
-        cautionsOfPlace(copy.folder) | originalCaution(copy, kept) | location | inSet;
+      const cautions = originalCaution(copy, kept) | location | inSet;
       return toItem(copy, 'duplicateImage', 'spareCopy', cautions, kept.id);
     });
   return sectionOf(id, spares, toItem(kept, 'duplicateImage', 'keptCopy', 0));
 }
 
 /** The copy that "Keep the originals instead" keeps, if this group offers an original for deletion. */
-export function originalOf(group: Section): ScannedFile | undefined {
+export function originalOf(group: Section): IndexedFile | undefined {
   return group.items
     .filter(item => hasCaution(item.cautions, 'original'))
     .sort(mostOriginalFirst)[0];

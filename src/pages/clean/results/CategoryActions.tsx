@@ -6,7 +6,7 @@ import { layout } from '../../../components/layout';
 import { space } from '../../../components/theme';
 import type { Section } from '../../../hooks/junk/rules/Findings';
 import type { Category } from '../../../hooks/junk/rules/JunkItem';
-import { useBulkSelection, useSelectedTotal } from '../../../hooks/junk/useSelection';
+import { useReview, useSelectedTotal } from '../../../hooks/junk/useReview';
 import { SkippedRows } from './SkippedRows';
 
 interface Props {
@@ -17,8 +17,8 @@ interface Props {
 
 export function CategoryActions({ category, sections, isOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const bulk = useBulkSelection(sections);
-  const selected = useSelectedTotal(category);
+  const bulk = useReview(sections);
+  const selected = useSelectedTotal(sections);
   // Holds the category, not a flag, because the list reuses this component for other categories.
   const [selectedAllIn, setSelectedAllIn] = useState<Category | null>(null);
   const didSelectAll = selectedAllIn === category;

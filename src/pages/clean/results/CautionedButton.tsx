@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import type { Skipped } from '../../../hooks/junk/rules/Selection';
+import type { Skipped } from '../../../hooks/junk/rules/bulkRules';
 import { useFormat } from '../../../hooks/language/useFormat';
 
 interface Props {

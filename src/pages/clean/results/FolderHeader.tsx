@@ -8,8 +8,8 @@ import { layout } from '../../../components/layout';
 import { space, useAppTheme } from '../../../components/theme';
 import { Line, Note } from '../../../components/Typography';
 import { totalOf, type Section } from '../../../hooks/junk/rules/Findings';
-import { skippedIn } from '../../../hooks/junk/rules/Selection';
-import { useBulkSelection, useSelectedCountIn } from '../../../hooks/junk/useSelection';
+import { skippedIn } from '../../../hooks/junk/rules/bulkRules';
+import { useReview, useSelectedTotal } from '../../../hooks/junk/useReview';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { CautionedButton } from './CautionedButton';
 import { Disclosure, type DisclosureState } from './Disclosure';
@@ -22,7 +22,7 @@ interface ActionsProps {
 
 function FolderActions({ section, name, selectedCount }: ActionsProps): ReactElement {
   const { t } = useTranslation();
-  const bulk = useBulkSelection([section]);
+  const bulk = useReview([section]);
   const { cautioned } = useMemo(() => skippedIn([section]), [section]);
   return (
     <View style={styles.actions}>
@@ -47,7 +47,7 @@ export function FolderHeader({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const format = useFormat();
-  const selectedCount = useSelectedCountIn(section);
+  const selectedCount = useSelectedTotal([section]).count;
   const name = format.folder(section.items[0].folder);
   const summary = [
     format.tally(totalOf([section])),

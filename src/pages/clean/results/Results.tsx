@@ -3,34 +3,50 @@ import xor from 'lodash/xor';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { SelectionBar } from '../../../components/fileList/SelectionBar';
 import { layout } from '../../../components/layout';
 import { radius, space, useAppTheme } from '../../../components/theme';
 import { Note } from '../../../components/Typography';
 import { allSections, totalOf } from '../../../hooks/junk/rules/Findings';
 import type { ScanResults } from '../../../hooks/junk/runScan';
+import { useLockHolder } from '../../../hooks/fileIndex/useIndex';
+import { useReview, useSelectedTotal } from '../../../hooks/junk/useReview';
+import { useScan } from '../../../hooks/junk/useScan';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { useOpenInViewer } from '../../../hooks/viewer/useViewer';
 import { CategoryHeader } from './CategoryHeader';
 import { CopiesHeader } from './CopiesHeader';
-import { FileRow } from './FileRow';
 import { FolderHeader } from './FolderHeader';
+import { JunkRow } from './JunkRow';
 import { keyOf, listEntries, typeOf, type ListEntry } from './listEntries';
 import { ResultsHeader } from './ResultsHeader';
-import { SelectionBar } from './SelectionBar';
 
 /** FlashList lays out every entry that it is given, so it gets more only as its end comes near. */
 const ENTRIES_PER_STEP = 1000;
 
-export function Results({ results }: { results: ScanResults }): ReactElement {
+export function Results({
+  results,
+  onShowViewer,
+}: {
+  results: ScanResults;
+  onShowViewer(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [open, setOpen] = useState<ReadonlySet<string>>(new Set());
-  const [unopenedName, setUnopenedName] = useState<string | null>(null);
+  const onOpen = useOpenInViewer(undefined, onShowViewer);
   const [limit, setLimit] = useState(ENTRIES_PER_STEP);
   const entries = useMemo(
     () => listEntries(results.findings, open, limit),
     [results.findings, open, limit],
   );
-  const total = useMemo(() => totalOf(allSections(results.findings)), [results.findings]);
+  const sections = useMemo(() => allSections(results.findings), [results.findings]);
+  const total = useMemo(() => totalOf(sections), [sections]);
+  const selected = useSelectedTotal(sections);
+  const review = useReview(sections);
+  const format = useFormat();
+  const lockHolder = useLockHolder();
+  const { isAccessLost } = useScan();
 
   const renderEntry = useCallback(
     ({ item: entry }: ListRenderItemInfo<ListEntry>): ReactElement => {
@@ -39,8 +55,8 @@ export function Results({ results }: { results: ScanResults }): ReactElement {
         isOpen: open.has(id),
         onToggle: () => setOpen(new Set(xor([...open], [id]))),
       });
-      if (!('kind' in entry)) return <FileRow item={entry} onCannotOpen={setUnopenedName} />;
-      switch (entry.kind) {
+      if (!('part' in entry)) return <JunkRow item={entry} onOpen={onOpen} />;
+      switch (entry.part) {
         case 'category':
           return (
             <View style={[styles.top, ground]}>
@@ -59,7 +75,7 @@ export function Results({ results }: { results: ScanResults }): ReactElement {
           return <FolderHeader section={entry.section} {...disclosure(entry.section.id)} />;
       }
     },
-    [colors, open, results],
+    [colors, open, results, onOpen],
   );
 
   return (
@@ -83,11 +99,17 @@ export function Results({ results }: { results: ScanResults }): ReactElement {
             </Note>
           }
         />
-        <Snackbar visible={unopenedName !== null} onDismiss={() => setUnopenedName(null)}>
-          {t('row.cannotOpen', { name: unopenedName ?? '' })}
-        </Snackbar>
       </View>
-      {total.count > 0 && <SelectionBar />}
+      {total.count > 0 && (
+        <SelectionBar
+          count={selected.count}
+          size={format.size(selected.bytes)}
+          lockHolder={lockHolder}
+          isDisabled={isAccessLost}
+          onDelete={review.deleteSelected}
+          onClear={review.clear}
+        />
+      )}
     </>
   );
 }

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Hero } from '../../../components/Hero';
+import { IndexNotices } from '../../../components/IndexNotices';
 import { Notice } from '../../../components/Notice';
 import { space } from '../../../components/theme';
 import { Heading, Note } from '../../../components/Typography';
-import type { Tally } from '../../../hooks/junk/rules/Findings';
+import type { Tally } from '../../../hooks/fileIndex/rules/Tally';
 import type { ScanResults } from '../../../hooks/junk/runScan';
 import { useScan } from '../../../hooks/junk/useScan';
 import { useFormat } from '../../../hooks/language/useFormat';
@@ -47,20 +48,7 @@ export function ResultsHeader({ results, total }: Props): ReactElement {
       )}
       {isAccessLost && <Notice tone="error" text={t('results.accessLost')} />}
       {isOutdated && <Notice tone="caution" text={t('results.outdated')} />}
-      {results.status === 'cancelled' && (
-        <Notice tone="caution" title={t('results.incomplete')} text={t('results.cancelled')} />
-      )}
-      {results.limits.map(({ kind, value }) => (
-        <Notice
-          key={kind}
-          tone="caution"
-          title={kind === 'depth' ? undefined : t('results.incomplete')}
-          text={t(`results.limit.${kind}`, { value })}
-        />
-      ))}
-      {results.unreadable > 0 && (
-        <Notice tone="caution" text={t('results.unreadable', { count: results.unreadable })} />
-      )}
+      <IndexNotices {...results} />
       <CoverageBanner scanned={results.access} />
     </View>
   );

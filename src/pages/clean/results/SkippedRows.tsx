@@ -6,8 +6,8 @@ import { Notice } from '../../../components/Notice';
 import { space } from '../../../components/theme';
 import type { Section } from '../../../hooks/junk/rules/Findings';
 import type { Category } from '../../../hooks/junk/rules/JunkItem';
-import { skippedIn } from '../../../hooks/junk/rules/Selection';
-import { useBulkSelection } from '../../../hooks/junk/useSelection';
+import { skippedIn } from '../../../hooks/junk/rules/bulkRules';
+import { useReview } from '../../../hooks/junk/useReview';
 import { CautionedButton } from './CautionedButton';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 /** Says what "Select all" left out of a category, and offers the ways to include it. */
 export function SkippedRows({ category, sections, didSelectAll }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const bulk = useBulkSelection(sections);
+  const bulk = useReview(sections);
   const { cautioned, originalCount } = useMemo(() => skippedIn(sections), [sections]);
   const count = cautioned.count + originalCount;
   if (count === 0) return null;

@@ -3,28 +3,28 @@ import { CATEGORIES, type Category, type JunkItem } from '../../../hooks/junk/ru
 
 export type ListEntry =
   | JunkItem
-  | { kind: 'category' | 'categoryEnd'; category: Category }
-  | { kind: 'folder' | 'copies'; section: Section };
+  | { part: 'category' | 'categoryEnd'; category: Category }
+  | { part: 'folder' | 'copies'; section: Section };
 
 export function typeOf(entry: ListEntry): string {
-  return 'kind' in entry ? entry.kind : 'file';
+  return 'part' in entry ? entry.part : 'file';
 }
 
 export function keyOf(entry: ListEntry): string {
-  if (!('kind' in entry)) return String(entry.id);
-  return 'section' in entry ? entry.section.id : `${entry.kind}-${entry.category}`;
+  if (!('part' in entry)) return String(entry.id);
+  return 'section' in entry ? entry.section.id : `${entry.part}-${entry.category}`;
 }
 
 /** `open` holds the categories and the ids of the folders that are expanded. */
 function* allEntries(findings: Findings, open: ReadonlySet<string>): Generator<ListEntry> {
   for (const category of CATEGORIES) {
-    yield { kind: 'category', category };
+    yield { part: 'category', category };
     for (const section of open.has(category) ? findings[category] : []) {
-      if (section.kept) yield* [{ kind: 'copies', section }, section.kept];
-      if (category === 'largeOrOld') yield { kind: 'folder', section };
+      if (section.kept) yield* [{ part: 'copies', section }, section.kept];
+      if (category === 'largeOrOld') yield { part: 'folder', section };
       if (category !== 'largeOrOld' || open.has(section.id)) yield* section.items;
     }
-    yield { kind: 'categoryEnd', category };
+    yield { part: 'categoryEnd', category };
   }
 }
 

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Icon, type IconName } from './Icon';
+import { radius, space, TOUCH_TARGET, useAppTheme, type Tone } from './theme';
+import { Touch } from './Touch';
+
+interface Props {
+  label: string;
+  icon?: IconName;
+  /** Makes it a checkbox. */
+  isOn?: boolean;
+  tone?: Tone;
+  onPress(): void;
+}
+
+export function Chip({ label, icon, isOn, tone, onPress }: Props): ReactElement {
+  const { colors, tints } = useAppTheme();
+  const tint = tone || isOn ? tints[tone ?? 'primary'] : null;
+  const ink = tint?.ink ?? colors.onSurfaceVariant;
+  const borderColor = isOn ? ink : (tint?.ground ?? colors.outline);
+  return (
+    <Touch
+      role={isOn === undefined ? 'button' : 'checkbox'}
+      label={label}
+      aria-checked={isOn}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, { backgroundColor: tint?.ground, borderColor }]}>
+        {icon && <Icon name={isOn ? 'check' : icon} size={18} color={ink} />}
+        <Text variant="labelLarge" style={{ color: ink }}>
+          {label}
+        </Text>
+      </View>
+    </Touch>
+  );
+}
+
+/** One line of chips, which scrolls sideways. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: radius.sm,
+  },
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { paddingHorizontal: space.lg, gap: space.sm },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
+import type { ListingProgress } from '../hooks/fileIndex/indexSlice';
+import type { Format } from '../hooks/language/useFormat';
+import { layout } from './layout';
+import { Note } from './Typography';
+
+export function ListingProgressView({
+  progress,
+  format,
+}: {
+  progress: ListingProgress;
+  format: Format;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="titleMedium">{t('clean.filesChecked', { count: progress.filesChecked })}</Text>
+      <Note numberOfLines={1} ellipsizeMode="middle" style={layout.centredText}>
+        {progress.folder ? format.folder(progress.folder) : ' '}
+      </Note>
+    </>
+  );
+}

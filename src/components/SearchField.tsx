@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { radius, space, TOUCH_TARGET, useAppTheme } from './theme';
+
+interface Props {
+  label: string;
+  text: string;
+  isFocused?: boolean;
+  onChange(text: string): void;
+}
+
+export function SearchField({ label, text, isFocused, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors, fonts } = useAppTheme();
+  return (
+    <View style={[styles.search, { backgroundColor: colors.surface }]}>
+      <Icon name="magnify" />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.onSurfaceVariant}
+        value={text}
+        onChangeText={onChange}
+        autoFocus={isFocused}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[fonts.bodyLarge, styles.input, { color: colors.onSurface }]}
+      />
+      {text !== '' && (
+        <IconButton icon="close" label={t('list.clearSearch')} onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    paddingLeft: space.md,
+    borderRadius: radius.lg,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Presented } from '../hooks/fileIndex/usePresenter';
+import { categoryLooks } from './categoryLooks';
+import { Icon } from './Icon';
+import { radius, space, TOUCH_TARGET, useAppTheme } from './theme';
+
+interface Props {
+  file: Pick<Presented, 'kind' | 'thumbnailUri'>;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A file's picture. Its kind's icon shows through until that loads, and stays if it cannot. */
+export function Thumbnail({
+  file: { kind, thumbnailUri },
+  style = styles.small,
+}: Props): ReactElement {
+  const { icon, tone } = categoryLooks[kind];
+  const { ground, ink } = useAppTheme().tints[tone];
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: ground }, style]}>
+      <Icon name={icon} color={ink} />
+      {thumbnailUri && (
+        // The key keeps a reused row from showing the previous file's picture.
+        <Image
+          key={thumbnailUri}
+          source={{ uri: thumbnailUri }}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {thumbnailUri && kind === 'video' && (
+        <View style={[styles.badge, { backgroundColor: ground }]}>
+          <Icon name="play" size={16} color={ink} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  small: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radius.sm },
+  badge: { position: 'absolute', left: space.xs, top: space.xs, borderRadius: radius.pill },
+});

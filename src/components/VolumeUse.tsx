@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { VolumeUsage } from 'storage-module';
+import type { Breakdown } from '../hooks/files/rules/Breakdown';
+import type { Format } from '../hooks/language/useFormat';
+import { BreakdownBar } from './BreakdownBar';
+import { layout } from './layout';
+import { Meter } from './Meter';
+import { Heading, Note } from './Typography';
+
+interface Props {
+  volume: VolumeUsage;
+  /** Null before there is an index. */
+  breakdown: Breakdown | null;
+  format: Format;
+  isLead?: boolean;
+}
+
+/** One volume's free and used space. */
+export function VolumeUse({ volume, breakdown, format, isLead }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { totalBytes, freeBytes } = volume;
+  const name = format.volume(volume);
+  const isKnown = totalBytes !== null && freeBytes !== null;
+  return (
+    <View style={layout.tightStack}>
+      <Heading>{name}</Heading>
+      {isKnown && (
+        <Text variant={isLead ? 'headlineLarge' : 'titleLarge'}>
+          {t('dashboard.free', { size: format.size(freeBytes) })}
+        </Text>
+      )}
+      <Note>
+        {isKnown
+          ? t('dashboard.used', {
+              used: format.size(totalBytes - freeBytes),
+              total: format.size(totalBytes),
+            })
+          : t('common.notAvailable')}
+      </Note>
+      {breakdown ? (
+        <BreakdownBar breakdown={breakdown} freeBytes={freeBytes} format={format} />
+      ) : (
+        isKnown && <Meter fraction={1 - freeBytes / totalBytes} label={name} height={16} />
+      )}
+    </View>
+  );
+}

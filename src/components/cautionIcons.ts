@@ -1,0 +1,14 @@
+import type { Caution } from '../hooks/deletion/rules/cautions';
+import type { IconName } from './Icon';
+
+export const cautionIcons: Record<Caution, IconName> = {
+  personal: 'account-outline',
+  recent: 'clock-alert-outline',
+  update: 'update',
+  backup: 'backup-restore',
+  synced: 'sync-alert',
+  appOwned: 'apps',
+  original: 'camera-outline',
+  location: 'map-marker-question-outline',
+  inSet: 'link-variant',
+};

@@ -1,0 +1,147 @@
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import type { Month, Shown } from '../../hooks/fileIndex/rules/ListView';
+import type { FileListState } from '../../hooks/fileIndex/useFileList';
+import type { Format } from '../../hooks/language/useFormat';
+import type { Ticks } from '../../hooks/selection/useSelection';
+import { Button } from '../Button';
+import { checkedOf } from '../CheckMark';
+import { Hero } from '../Hero';
+import { layout } from '../layout';
+import { Live } from '../Live';
+import { Loading } from '../Loading';
+import { LongList } from '../LongList';
+import { MAX_CONTENT_WIDTH, space } from '../theme';
+import { Note } from '../Typography';
+import { fileEntries, type FileEntry } from './fileEntries';
+import { FileRow, type FileCellProps } from './FileRow';
+import { FileTile } from './FileTile';
+import { ListControls } from './ListControls';
+import { SectionHeader } from './SectionHeader';
+
+interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting' | 'onOpen'> {
+  list: FileListState<File>;
+  ticks: Ticks;
+  format: Format;
+  isGrid: boolean;
+  /** Ticks as many of these as a bulk selection may. By default that is all. */
+  selectMany?(files: readonly File[]): void;
+  /** Above the rows. It scrolls with them. */
+  header?: ReactElement;
+  emptyText: string;
+}
+
+const TILE_WIDTH = 110;
+
+interface MonthProps<File> extends Pick<Required<Props<File>>, 'ticks' | 'format' | 'selectMany'> {
+  shown: Shown<File>;
+  month: Month;
+}
+
+function MonthHeader<File extends IndexedFile>({
+  shown,
+  month,
+  ticks,
+  format,
+  selectMany,
+}: MonthProps<File>): ReactElement {
+  const { t } = useTranslation();
+  const files = useMemo(() => shown.files.slice(month.start, month.end), [shown, month]);
+  const ticked = ticks.totalOf(files).count;
+  return (
+    <SectionHeader
+      title={month.monthMs === null ? t('row.unknownDate') : format.month(month.monthMs)}
+      detail={format.tally({ count: files.length, bytes: month.bytes })}
+      checked={checkedOf(ticked, files.length)}
+      // A bulk selection may leave files out, so a header that is partly ticked must be able to clear too.
+      onCheck={() => (ticked > 0 ? ticks.set(files, false) : selectMany(files))}
+    />
+  );
+}
+
+const Controls = memo(ListControls);
+
+/** The one list of files: rows or a picture grid, with its order, filters and bulk selection. */
+export function FileList<File extends IndexedFile>(props: Props<File>): ReactElement {
+  const { t } = useTranslation();
+  const { list, ticks, format, present, isSelecting, onOpen, isGrid } = props;
+  const { shown, view } = list;
+  const selectMany = props.selectMany ?? (files => ticks.set(files, true));
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const columns = isGrid ? Math.max(3, Math.floor(width / TILE_WIDTH)) : null;
+  const entries = useCallback(() => (shown ? fileEntries(shown, columns) : []), [shown, columns]);
+  if (!shown) return <Loading label={t('list.sorting')} />;
+
+  const cellOf = (file: File): FileCellProps<File> => ({
+    file,
+    present,
+    isSelecting,
+    onOpen,
+    isTicked: ticks.has(file),
+    onTick: ticks.set,
+  });
+
+  const render = (entry: FileEntry<File>): ReactElement => {
+    if (entry.type === 'row') return <FileRow {...cellOf(entry.file)} />;
+    if (entry.type === 'month')
+      return <MonthHeader {...{ shown, ticks, format, selectMany }} month={entry.month} />;
+    return (
+      <View style={styles.tiles}>
+        {Array.from({ length: columns ?? 0 }, (_, column) => {
+          const file = entry.files[column];
+          return file ? (
+            <FileTile key={column} {...cellOf(file)} />
+          ) : (
+            <View key={column} style={layout.fill} />
+          );
+        })}
+      </View>
+    );
+  };
+
+  const { files, bytes } = shown;
+  const isFiltered = shown.view.search.trim() !== '' || shown.view.olderThanMonths !== null;
+  const header = (
+    <>
+      {props.header}
+      <Controls view={view} choices={list.choices} change={list.change} />
+      <View style={[layout.wrappingRow, styles.total]}>
+        <Live>
+          <Note>
+            {list.isWorking ? t('list.sorting') : format.tally({ count: files.length, bytes })}
+          </Note>
+        </Live>
+        <Button
+          kind="text"
+          label={t('select.all')}
+          disabled={files.length === 0 || list.isWorking}
+          onPress={() => selectMany(files)}
+        />
+      </View>
+    </>
+  );
+  const nothing = (
+    <Hero
+      icon={isFiltered ? 'magnify' : 'folder-open-outline'}
+      title={isFiltered ? t('list.noMatch') : props.emptyText}
+    />
+  );
+  return (
+    <View style={layout.fill}>
+      <LongList
+        entries={entries}
+        render={render}
+        resetKey={shown.view}
+        header={header}
+        footer={files.length === 0 ? nothing : undefined}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: 2, paddingBottom: 2 },
+  total: { paddingLeft: space.lg, paddingRight: space.xs },
+});

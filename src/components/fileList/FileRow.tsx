@@ -1,0 +1,128 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import type { Presented } from '../../hooks/fileIndex/usePresenter';
+import { CheckMark } from '../CheckMark';
+import { Icon, type IconName } from '../Icon';
+import { layout } from '../layout';
+import { space, TOUCH_TARGET, useAppTheme, type Tone } from '../theme';
+import { Thumbnail } from '../Thumbnail';
+import { Touch } from '../Touch';
+import { Line } from '../Typography';
+
+/** A small icon on a row. Its label is read out with the row. */
+export interface Mark {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+}
+
+export interface RowText extends Presented {
+  reason?: string;
+  marks?: Mark[];
+}
+
+/** What a row and a tile share. The functions must stay the same, or every tick redraws every row. */
+export interface FileCellProps<File> {
+  file: File;
+  present(file: File): RowText;
+  /** While selecting, a tap ticks. Otherwise it opens, and a long press ticks. */
+  isSelecting: boolean;
+  isTicked: boolean;
+  onTick(files: readonly File[], isTicked: boolean): void;
+  onOpen(file: File): void;
+}
+
+export function labelOf({ name, place, size, date, reason, marks = [] }: RowText): string {
+  return [
+    name,
+    place,
+    `${size} · ${date}`,
+    ...(reason ? [reason] : []),
+    ...marks.map(mark => mark.label),
+  ].join(', ');
+}
+
+/** The props of the target that opens or ticks a file. */
+export function targetOf<File>(
+  props: FileCellProps<File>,
+  text: RowText,
+): Parameters<typeof Touch>[0] {
+  const { file, isSelecting, isTicked, onTick, onOpen } = props;
+  const toggle = (): void => onTick([file], !isTicked);
+  return {
+    role: isSelecting ? 'checkbox' : 'button',
+    'aria-checked': isSelecting ? isTicked : undefined,
+    label: labelOf(text),
+    onPress: isSelecting ? toggle : () => onOpen(file),
+    onLongPress: toggle,
+  };
+}
+
+export function RowLines({ text }: { text: RowText }): ReactElement {
+  const { tints } = useAppTheme();
+  const { name, size, date, place, reason, marks = [] } = text;
+  return (
+    <View style={layout.fill}>
+      <Line variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">
+        {name}
+      </Line>
+      <View style={styles.facts}>
+        {marks.map(({ icon, tone, label }) => (
+          <Icon key={label} name={icon} size={16} color={tints[tone].ink} />
+        ))}
+        <Line isNote style={layout.fill}>
+          {[size, date, ...(reason ? [reason] : [])].join(' · ')}
+        </Line>
+      </View>
+      <Line isNote numberOfLines={1} ellipsizeMode="head">
+        {place}
+      </Line>
+    </View>
+  );
+}
+
+function Row<File extends IndexedFile>(
+  props: FileCellProps<File> & { trailing?: ReactNode },
+): ReactElement {
+  const { t } = useTranslation();
+  const { tints } = useAppTheme();
+  const { file, isSelecting, isTicked, trailing } = props;
+  const text = props.present(file);
+  const target = targetOf(props, text);
+  return (
+    <View style={[styles.row, isTicked && { backgroundColor: tints.primary.ground }]}>
+      <Touch
+        role="button"
+        label={t('row.open', { name: text.name })}
+        onPress={() => props.onOpen(file)}
+        onLongPress={target.onLongPress}
+      >
+        <Thumbnail file={text} />
+      </Touch>
+      <Touch {...target} style={styles.body}>
+        <RowLines text={text} />
+        {isSelecting && <CheckMark checked={isTicked} />}
+      </Touch>
+      {trailing}
+    </View>
+  );
+}
+
+export const FileRow = memo(Row) as typeof Row;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+    paddingVertical: space.sm,
+  },
+  facts: { flexDirection: 'row', gap: space.xs },
+});

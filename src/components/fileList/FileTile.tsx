@@ -1,0 +1,80 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { CheckMark } from '../CheckMark';
+import { Icon } from '../Icon';
+import { layout } from '../layout';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '../theme';
+import { Thumbnail } from '../Thumbnail';
+import { Touch } from '../Touch';
+import { Line } from '../Typography';
+import { targetOf, type FileCellProps } from './FileRow';
+
+function Tile<File extends IndexedFile>(props: FileCellProps<File>): ReactElement {
+  const { t } = useTranslation();
+  const { colors, tints } = useAppTheme();
+  const { file, isSelecting, isTicked } = props;
+  const text = props.present(file);
+  const plate = { backgroundColor: colors.surface };
+  return (
+    <View style={[styles.tile, isTicked && { backgroundColor: tints.primary.ground }]}>
+      <Touch {...targetOf(props, text)} style={layout.fill}>
+        <Thumbnail file={text} style={[layout.fill, isTicked && styles.ticked]} />
+        <View style={[styles.caption, plate]}>
+          {text.marks?.map(({ icon, tone, label }) => (
+            <Icon key={label} name={icon} size={16} color={tints[tone].ink} />
+          ))}
+          <Line variant="labelSmall" numberOfLines={1} style={layout.shrink}>
+            {text.thumbnailUri ? text.size : text.name}
+          </Line>
+        </View>
+        {isSelecting && (
+          <View style={[styles.check, plate]}>
+            <CheckMark checked={isTicked} />
+          </View>
+        )}
+      </Touch>
+      {isSelecting && (
+        <Touch
+          role="button"
+          label={t('row.open', { name: text.name })}
+          onPress={() => props.onOpen(file)}
+          style={styles.expand}
+        >
+          <View style={[styles.disc, plate]}>
+            <Icon name="arrow-expand" size={16} />
+          </View>
+        </Touch>
+      )}
+    </View>
+  );
+}
+
+export const FileTile = memo(Tile) as typeof Tile;
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, aspectRatio: 1 },
+  ticked: { margin: space.sm, borderRadius: radius.sm },
+  caption: {
+    position: 'absolute',
+    left: space.xs,
+    bottom: space.xs,
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+  },
+  check: { position: 'absolute', right: space.xs, top: space.xs, borderRadius: space.xs },
+  expand: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    padding: space.xs,
+    alignItems: 'flex-start',
+  },
+  disc: { padding: space.xs, borderRadius: radius.pill },
+});

@@ -1,0 +1,58 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+import type { FileListState } from '../../hooks/fileIndex/useFileList';
+import { IconButton } from '../IconButton';
+import { layout } from '../layout';
+import { Screen } from '../Screen';
+import { SearchField } from '../SearchField';
+
+interface Props {
+  title: string;
+  list: Pick<FileListState<unknown>, 'view' | 'change'>;
+  startsAs: 'rows' | 'grid' | 'search';
+  onBack(): void;
+  children(isGrid: boolean): ReactNode;
+}
+
+/** The frame of a page of files, with its search and its switch between rows and pictures. */
+export function ListScreen({ title, list, startsAs, onBack, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isGrid, setIsGrid] = useState(startsAs === 'grid');
+  const [isSearching, setIsSearching] = useState(startsAs === 'search');
+
+  function toggleSearch(): void {
+    if (list.view.search !== '') list.change({ search: '' });
+    setIsSearching(!isSearching);
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon={isSearching ? 'magnify-close' : 'magnify'}
+        label={t(isSearching ? 'list.endSearch' : 'list.search')}
+        onPress={toggleSearch}
+      />
+      <IconButton
+        icon={isGrid ? 'view-list-outline' : 'view-grid-outline'}
+        label={t(isGrid ? 'list.asRows' : 'list.asGrid')}
+        onPress={() => setIsGrid(!isGrid)}
+      />
+    </>
+  );
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Screen title={title} onBack={onBack} actions={actions}>
+        {isSearching && (
+          <SearchField
+            isFocused
+            label={t('list.searchNames')}
+            text={list.view.search}
+            onChange={search => list.change({ search })}
+          />
+        )}
+        {children(isGrid)}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}

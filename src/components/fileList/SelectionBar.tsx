@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { Holder } from '../../hooks/fileIndex/lock';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { layout } from '../layout';
+import { Live } from '../Live';
+import { space, useAppTheme } from '../theme';
+import { Note } from '../Typography';
+
+interface Props {
+  count: number;
+  size: string;
+  /** While files are being read, nothing can be deleted. */
+  lockHolder: Holder | null;
+  isDisabled?: boolean;
+  deleteLabel?: string;
+  onDelete(): void;
+  onClear(): void;
+  /** Further actions. */
+  children?: ReactNode;
+}
+
+export function SelectionBar(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { count, lockHolder } = props;
+  const waitsFor = lockHolder === 'deletion' ? null : lockHolder;
+  return (
+    <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
+      {waitsFor && count > 0 && (
+        <Note variant="bodySmall" style={styles.waiting}>
+          {t(`lock.${waitsFor}`)}
+        </Note>
+      )}
+      <View style={styles.parts}>
+        <View style={styles.total}>
+          <IconButton
+            icon="close"
+            label={t('select.none')}
+            disabled={count === 0}
+            onPress={props.onClear}
+          />
+          <Live style={layout.shrink}>
+            <Text variant="titleMedium">{props.size}</Text>
+            <Note variant="bodySmall">{t('select.count', { count })}</Note>
+          </Live>
+        </View>
+        <View style={styles.actions}>
+          {props.children}
+          <Button
+            label={props.deleteLabel ?? t('select.delete')}
+            disabled={count === 0 || waitsFor !== null || props.isDisabled}
+            onPress={props.onDelete}
+            style={layout.shrink}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+  },
+  waiting: { paddingLeft: space.md, paddingBottom: space.xs },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  total: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', maxWidth: '100%' },
+});

@@ -1,0 +1,51 @@
+import sumBy from 'lodash/sumBy';
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { CAUTIONS, hasCaution, type Caution } from './cautions';
+
+export const ORIGINS = ['clean', 'files', 'safety', 'bin'] as const;
+
+/** A file, with what its tab knows about deleting it. */
+export interface PlanItem<Category extends string = string> extends IndexedFile {
+  /** What History counts it under. */
+  readonly category: Category;
+  /** A sum of `CAUTION` flags. */
+  readonly cautions: number;
+  /** For an extra copy: the file that must survive it. */
+  readonly keptId: number | null;
+}
+
+/** What a tab asks to delete. */
+export interface Proposal<Item extends PlanItem = PlanItem> {
+  origin: (typeof ORIGINS)[number];
+  items: readonly Item[];
+  mayBeOnlyCopy(item: Item): boolean;
+  /** Folders that were selected whole. They go too, if nothing is left in them. */
+  folderIds?: readonly number[];
+}
+
+/** What the confirm sheet shows. The deletion takes this same object, so the two cannot differ. */
+export interface DeletionPlan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> {
+  index: Pick<FileIndex, 'indexId' | 'access'>;
+  bytes: number;
+  cautions: { caution: Caution; count: number }[];
+  onlyCopyCount: number;
+}
+
+export function planDeletion<Item extends PlanItem>(
+  { indexId, access }: FileIndex,
+  { origin, items, mayBeOnlyCopy, folderIds = [] }: Proposal<Item>,
+): DeletionPlan {
+  const countByFlags = new Map<number, number>();
+  let [bytes, onlyCopyCount] = [0, 0];
+  items.forEach(item => {
+    bytes += item.sizeBytes;
+    if (mayBeOnlyCopy(item)) onlyCopyCount++;
+    if (item.cautions) countByFlags.set(item.cautions, (countByFlags.get(item.cautions) ?? 0) + 1);
+  });
+  const cautions = CAUTIONS.map(caution => ({
+    caution,
+    count: sumBy([...countByFlags], ([flags, count]) => (hasCaution(flags, caution) ? count : 0)),
+  })).filter(({ count }) => count > 0);
+  return { index: { indexId, access }, origin, items, folderIds, bytes, cautions, onlyCopyCount };
+}

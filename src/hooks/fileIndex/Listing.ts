@@ -1,0 +1,74 @@
+import type { ListingBatch, ListingEnd, RefreshStart } from 'storage-module';
+import { knownDate } from './rules/Criteria';
+import { required, type FileIndex } from './rules/FileIndex';
+import { FileSet } from './rules/FileSet';
+import { childFolder, markFolders, rootFolder, type Folder } from './rules/Folder';
+import type { IndexedFile } from './rules/IndexedFile';
+import { kindOf } from './rules/kinds';
+import type { Work } from './rules/Work';
+
+/** Applies the batches of one refresh to the index that was there before, and leaves that one as it is. */
+export class Listing {
+  readonly goneIds = new Set<number>();
+  readonly folders: Folder[];
+  private readonly files: IndexedFile[];
+  private readonly earlier: FileIndex | null;
+
+  constructor(
+    private readonly start: RefreshStart,
+    known: FileIndex | null,
+    private readonly nowMs: number,
+  ) {
+    this.earlier = known?.indexId === start.indexId ? known : null;
+    this.folders = this.earlier?.folders.slice() ?? [];
+    this.files = this.earlier?.everListed.slice() ?? [];
+  }
+
+  add(batch: ListingBatch): void {
+    const { folders, files, nowMs } = this;
+    batch.folderNames.forEach((name, row) => {
+      const parent = folders[required(batch.parentIds[row])];
+      folders.push(parent ? childFolder(folders.length, parent, name) : this.rootAt(name));
+    });
+    const { firstId, folderIds, sizesBytes, modifiedMs } = batch;
+    batch.names.forEach((name, row) => {
+      const sizeBytes = sizesBytes[row] ?? 0;
+      files.push({
+        id: firstId + row,
+        name,
+        folder: required(folders[folderIds[row] ?? -1]),
+        sizeBytes,
+        modifiedMs: knownDate(modifiedMs[row] ?? 0, nowMs),
+        kind: kindOf(name, sizeBytes),
+      });
+    });
+    batch.goneIds.forEach(id => this.goneIds.add(id));
+  }
+
+  *toIndex(end: ListingEnd, wasCancelled: boolean): Work<FileIndex> {
+    const { earlier, files, folders, goneIds } = this;
+    markFolders(folders, end.markedFolderIds);
+    let present = earlier?.present ?? new FileSet(files);
+    if (earlier && files.length > earlier.everListed.length) {
+      present = new FileSet(present.files.concat(files.slice(earlier.everListed.length)));
+    }
+    if (goneIds.size > 0) present = yield* present.where(file => !goneIds.has(file.id));
+    const isCutShort = end.limits.some(limit => limit.kind !== 'depth');
+    return {
+      ...this.start,
+      folders,
+      everListed: files,
+      present,
+      status: wasCancelled ? 'cancelled' : isCutShort ? 'incomplete' : 'done',
+      unreadable: end.unreadable,
+      limits: end.limits,
+      listedAtMs: this.nowMs,
+    };
+  }
+
+  /** A root can come late, after its card has left again. */
+  private rootAt(root: string): Folder {
+    const volume = this.start.volumes.find(each => each.root === root);
+    return rootFolder(this.folders.length, volume ?? { root, label: null, isPrimary: false });
+  }
+}

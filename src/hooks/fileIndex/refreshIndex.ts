@@ -1,0 +1,71 @@
+import throttle from 'lodash/throttle';
+import { accessRead } from '../permissions/permissionsSlice';
+import type { AppThunk } from '../store/createStore';
+import {
+  filesGone,
+  indexDropped,
+  indexRefreshed,
+  listingAdvanced,
+  type ListingProgress,
+} from './indexSlice';
+import { inSlices } from './inSlices';
+import { Listing } from './Listing';
+import { withLock } from './lock';
+import type { FileIndex } from './rules/FileIndex';
+import { LISTING_RULES } from './rules/Folder';
+
+export const PROGRESS_INTERVAL_MS = 100;
+
+/** Brings the index up to date with the disk. The caller holds the lock. */
+export function listFiles(isCancelled = (): boolean => false): AppThunk<Promise<FileIndex>> {
+  return async (dispatch, getState, { services: { storage, now } }) => {
+    dispatch(listingAdvanced({ filesChecked: 0, folder: null }));
+    const start = await storage.refreshIndex(
+      getState().fileIndex.index?.indexId ?? null,
+      LISTING_RULES,
+    );
+    const { indexId } = start;
+    dispatch(accessRead(start.access));
+    if (getState().fileIndex.index?.indexId !== indexId) dispatch(indexDropped(null));
+    const listing = new Listing(start, getState().fileIndex.index, now());
+    const report = throttle(
+      (progress: ListingProgress) => dispatch(listingAdvanced(progress)),
+      PROGRESS_INTERVAL_MS,
+      { trailing: false },
+    );
+    let wasCancelled = false;
+
+    let batch = await storage.nextListing(indexId);
+    while (!batch.end) {
+      if (!wasCancelled && isCancelled()) {
+        wasCancelled = true;
+        await storage.cancelRefresh(indexId);
+      }
+      // The engine prepares the next batch while this one is read.
+      const next = storage.nextListing(indexId);
+      listing.add(batch);
+      report({ filesChecked: batch.filesChecked, folder: listing.folders[batch.folderId] ?? null });
+      batch = await next;
+    }
+    listing.add(batch);
+
+    const index = await inSlices(listing.toIndex(batch.end, wasCancelled), storage.nextTask);
+    if (listing.goneIds.size > 0) dispatch(filesGone(listing.goneIds));
+    dispatch(indexRefreshed(index));
+    return index;
+  };
+}
+
+export function refreshIndex(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const known = getState().fileIndex.index;
+    // A listing that began or ended while this one waited has done its work.
+    const isDone = (): boolean => {
+      const { index, progress } = getState().fileIndex;
+      return (
+        progress !== null || (index?.status === 'done' && index.listedAtMs !== known?.listedAtMs)
+      );
+    };
+    await dispatch(withLock('refresh', () => dispatch(listFiles()), isDone));
+  };
+}

@@ -1,0 +1,30 @@
+import moment from 'moment';
+
+export interface Thresholds {
+  largeFileMB: number;
+  oldFileDays: number;
+}
+
+/** The cut-offs of one scan, worked out once so that each file needs only comparisons of numbers. */
+export interface Criteria {
+  largeBytes: number;
+  oldBeforeMs: number;
+  recentAfterMs: number;
+}
+
+const BYTES_PER_MB = 1_000_000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
+const EARLIEST_KNOWN_MS = Date.UTC(1981, 0, 1);
+
+export function criteriaAt(nowMs: number, thresholds: Thresholds): Criteria {
+  return {
+    largeBytes: thresholds.largeFileMB * BYTES_PER_MB,
+    oldBeforeMs: moment(nowMs).subtract(thresholds.oldFileDays, 'days').valueOf(),
+    recentAfterMs: nowMs - DAY_MS,
+  };
+}
+
+/** Cameras without a clock write 1970 or 1980, and some apps write dates far ahead. */
+export function knownDate(modifiedMs: number, nowMs: number): number | null {
+  return modifiedMs < EARLIEST_KNOWN_MS || modifiedMs > nowMs + DAY_MS ? null : modifiedMs;
+}

@@ -1,0 +1,47 @@
+import { byPath, byText, largestFirst, type IndexedFile } from './IndexedFile';
+import { folded, naturalKey } from './names';
+import { filtered, mapped, sorted, type Work } from './Work';
+
+export const ORDERS = ['date', 'size', 'name'] as const;
+
+export type Order = (typeof ORDERS)[number];
+
+/** Newest first, largest first, and names from A to Z. */
+export const startsDescending = (order: Order): boolean => order !== 'name';
+
+function newestFirst(a: IndexedFile, b: IndexedFile): number {
+  return (b.modifiedMs ?? 0) - (a.modifiedMs ?? 0) || byPath(a, b);
+}
+
+function* byName<File extends IndexedFile>(files: readonly File[]): Work<File[]> {
+  const keyed = yield* mapped(files, file => ({ file, key: naturalKey(folded(file.name)) }));
+  const inOrder = yield* sorted(keyed, (a, b) => byText(a.key, b.key) || byPath(a.file, b.file));
+  return yield* mapped(inOrder, ({ file }) => file);
+}
+
+/** Files that remember each order they were put in. A subset inherits those orders, since filtering is cheap and sorting is not. */
+export class FileSet<File extends IndexedFile = IndexedFile> {
+  constructor(
+    /** In no promised order. */
+    readonly files: readonly File[],
+    private readonly orders = new Map<Order, readonly File[]>(),
+  ) {}
+
+  /** In the direction in which the order starts. */
+  *inOrder(order: Order): Work<readonly File[]> {
+    const known = this.orders.get(order);
+    if (known) return known;
+    const files = yield* order === 'name'
+      ? byName(this.files)
+      : sorted(this.files, order === 'date' ? newestFirst : largestFirst);
+    this.orders.set(order, files);
+    return files;
+  }
+
+  *where(test: (file: File) => boolean): Work<FileSet<File>> {
+    const orders = new Map<Order, readonly File[]>();
+    for (const [order, files] of [...this.orders]) orders.set(order, yield* filtered(files, test));
+    const [any] = orders.values();
+    return new FileSet(any ?? (yield* filtered(this.files, test)), orders);
+  }
+}

@@ -1,0 +1,46 @@
+import deburr from 'lodash/deburr';
+
+const BEYOND_ASCII = /[^ -~]/;
+const DIGIT = /^\p{Nd}$/u;
+
+/** Unicode keeps each script's digits in a run from 0 to 9. */
+function digitValue(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let before = 0;
+  while (DIGIT.test(String.fromCodePoint(code - before - 1))) before++;
+  return String(before % 10);
+}
+
+export function withAsciiDigits(text: string): string {
+  return text.replace(/(?![0-9])\p{Nd}/gu, digitValue);
+}
+
+/** Without case and accents, in any script. Upper case comes first, as it joins the dotless i with i, and ß with ss. */
+export function folded(text: string): string {
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
+  const bare = text
+    .normalize('NFKD')
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/\p{Mn}/gu, '');
+  return withAsciiDigits(deburr(bare).replace(/ς/g, 'σ'));
+}
+
+/** Keys in the order of their code units are names in natural order: each number is led by its length. */
+export function naturalKey(foldedName: string): string {
+  return foldedName.replace(
+    /0*(\d+)/g,
+    (_, digits: string) => `0${String.fromCharCode(digits.length)}${digits}`,
+  );
+}
+
+// eslint-disable-next-line no-control-regex
+const INVISIBLE = /[\u0000-\u001f\u007f-\u009f\u061c\u200e\u200f\u2028-\u202e\u2066-\u2069]/g;
+
+/** Direction and control characters as marks, so that no name can pass for another, or for a line of other text. */
+export function visibleName(name: string): string {
+  return name.replace(
+    INVISIBLE,
+    mark => `[U+${mark.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}]`,
+  );
+}

@@ -1,0 +1,43 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../language/useFormat';
+import { useServices } from '../store/useStore';
+import { absolutePathOf, type IndexedFile } from './rules/IndexedFile';
+import type { Kind } from './rules/kinds';
+import { visibleName } from './rules/names';
+
+/** A file in words and a picture. */
+export interface Presented {
+  name: string;
+  kind: Kind;
+  size: string;
+  date: string;
+  place: string;
+  /** Null for a name that is not valid text, which would lead to another file or to none. */
+  uri: string | null;
+  thumbnailUri: string | null;
+}
+
+export function usePresenter(): (file: IndexedFile) => Presented {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { storage } = useServices();
+  return useCallback(
+    file => {
+      const { kind, modifiedMs } = file;
+      const path = absolutePathOf(file);
+      const uri = path.includes('\uFFFD') ? null : storage.uriOf(path);
+      const hasPicture = kind === 'image' || (kind === 'video' && storage.drawsVideoFrames);
+      return {
+        name: visibleName(file.name),
+        kind,
+        size: format.size(file.sizeBytes),
+        date: modifiedMs === null ? t('row.unknownDate') : format.date(modifiedMs),
+        place: format.folder(file.folder),
+        uri,
+        thumbnailUri: hasPicture ? uri : null,
+      };
+    },
+    [t, format, storage],
+  );
+}

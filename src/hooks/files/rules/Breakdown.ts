@@ -1,0 +1,30 @@
+import sumBy from 'lodash/sumBy';
+import type { VolumeUsage } from 'storage-module';
+import { PARTS, type Overview, type Parts } from './Overview';
+
+export interface Slice {
+  part: keyof Parts | 'system' | 'unseen';
+  bytes: number;
+}
+
+export interface Breakdown {
+  /** Those that take any room. They add up to the used space, unless `isOverfull`. */
+  slices: Slice[];
+  /** The files' lengths come to more than the volume has in use, as when some only reserve their room. */
+  isOverfull: boolean;
+}
+
+/** `sawAll`: the rest is what no file manager can list, and not just what this app could not. */
+export function breakdownOf(
+  { volumes }: Overview,
+  volume: VolumeUsage,
+  sawAll: boolean,
+): Breakdown {
+  const { root, totalBytes, freeBytes } = volume;
+  const parts = volumes.get(root);
+  const listed = PARTS.map(part => ({ part, bytes: parts?.[part].bytes ?? 0 }));
+  const restBytes =
+    totalBytes === null || freeBytes === null ? 0 : totalBytes - freeBytes - sumBy(listed, 'bytes');
+  const slices: Slice[] = [...listed, { part: sawAll ? 'system' : 'unseen', bytes: restBytes }];
+  return { slices: slices.filter(({ bytes }) => bytes > 0), isOverfull: restBytes < 0 };
+}

@@ -1,0 +1,71 @@
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import type { Folder } from '../../fileIndex/rules/Folder';
+import {
+  byText,
+  isHidden,
+  largestFirst,
+  type IndexedFile,
+} from '../../fileIndex/rules/IndexedFile';
+import { eachOf, filtered, sorted, type Work } from '../../fileIndex/rules/Work';
+
+export interface Subfolder {
+  folder: Folder;
+  /** All below it, hidden ones too. */
+  files: IndexedFile[];
+  bytes: number;
+}
+
+export interface FolderContents {
+  /** Both are largest first. Folders without a file are left out. */
+  subfolders: Subfolder[];
+  files: IndexedFile[];
+  /** Of all below the folder. */
+  bytes: number;
+  /** Hidden subfolders and files, whether they are shown or not. */
+  hiddenCount: number;
+}
+
+/** With null for the folder, the subfolders are the volumes. */
+export function* contentsOf(
+  index: FileIndex,
+  folderId: number | null,
+  showsHidden: boolean,
+): Work<FolderContents> {
+  // By folder id: the subfolder that it lies in. A parent comes before its children.
+  const within: (Subfolder | undefined)[] = [];
+  const subfolders: Subfolder[] = [];
+  yield* eachOf(index.folders, folder => {
+    const isChild = (folder.parent?.id ?? null) === folderId;
+    if (isChild) subfolders.push({ folder, files: [], bytes: 0 });
+    within.push(
+      isChild
+        ? subfolders[subfolders.length - 1]
+        : folder.parent
+          ? within[folder.parent.id]
+          : undefined,
+    );
+  });
+
+  const files: IndexedFile[] = [];
+  let bytes = 0;
+  yield* eachOf(index.present.files, file => {
+    const subfolder = within[file.folder.id];
+    if (!subfolder && file.folder.id !== folderId) return;
+    bytes += file.sizeBytes;
+    (subfolder?.files ?? files).push(file);
+    if (subfolder) subfolder.bytes += file.sizeBytes;
+  });
+
+  const filled = yield* filtered(subfolders, subfolder => subfolder.files.length > 0);
+  const visibleFolders = yield* filtered(filled, ({ folder }) => !folder.isHidden);
+  const visibleFiles = yield* filtered(files, file => !isHidden(file));
+  return {
+    subfolders: yield* sorted(
+      showsHidden ? filled : visibleFolders,
+      (a, b) => b.bytes - a.bytes || byText(a.folder.name, b.folder.name),
+    ),
+    files: yield* sorted(showsHidden ? files : visibleFiles, largestFirst),
+    bytes,
+    hiddenCount: filled.length + files.length - visibleFolders.length - visibleFiles.length,
+  };
+}

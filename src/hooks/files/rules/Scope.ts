@@ -1,0 +1,67 @@
+import { DAY_MS } from '../../fileIndex/rules/Criteria';
+import { isHidden, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { KINDS } from '../../fileIndex/rules/kinds';
+import type { Source } from '../../fileIndex/rules/Source';
+
+/** These cut across the kinds. */
+const CROSS_CATEGORIES = ['download', 'large', 'recent'] as const;
+
+export const TILES = [...KINDS, ...CROSS_CATEGORIES] as const;
+export const FILE_CATEGORIES = [...TILES, 'hidden'] as const;
+
+export type FileCategory = (typeof FILE_CATEGORIES)[number];
+
+/** The media index holds none of these. */
+export function needsAllFiles(category: FileCategory | 'all'): boolean {
+  return ['document', 'archive', 'installer', 'other', 'hidden'].includes(category);
+}
+
+/** Which files a list holds. */
+export type Scope = { category: FileCategory | 'all' } | { source: Source };
+
+export interface CutOffs {
+  largeBytes: number;
+  recentAfterMs: number;
+}
+
+const RECENT_DAYS = 7;
+
+export function cutOffsAt(nowMs: number, largeFileMB: number): CutOffs {
+  return { largeBytes: largeFileMB * 1e6, recentAfterMs: nowMs - RECENT_DAYS * DAY_MS };
+}
+
+type Test = (file: IndexedFile) => boolean;
+
+export function crossTests({
+  largeBytes,
+  recentAfterMs,
+}: CutOffs): Record<(typeof CROSS_CATEGORIES)[number], Test> {
+  return {
+    download: file => file.folder.area === 'download',
+    large: file => file.sizeBytes >= largeBytes,
+    recent: file => file.modifiedMs !== null && file.modifiedMs > recentAfterMs,
+  };
+}
+
+/** Hidden files and bins are in no scope but their own. */
+export function testOf(scope: Scope, cutOffs: CutOffs): Test {
+  if ('source' in scope)
+    return file => file.folder.source.key === scope.source.key && !isHidden(file);
+  const { category } = scope;
+  if (category === 'hidden') return isHidden;
+  if (category === 'all') return file => !isHidden(file);
+  if (category === 'download' || category === 'large' || category === 'recent') {
+    const test = crossTests(cutOffs)[category];
+    return file => test(file) && !isHidden(file);
+  }
+  return file => file.kind === category && !isHidden(file);
+}
+
+/** Whether its files are best shown as pictures. */
+export function isPictorial(scope: Scope): boolean {
+  if ('category' in scope) return scope.category === 'image' || scope.category === 'video';
+  const { source } = scope;
+  if (source.type === 'chat') return source.media === 'images' || source.media === 'videos';
+  if (source.type === 'folder') return /^(pictures|movies)$/i.test(source.folder.path);
+  return source.type === 'camera' || source.type === 'screenshots';
+}

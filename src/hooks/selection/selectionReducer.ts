@@ -1,0 +1,25 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { filesGone, indexDropped } from '../fileIndex/indexSlice';
+import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
+import { NO_SELECTION, withoutIds, withTicks, type Selection } from './rules/Selection';
+
+/** The tabs that have a selection. Each keeps its own, in the part of the state with this name. */
+export type Tab = 'clean' | 'files';
+
+interface Ticks {
+  tab: Tab;
+  files: readonly IndexedFile[];
+  isTicked: boolean;
+}
+
+export const ticksSet = createAction<Ticks>('selection/ticksSet');
+export const selectionCleared = createAction<Tab>('selection/cleared');
+
+export function selectionReducer(tab: Tab, selection: Selection, action: UnknownAction): Selection {
+  if (ticksSet.match(action) && action.payload.tab === tab) {
+    return withTicks(selection, action.payload.files, action.payload.isTicked);
+  }
+  if (filesGone.match(action)) return withoutIds(selection, action.payload);
+  const isCleared = selectionCleared.match(action) && action.payload === tab;
+  return isCleared || indexDropped.match(action) ? NO_SELECTION : selection;
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FileList } from '../../components/fileList/FileList';
+import { ListScreen } from '../../components/fileList/ListScreen';
+import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
+import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import { isPictorial, needsAllFiles, type Scope } from '../../hooks/files/rules/Scope';
+import { useFilesSelection, useScopeList } from '../../hooks/files/useFiles';
+import { useFormat } from '../../hooks/language/useFormat';
+import { useOpenInViewer } from '../../hooks/viewer/useViewer';
+import { FilesSelectionBar } from './FilesSelectionBar';
+import { WithoutIndex } from './WithoutIndex';
+
+interface Props {
+  scope: Scope;
+  onBack(): void;
+  onShowViewer(): void;
+}
+
+/** A category, a source, or all files. */
+export function FileListPage({ scope, onBack, onShowViewer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const present = usePresenter();
+  const index = useKnownIndex();
+  const list = useScopeList(scope);
+  const selection = useFilesSelection();
+  const open = useOpenInViewer(list.shown?.files, onShowViewer);
+  const category = 'category' in scope ? scope.category : null;
+  const title =
+    'source' in scope ? format.source(scope.source) : t(`category.${scope.category}.title`);
+  const isUnseen = category !== null && needsAllFiles(category) && !index?.access.allFiles;
+  return (
+    <ListScreen
+      title={title}
+      list={list}
+      startsAs={category === 'all' ? 'search' : isPictorial(scope) ? 'grid' : 'rows'}
+      onBack={onBack}
+    >
+      {isGrid => (
+        <>
+          {index ? (
+            <FileList
+              {...{ list, format, present, isGrid }}
+              ticks={selection.ticks}
+              isSelecting={selection.total.count > 0}
+              onOpen={open}
+              emptyText={t(isUnseen ? 'files.unseen' : 'files.empty')}
+            />
+          ) : (
+            <WithoutIndex />
+          )}
+          <FilesSelectionBar selection={selection} />
+        </>
+      )}
+    </ListScreen>
+  );
+}

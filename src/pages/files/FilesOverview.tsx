@@ -1,0 +1,146 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { categoryLooks } from '../../components/categoryLooks';
+import { IndexNotices } from '../../components/IndexNotices';
+import { layout } from '../../components/layout';
+import { Live } from '../../components/Live';
+import { Notice } from '../../components/Notice';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SourceCard } from '../../components/SourceCard';
+import { space } from '../../components/theme';
+import { Heading, Note } from '../../components/Typography';
+import { VolumeUse } from '../../components/VolumeUse';
+import { useDevice } from '../../hooks/device/useDevice';
+import type { FileIndex } from '../../hooks/fileIndex/rules/FileIndex';
+import { useLockHolder } from '../../hooks/fileIndex/useIndex';
+import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import type { Overview } from '../../hooks/files/rules/Overview';
+import { needsAllFiles, TILES, type Scope } from '../../hooks/files/rules/Scope';
+import { useBreakdownOf, useSortedAhead } from '../../hooks/files/useFiles';
+import { useFormat } from '../../hooks/language/useFormat';
+import { usePermissions } from '../../hooks/permissions/usePermissions';
+import { CategoryTile } from './CategoryTile';
+
+export interface FilesLinks {
+  onOpenList(scope: Scope): void;
+  /** Null for the list of volumes. */
+  onOpenFolder(folderId: number | null): void;
+}
+
+interface Props extends FilesLinks, Pick<Required<ComponentProps<typeof ScrollBody>>, 'pull'> {
+  index: FileIndex;
+  overview: Overview;
+}
+
+const SOURCES_SHOWN = 12;
+
+export function FilesOverview({
+  index,
+  overview,
+  pull,
+  onOpenList,
+  onOpenFolder,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const present = usePresenter();
+  const { volumes } = useDevice();
+  const { openSettings } = usePermissions();
+  const breakdownOf = useBreakdownOf(overview);
+  const isScanning = useLockHolder() === 'scan';
+  useSortedAhead();
+  const roots = index.folders.filter(
+    folder => !folder.parent && overview.volumes.has(folder.volume.root),
+  );
+  const updated = t('dashboard.updated', { time: format.time(index.listedAtMs) });
+  return (
+    <ScrollBody pull={pull}>
+      <Live>
+        <Note variant="bodySmall">
+          {pull.refreshing
+            ? t('files.listing')
+            : isScanning
+              ? `${updated} · ${t('lock.scan')}`
+              : updated}
+        </Note>
+      </Live>
+      <IndexNotices {...index} />
+      {!index.access.allFiles && (
+        <Notice
+          title={t('coverage.title')}
+          text={t('files.limited')}
+          action={
+            <Button
+              kind="text"
+              label={t('permissions.grantAllFiles')}
+              onPress={() => openSettings('allFiles')}
+            />
+          }
+        />
+      )}
+      <Card>
+        {volumes?.map(volume => (
+          <VolumeUse
+            key={volume.root}
+            volume={volume}
+            breakdown={breakdownOf(volume)}
+            format={format}
+          />
+        ))}
+        <Button
+          kind="tonal"
+          icon="folder-outline"
+          label={t('files.folders')}
+          onPress={() => onOpenFolder(roots.length === 1 ? (roots[0]?.id ?? null) : null)}
+        />
+      </Card>
+      {overview.sources.length > 0 && <Heading>{t('files.sources')}</Heading>}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.sources}
+      >
+        {overview.sources.slice(0, SOURCES_SHOWN).map(total => (
+          <SourceCard
+            key={total.source.key}
+            style={styles.source}
+            title={format.source(total.source)}
+            total={format.tally(total)}
+            sample={total.sample.map(present)}
+            onPress={() => onOpenList({ source: total.source })}
+          />
+        ))}
+      </ScrollView>
+      <Heading>{t('files.categories')}</Heading>
+      <View style={layout.cards}>
+        {TILES.map(category => {
+          const total = overview.categories[category];
+          const isUnseen = !index.access.allFiles && needsAllFiles(category) && total.count === 0;
+          return (
+            <CategoryTile
+              key={category}
+              {...categoryLooks[category]}
+              title={t(`category.${category}.title`)}
+              lines={
+                isUnseen
+                  ? [t('files.unseen')]
+                  : [format.size(total.bytes), t('common.files', { count: total.count })]
+              }
+              onPress={() => onOpenList({ category })}
+            />
+          );
+        })}
+      </View>
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -space.lg },
+  sources: { paddingHorizontal: space.lg, gap: space.sm },
+  source: { width: 164 },
+});

@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useIndex } from '../../hooks/fileIndex/useIndex';
+import { useOverview } from '../../hooks/files/useFiles';
+import { FilesOverview, type FilesLinks } from './FilesOverview';
+import { WithoutIndex } from './WithoutIndex';
+
+export function FilesPage(links: FilesLinks): ReactElement {
+  const { t } = useTranslation();
+  const { index, isRefreshing, refresh } = useIndex(useIsFocused());
+  const overview = useOverview();
+  const refreshDevice = useDevice().refresh;
+  // The bar adds up only if the used space is as fresh as the listing.
+  const listedAtMs = index?.listedAtMs;
+  useEffect(() => {
+    if (listedAtMs) refreshDevice();
+  }, [listedAtMs, refreshDevice]);
+  const actions = index && (
+    <>
+      <IconButton
+        icon="magnify"
+        label={t('list.search')}
+        onPress={() => links.onOpenList({ category: 'all' })}
+      />
+      <IconButton icon="refresh" label={t('dashboard.refresh')} onPress={refresh} />
+    </>
+  );
+  return (
+    <Screen isTab title={t('files.title')} actions={actions}>
+      {index && overview ? (
+        <FilesOverview
+          {...links}
+          index={index}
+          overview={overview}
+          pull={{ refreshing: isRefreshing, onRefresh: refresh }}
+        />
+      ) : (
+        <WithoutIndex />
+      )}
+    </Screen>
+  );
+}

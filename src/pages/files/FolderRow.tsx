@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CheckMark, checkedOf } from '../../components/CheckMark';
+import { IconBadge } from '../../components/IconBadge';
+import { layout } from '../../components/layout';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
+import { Touch } from '../../components/Touch';
+import { Line } from '../../components/Typography';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import type { Subfolder } from '../../hooks/files/rules/FolderContents';
+import { useFormat } from '../../hooks/language/useFormat';
+import type { Ticks } from '../../hooks/selection/useSelection';
+
+interface Props {
+  subfolder: Subfolder;
+  /** Of the folder that it lies in. */
+  totalBytes: number;
+  ticks: Ticks;
+  isSelecting: boolean;
+  onOpen(): void;
+}
+
+export function FolderRow({
+  subfolder,
+  totalBytes,
+  ticks,
+  isSelecting,
+  onOpen,
+}: Props): ReactElement {
+  const format = useFormat();
+  const { colors, tints } = useAppTheme();
+  const { folder, files, bytes } = subfolder;
+  const name = folder.parent ? visibleName(folder.name) : format.volume(folder.volume);
+  const total = format.tally({ count: files.length, bytes });
+  const checked = checkedOf(ticks.totalOf(files).count, files.length);
+  const toggle = (): void => ticks.set(files, checked !== true);
+  return (
+    <Touch
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelecting ? checked : undefined}
+      label={`${name}, ${total}`}
+      onPress={isSelecting ? toggle : onOpen}
+      onLongPress={toggle}
+      style={[layout.row, styles.row, checked && { backgroundColor: tints.primary.ground }]}
+    >
+      <IconBadge icon={folder.isHidden ? 'folder-hidden' : 'folder-outline'} size={TOUCH_TARGET} />
+      <View style={[layout.fill, layout.tightStack]}>
+        <View style={layout.wrappingRow}>
+          <Line variant="titleSmall" style={layout.shrink}>
+            {name}
+          </Line>
+          <Line isNote style={layout.shrink}>
+            {total}
+          </Line>
+        </View>
+        <View style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
+          <View
+            style={[
+              styles.bar,
+              { width: `${(100 * bytes) / (totalBytes || 1)}%`, backgroundColor: colors.primary },
+            ]}
+          />
+        </View>
+      </View>
+      {isSelecting && <CheckMark checked={checked} />}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  bar: { height: 6, borderRadius: radius.pill },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { categoryLooks } from '../../components/categoryLooks';
+import { Hero } from '../../components/Hero';
+import { ScrollBody } from '../../components/ScrollBody';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { mimeTypeOf } from '../../hooks/fileIndex/rules/mimeTypes';
+import type { Lending } from '../../hooks/fileIndex/useLending';
+import type { Presented } from '../../hooks/fileIndex/usePresenter';
+
+export interface PreviewProps {
+  file: IndexedFile;
+  text: Presented;
+  lending: Lending;
+}
+
+export function NoPreview({
+  file,
+  text,
+  lending,
+  cause,
+}: PreviewProps & { cause: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody>
+      <Hero
+        {...categoryLooks[file.kind]}
+        title={cause}
+        body={`${text.name}\n${mimeTypeOf(file)}`}
+      />
+      {lending.canOpen(file) && (
+        <Button
+          kind="tonal"
+          icon="open-in-new"
+          label={t('viewer.openWith')}
+          onPress={() => lending.open(file)}
+        />
+      )}
+    </ScrollBody>
+  );
+}

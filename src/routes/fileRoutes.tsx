@@ -1,0 +1,42 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useCallback, type ReactElement } from 'react';
+import type { Tab } from '../hooks/selection/selectionReducer';
+import { FileListPage } from '../pages/files/FileListPage';
+import { FolderPage } from '../pages/files/FolderPage';
+import { ViewerPage } from '../pages/viewer/ViewerPage';
+import type { StackParams } from './params';
+
+export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+/** It stays the same, as every row of a list depends on it. */
+export function useShowViewer(
+  navigation: Pick<RouteProps<'Tabs'>['navigation'], 'navigate'>,
+  tab: Tab,
+): () => void {
+  return useCallback(() => navigation.navigate('Viewer', { tab }), [navigation, tab]);
+}
+
+export function FileListRoute({ navigation, route }: RouteProps<'FileList'>): ReactElement {
+  return (
+    <FileListPage
+      scope={route.params.scope}
+      onBack={navigation.goBack}
+      onShowViewer={useShowViewer(navigation, 'files')}
+    />
+  );
+}
+
+export function FolderRoute({ navigation, route }: RouteProps<'Folder'>): ReactElement {
+  return (
+    <FolderPage
+      folderId={route.params.folderId}
+      onBack={navigation.goBack}
+      onOpenFolder={folderId => navigation.push('Folder', { folderId })}
+      onShowViewer={useShowViewer(navigation, 'files')}
+    />
+  );
+}
+
+export function ViewerRoute({ navigation, route }: RouteProps<'Viewer'>): ReactElement {
+  return <ViewerPage tab={route.params.tab} onBack={navigation.goBack} />;
+}
