@@ -7,7 +7,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: 3,
   use: {
     launchOptions: chromiumOptions(),
     viewport: { width: 412, height: 915 },

@@ -4,7 +4,7 @@ import { pathOf, type IndexedFile } from '../src/hooks/fileIndex/rules/IndexedFi
 import { show } from '../src/hooks/fileIndex/rules/ListView';
 import { atOnce } from '../src/hooks/fileIndex/rules/Work';
 import { overviewOf } from '../src/hooks/files/rules/Overview';
-import { cutOffsAt, FILE_CATEGORIES, testOf } from '../src/hooks/files/rules/Scope';
+import { cutOffsAt, FILE_CATEGORIES, filesIn } from '../src/hooks/files/rules/Scope';
 import { selectSettings } from '../src/hooks/settings/settingsSlice';
 import { choiceArgument, folderArgument, oneFolder, runCommand } from './command';
 import { HeadlessApp } from './HeadlessApp';
@@ -44,7 +44,7 @@ runCommand(async () => {
   };
   const wantsItems = category !== 'all' || values.search !== undefined;
   const shown = wantsItems
-    ? atOnce(show(atOnce(present.where(testOf({ category }, cutOffs))), view, listedAtMs))
+    ? atOnce(show(atOnce(filesIn(present, { category }, cutOffs)), view, listedAtMs))
     : undefined;
   const ms = Math.round(performance.now() - startMs);
   app.close();

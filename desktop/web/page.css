@@ -38,10 +38,10 @@ body {
 }
 
 /*
- * The stack takes a covered screen out of the layout. A FlashList in it then measures its rows as
- * having no height, and draws all of them. On a phone such a screen keeps its layout; so it does here.
+ * The stack takes a covered screen out of the layout. A list in it then measures its rows as
+ * having no height, and loses its place. On a phone such a screen keeps its layout; so it does here.
  */
 #app [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

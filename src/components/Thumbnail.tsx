@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Presented } from '../hooks/fileIndex/usePresenter';
 import { categoryLooks } from './categoryLooks';
@@ -17,10 +17,12 @@ export function Thumbnail({
 }: Props): ReactElement {
   const { icon, tone } = categoryLooks[kind];
   const { ground, ink } = useAppTheme().tints[tone];
+  // The words of a list are drawn first, and its pictures directly after.
+  const isDue = useDeferredValue(thumbnailUri, null) === thumbnailUri;
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: ground }, style]}>
       <Icon name={icon} color={ink} />
-      {thumbnailUri && (
+      {thumbnailUri && isDue && (
         // The key keeps a reused row from showing the previous file's picture.
         <Image
           key={thumbnailUri}

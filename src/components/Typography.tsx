@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { TextProps } from 'react-native';
+import { Text as PlainText, type TextProps } from 'react-native';
 import { Text, type MD3TypescaleKey } from 'react-native-paper';
 import { useAppTheme } from './theme';
 
@@ -23,8 +23,13 @@ export function Line({
   children,
   isNote,
   variant = 'bodySmall',
+  style,
   ...rest
 }: Props & { isNote?: boolean }): ReactElement {
-  const Kind = isNote ? Note : Text;
-  return <Kind variant={variant} {...rest}>{`${children} `}</Kind>;
+  // Paper's Text costs twice as much, and every row of a list has several of these.
+  const { colors, fonts } = useAppTheme();
+  const color = isNote ? colors.onSurfaceVariant : colors.onSurface;
+  return (
+    <PlainText style={[fonts[variant], { color }, style]} {...rest}>{`${children} `}</PlainText>
+  );
 }

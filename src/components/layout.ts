@@ -21,5 +21,5 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1 },
   gutter: { paddingHorizontal: space.lg },
   shrink: { flexShrink: 1 },
-  centredText: { textAlign: 'center' },
+  centredText: { textAlign: 'center', maxWidth: '100%' },
 });

@@ -1,43 +1,55 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabScreenProps,
+} from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CleanPage } from '../pages/clean/CleanPage';
 import { DashboardPage } from '../pages/dashboard/DashboardPage';
 import { FilesPage } from '../pages/files/FilesPage';
-import type { StackParams, TabParams } from './params';
+import { useShowViewer } from './fileRoutes';
+import type { RouteProps, TabParams } from './params';
 import { TabBar } from './TabBar';
+
+type TabProps = CompositeScreenProps<BottomTabScreenProps<TabParams>, RouteProps<'Tabs'>>;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
-export function MainTabs({
-  navigation: stack,
-}: NativeStackScreenProps<StackParams, 'Tabs'>): ReactElement {
+function DashboardTab({ navigation }: TabProps): ReactElement {
+  return (
+    <DashboardPage
+      onOpenClean={() => navigation.navigate('Clean')}
+      onOpenFiles={() => navigation.navigate('Files')}
+      onOpenHistory={() => navigation.navigate('History')}
+      onOpenPermissions={() => navigation.navigate('Permissions')}
+      onOpenSettings={() => navigation.navigate('Settings')}
+    />
+  );
+}
+
+function CleanTab({ navigation }: TabProps): ReactElement {
+  return <CleanPage onShowViewer={useShowViewer(navigation, 'clean')} />;
+}
+
+function FilesTab({ navigation }: TabProps): ReactElement {
+  return (
+    <FilesPage
+      onOpenList={scope => navigation.navigate('FileList', { scope })}
+      onOpenFolder={folderId => navigation.navigate('Folder', { folderId })}
+    />
+  );
+}
+
+/** Each tab is a component of its own, which navigation does not draw again when another screen comes or goes. */
+export function MainTabs(): ReactElement {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Dashboard">
-        {({ navigation }) => (
-          <DashboardPage
-            onOpenClean={() => navigation.navigate('Clean')}
-            onOpenFiles={() => navigation.navigate('Files')}
-            onOpenHistory={() => stack.navigate('History')}
-            onOpenPermissions={() => stack.navigate('Permissions')}
-            onOpenSettings={() => stack.navigate('Settings')}
-          />
-        )}
-      </Tabs.Screen>
-      <Tabs.Screen name="Clean">
-        {() => <CleanPage onShowViewer={() => stack.navigate('Viewer', { tab: 'clean' })} />}
-      </Tabs.Screen>
-      <Tabs.Screen name="Files">
-        {() => (
-          <FilesPage
-            onOpenList={scope => stack.navigate('FileList', { scope })}
-            onOpenFolder={folderId => stack.navigate('Folder', { folderId })}
-          />
-        )}
-      </Tabs.Screen>
+      <Tabs.Screen name="Dashboard" component={DashboardTab} />
+      <Tabs.Screen name="Clean" component={CleanTab} />
+      <Tabs.Screen name="Files" component={FilesTab} />
     </Tabs.Navigator>
   );
 }

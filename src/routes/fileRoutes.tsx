@@ -1,12 +1,9 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, type ReactElement } from 'react';
 import type { Tab } from '../hooks/selection/selectionReducer';
 import { FileListPage } from '../pages/files/FileListPage';
 import { FolderPage } from '../pages/files/FolderPage';
 import { ViewerPage } from '../pages/viewer/ViewerPage';
-import type { StackParams } from './params';
-
-export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+import type { RouteProps } from './params';
 
 /** It stays the same, as every row of a list depends on it. */
 export function useShowViewer(

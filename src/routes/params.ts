@@ -1,3 +1,4 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Scope } from '../hooks/files/rules/Scope';
 import type { Tab } from '../hooks/selection/selectionReducer';
 
@@ -18,3 +19,5 @@ export type StackParams = {
   Viewer: { tab: Tab };
   Report: { recordId: string };
 };
+
+export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -51,7 +51,7 @@ export const test = base.extend({
       message => /Content Security Policy/.test(message.text()) && errors.push(message.text()),
     );
     page.on('websocket', socket => urls.push(socket.url()));
-    context.on('request', request => urls.push(request.url()));
+    context.on('request', request => request.url().startsWith('data:') || urls.push(request.url()));
 
     const button = name => page.getByRole('button', { name }).first();
     const app = {
@@ -69,11 +69,18 @@ export const test = base.extend({
           writeSparseFile(join(demo.root, path), content, sizeBytes, modifiedMs);
         }
       },
-      async scan(files, grant = 'Grant All Files Access') {
+      async start(files, grant = 'Grant All Files Access') {
         app.write(files);
         await page.goto(demo.address);
         await app.tap(grant);
         await app.tap('Allow');
+      },
+      async openFiles(files) {
+        await app.start(files);
+        await app.tab('Files');
+      },
+      async scan(files, grant) {
+        await app.start(files, grant);
         await app.tab('Clean');
         await app.tap('Scan');
       },

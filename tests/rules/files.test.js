@@ -100,7 +100,7 @@ test.each([true, false])(
     ];
     const files = dates.map(date => fileAt('a', 5, date?.getTime() ?? null));
     const runs = shownOf(files, { order: 'date', isDescending }).months.map(
-      ({ monthMs, bytes }) => [monthMs && new Date(monthMs).getMonth(), bytes],
+      ({ monthMs, files: run }) => [monthMs && new Date(monthMs).getMonth(), run.length * 5],
     );
     expect(isDescending ? runs.reverse() : runs).toEqual([
       [null, 10],

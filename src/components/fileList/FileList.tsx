@@ -1,8 +1,9 @@
+import sumBy from 'lodash/sumBy';
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import type { Month, Shown } from '../../hooks/fileIndex/rules/ListView';
+import type { Month } from '../../hooks/fileIndex/rules/ListView';
 import type { FileListState } from '../../hooks/fileIndex/useFileList';
 import type { Format } from '../../hooks/language/useFormat';
 import type { Ticks } from '../../hooks/selection/useSelection';
@@ -26,7 +27,7 @@ interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting
   ticks: Ticks;
   format: Format;
   isGrid: boolean;
-  /** Ticks as many of these as a bulk selection may. By default that is all. */
+  /** Ticks as many of these as a bulk selection may. By default that is all. Must be memoised. */
   selectMany?(files: readonly File[]): void;
   /** Above the rows. It scrolls with them. */
   header?: ReactElement;
@@ -36,24 +37,23 @@ interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting
 const TILE_WIDTH = 110;
 
 interface MonthProps<File> extends Pick<Required<Props<File>>, 'ticks' | 'format' | 'selectMany'> {
-  shown: Shown<File>;
-  month: Month;
+  month: Month<File>;
 }
 
 function MonthHeader<File extends IndexedFile>({
-  shown,
   month,
   ticks,
   format,
   selectMany,
 }: MonthProps<File>): ReactElement {
   const { t } = useTranslation();
-  const files = useMemo(() => shown.files.slice(month.start, month.end), [shown, month]);
+  const { files } = month;
+  const bytes = useMemo(() => sumBy(files, 'sizeBytes'), [files]);
   const ticked = ticks.totalOf(files).count;
   return (
     <SectionHeader
       title={month.monthMs === null ? t('row.unknownDate') : format.month(month.monthMs)}
-      detail={format.tally({ count: files.length, bytes: month.bytes })}
+      detail={format.tally({ count: files.length, bytes })}
       checked={checkedOf(ticked, files.length)}
       // A bulk selection may leave files out, so a header that is partly ticked must be able to clear too.
       onCheck={() => (ticked > 0 ? ticks.set(files, false) : selectMany(files))}
@@ -68,45 +68,49 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
   const { t } = useTranslation();
   const { list, ticks, format, present, isSelecting, onOpen, isGrid } = props;
   const { shown, view } = list;
-  const selectMany = props.selectMany ?? (files => ticks.set(files, true));
+  const { set } = ticks;
+  const selectEach = useCallback((files: readonly File[]) => set(files, true), [set]);
+  const selectMany = props.selectMany ?? selectEach;
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const columns = isGrid ? Math.max(3, Math.floor(width / TILE_WIDTH)) : null;
   const entries = useCallback(() => (shown ? fileEntries(shown, columns) : []), [shown, columns]);
+
+  const render = useCallback(
+    (entry: FileEntry<File>): ReactElement => {
+      const cellOf = (file: File): FileCellProps<File> => ({
+        file,
+        present,
+        isSelecting,
+        onOpen,
+        isTicked: ticks.has(file),
+        onTick: ticks.set,
+      });
+      if (entry.type === 'row') return <FileRow {...cellOf(entry.file)} />;
+      if (entry.type === 'month')
+        return <MonthHeader {...{ ticks, format, selectMany }} month={entry.month} />;
+      return (
+        <View style={styles.tiles}>
+          {Array.from({ length: columns ?? 0 }, (_, column) => {
+            const file = entry.files[column];
+            return file ? (
+              <FileTile key={column} {...cellOf(file)} />
+            ) : (
+              <View key={column} style={layout.fill} />
+            );
+          })}
+        </View>
+      );
+    },
+    [columns, format, isSelecting, onOpen, present, selectMany, ticks],
+  );
   if (!shown) return <Loading label={t('list.sorting')} />;
-
-  const cellOf = (file: File): FileCellProps<File> => ({
-    file,
-    present,
-    isSelecting,
-    onOpen,
-    isTicked: ticks.has(file),
-    onTick: ticks.set,
-  });
-
-  const render = (entry: FileEntry<File>): ReactElement => {
-    if (entry.type === 'row') return <FileRow {...cellOf(entry.file)} />;
-    if (entry.type === 'month')
-      return <MonthHeader {...{ shown, ticks, format, selectMany }} month={entry.month} />;
-    return (
-      <View style={styles.tiles}>
-        {Array.from({ length: columns ?? 0 }, (_, column) => {
-          const file = entry.files[column];
-          return file ? (
-            <FileTile key={column} {...cellOf(file)} />
-          ) : (
-            <View key={column} style={layout.fill} />
-          );
-        })}
-      </View>
-    );
-  };
 
   const { files, bytes } = shown;
   const isFiltered = shown.view.search.trim() !== '' || shown.view.olderThanMonths !== null;
   const header = (
     <>
       {props.header}
-      <Controls view={view} choices={list.choices} change={list.change} />
+      <Controls view={view} choices={list.choices} change={list.change} expect={list.expect} />
       <View style={[layout.wrappingRow, styles.total]}>
         <Live>
           <Note>
@@ -134,6 +138,7 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
         entries={entries}
         render={render}
         resetKey={shown.view}
+        firstCount={isGrid ? 7 : 11}
         header={header}
         footer={files.length === 0 ? nothing : undefined}
       />

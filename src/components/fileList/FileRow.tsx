@@ -1,5 +1,4 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Presented } from '../../hooks/fileIndex/usePresenter';
@@ -34,14 +33,13 @@ export interface FileCellProps<File> {
   onOpen(file: File): void;
 }
 
-export function labelOf({ name, place, size, date, reason, marks = [] }: RowText): string {
-  return [
-    name,
-    place,
-    `${size} · ${date}`,
-    ...(reason ? [reason] : []),
-    ...marks.map(mark => mark.label),
-  ].join(', ');
+const factsOf = ({ size, date, reason }: RowText): string =>
+  [size, date, ...(reason ? [reason] : [])].join(' · ');
+
+function labelOf(text: RowText): string {
+  return [text.name, factsOf(text), text.place, ...(text.marks ?? []).map(mark => mark.label)].join(
+    ', ',
+  );
 }
 
 /** The props of the target that opens or ticks a file. */
@@ -62,7 +60,7 @@ export function targetOf<File>(
 
 export function RowLines({ text }: { text: RowText }): ReactElement {
   const { tints } = useAppTheme();
-  const { name, size, date, place, reason, marks = [] } = text;
+  const { name, place, marks = [] } = text;
   return (
     <View style={layout.fill}>
       <Line variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">
@@ -73,7 +71,7 @@ export function RowLines({ text }: { text: RowText }): ReactElement {
           <Icon key={label} name={icon} size={16} color={tints[tone].ink} />
         ))}
         <Line isNote style={layout.fill}>
-          {[size, date, ...(reason ? [reason] : [])].join(' · ')}
+          {factsOf(text)}
         </Line>
       </View>
       <Line isNote numberOfLines={1} ellipsizeMode="head">
@@ -86,7 +84,6 @@ export function RowLines({ text }: { text: RowText }): ReactElement {
 function Row<File extends IndexedFile>(
   props: FileCellProps<File> & { trailing?: ReactNode },
 ): ReactElement {
-  const { t } = useTranslation();
   const { tints } = useAppTheme();
   const { file, isSelecting, isTicked, trailing } = props;
   const text = props.present(file);
@@ -95,7 +92,7 @@ function Row<File extends IndexedFile>(
     <View style={[styles.row, isTicked && { backgroundColor: tints.primary.ground }]}>
       <Touch
         role="button"
-        label={t('row.open', { name: text.name })}
+        label={text.viewLabel}
         onPress={() => props.onOpen(file)}
         onLongPress={target.onLongPress}
       >

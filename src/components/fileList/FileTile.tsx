@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { CheckMark } from '../CheckMark';
@@ -12,7 +11,6 @@ import { Line } from '../Typography';
 import { targetOf, type FileCellProps } from './FileRow';
 
 function Tile<File extends IndexedFile>(props: FileCellProps<File>): ReactElement {
-  const { t } = useTranslation();
   const { colors, tints } = useAppTheme();
   const { file, isSelecting, isTicked } = props;
   const text = props.present(file);
@@ -38,7 +36,7 @@ function Tile<File extends IndexedFile>(props: FileCellProps<File>): ReactElemen
       {isSelecting && (
         <Touch
           role="button"
-          label={t('row.open', { name: text.name })}
+          label={text.viewLabel}
           onPress={() => props.onOpen(file)}
           style={styles.expand}
         >

@@ -8,10 +8,10 @@ import { ScrollBody } from '../ScrollBody';
 import { Sheet } from '../Sheet';
 import { Heading } from '../Typography';
 
-type Props = Pick<FileListState<unknown>, 'view' | 'choices' | 'change'>;
+type Props = Pick<FileListState<unknown>, 'view' | 'choices' | 'change' | 'expect'>;
 
 /** The order, and the "older than" chips. */
-export function ListControls({ view, choices, change }: Props): ReactElement {
+export function ListControls({ view, choices, change, expect }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSorting, setIsSorting] = useState(false);
   const nameOf = ({ order, isDescending }: Props['choices']['orders'][number]): string =>
@@ -19,7 +19,14 @@ export function ListControls({ view, choices, change }: Props): ReactElement {
   return (
     <>
       <ChipRow>
-        <Chip icon="sort" label={nameOf(view)} onPress={() => setIsSorting(true)} />
+        <Chip
+          icon="sort"
+          label={nameOf(view)}
+          onPress={() => {
+            setIsSorting(true);
+            expect('sort');
+          }}
+        />
         {choices.olderThanMonths.map(months => (
           <Chip
             key={months}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import type { FileListState } from '../../hooks/fileIndex/useFileList';
@@ -9,7 +9,7 @@ import { SearchField } from '../SearchField';
 
 interface Props {
   title: string;
-  list: Pick<FileListState<unknown>, 'view' | 'change'>;
+  list: Pick<FileListState<unknown>, 'view' | 'change' | 'expect'>;
   startsAs: 'rows' | 'grid' | 'search';
   onBack(): void;
   children(isGrid: boolean): ReactNode;
@@ -20,6 +20,11 @@ export function ListScreen({ title, list, startsAs, onBack, children }: Props): 
   const { t } = useTranslation();
   const [isGrid, setIsGrid] = useState(startsAs === 'grid');
   const [isSearching, setIsSearching] = useState(startsAs === 'search');
+
+  const { expect } = list;
+  useEffect(() => {
+    if (isSearching) expect('search');
+  }, [isSearching, expect]);
 
   function toggleSearch(): void {
     if (list.view.search !== '') list.change({ search: '' });

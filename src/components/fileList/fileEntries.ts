@@ -1,11 +1,10 @@
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Month, Shown } from '../../hooks/fileIndex/rules/ListView';
 
-export type FileEntry<File> = { key: string } & (
-  | { type: 'month'; month: Month }
+export type FileEntry<File> =
+  | { type: 'month'; month: Month<File> }
   | { type: 'row'; file: File }
-  | { type: 'tiles'; files: readonly File[] }
-);
+  | { type: 'tiles'; files: readonly File[] };
 
 /** With `columns` the files come as lines of tiles, and without as rows. */
 export function* fileEntries<File extends IndexedFile>(
@@ -13,14 +12,11 @@ export function* fileEntries<File extends IndexedFile>(
   columns: number | null,
 ): Generator<FileEntry<File>> {
   for (const month of months.length > 0 ? months : [null]) {
-    if (month) yield { key: `month ${month.monthMs}`, type: 'month', month };
-    const end = month?.end ?? files.length;
-    for (let at = month?.start ?? 0; at < end; at += columns ?? 1) {
-      const file = files[at] as File;
-      const key = `${columns} ${file.id}`;
-      yield columns
-        ? { key, type: 'tiles', files: files.slice(at, Math.min(at + columns, end)) }
-        : { key, type: 'row', file };
+    if (month) yield { type: 'month', month };
+    const run = month?.files ?? files;
+    for (let at = 0; at < run.length; at += columns ?? 1) {
+      const file = run[at] as File;
+      yield columns ? { type: 'tiles', files: run.slice(at, at + columns) } : { type: 'row', file };
     }
   }
 }

@@ -1,12 +1,12 @@
-import type { Work } from './rules/Work';
+import { PAUSE, type Work } from './rules/Work';
 
 const SLICE_MS = 25;
 
-export function runSlice<T>(work: Work<T>): IteratorResult<void, T> {
+export function runSlice<T>(work: Work<T>): ReturnType<Work<T>['next']> {
   const endMs = Date.now() + SLICE_MS;
   for (;;) {
     const step = work.next();
-    if (step.done || Date.now() >= endMs) return step;
+    if (step.done || step.value === PAUSE || Date.now() >= endMs) return step;
   }
 }
 

@@ -2,16 +2,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { useServices } from '../store/useStore';
 import { ORDERS, startsDescending, type FileSet, type Order } from './rules/FileSet';
 import type { IndexedFile } from './rules/IndexedFile';
-import {
-  OLDER_THAN_MONTHS,
-  show,
-  viewBy,
-  type FoldedNames,
-  type ListView,
-  type Shown,
-} from './rules/ListView';
-import type { Work } from './rules/Work';
-import { useKnownIndex } from './useIndex';
+import { OLDER_THAN_MONTHS, show, viewBy, type ListView, type Shown } from './rules/ListView';
+import { prepareSearch } from './rules/search';
+import { PAUSE, type Work } from './rules/Work';
 import { useSliced } from './useSliced';
 
 export interface FileListState<File> {
@@ -24,6 +17,8 @@ export interface FileListState<File> {
     olderThanMonths: readonly number[];
   };
   change(change: Partial<ListView>): void;
+  /** The owner is about to search or to choose an order: does its slow part meanwhile. */
+  expect(what: 'search' | 'sort'): void;
 }
 
 const CHOICES = {
@@ -43,27 +38,33 @@ export function useFileList<File extends IndexedFile>(
 ): FileListState<File> {
   const { now } = useServices();
   const [view, setView] = useState(() => viewBy(firstOrder));
-  const idCount = useKnownIndex()?.everListed.length ?? 0;
-  const kept = useMemo(
-    () => ({
-      collect,
-      set: null as FileSet<File> | null,
-      names: new Array(idCount) as FoldedNames,
-    }),
-    [collect, idCount],
-  );
+  const kept = useMemo(() => ({ collect, set: null as FileSet<File> | null }), [collect]);
   const { value, isWorking } = useSliced(
     useCallback(
       function* () {
         kept.set ??= yield* kept.collect();
-        return yield* show(kept.set, view, now(), kept.names);
+        return yield* show(kept.set, view, now());
       },
       [kept, view, now],
+    ),
+  );
+  const [expected, expect] = useState<'search' | 'sort' | null>(null);
+  const isReady = value !== null;
+  useSliced(
+    useCallback(
+      function* () {
+        const { set } = kept;
+        if (!isReady || !set || !expected) return;
+        yield PAUSE;
+        if (expected === 'search') yield* prepareSearch(yield* set.inOrder(view.order));
+        else for (const order of ORDERS) yield* set.inOrder(order);
+      },
+      [kept, expected, isReady, view.order],
     ),
   );
   const change = useCallback(
     (some: Partial<ListView>) => setView(last => ({ ...last, ...some })),
     [],
   );
-  return { view, shown: value, isWorking, choices: CHOICES, change };
+  return { view, shown: value, isWorking, choices: CHOICES, change, expect };
 }

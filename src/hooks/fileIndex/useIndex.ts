@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { accessCovers, hasAnyAccess } from '../permissions/accessRules';
 import type { RootState } from '../store/createStore';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
@@ -37,19 +37,20 @@ interface IndexAccess {
 }
 
 /** While `isWanted`, builds the index if there is none for the present access. */
-export function useIndex(isWanted: boolean): IndexAccess {
+export function useIndexOnDemand(isWanted: boolean): void {
   const dispatch = useAppDispatch();
-  const refresh = useCallback(() => {
-    dispatch(refreshIndex());
-  }, [dispatch]);
   const needsIndex = useAppSelector(selectNeedsIndex);
   useEffect(() => {
-    if (isWanted && needsIndex) refresh();
-  }, [isWanted, needsIndex, refresh]);
+    if (isWanted && needsIndex) dispatch(refreshIndex());
+  }, [isWanted, needsIndex, dispatch]);
+}
+
+export function useIndex(): IndexAccess {
+  const dispatch = useAppDispatch();
   return {
     index: useKnownIndex(),
     isRefreshing: useAppSelector(({ fileIndex }) => fileIndex.progress !== null),
     failureCause: useAppSelector(({ fileIndex }) => fileIndex.failureCause),
-    refresh,
+    refresh: () => dispatch(refreshIndex()),
   };
 }

@@ -9,6 +9,8 @@ import { visibleName } from './rules/names';
 /** A file in words and a picture. */
 export interface Presented {
   name: string;
+  /** For the target that shows it in the viewer. */
+  viewLabel: string;
   kind: Kind;
   size: string;
   date: string;
@@ -25,11 +27,13 @@ export function usePresenter(): (file: IndexedFile) => Presented {
   return useCallback(
     file => {
       const { kind, modifiedMs } = file;
+      const name = visibleName(file.name);
       const path = absolutePathOf(file);
       const uri = path.includes('\uFFFD') ? null : storage.uriOf(path);
       const hasPicture = kind === 'image' || (kind === 'video' && storage.drawsVideoFrames);
       return {
-        name: visibleName(file.name),
+        name,
+        viewLabel: t('row.open', { name }),
         kind,
         size: format.size(file.sizeBytes),
         date: modifiedMs === null ? t('row.unknownDate') : format.date(modifiedMs),

@@ -4,7 +4,10 @@ import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
+import { KINDS } from '../fileIndex/rules/kinds';
+import { show, viewBy } from '../fileIndex/rules/ListView';
 import type { Tally } from '../fileIndex/rules/Tally';
+import { PAUSE } from '../fileIndex/rules/Work';
 import { useFileList, type FileListState } from '../fileIndex/useFileList';
 import { useKnownIndex } from '../fileIndex/useIndex';
 import { useSliced } from '../fileIndex/useSliced';
@@ -16,7 +19,7 @@ import { hiddenShown } from './filesSlice';
 import { breakdownOf, type Breakdown } from './rules/Breakdown';
 import { contentsOf, type FolderContents } from './rules/FolderContents';
 import { overviewOf, type Overview } from './rules/Overview';
-import { cutOffsAt, testOf, type CutOffs, type Scope } from './rules/Scope';
+import { cutOffsAt, filesIn, type CutOffs, type Scope } from './rules/Scope';
 
 const NO_FILES = new FileSet([]);
 
@@ -53,10 +56,22 @@ export function useBreakdownOf(
   return volume => (overview && isListed(volume) ? breakdownOf(overview, volume, sawAll) : null);
 }
 
-/** Sorts all files by date ahead of need. Every list then opens by filtering alone. */
+/** Sorts all files by date, and parts them by kind, ahead of need. A list then opens with little or no work. */
 export function useSortedAhead(): void {
-  const present = useKnownIndex()?.present ?? NO_FILES;
-  useSliced(useCallback(() => present.inOrder('date'), [present]));
+  const index = useKnownIndex();
+  const cutOffs = useCutOffs(index);
+  const present = index?.present ?? NO_FILES;
+  useSliced(
+    useCallback(
+      function* () {
+        yield PAUSE;
+        yield* present.inOrder('date');
+        for (const category of KINDS)
+          yield* show(yield* filesIn(present, { category }, cutOffs), viewBy('date'), 0);
+      },
+      [present, cutOffs],
+    ),
+  );
 }
 
 export function useScopeList(scope: Scope): FileListState<IndexedFile> {
@@ -66,7 +81,7 @@ export function useScopeList(scope: Scope): FileListState<IndexedFile> {
   const isBySize =
     'category' in scope && (scope.category === 'large' || scope.category === 'hidden');
   return useFileList(
-    useCallback(() => present.where(testOf(scope, cutOffs)), [present, scope, cutOffs]),
+    useCallback(() => filesIn(present, scope, cutOffs), [present, scope, cutOffs]),
     isBySize ? 'size' : 'date',
   );
 }

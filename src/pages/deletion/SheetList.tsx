@@ -1,8 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { layout } from '../../components/layout';
-import { firstOf } from '../../components/LongList';
+import { LongList } from '../../components/LongList';
 import { space } from '../../components/theme';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Line } from '../../components/Typography';
@@ -19,8 +19,6 @@ interface Props<File> {
 
 type Entry<File> = FolderGroup<File> | File;
 
-const ENTRIES_PER_STEP = 100;
-
 function* entriesOf<File>(groups: FolderGroup<File>[]): Generator<Entry<File>> {
   for (const group of groups) {
     yield group;
@@ -28,7 +26,7 @@ function* entriesOf<File>(groups: FolderGroup<File>[]): Generator<Entry<File>> {
   }
 }
 
-/** A sheet's content, followed by any number of files, by folder. FlashList cannot take its height from its rows. */
+/** A sheet's content, followed by any number of files, by folder. */
 export function SheetList<File extends IndexedFile>({
   header,
   files,
@@ -36,9 +34,8 @@ export function SheetList<File extends IndexedFile>({
 }: Props<File>): ReactElement {
   const format = useFormat();
   const present = usePresenter();
-  const [limit, setLimit] = useState(ENTRIES_PER_STEP);
   const groups = useMemo(() => groupByFolder(files), [files]);
-  const entries = useMemo(() => firstOf(entriesOf(groups), limit), [groups, limit]);
+  const entries = useCallback(() => entriesOf(groups), [groups]);
 
   function render(entry: Entry<File>): ReactElement {
     if ('files' in entry) {
@@ -67,16 +64,12 @@ export function SheetList<File extends IndexedFile>({
 
   return (
     <>
-      <FlatList
-        tabIndex={0}
+      <LongList
+        entries={entries}
+        render={render}
+        resetKey={files}
+        header={header}
         style={layout.snug}
-        data={entries}
-        windowSize={3}
-        onEndReached={() => setLimit(entries.length + ENTRIES_PER_STEP)}
-        keyExtractor={entry => ('files' in entry ? `folder ${entry.folder.id}` : String(entry.id))}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
-        renderItem={({ item }) => render(item)}
       />
       <Divider />
     </>
@@ -84,6 +77,5 @@ export function SheetList<File extends IndexedFile>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: space.md },
   row: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

@@ -9,6 +9,7 @@ import { useFilesSelection, useScopeList } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useOpenInViewer } from '../../hooks/viewer/useViewer';
 import { FilesSelectionBar } from './FilesSelectionBar';
+import { IndexKeeper } from './IndexKeeper';
 import { WithoutIndex } from './WithoutIndex';
 
 interface Props {
@@ -39,6 +40,7 @@ export function FileListPage({ scope, onBack, onShowViewer }: Props): ReactEleme
     >
       {isGrid => (
         <>
+          <IndexKeeper />
           {index ? (
             <FileList
               {...{ list, format, present, isGrid }}

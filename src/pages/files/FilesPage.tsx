@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
@@ -7,11 +6,12 @@ import { useDevice } from '../../hooks/device/useDevice';
 import { useIndex } from '../../hooks/fileIndex/useIndex';
 import { useOverview } from '../../hooks/files/useFiles';
 import { FilesOverview, type FilesLinks } from './FilesOverview';
+import { IndexKeeper } from './IndexKeeper';
 import { WithoutIndex } from './WithoutIndex';
 
 export function FilesPage(links: FilesLinks): ReactElement {
   const { t } = useTranslation();
-  const { index, isRefreshing, refresh } = useIndex(useIsFocused());
+  const { index, isRefreshing, refresh } = useIndex();
   const overview = useOverview();
   const refreshDevice = useDevice().refresh;
   // The bar adds up only if the used space is as fresh as the listing.
@@ -31,6 +31,7 @@ export function FilesPage(links: FilesLinks): ReactElement {
   );
   return (
     <Screen isTab title={t('files.title')} actions={actions}>
+      <IndexKeeper />
       {index && overview ? (
         <FilesOverview
           {...links}

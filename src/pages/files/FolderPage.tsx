@@ -17,6 +17,7 @@ import { useFormat } from '../../hooks/language/useFormat';
 import { useOpenInViewer } from '../../hooks/viewer/useViewer';
 import { FilesSelectionBar } from './FilesSelectionBar';
 import { FolderRow } from './FolderRow';
+import { IndexKeeper } from './IndexKeeper';
 import { WithoutIndex } from './WithoutIndex';
 
 interface Props {
@@ -27,14 +28,11 @@ interface Props {
   onShowViewer(): void;
 }
 
-type Entry = { key: string } & (
-  { type: 'folder'; subfolder: Subfolder } | { type: 'file'; file: IndexedFile }
-);
+type Entry = { type: 'folder'; subfolder: Subfolder } | { type: 'file'; file: IndexedFile };
 
 function* entriesOf({ subfolders, files }: FolderContents): Generator<Entry> {
-  for (const subfolder of subfolders)
-    yield { key: `folder ${subfolder.folder.id}`, type: 'folder', subfolder };
-  for (const file of files) yield { key: String(file.id), type: 'file', file };
+  for (const subfolder of subfolders) yield { type: 'folder', subfolder };
+  for (const file of files) yield { type: 'file', file };
 }
 
 /** One folder: its subfolders, then its files, each largest first. */
@@ -81,6 +79,7 @@ export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Pro
       : t('files.folders');
   return (
     <Screen title={title} onBack={onBack}>
+      <IndexKeeper />
       {contents ? (
         <View style={layout.fill}>
           <LongList

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -16,7 +15,7 @@ import { usePermissions } from '../../hooks/permissions/usePermissions';
 export function WithoutIndex(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { failureCause, refresh } = useIndex(useIsFocused());
+  const { failureCause, refresh } = useIndex();
   const progress = useListingProgress();
   const { access, hasReadingFailed, askForMedia, openSettings } = usePermissions();
   const cause = failureCause ?? (hasReadingFailed && !progress ? t('permissions.unread') : null);

@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Hero } from '../../components/Hero';
+import { LongList } from '../../components/LongList';
 import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { space } from '../../components/theme';
 import { useHistory } from '../../hooks/history/useHistory';
 import { useSaving } from '../../hooks/store/useSaving';
 import { RecordRow } from './RecordRow';
@@ -19,6 +17,7 @@ interface Props {
 export function HistoryPage({ onBack, onOpenRecord }: Props): ReactElement {
   const { t } = useTranslation();
   const { records, isUnread } = useHistory();
+  const entries = useCallback(() => records, [records]);
   return (
     <Screen title={t('history.title')} onBack={onBack}>
       <SavingNotices {...useSaving()} />
@@ -29,19 +28,11 @@ export function HistoryPage({ onBack, onOpenRecord }: Props): ReactElement {
           )}
         </ScrollBody>
       ) : (
-        <FlashList
-          data={records}
-          keyExtractor={record => record.id}
-          contentContainerStyle={styles.list}
-          renderItem={({ item }) => (
-            <RecordRow record={item} onPress={() => onOpenRecord(item.id)} />
-          )}
+        <LongList
+          entries={entries}
+          render={record => <RecordRow record={record} onPress={() => onOpenRecord(record.id)} />}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-});

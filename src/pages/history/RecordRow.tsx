@@ -35,5 +35,10 @@ export function RecordRow({ record, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: space.sm, padding: space.lg, borderRadius: radius.lg },
+  row: {
+    marginTop: space.sm,
+    marginHorizontal: space.lg,
+    padding: space.lg,
+    borderRadius: radius.lg,
+  },
 });

@@ -46,6 +46,7 @@ export function Preview(props: PreviewProps): ReactElement {
         <Video
           source={{ uri }}
           controls
+          paused={status !== 'shown'}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
           {...events}

@@ -13,13 +13,7 @@ import { NoPreview, type PreviewProps } from './NoPreview';
 export function TextPreview(props: PreviewProps): ReactElement {
   const { t } = useTranslation();
   const state = useText(props.file);
-  const entries = useCallback(
-    () =>
-      state.status === 'read'
-        ? state.paragraphs.map((text, at) => ({ key: String(at), type: 'text', text }))
-        : [],
-    [state],
-  );
+  const entries = useCallback(() => (state.status === 'read' ? state.paragraphs : []), [state]);
   if (state.status === 'loading') return <Loading label={t('common.reading')} />;
   if (state.status !== 'read') return <NoPreview {...props} cause={t(`viewer.${state.status}`)} />;
   const remark = state.isCut
@@ -31,7 +25,8 @@ export function TextPreview(props: PreviewProps): ReactElement {
     <LongList
       entries={entries}
       header={remark === null ? undefined : <Note style={styles.remark}>{remark}</Note>}
-      render={({ text }) => (
+      firstCount={3}
+      render={text => (
         <Text variant="bodyMedium" style={[layout.gutter, styles.text]}>
           {text || ' '}
         </Text>

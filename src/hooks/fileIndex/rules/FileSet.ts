@@ -21,21 +21,23 @@ function* byName<File extends IndexedFile>(files: readonly File[]): Work<File[]>
 
 /** Files that remember each order they were put in. A subset inherits those orders, since filtering is cheap and sorting is not. */
 export class FileSet<File extends IndexedFile = IndexedFile> {
+  private readonly sorts: Partial<Record<Order, Work<File[]>>> = {};
+
   constructor(
     /** In no promised order. */
     readonly files: readonly File[],
     private readonly orders = new Map<Order, readonly File[]>(),
   ) {}
 
-  /** In the direction in which the order starts. */
+  /** In the direction in which the order starts. Callers that overlap share one sort. */
   *inOrder(order: Order): Work<readonly File[]> {
-    const known = this.orders.get(order);
-    if (known) return known;
-    const files = yield* order === 'name'
-      ? byName(this.files)
-      : sorted(this.files, order === 'date' ? newestFirst : largestFirst);
-    this.orders.set(order, files);
-    return files;
+    for (;;) {
+      const known = this.orders.get(order);
+      if (known) return known;
+      const step = (this.sorts[order] ??= this.sort(order)).next();
+      if (step.done) this.orders.set(order, step.value);
+      else yield;
+    }
   }
 
   *where(test: (file: File) => boolean): Work<FileSet<File>> {
@@ -43,5 +45,10 @@ export class FileSet<File extends IndexedFile = IndexedFile> {
     for (const [order, files] of [...this.orders]) orders.set(order, yield* filtered(files, test));
     const [any] = orders.values();
     return new FileSet(any ?? (yield* filtered(this.files, test)), orders);
+  }
+
+  private sort(order: Order): Work<File[]> {
+    if (order === 'name') return byName(this.files);
+    return sorted(this.files, order === 'date' ? newestFirst : largestFirst);
   }
 }

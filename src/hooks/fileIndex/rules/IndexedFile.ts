@@ -28,7 +28,7 @@ export function absolutePathOf(file: IndexedFile): string {
 
 /** Compares code units, since `localeCompare` is very slow on Hermes. */
 export function byText(a: string, b: string): number {
-  return a < b ? -1 : Number(a > b);
+  return a === b ? 0 : a < b ? -1 : 1;
 }
 
 export function byPath(a: IndexedFile, b: IndexedFile): number {

@@ -2,8 +2,7 @@ import sortedIndexBy from 'lodash/sortedIndexBy';
 import moment from 'moment';
 import { startsDescending, type FileSet, type Order } from './FileSet';
 import type { IndexedFile } from './IndexedFile';
-import { folded } from './names';
-import { tallyOf } from './Tally';
+import { search } from './search';
 import { eachOf, filtered, type Work } from './Work';
 
 export const OLDER_THAN_MONTHS = [1, 6, 12, 24] as const;
@@ -20,12 +19,10 @@ export function viewBy(order: Order): ListView {
   return { order, isDescending: startsDescending(order), search: '', olderThanMonths: null };
 }
 
-/** The files from `start` up to `end` of those shown. `monthMs` is null for unknown dates. */
-export interface Month {
+/** `monthMs` is null for unknown dates. */
+export interface Month<File> {
   monthMs: number | null;
-  start: number;
-  end: number;
-  bytes: number;
+  files: readonly File[];
 }
 
 export interface Shown<File> {
@@ -33,14 +30,23 @@ export interface Shown<File> {
   files: readonly File[];
   bytes: number;
   /** Empty unless sorted by date. */
-  months: Month[];
+  months: Month<File>[];
 }
 
-/** Folded names by file id. Each list keeps its own, so that a keystroke only compares. */
-export type FoldedNames = (string | undefined)[];
+const bytesByList = new WeakMap<readonly IndexedFile[], number>();
 
-function* monthsOf(files: readonly IndexedFile[], isDescending: boolean): Work<Month[]> {
-  const months: Month[] = [];
+function* bytesOf(files: readonly IndexedFile[]): Work<number> {
+  let bytes = bytesByList.get(files) ?? 0;
+  if (bytes === 0) yield* eachOf(files, file => (bytes += file.sizeBytes));
+  bytesByList.set(files, bytes);
+  return bytes;
+}
+
+function* monthsOf<File extends IndexedFile>(
+  files: readonly File[],
+  isDescending: boolean,
+): Work<Month<File>[]> {
+  const months: Month<File>[] = [];
   const sign = isDescending ? -1 : 1;
   for (let start = 0; start < files.length;) {
     const dateMs = files[start]?.modifiedMs ?? null;
@@ -57,7 +63,7 @@ function* monthsOf(files: readonly IndexedFile[], isDescending: boolean): Work<M
       { modifiedMs: beyondMs },
       file => sign * (file.modifiedMs ?? 0),
     );
-    months.push({ monthMs, start, end, bytes: tallyOf(files.slice(start, end)).bytes });
+    months.push({ monthMs, files: files.slice(start, end) });
     start = end;
     yield;
   }
@@ -68,19 +74,16 @@ export function* show<File extends IndexedFile>(
   set: FileSet<File>,
   view: ListView,
   nowMs: number,
-  names: FoldedNames = [],
 ): Work<Shown<File>> {
   let files = yield* set.inOrder(view.order);
+  let bytes: number | null = null;
+  if (view.search.trim() !== '') ({ files, bytes } = yield* search(files, view.search));
   if (view.olderThanMonths !== null) {
     const beforeMs = moment(nowMs).subtract(view.olderThanMonths, 'months').valueOf();
     files = yield* filtered(files, file => file.modifiedMs !== null && file.modifiedMs < beforeMs);
-  }
-  for (const word of folded(view.search).split(/\s+/).filter(Boolean)) {
-    files = yield* filtered(files, file => (names[file.id] ??= folded(file.name)).includes(word));
+    bytes = null;
   }
   if (view.isDescending !== startsDescending(view.order)) files = files.slice().reverse();
-  let bytes = 0;
-  yield* eachOf(files, file => (bytes += file.sizeBytes));
   const months = view.order === 'date' ? yield* monthsOf(files, view.isDescending) : [];
-  return { view, files, bytes, months };
+  return { view, files, bytes: bytes ?? (yield* bytesOf(files)), months };
 }

@@ -1,5 +1,8 @@
 /** Long work that can pause wherever it yields. `inSlices.ts` runs it so that the screen can draw in between. */
-export type Work<T> = Generator<void, T, void>;
+export type Work<T> = Generator<typeof PAUSE | void, T, void>;
+
+/** Yield this to end a slice early, so that the screen draws first. */
+export const PAUSE = 'pause';
 
 export type Compare<T> = (a: T, b: T) => number;
 

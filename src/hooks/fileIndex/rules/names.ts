@@ -1,6 +1,7 @@
 import deburr from 'lodash/deburr';
 
 const BEYOND_ASCII = /[^ -~]/;
+const NUMBER = /0*(\d+)/;
 const DIGIT = /^\p{Nd}$/u;
 
 /** Unicode keeps each script's digits in a run from 0 to 9. */
@@ -28,10 +29,11 @@ export function folded(text: string): string {
 
 /** Keys in the order of their code units are names in natural order: each number is led by its length. */
 export function naturalKey(foldedName: string): string {
-  return foldedName.replace(
-    /0*(\d+)/g,
-    (_, digits: string) => `0${String.fromCharCode(digits.length)}${digits}`,
-  );
+  // Splitting and joining is several times faster than replacing through a function. Every other part is a number.
+  const parts = foldedName.split(NUMBER);
+  for (let at = 1; at < parts.length; at += 2)
+    parts[at] = `0${String.fromCharCode(parts[at]?.length ?? 0)}${parts[at]}`;
+  return parts.join('');
 }
 
 // eslint-disable-next-line no-control-regex

@@ -1,7 +1,9 @@
 import { DAY_MS } from '../../fileIndex/rules/Criteria';
+import type { FileSet } from '../../fileIndex/rules/FileSet';
 import { isHidden, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { KINDS } from '../../fileIndex/rules/kinds';
 import type { Source } from '../../fileIndex/rules/Source';
+import type { Work } from '../../fileIndex/rules/Work';
 
 /** These cut across the kinds. */
 const CROSS_CATEGORIES = ['download', 'large', 'recent'] as const;
@@ -64,4 +66,17 @@ export function isPictorial(scope: Scope): boolean {
   if (source.type === 'chat') return source.media === 'images' || source.media === 'videos';
   if (source.type === 'folder') return /^(pictures|movies)$/i.test(source.folder.path);
   return source.type === 'camera' || source.type === 'screenshots';
+}
+
+const subsets = new WeakMap<FileSet, Map<string, FileSet>>();
+
+/** Remembered for as long as `all` is in use. */
+export function* filesIn(all: FileSet, scope: Scope, cutOffs: CutOffs): Work<FileSet> {
+  const known = subsets.get(all) ?? new Map<string, FileSet>();
+  subsets.set(all, known);
+  const name = 'source' in scope ? `source ${scope.source.key}` : scope.category;
+  const key = name === 'large' || name === 'recent' ? `${name} ${JSON.stringify(cutOffs)}` : name;
+  const subset = known.get(key) ?? (yield* all.where(testOf(scope, cutOffs)));
+  known.set(key, subset);
+  return subset;
 }

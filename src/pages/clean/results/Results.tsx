@@ -1,10 +1,10 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import xor from 'lodash/xor';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SelectionBar } from '../../../components/fileList/SelectionBar';
 import { layout } from '../../../components/layout';
+import { LongList } from '../../../components/LongList';
 import { radius, space, useAppTheme } from '../../../components/theme';
 import { Note } from '../../../components/Typography';
 import { allSections, totalOf } from '../../../hooks/junk/rules/Findings';
@@ -18,11 +18,8 @@ import { CategoryHeader } from './CategoryHeader';
 import { CopiesHeader } from './CopiesHeader';
 import { FolderHeader } from './FolderHeader';
 import { JunkRow } from './JunkRow';
-import { keyOf, listEntries, typeOf, type ListEntry } from './listEntries';
+import { allEntries, type ListEntry } from './listEntries';
 import { ResultsHeader } from './ResultsHeader';
-
-/** FlashList lays out every entry that it is given, so it gets more only as its end comes near. */
-const ENTRIES_PER_STEP = 1000;
 
 export function Results({
   results,
@@ -35,11 +32,7 @@ export function Results({
   const { colors } = useAppTheme();
   const [open, setOpen] = useState<ReadonlySet<string>>(new Set());
   const onOpen = useOpenInViewer(undefined, onShowViewer);
-  const [limit, setLimit] = useState(ENTRIES_PER_STEP);
-  const entries = useMemo(
-    () => listEntries(results.findings, open, limit),
-    [results.findings, open, limit],
-  );
+  const entries = useCallback(() => allEntries(results.findings, open), [results.findings, open]);
   const sections = useMemo(() => allSections(results.findings), [results.findings]);
   const total = useMemo(() => totalOf(sections), [sections]);
   const selected = useSelectedTotal(sections);
@@ -49,7 +42,7 @@ export function Results({
   const { isAccessLost } = useScan();
 
   const renderEntry = useCallback(
-    ({ item: entry }: ListRenderItemInfo<ListEntry>): ReactElement => {
+    (entry: ListEntry): ReactElement => {
       const ground = { backgroundColor: colors.surface };
       const disclosure = (id: string): { isOpen: boolean; onToggle(): void } => ({
         isOpen: open.has(id),
@@ -81,19 +74,12 @@ export function Results({
   return (
     <>
       <View style={layout.fill}>
-        <FlashList
-          tabIndex={0}
-          data={entries}
-          renderItem={renderEntry}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
-          onEndReached={() => setLimit(entries.length + ENTRIES_PER_STEP)}
-          drawDistance={200}
-          onEndReachedThreshold={4}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
-          ListHeaderComponent={<ResultsHeader results={results} total={total} />}
-          ListFooterComponent={
+        <LongList
+          entries={entries}
+          render={renderEntry}
+          style={styles.list}
+          header={<ResultsHeader results={results} total={total} />}
+          footer={
             <Note variant="bodySmall" style={styles.footnote}>
               {t('results.notChecked')}
             </Note>

@@ -1,0 +1,57 @@
+import axe from 'axe-core';
+import { expect } from '@playwright/test';
+
+/** Runs in the page. Controls under 48 px or without a name, and text that is cut or leaves the screen. */
+function layoutFaults() {
+  const scope = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+  const shown = selector =>
+    [...scope.querySelectorAll(selector)].filter(
+      node => !node.closest('[aria-hidden=true]') && node.offsetWidth > 0,
+    );
+  const scrollsSideways = node =>
+    node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
+  const controls = shown(
+    '[role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], input',
+  );
+  const small = controls.filter(
+    node => Math.min(node.offsetWidth, node.offsetHeight) < 48 || !node.ariaLabel,
+  );
+  const cut = shown('[dir=auto]').filter(
+    node =>
+      (node.scrollWidth > node.clientWidth + 1 &&
+        getComputedStyle(node).textOverflow !== 'ellipsis') ||
+      (node.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(node)),
+  );
+  const lost = controls.filter(node => {
+    const { top, bottom } = node.getBoundingClientRect();
+    const scrolls = each =>
+      each && (getComputedStyle(each).overflowY === 'auto' ? each : scrolls(each.parentElement));
+    return scrolls(node) ? scrolls(node).clientHeight < 40 : top < 0 || bottom > innerHeight + 1;
+  });
+  return [...small, ...cut, ...lost].map(node => node.ariaLabel ?? node.textContent);
+}
+
+/** Gives a function that checks the screen once it shows a text, and leaves a screenshot in build/browser-tests. */
+export async function inspector({ app, page }, info) {
+  let shots = 0;
+  await page.evaluate(axe.source);
+  return async function check(name, readyText) {
+    await app.sees(readyText);
+    await page.mouse.move(0, 0);
+    await page.waitForTimeout(800);
+    await page.screenshot({
+      path: info.outputPath(`${String(shots++).padStart(2, '0')}-${name}.png`),
+    });
+    const { violations } = await page.evaluate(() => window.axe.run());
+    const serious = violations.filter(
+      ({ impact }) => impact === 'serious' || impact === 'critical',
+    );
+    expect
+      .soft(
+        serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+        name,
+      )
+      .toEqual([]);
+    expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
+  };
+}
