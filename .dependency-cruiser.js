@@ -43,6 +43,7 @@ module.exports = {
       {
         pathNot: [
           '/rules/',
+          'Rules\\.ts$',
           '^modules/storage/contract/',
           'node_modules/(@types/)?(lodash|moment|mime)/',
         ],

@@ -1,5 +1,5 @@
-import { accessSync, constants, realpathSync, statSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { accessSync, constants, existsSync, mkdirSync, realpathSync, statSync } from 'node:fs';
+import { dirname, relative, resolve, sep } from 'node:path';
 import { messageOf } from '../src/hooks/store/messageOf';
 
 /** A mistake in how a command was called. */
@@ -50,4 +50,16 @@ export function choiceArgument<Choice extends string>(
 export function oneFolder([folder, ...extra]: string[], usage: string): string {
   if (folder === undefined || extra.length > 0) throw new UsageError(`Name one folder: ${usage}`);
   return folder;
+}
+
+/** The folder for what comparisons learned, made if need be. It cannot lie in `root`, which no command changes. */
+export function stateArgument(given: string, root: string): string {
+  const path = resolve(process.env.INIT_CWD ?? '.', given);
+  let existing = path;
+  while (!existsSync(existing)) existing = dirname(existing);
+  if (relative(root, realpathSync(existing)).split(sep)[0] !== '..') {
+    throw new UsageError(`--state takes a folder outside the one that is scanned, not "${given}".`);
+  }
+  if (given !== '' && statSync(existing).isDirectory()) mkdirSync(path, { recursive: true });
+  return folderArgument(given);
 }

@@ -2,20 +2,41 @@ import { parseArgs } from 'node:util';
 import { listCautions } from '../src/hooks/deletion/rules/cautions';
 import { pathOf } from '../src/hooks/fileIndex/rules/IndexedFile';
 import { allSections, rowsOf } from '../src/hooks/junk/rules/Findings';
-import { folderArgument, integerArgument, oneFolder, runCommand } from './command';
+import { KEEP_RULES } from '../src/hooks/settings/settingRules';
+import { settingsChanged } from '../src/hooks/settings/settingsSlice';
+import {
+  choiceArgument,
+  folderArgument,
+  stateArgument,
+  integerArgument,
+  oneFolder,
+  runCommand,
+} from './command';
 import { HeadlessApp, type Timing } from './HeadlessApp';
 import { printReport } from './printReport';
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
-    options: { limited: { type: 'boolean' }, repeat: { type: 'string' } },
+    options: {
+      limited: { type: 'boolean' },
+      repeat: { type: 'string' },
+      keep: { type: 'string', default: 'newest' },
+      state: { type: 'string' },
+    },
     allowPositionals: true,
   });
-  const folder = oneFolder(positionals, 'npm run scan -- DIR [--limited] [--repeat N]');
+  const folder = oneFolder(
+    positionals,
+    'npm run scan -- DIR [--limited] [--repeat N] [--keep newest|originals] [--state FOLDER]',
+  );
   const repeat = integerArgument('--repeat', values.repeat ?? '1', 1, 1000);
-  const app = await HeadlessApp.start(folderArgument(folder), values.limited);
+  const keep = choiceArgument('--keep', values.keep, KEEP_RULES);
+  const root = folderArgument(folder);
+  const state = values.state === undefined ? [] : [`-Dstate=${stateArgument(values.state, root)}`];
+  const app = await HeadlessApp.start(root, values.limited, state);
+  app.store.dispatch(settingsChanged({ keep }));
 
-  const scans: Timing[] = [];
+  const scans: Timing[] = [await app.rescan()];
   while (scans.length < repeat) scans.push(await app.firstScan());
   const rescan = values.repeat === undefined ? undefined : await app.rescan();
   const { status, filesChecked, unreadable, limits, findings } = app.results;

@@ -6,6 +6,7 @@ import app.storagecleaner.engine.DialogAnswer
 import app.storagecleaner.engine.InstallerVersions
 import app.storagecleaner.engine.MediaAccess
 import app.storagecleaner.engine.Volume
+import java.io.File
 import java.io.IOException
 import java.net.URI
 import java.nio.file.FileVisitResult
@@ -58,6 +59,18 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
         for (address in addresses) runCatching { Files.delete(Paths.get(URI(address))) }
         return DialogAnswer.ALLOWED
     }
+
+    /** Java cannot ask for a file's blocks. GNU's `stat` can, and it prints nothing for a file that is gone. */
+    override fun roomOf(files: List<Path>): List<Long?> = files.chunked(500).flatMap { some ->
+        val blocks = runCatching {
+            val stat = ProcessBuilder(listOf("stat", "--printf", "%b %n\\0", "--") + some.map(Path::toString))
+            val output = stat.redirectError(File("/dev/null")).start().inputStream.use { it.reader().readText() }
+            output.split('\u0000').associate { it.substringAfter(' ') to it.substringBefore(' ').toLongOrNull() }
+        }.getOrDefault(emptyMap())
+        some.map { blocks[it.toString()]?.times(512) }
+    }
+
+    override fun cacheFolder(): Path? = System.getProperty("state")?.let { Paths.get(it) }
 
     /** A computer has no media index. */
     override fun reportDeleted(files: List<Path>) = Unit

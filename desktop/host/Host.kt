@@ -68,7 +68,10 @@ class Host(roots: List<Path>, limits: Limits) {
     }
 }
 
-/** The arguments are the volumes' folders. System properties such as `limit.files` lower the limits. */
+/**
+ * The arguments are the volumes' folders. System properties such as `limit.files` lower the limits, and
+ * `state` names the folder in which comparisons are remembered.
+ */
 fun main(args: Array<String>) {
     val standard = Limits()
     val limits = Limits(

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import memoize from 'lodash/memoize';
 import { drawLandscape } from './drawLandscape';
 import { tone } from './tone';
-import { writeSparseFile } from './writeSparseFile';
+import { writePhoneFile } from './writeSparseFile';
 
 type SampleFile = [path: string, sizeMB: number, ageDays: number, picture?: number];
 
@@ -27,6 +27,9 @@ const FILES: SampleFile[] = [
   ['Pictures/Screenshots/Screenshot_0286.jpg', 1.1, 200, 10],
   ['Pictures/Screenshots/Screenshot_0412.jpg', 0.8, 4, 11],
   ['DCIM/Camera/VID_2110.mp4', 58, 13],
+  ['Movies/Shared/VID_2110.mp4', 58, 9],
+  ['DCIM/.thumbnails/1041.jpg', 0.2, 60, 1],
+  [`${CHAT}/.Statuses/5f2c.jpg`, 0.6, 6, 12],
   [`${CHAT}/Chat Video/VID-0012.mp4`, 14.5, 50],
   ['Movies/concert.mp4', 412, 95],
   ['DCIM/Camera/IMG_2041.jpg', 4.8, 60, 1],
@@ -60,8 +63,8 @@ export function writeSamplePhone(root: string, nowMs: number): void {
   const draw = memoize(drawLandscape);
   for (const [path, sizeMB, ageDays, picture] of FILES) {
     const start = picture === undefined ? startOf(path) : draw(picture);
-    writeSparseFile(join(root, path), start, Math.round(sizeMB * 1e6), nowMs - ageDays * DAY_MS);
+    writePhoneFile(join(root, path), start, Math.round(sizeMB * 1e6), nowMs - ageDays * DAY_MS);
   }
   const list = Buffer.from(SHOPPING_LIST);
-  writeSparseFile(join(root, 'Documents/shopping-list.txt'), list, list.length, nowMs - 2 * DAY_MS);
+  writePhoneFile(join(root, 'Documents/shopping-list.txt'), list, list.length, nowMs - 2 * DAY_MS);
 }

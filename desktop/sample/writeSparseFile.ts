@@ -13,3 +13,15 @@ export function writeSparseFile(
   truncateSync(path, sizeBytes);
   utimesSync(path, new Date(modifiedMs), new Date(modifiedMs));
 }
+
+/** As `writeSparseFile`, but an unfinished download really takes its room, since that is what Clean counts. */
+export function writePhoneFile(
+  path: string,
+  start: string | Uint8Array,
+  sizeBytes: number,
+  modifiedMs: number,
+): void {
+  const isUnfinished = /\.(part|crdownload)$|\/\.pending-/i.test(path);
+  const content = isUnfinished ? Buffer.concat([Buffer.from(start)], sizeBytes) : start;
+  writeSparseFile(path, content, sizeBytes, modifiedMs);
+}

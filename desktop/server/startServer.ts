@@ -12,6 +12,8 @@ interface ServerOptions {
   root: string;
   port: number;
   jar: string;
+  /** Where comparisons are remembered from one page to the next. */
+  state: string;
   assets: Assets;
 }
 
@@ -39,9 +41,9 @@ function isFromOwnPage({ headers, socket }: IncomingMessage): boolean {
 }
 
 /** Each page gets an engine of its own, which ends with it, as the app's process does on a phone. */
-function relay(page: WebSocket, { jar, root }: ServerOptions): void {
+function relay(page: WebSocket, { jar, root, state }: ServerOptions): void {
   const engine = spawnEngine(
-    { jar, roots: [root] },
+    { jar, roots: [root], javaOptions: [`-Dstate=${state}`] },
     { onLine: line => page.send(line), onClose: () => page.close() },
   );
   page.on('message', line => engine.send(String(line)));

@@ -10,5 +10,6 @@ export const cautionIcons: Record<Caution, IconName> = {
   appOwned: 'apps',
   original: 'camera-outline',
   location: 'map-marker-question-outline',
+  restorable: 'delete-restore',
   inSet: 'link-variant',
 };

@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { CleanPage } from '../pages/clean/CleanPage';
 import { DashboardPage } from '../pages/dashboard/DashboardPage';
 import { FilesPage } from '../pages/files/FilesPage';
-import { useShowViewer } from './fileRoutes';
 import type { RouteProps, TabParams } from './params';
 import { TabBar } from './TabBar';
 
@@ -31,7 +30,12 @@ function DashboardTab({ navigation }: TabProps): ReactElement {
 }
 
 function CleanTab({ navigation }: TabProps): ReactElement {
-  return <CleanPage onShowViewer={useShowViewer(navigation, 'clean')} />;
+  return (
+    <CleanPage
+      onOpenGroup={category => navigation.navigate('CleanGroup', { category })}
+      onOpenSource={source => navigation.navigate('FileList', { scope: { source } })}
+    />
+  );
 }
 
 function FilesTab({ navigation }: TabProps): ReactElement {

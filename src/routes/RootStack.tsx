@@ -9,6 +9,7 @@ import { OnboardingPage } from '../pages/onboarding/OnboardingPage';
 import { PermissionsPage } from '../pages/permissions/PermissionsPage';
 import { ReportPage } from '../pages/report/ReportPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
+import { CleanGroupRoute } from './cleanRoutes';
 import { FileListRoute, FolderRoute, ViewerRoute } from './fileRoutes';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './params';
@@ -41,6 +42,7 @@ export function RootStack(): ReactElement {
         ) : (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="CleanGroup" component={CleanGroupRoute} />
             <Stack.Screen name="FileList" component={FileListRoute} />
             <Stack.Screen name="Folder" component={FolderRoute} />
             <Stack.Screen name="Viewer" component={ViewerRoute} />

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Scope } from '../hooks/files/rules/Scope';
+import type { Category } from '../hooks/junk/rules/JunkItem';
 import type { Tab } from '../hooks/selection/selectionReducer';
 
 export type TabParams = {
@@ -14,6 +15,7 @@ export type StackParams = {
   Permissions: undefined;
   Settings: undefined;
   History: undefined;
+  CleanGroup: { category: Category; sectionIds?: string[] };
   FileList: { scope: Scope };
   Folder: { folderId: number | null };
   Viewer: { tab: Tab };

@@ -40,10 +40,14 @@ test('cleanups on two days are two bars, and follow a change of time zone', asyn
   await app.tap(/^Temporary downloads/);
   for (const time of ['2027-02-01T16:00:00Z', '2027-02-04T10:00:00Z']) {
     await page.clock.setSystemTime(new Date(time));
-    await page.getByRole('checkbox').first().click();
+    await page
+      .getByRole('checkbox', { name: /\.part/ })
+      .first()
+      .click();
     await app.deleteSelected();
     await app.tap('Done');
   }
+  await app.tap('Back');
   await app.tab('Dashboard');
   await expect(chart).toHaveAccessibleName(
     'Space freed per day: Friday 0 B; Saturday 0 B; Sunday 0 B; Monday 5 MB; Tuesday 0 B; Wednesday 0 B; Thursday 4 MB',

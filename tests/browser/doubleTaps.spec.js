@@ -54,6 +54,7 @@ for (const [gapMs, viewport] of [
     test('on Keep this one instead', async ({ app, page }) => {
       await app.scan({ 'DCIM/a.jpg': copy(5), 'Pictures/b.jpg': copy(6) });
       await app.tap(/^Duplicate images/);
+      await app.tap(/is also in/);
       await tapTwice({ app, page }, /^Keep this one instead/, gapMs);
       await expect(page.getByRole('checkbox', { checked: false })).toHaveAccessibleName(/^a\.jpg/);
     });

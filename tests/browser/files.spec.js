@@ -13,7 +13,7 @@ test('an owner browses, searches, previews, plays and deletes, and every total t
 }) => {
   writeSamplePhone(demo.root, Date.now());
   await app.scan({});
-  await app.sees('to review');
+  await app.sees('safe to clear');
   const largeOrOld = async () =>
     Number(/(\d+) files/.exec(await app.button(/^Large or old/).getAttribute('aria-label'))[1]);
   const listedBefore = await largeOrOld();
@@ -59,7 +59,7 @@ test('an owner browses, searches, previews, plays and deletes, and every total t
   const videos = fs
     .readdirSync(demo.root, { recursive: true })
     .filter(path => path.endsWith('.mp4'));
-  const size = `${videos.reduce((sum, path) => sum + fs.statSync(join(demo.root, path)).size, 0) / 1e6} MB`;
+  const size = `${Math.round(videos.reduce((sum, path) => sum + fs.statSync(join(demo.root, path)).size, 0) / 1e6)} MB`;
   await expect(app.button(/^Videos/)).toHaveAccessibleName(
     `Videos, ${size}, ${videos.length} files`,
   );

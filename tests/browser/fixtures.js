@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { startDemo } from '../../bench/startDemo';
-import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
+import { writePhoneFile } from '../../desktop/sample/writeSparseFile';
 import { fileState } from '../support/fileState';
 
 export { expect };
@@ -66,7 +66,7 @@ export const test = base.extend({
       write(files) {
         for (const [path, spec] of Object.entries(files)) {
           const { content, sizeBytes, modifiedMs } = fileState(path, spec, Date.now());
-          writeSparseFile(join(demo.root, path), content, sizeBytes, modifiedMs);
+          writePhoneFile(join(demo.root, path), content, sizeBytes, modifiedMs);
         }
       },
       async start(files, grant = 'Grant All Files Access') {

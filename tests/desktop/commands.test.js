@@ -70,6 +70,8 @@ test.each([
   ['scan', ['package.json'], /not a folder/],
   ['scan', ['.', '--repeat', '0'], /--repeat takes a whole number/],
   ['scan', ['.', '--fast'], /--fast/],
+  ['scan', ['.', '--keep', 'all'], /--keep takes one of newest, originals/],
+  ['scan', ['.', '--state', 'build/x'], /outside the one that is scanned/],
   ['files', ['.', '--category', 'cats'], /--category takes one of image, /],
   ['files', ['.', '--sort', 'age'], /--sort takes one of/],
   ['demo', ['no/such'], /no such folder/],
@@ -118,5 +120,16 @@ test('files prints the categories, and items only for a category or a search', (
   ]);
   expect(files('--search', 'NU', '--limited', '--desc').items).toEqual([
     { path: 'DCIM/ñu 写真.JPG', sizeBytes: 1e6, kind: 'image' },
+  ]);
+});
+
+test('scan --keep chooses the kept copy, and --state spares the next run its reading', () => {
+  const args = [phone.roots[0], '--keep', 'Originals', '--state', `${phone.home}/new/state`];
+  const [first, second] = [1, 2].map(() => JSON.parse(run('scan', args).stdout));
+  expect(first.items.find(item => item.keep).path).toBe('DCIM/ñu 写真.JPG');
+  expect([first.scans, second.scans, second.items]).toEqual([
+    [timing(2e6)],
+    [timing(0)],
+    first.items,
   ]);
 });

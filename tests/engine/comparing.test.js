@@ -48,6 +48,11 @@ test('the groups are those of SHA-256, wherever two files differ, also from memo
         expect(groupsOf(await owner.scan())).toEqual(expected);
         expect(groupsOf(await owner.scan())).toEqual(expected);
         expect(owner.results.bytesRead).toBe(0);
+        // Every third file is new to the memory now, and is compared with what that knows.
+        for (const [at, path] of Object.keys(files).entries()) {
+          if (at % 3 === 0) phone.write({ [path]: { ...files[path], modifiedMs: ++phone.nowMs } });
+        }
+        expect(groupsOf(await owner.scan())).toEqual(expected);
         for (const path of Object.keys(files)) phone.remove(path);
       },
     ),

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { originalsChosen } from '../../src/hooks/junk/junkSlice';
+import { chooseKeepRule } from '../../src/hooks/junk/reviewActions';
 import { totalOf } from '../../src/hooks/junk/rules/Findings';
 import { many, Owner } from '../support/Owner';
 import { StandInPhone } from '../support/StandInPhone';
@@ -9,13 +9,16 @@ import { copy, withRealPhone } from '../support/withRealPhone';
 let phone;
 const scanned = withRealPhone(fresh => (phone = fresh), StandInPhone);
 
-test('a trashed copy and a thumbnail are neither listed nor kept', async () => {
+test('a trashed copy and a thumbnail are never copies', async () => {
   const owner = await scanned({
     'DCIM/Camera/a.jpg': copy(90),
     'DCIM/Camera/.trashed-1800000000-a.jpg': copy(2),
     'Pictures/.thumbnails/a.jpg': copy(1),
   });
-  expect(owner.rows).toEqual({});
+  expect(owner.rows).toEqual({
+    'DCIM/Camera/.trashed-1800000000-a.jpg': 'inSystemBin restorable',
+    'Pictures/.thumbnails/a.jpg': 'thumbnailCache',
+  });
 });
 
 test.each([true, false])('bins and Android/ are never listed (all files: %s)', async allFiles => {
@@ -92,7 +95,7 @@ test('the camera original needs a swap before Select all takes anything', async 
   expect(owner.selected).toEqual(['Download/a (1).jpg']);
 });
 
-test('"Keep the originals instead" swaps every group whose original was on offer', async () => {
+test('Originals swaps every group whose original was on offer', async () => {
   const B = { content: 'B' };
   const owner = await scanned({
     'DCIM/a.jpg': copy(100),
@@ -101,7 +104,7 @@ test('"Keep the originals instead" swaps every group whose original was on offer
     'Pictures/b.jpg': copy(50, B),
     'Editor/Cache/b.jpg': copy(2, B),
   });
-  owner.store.dispatch(originalsChosen());
+  owner.store.dispatch(chooseKeepRule('originals'));
   expect(owner.rows).toEqual({
     'DCIM/a.jpg': 'keptCopy',
     'Pictures/a.jpg': 'spareCopy',
@@ -148,7 +151,7 @@ test('Select all takes installers that the installed app has caught up with', as
   });
 });
 
-test('under Android/media only media is listed, as belonging to its app', async () => {
+test('under Android/media no database is listed, as belonging to its app', async () => {
   const owner = await scanned({
     'Android/media/com.chat/Databases/msgstore.db.crypt15': { sizeBytes: 600e6 },
     'Android/media/com.chat/Media/Sent/x.jpg': copy(30),

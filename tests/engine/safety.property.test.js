@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
-import { originalsChosen } from '../../src/hooks/junk/junkSlice';
+import { chooseKeepRule } from '../../src/hooks/junk/reviewActions';
 import { afterEachStep } from '../support/afterEachStep';
 import { testPathOf } from '../support/Owner';
 import { withRealPhone } from '../support/withRealPhone';
@@ -22,7 +22,7 @@ const file = fc.record({
   /** A second name, as a bind mount gives. */
   isMirrored: fc.constantFrom(false, false, false, true),
   folder: fc.constantFrom(...FOLDERS),
-  extension: fc.constantFrom('jpg', 'jpg', 'jpg', 'HEIC', 'part', 'apk', 'pdf'),
+  extension: fc.constantFrom('jpg', 'jpg', 'jpg', 'HEIC', 'crdownload', 'apk', 'pdf'),
   content: fc.constantFrom('A', 'B', 'C'),
   sizeBytes: fc.constantFrom(0, 10, 10, 5000, 5000),
   ageDays: fc.constantFrom(0, 5, 5, 30, 400),
@@ -92,7 +92,7 @@ async function reviewStep(owner, { kind, pick }) {
   if (kind === 'rescan') await owner.scan();
   if (kind === 'meddle') change({ kind: pick % 2 ? 'remove' : 'touch', pick });
   const item = owner.items[pick % owner.items.length];
-  if (kind === 'originals') owner.store.dispatch(originalsChosen());
+  if (kind === 'originals') owner.store.dispatch(chooseKeepRule('originals'));
   else if (kind === 'swap' && item?.keptId != null) owner.keepInstead(testPathOf(item));
   else if (kind === 'tick' && item) owner.tick(testPathOf(item));
   else if (kind.startsWith('select')) owner[kind]();
@@ -135,9 +135,7 @@ test('only selected files go, no content loses its last copy, and freed bytes ar
           for (const each of review) await reviewStep(owner, each);
           const { selected } = owner;
           if (selected.length === 0) continue;
-          const duplicates = selected.filter(
-            path => owner.item(path).category === 'duplicateImage',
-          );
+          const duplicates = selected.filter(path => owner.item(path).reason === 'spareCopy');
           changes.forEach(change);
 
           const keptOf = path =>

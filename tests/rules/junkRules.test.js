@@ -83,17 +83,21 @@ test.each([
   expect(rows[kept]).toBe('keptCopy');
 });
 
-test('only images that are no temporary downloads form groups', async () => {
+test('a temporary download joins no group, and an image none with other files', async () => {
   const rows = await rowsOf({
     'a.jpg': copy(5),
     'Download/.pending-1-a.jpg': copy(2),
     'a.mp4': copy(5),
     'b.mp4': copy(5),
   });
-  expect(rows).toEqual({ 'Download/.pending-1-a.jpg': 'partialDownload' });
+  expect(rows).toEqual({
+    'Download/.pending-1-a.jpg': 'partialDownload',
+    'a.mp4': 'keptCopy',
+    'b.mp4': 'spareCopy',
+  });
 });
 
-test('rows are largest first, within folders that are largest first', async () => {
+test('rows are largest first, within sources that are largest first', async () => {
   const old = sizeBytes => ({ sizeBytes, ageDays: 400 });
   const rows = await rowsOf({ 'a/1': old(5), 'b/1': old(3), 'b/2': old(4), 'b/0': old(3) });
   expect(Object.keys(rows)).toEqual(['b/2', 'b/0', 'b/1', 'a/1']);

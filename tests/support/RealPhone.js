@@ -5,7 +5,7 @@ import { dirname, join, relative } from 'node:path';
 import { desktopStorage, noSystem } from '../../desktop/engine/desktopStorage';
 import { EngineClient } from '../../desktop/engine/EngineClient';
 import { spawnEngine } from '../../desktop/engine/spawnEngine';
-import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
+import { writePhoneFile } from '../../desktop/sample/writeSparseFile';
 import { fileState, FULL_ACCESS, wholeSecondNow } from './fileState';
 
 const NOBODY = 65534;
@@ -47,7 +47,7 @@ export class RealPhone {
   write(files) {
     for (const [path, spec] of Object.entries(files)) {
       const { content, sizeBytes, modifiedMs } = fileState(path, spec, this.nowMs);
-      writeSparseFile(this.locate(path), content, sizeBytes, modifiedMs);
+      writePhoneFile(this.locate(path), content, sizeBytes, modifiedMs);
       this.#open(dirname(this.locate(path)));
     }
   }

@@ -60,7 +60,7 @@ export function targetOf<File>(
 
 export function RowLines({ text }: { text: RowText }): ReactElement {
   const { tints } = useAppTheme();
-  const { name, place, marks = [] } = text;
+  const { name, size, date, place, reason, marks = [] } = text;
   return (
     <View style={layout.fill}>
       <Line variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">
@@ -71,12 +71,15 @@ export function RowLines({ text }: { text: RowText }): ReactElement {
           <Icon key={label} name={icon} size={16} color={tints[tone].ink} />
         ))}
         <Line isNote style={layout.fill}>
-          {factsOf(text)}
+          {`${size} · ${date}`}
         </Line>
       </View>
-      <Line isNote numberOfLines={1} ellipsizeMode="head">
-        {place}
-      </Line>
+      <View style={styles.last}>
+        {reason && <Line style={styles.reason}>{`${reason} ·`}</Line>}
+        <Line isNote numberOfLines={1} ellipsizeMode="head" style={layout.fill}>
+          {place}
+        </Line>
+      </View>
     </View>
   );
 }
@@ -121,5 +124,7 @@ const styles = StyleSheet.create({
     paddingRight: space.lg,
     paddingVertical: space.sm,
   },
+  last: { flexDirection: 'row' },
+  reason: { maxWidth: '75%' },
   facts: { flexDirection: 'row', gap: space.xs },
 });

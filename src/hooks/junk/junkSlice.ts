@@ -2,7 +2,8 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { filesGone, indexDropped } from '../fileIndex/indexSlice';
 import { isSelected, NO_SELECTION, withTicks, type Selection } from '../selection/rules/Selection';
 import { selectionReducer } from '../selection/selectionReducer';
-import { duplicateGroup, originalOf } from './rules/duplicateGroups';
+import type { KeepRule } from '../settings/settingRules';
+import { duplicateGroup, type CopyFacts } from './rules/duplicateGroups';
 import {
   allSections,
   byCategory,
@@ -12,7 +13,7 @@ import {
   type Findings,
   type Section,
 } from './rules/Findings';
-import type { JunkItem } from './rules/JunkItem';
+import { needsComparison, type JunkItem } from './rules/JunkItem';
 import type { ScanResults } from './runScan';
 
 export type ScanState =
@@ -33,10 +34,11 @@ export const scanStarted = createAction('junk/scanStarted');
 export const comparisonAdvanced = createAction<number>('junk/comparisonAdvanced');
 export const cancelRequested = createAction('junk/cancelRequested');
 export const scanCalledOff = createAction('junk/scanCalledOff');
+export const quickResultsFound = createAction<ScanResults>('junk/quickResultsFound');
 export const scanEnded = createAction<ScanResults>('junk/scanEnded');
 export const scanFailed = createAction<string>('junk/scanFailed');
 export const keptCopyChosen = createAction<JunkItem>('junk/keptCopyChosen');
-export const originalsChosen = createAction('junk/originalsChosen');
+export const keepRuleApplied = createAction<KeepRule>('junk/keepRuleApplied');
 
 function scanReducer(scan: ScanState, action: UnknownAction): ScanState {
   if (scanStarted.match(action)) return { phase: 'scanning', compared: null, isCancelling: false };
@@ -63,34 +65,46 @@ function withoutFiles({ findings, copyFacts }: ScanResults, ids: ReadonlySet<num
   return byCategory(category => findings[category].flatMap(without));
 }
 
-function withSwaps(
-  { findings, copyFacts }: ScanResults,
-  keptIdFor: (group: Section) => number | undefined,
-): Findings {
-  // Not sorted again, so that a group stays under the finger that swapped it.
-  const duplicateImage = findings.duplicateImage.flatMap(group => {
-    const keptId = keptIdFor(group);
-    return keptId === undefined
-      ? [group]
-      : duplicateGroup(group.id, rowsOf(group), copyFacts, keptId);
-  });
-  return { ...findings, duplicateImage };
+/** Not sorted again, so that a group stays under the finger that changed it. */
+function regrouped(
+  results: ScanResults,
+  change: Partial<CopyFacts>,
+  applies: (group: Section) => boolean,
+): ScanResults {
+  const copyFacts = { ...results.copyFacts, ...change };
+  const findings = byCategory(category =>
+    results.findings[category].flatMap(section =>
+      section.kept && applies(section)
+        ? duplicateGroup(section.id, rowsOf(section), copyFacts)
+        : [section],
+    ),
+  );
+  return { ...results, copyFacts, findings };
 }
 
 function resultsReducer(results: ScanResults | null, action: UnknownAction): ScanResults | null {
   if (scanEnded.match(action)) return action.payload;
+  if (quickResultsFound.match(action)) {
+    // The other categories stay as they were, out of sight, so that their ticks are there when the scan ends.
+    const quick = action.payload;
+    const findings = byCategory(
+      category => ((needsComparison(category) && results) || quick).findings[category],
+    );
+    return { ...quick, findings };
+  }
   if (!results || indexDropped.match(action)) return null;
   if (filesGone.match(action))
     return { ...results, findings: withoutFiles(results, action.payload) };
   if (keptCopyChosen.match(action)) {
-    const { id, keptId } = action.payload;
-    return {
-      ...results,
-      findings: withSwaps(results, group => (group.kept?.id === keptId ? id : undefined)),
-    };
+    const { id, keptId, category } = action.payload;
+    const group = results.findings[category].find(({ kept }) => kept?.id === keptId);
+    const chosenIds = new Set(results.copyFacts.chosenIds);
+    (group ? rowsOf(group) : []).forEach(copy => chosenIds.delete(copy.id));
+    return regrouped(results, { chosenIds: chosenIds.add(id) }, each => each === group);
   }
-  if (!originalsChosen.match(action)) return results;
-  return { ...results, findings: withSwaps(results, group => originalOf(group)?.id) };
+  return keepRuleApplied.match(action)
+    ? regrouped(results, { rule: action.payload }, () => true)
+    : results;
 }
 
 /** A tick was set with a category, a kept copy and cautions in view. It stands only while they do. */

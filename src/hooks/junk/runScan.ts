@@ -8,9 +8,11 @@ import { CompanionFinder } from './rules/CompanionFinder';
 import type { CopyFacts } from './rules/duplicateGroups';
 import type { Findings } from './rules/Findings';
 import { FindingsBuilder } from './rules/FindingsBuilder';
+import { CATEGORIES, needsComparison } from './rules/JunkItem';
 
 export interface ScanResults {
-  status: FileIndex['status'];
+  /** While comparing, only the categories that need no comparison are this scan's. */
+  status: FileIndex['status'] | 'comparing';
   access: Access;
   thresholds: Thresholds;
   filesChecked: number;
@@ -25,10 +27,15 @@ interface ScanRequest {
   storage: StorageModule;
   index: FileIndex;
   thresholds: Thresholds;
+  keeping: Pick<CopyFacts, 'rule' | 'chosenIds'>;
   isCancelled(): boolean;
+  /** Called once, if the comparison takes long enough to be worth it. */
+  onQuickResults(results: ScanResults): void;
   /** From 0 to 1. */
   onCompared(fraction: number): void;
 }
+
+const QUICK_RESULTS_AFTER_MS = 400;
 
 /** Classifies and compares the files of an index. */
 export async function runScan(request: ScanRequest): Promise<ScanResults> {
@@ -38,50 +45,77 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
   const companions = new CompanionFinder();
   const groups: IndexedFile[][] = [];
 
-  async function compare(): Promise<ComparisonBatch> {
-    await storage.beginComparison(indexId, builder.candidateIds);
-    for (;;) {
-      if (isCancelled()) await storage.cancelComparison();
-      const batch = await storage.nextComparison();
-      for (const ids of batch.groups) {
-        groups.push(ids.map(id => required(index.everListed[id])));
-        groups.at(-1)?.forEach(copy => companions.lookFor(copy));
-      }
-      if (batch.done) return batch;
-      request.onCompared(batch.bytesTotal === 0 ? 0 : batch.bytesSettled / batch.bytesTotal);
-    }
+  const copyFacts: CopyFacts = {
+    ...request.keeping,
+    locationsHidden: !access.allFiles && !access.photoLocations,
+    withCompanion: index.status === 'done' ? companions.foundIds : null,
+  };
+
+  async function resultsSoFar(
+    status: ScanResults['status'],
+    compared: ComparisonBatch,
+  ): Promise<ScanResults> {
+    const isQuick = status === 'comparing';
+    const wanted = CATEGORIES.filter(category => !isQuick || !needsComparison(category));
+    return {
+      status,
+      access,
+      thresholds,
+      filesChecked: present.files.length,
+      unreadable: index.unreadable + compared.unreadable,
+      bytesRead: compared.bytesRead,
+      limits: index.limits,
+      copyFacts,
+      findings: await inSlices(
+        builder.build(wanted, isQuick ? [] : groups, copyFacts),
+        storage.nextTask,
+      ),
+    };
   }
 
-  async function readInstallers(): Promise<void> {
+  async function askTheSystem(): Promise<void> {
+    const { downloads, installers } = builder;
+    const rooms = await storage.readRoom(
+      indexId,
+      downloads.map(file => file.id),
+    );
+    await inSlices(
+      eachOf(downloads, (file, at) => builder.addDownload(file, rooms[at] ?? null)),
+      storage.nextTask,
+    );
     // An unread installer gets no row: it could be an update that is waiting.
-    for (const file of builder.installers) {
+    for (const file of installers) {
       if (!isCancelled()) builder.addInstaller(file, await storage.readInstaller(indexId, file.id));
     }
   }
 
-  await inSlices(
-    eachOf(present.files, file => builder.addFile(file)),
-    storage.nextTask,
-  );
-  const [comparison] = await Promise.all([compare(), readInstallers()]);
+  async function compare(): Promise<ComparisonBatch> {
+    await storage.beginComparison(indexId, builder.candidateIds);
+    let quickDueMs = Date.now() + QUICK_RESULTS_AFTER_MS;
+    for (;;) {
+      if (isCancelled()) await storage.cancelComparison();
+      const batch = await storage.nextComparison();
+      for (const ids of batch.groups) {
+        const copies = ids.map(id => required(index.everListed[id]));
+        groups.push(copies);
+        copies.forEach(copy => companions.lookFor(copy));
+      }
+      if (batch.done) return batch;
+      request.onCompared(batch.bytesTotal === 0 ? 0 : batch.bytesSettled / batch.bytesTotal);
+      if (Date.now() >= quickDueMs) {
+        quickDueMs = Infinity;
+        request.onQuickResults(await resultsSoFar('comparing', batch));
+      }
+    }
+  }
+
+  await inSlices(builder.addFiles(present.files), storage.nextTask);
+  await askTheSystem();
+  const compared = await compare();
   const status = isCancelled() ? 'cancelled' : index.status;
   await inSlices(
     eachOf(present.files, file => companions.see(file)),
     storage.nextTask,
   );
-  const copyFacts = {
-    locationsHidden: !access.allFiles && !access.photoLocations,
-    withCompanion: index.status === 'done' ? companions.foundIds : null,
-  };
-  return {
-    status,
-    access,
-    thresholds,
-    filesChecked: present.files.length,
-    unreadable: index.unreadable + comparison.unreadable,
-    bytesRead: comparison.bytesRead,
-    limits: index.limits,
-    copyFacts,
-    findings: await inSlices(builder.build(groups, copyFacts), storage.nextTask),
-  };
+  return resultsSoFar(status, compared);
 }

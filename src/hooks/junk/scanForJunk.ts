@@ -9,6 +9,7 @@ import { messageOf } from '../store/messageOf';
 import {
   accessRefused,
   comparisonAdvanced,
+  quickResultsFound,
   scanCalledOff,
   scanEnded,
   scanFailed,
@@ -27,10 +28,14 @@ export function scanForJunk(): AppThunk<Promise<void>> {
     }
 
     async function scanNow(): Promise<void> {
-      const { largeFileMB, oldFileDays } = selectSettings(getState());
+      const { largeFileMB, oldFileDays, keep } = selectSettings(getState());
+      const index = await dispatch(listFiles(isCancelled));
+      const chosenIds = getState().clean.results?.copyFacts.chosenIds ?? new Set<number>();
       const results = await runScan({
         storage,
-        index: await dispatch(listFiles(isCancelled)),
+        index,
+        keeping: { rule: keep, chosenIds },
+        onQuickResults: quick => dispatch(quickResultsFound(quick)),
         thresholds: { largeFileMB, oldFileDays },
         isCancelled,
         onCompared: throttle(

@@ -1,11 +1,39 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
+import { FileSet } from '../fileIndex/rules/FileSet';
 import { sumOf, type Tally } from '../fileIndex/rules/Tally';
+import { useFileList, type FileListState } from '../fileIndex/useFileList';
+import { selectionCleared } from '../selection/selectionReducer';
 import { useSelection } from '../selection/useSelection';
+import type { KeepRule } from '../settings/settingRules';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { keptCopyChosen, originalsChosen } from './junkSlice';
+import { keptCopyChosen } from './junkSlice';
 import * as review from './reviewActions';
 import { allSections, itemsWhere, type Section } from './rules/Findings';
-import type { JunkItem } from './rules/JunkItem';
+import type { Category, JunkItem } from './rules/JunkItem';
+
+const NO_SECTIONS: readonly Section[] = [];
+
+/** A category's sections, or those of them with these ids. */
+export function useSections(category: Category, ids?: readonly string[]): readonly Section[] {
+  const sections = useAppSelector(({ clean }) => clean.results?.findings[category]) ?? NO_SECTIONS;
+  return useMemo(() => {
+    const wanted = new Set(ids);
+    return ids ? sections.filter(({ id }) => wanted.has(id)) : sections;
+  }, [sections, ids]);
+}
+
+/** One section's rows for the shared list. They are largest first already. */
+export function useSectionList(items: readonly JunkItem[]): FileListState<JunkItem> {
+  return useFileList(
+    useCallback(
+      function* () {
+        return new FileSet(items, new Map([['size', items]]));
+      },
+      [items],
+    ),
+    'size',
+  );
+}
 
 export function useSelectedTotal(sections: readonly Section[]): Tally {
   const { totalOf } = useSelection('clean');
@@ -14,8 +42,10 @@ export function useSelectedTotal(sections: readonly Section[]): Tally {
 
 interface Review {
   selectAll(): void;
+  /** Selects the safe rows, and no others. */
+  selectSafeOnly(): void;
   selectCautioned(): void;
-  clear(): void;
+  chooseKeepRule(rule: KeepRule): void;
   keepOriginals(): void;
   keepInstead(item: JunkItem): void;
   deleteSelected(): void;
@@ -25,9 +55,13 @@ export function useReview(sections: readonly Section[] = []): Review {
   const dispatch = useAppDispatch();
   return {
     selectAll: () => dispatch(review.selectAll(sections)),
+    selectSafeOnly() {
+      dispatch(selectionCleared('clean'));
+      dispatch(review.selectAll(sections));
+    },
     selectCautioned: () => dispatch(review.selectCautioned(sections)),
-    clear: () => dispatch(review.clearTicks(sections)),
-    keepOriginals: () => dispatch(originalsChosen()),
+    chooseKeepRule: rule => dispatch(review.chooseKeepRule(rule)),
+    keepOriginals: () => dispatch(review.keepOriginals()),
     keepInstead: item => dispatch(keptCopyChosen(item)),
     deleteSelected: () => dispatch(review.deleteSelected()),
   };

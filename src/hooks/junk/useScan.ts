@@ -38,7 +38,11 @@ export function useScan(): Scan {
   const dispatch = useAppDispatch();
   return {
     phase: useAppSelector(selectPhase),
-    results: useAppSelector(state => (selectPhase(state) === 'idle' ? state.clean.results : null)),
+    results: useAppSelector(state =>
+      selectPhase(state) === 'idle' || state.clean.results?.status === 'comparing'
+        ? state.clean.results
+        : null,
+    ),
     failureCause: useAppSelector(({ clean: { scan } }) =>
       scan.phase === 'failed' ? scan.cause : null,
     ),

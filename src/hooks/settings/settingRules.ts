@@ -3,6 +3,11 @@ import { withAsciiDigits } from '../fileIndex/rules/names';
 
 export const LANGUAGE_CHOICES = ['system', 'en', 'es'] as const;
 
+/** Which copy of a duplicate group stays. */
+export const KEEP_RULES = ['newest', 'originals'] as const;
+
+export type KeepRule = (typeof KEEP_RULES)[number];
+
 export interface Range {
   min: number;
   max: number;

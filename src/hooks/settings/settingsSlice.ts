@@ -2,7 +2,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import * as v from 'valibot';
 import type { RootState } from '../store/createStore';
 import { flatFormat, type Sound } from '../store/SavedFormat';
-import { LANGUAGE_CHOICES, THRESHOLD_RANGES, type Range } from './settingRules';
+import { KEEP_RULES, LANGUAGE_CHOICES, THRESHOLD_RANGES, type Range } from './settingRules';
 
 const within = ({ min, max }: Range): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
@@ -11,13 +11,19 @@ const schemas = {
   largeFileMB: within(THRESHOLD_RANGES.largeFileMB),
   oldFileDays: within(THRESHOLD_RANGES.oldFileDays),
   language: v.picklist(LANGUAGE_CHOICES),
+  keep: v.picklist(KEEP_RULES),
 };
 
 export type SettingsState = Sound<typeof schemas>;
 export type Settings = Required<SettingsState>;
 
 const initialState: SettingsState = {};
-const DEFAULTS: Settings = { largeFileMB: 100, oldFileDays: 180, language: 'system' };
+const DEFAULTS: Settings = {
+  largeFileMB: 100,
+  oldFileDays: 180,
+  language: 'system',
+  keep: 'newest',
+};
 
 const settingsSlice = createSlice({
   name: 'settings',

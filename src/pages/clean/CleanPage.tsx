@@ -1,29 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { useHoldTapsOn } from '../../components/TapGuard';
 import { useScan } from '../../hooks/junk/useScan';
 import { BeforeScan } from './BeforeScan';
-import { Results } from './results/Results';
+import { Overview, type CleanLinks } from './overview/Overview';
 import { Scanning } from './Scanning';
 
-export function CleanPage({ onShowViewer }: { onShowViewer(): void }): ReactElement {
+export function CleanPage(links: CleanLinks): ReactElement {
   const { t } = useTranslation();
   const { phase, results, start } = useScan();
-  useHoldTapsOn(phase);
+  useHoldTapsOn(`${phase} ${results?.status}`);
+  const again = results && phase !== 'scanning' && (
+    <Button
+      kind="text"
+      icon="refresh"
+      label={t('clean.scanAgain')}
+      onPress={start}
+      style={layout.shrink}
+    />
+  );
   return (
-    <Screen
-      isTab
-      title={t('clean.title')}
-      actions={
-        results && (
-          <Button kind="text" icon="refresh" label={t('clean.scanAgain')} onPress={start} />
-        )
-      }
-    >
+    <Screen isTab title={t('clean.title')} actions={again}>
       {results ? (
-        <Results results={results} onShowViewer={onShowViewer} />
+        <Overview results={results} {...links} />
       ) : phase === 'scanning' ? (
         <Scanning />
       ) : (

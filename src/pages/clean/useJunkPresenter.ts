@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { cautionIcons } from '../../components/cautionIcons';
 import type { RowText } from '../../components/fileList/FileRow';
 import { listCautions } from '../../hooks/deletion/rules/cautions';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import { untrashedName } from '../../hooks/junk/rules/classify';
 import type { JunkItem } from '../../hooks/junk/rules/JunkItem';
 
 /** A row of Clean also has its reason and its cautions. */
@@ -13,6 +15,7 @@ export function useJunkPresenter(): (item: JunkItem) => RowText {
   return useCallback(
     item => ({
       ...present(item),
+      name: visibleName(untrashedName(item.name)),
       reason: t(`reason.${item.reason}`),
       marks: listCautions(item.cautions).map(caution => ({
         icon: cautionIcons[caution],

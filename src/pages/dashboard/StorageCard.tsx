@@ -10,6 +10,7 @@ import { Heading, Note } from '../../components/Typography';
 import { VolumeUse } from '../../components/VolumeUse';
 import type { Fact } from '../../hooks/device/deviceFacts';
 import { useBreakdownOf, useOverview } from '../../hooks/files/useFiles';
+import { useScan } from '../../hooks/junk/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useLastScanMs } from '../../hooks/launch/useLaunch';
 
@@ -23,6 +24,7 @@ export function StorageCard({ volumes, onOpenClean, onOpenFiles }: Props): React
   const { t } = useTranslation();
   const format = useFormat();
   const breakdownOf = useBreakdownOf(useOverview());
+  const scan = useScan().start;
   const lastScanMs = useLastScanMs();
   return (
     <Card>
@@ -45,7 +47,10 @@ export function StorageCard({ volumes, onOpenClean, onOpenFiles }: Props): React
         <Button
           icon="broom"
           label={t('dashboard.freeUp')}
-          onPress={onOpenClean}
+          onPress={() => {
+            scan();
+            onOpenClean();
+          }}
           style={layout.grow}
         />
         <Button

@@ -25,7 +25,23 @@ export async function clean({ app, demo, t, system, check }) {
   await app.sees(t.coverage.nowFull);
   await app.tap(t.clean.scanAgain);
   await check('results', t.select.all);
+  const open = category => app.tap(new RegExp(`^${t.category[category].title}`));
+  await app.tap(`${t.select.all}: ${t.category.largeOrOld.title}`);
+  await check('sources', t.select.whichSources);
+  await app.tap(t.common.cancel);
+  await open('duplicateImage');
+  await check('pairs', t.keep.originals);
+  await app.tap(/^1 .*Pictures\/Edits/);
+  await check('copies', t.keep.hint);
+  await app.tap(t.common.back);
+  await app.tap(t.common.back);
+  await open('leftover');
+  await check('leftovers', t.leftover.viewedStatus);
+  await app.tap(t.common.back);
+  await open('tempDownload');
   await app.tap(t.select.all);
+  await check('downloads', t.caution.recent.row);
+  await app.tap(t.common.back);
 
   await app.tap(t.select.delete);
   await check('confirm', t.deletion.permanent);

@@ -11,6 +11,7 @@ export const CAUTION = {
   original: 64,
   location: 128,
   inSet: 256,
+  restorable: 512,
 } as const;
 
 export type Caution = keyof typeof CAUTION;

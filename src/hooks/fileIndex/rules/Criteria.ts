@@ -10,6 +10,7 @@ export interface Criteria {
   largeBytes: number;
   oldBeforeMs: number;
   recentAfterMs: number;
+  twoDaysAgoMs: number;
 }
 
 const BYTES_PER_MB = 1_000_000;
@@ -21,6 +22,7 @@ export function criteriaAt(nowMs: number, thresholds: Thresholds): Criteria {
     largeBytes: thresholds.largeFileMB * BYTES_PER_MB,
     oldBeforeMs: moment(nowMs).subtract(thresholds.oldFileDays, 'days').valueOf(),
     recentAfterMs: nowMs - DAY_MS,
+    twoDaysAgoMs: nowMs - 2 * DAY_MS,
   };
 }
 

@@ -3,7 +3,7 @@ import { byPath } from '../../fileIndex/rules/IndexedFile';
 import { recordOf, type Tally } from '../../fileIndex/rules/Tally';
 import { CATEGORIES, type Category, type JunkItem } from './JunkItem';
 
-/** Rows that stay together: a duplicate group, a folder of large or old files, or a whole category. */
+/** Rows that stay together: a duplicate group, a source, a folder of leftovers, or a whole category. */
 export interface Section {
   readonly id: string;
   /** What is offered for deletion. Never empty. */
@@ -26,7 +26,7 @@ export function sectionOf(id: string, items: JunkItem[], kept: JunkItem | null =
   return [{ id, items: items as [JunkItem, ...JunkItem[]], bytes, kept }];
 }
 
-/** Duplicate groups go by the size of their rows, folders by their total. */
+/** Duplicate groups go by the size of their rows, the others by their total. */
 export function largestSectionFirst(a: Section, b: Section): number {
   return (
     (b.kept?.sizeBytes ?? b.bytes) - (a.kept?.sizeBytes ?? a.bytes) ||

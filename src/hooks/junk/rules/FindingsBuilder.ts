@@ -1,10 +1,17 @@
+import partition from 'lodash/partition';
 import type { InstallerVersions } from 'storage-module';
 import type { Criteria } from '../../fileIndex/rules/Criteria';
-import type { Folder } from '../../fileIndex/rules/Folder';
 import { largestFirst, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, sorted, type Work } from '../../fileIndex/rules/Work';
-import { asInstaller, asLargeOrOld, asTempDownload, prospectOf } from './classify';
-import { bestKeptFirst, duplicateGroup, type CopyFacts } from './duplicateGroups';
+import { eachOf, filtered, sorted, type Work } from '../../fileIndex/rules/Work';
+import {
+  asInstaller,
+  asLargeOrOld,
+  asTempDownload,
+  asTrashed,
+  mayBeCopy,
+  prospectOf,
+} from './classify';
+import { duplicateGroup, newestFirst, type CopyFacts } from './duplicateGroups';
 import {
   byCategory,
   largestSectionFirst,
@@ -12,62 +19,100 @@ import {
   type Findings,
   type Section,
 } from './Findings';
-import { CATEGORIES, type Category, type JunkItem } from './JunkItem';
+import { CATEGORIES, isBySource, type Category, type JunkItem } from './JunkItem';
+import { LeftoverFinder, leftoverFolder } from './LeftoverFinder';
 
-/** Gives each file of a scan at most one row. */
+function sectionKeyOf(item: JunkItem): string {
+  if (isBySource(item.category)) return item.folder.source.key;
+  return item.category === 'leftover' ? leftoverFolder(item).prefix : '';
+}
+
+/** Gives each file of a scan at most one row. A file that has a row of its own joins no duplicate group. */
 export class FindingsBuilder {
-  /** They get their rows once their versions are known. */
+  /** They get their rows once the system has told their versions, and the room that they take. */
   readonly installers: IndexedFile[] = [];
-  /** The images that may join a duplicate group. */
+  readonly downloads: IndexedFile[] = [];
+  /** The files that may join a duplicate group. */
   readonly candidateIds: number[] = [];
-  /** The rows of each section: by folder for large or old files, otherwise by category. */
-  private readonly rows = new Map<Folder | Category, JunkItem[]>();
+  private readonly rows = byCategory(() => new Map<string, JunkItem[]>());
+  private readonly leftovers: LeftoverFinder;
 
-  constructor(private readonly criteria: Criteria) {}
+  constructor(private readonly criteria: Criteria) {
+    this.leftovers = new LeftoverFinder(criteria);
+  }
 
-  addFile(file: IndexedFile): void {
-    const prospect = prospectOf(file);
-    if (prospect === 'image') this.candidateIds.push(file.id);
-    if (prospect === 'installer') this.installers.push(file);
-    else if (prospect === 'tempDownload') this.addRow(asTempDownload(file, this.criteria));
-    else if (prospect !== 'excluded') this.addRow(asLargeOrOld(file, this.criteria));
+  *addFiles(files: readonly IndexedFile[]): Work<void> {
+    yield* eachOf(files, file => {
+      const prospect = prospectOf(file);
+      if (prospect === 'other') this.addUnclaimed(file, asLargeOrOld(file, this.criteria));
+      else if (prospect === 'installer') this.installers.push(file);
+      else if (prospect === 'tempDownload') this.downloads.push(file);
+      else this.addRow(prospect === 'trashed' ? asTrashed(file) : this.leftovers.see(file));
+    });
+    this.leftovers.oldBackups().forEach(item => this.addRow(item));
   }
 
   addInstaller(file: IndexedFile, versions: InstallerVersions | null): void {
-    this.addRow(asInstaller(file, versions, this.criteria));
+    const item = asInstaller(file, versions, this.criteria);
+    if (item?.category === 'oldInstaller') this.addRow(item);
+    else this.addUnclaimed(file, item);
   }
 
-  *build(groups: IndexedFile[][], facts: CopyFacts): Work<Findings> {
+  /** A torrent reserves its full length long before it fills it. */
+  addDownload(file: IndexedFile, roomBytes: number | null): void {
+    const item = asTempDownload(file, this.criteria);
+    this.addRow(
+      roomBytes !== null && roomBytes < item.sizeBytes ? { ...item, sizeBytes: roomBytes } : item,
+    );
+  }
+
+  /** Other categories than the `wanted` stay empty. */
+  *build(
+    wanted: readonly Category[],
+    identical: readonly IndexedFile[][],
+    facts: CopyFacts,
+  ): Work<Findings> {
     const sections = byCategory((): Section[] => []);
     const groupedIds = new Set<number>();
-    for (const copies of groups) {
-      yield* eachOf(copies, copy => groupedIds.add(copy.id));
-      const id = `group-${sections.duplicateImage.length + 1}`;
-      sections.duplicateImage.push(
-        ...duplicateGroup(id, yield* sorted(copies, bestKeptFirst), facts),
-      );
+    let groupCount = 0;
+    for (const files of identical) {
+      for (const copies of partition(files, file => file.kind === 'image').filter(
+        some => some.length > 1,
+      )) {
+        yield* eachOf(copies, copy => groupedIds.add(copy.id));
+        const group = duplicateGroup(
+          `group-${++groupCount}`,
+          yield* sorted(copies, newestFirst),
+          facts,
+        );
+        group.forEach(section => sections[section.items[0].category].push(section));
+      }
       yield;
     }
-    for (const [key, rows] of this.rows) {
-      // A copy's row is in its group, and a kept copy must not be offered as large or old.
-      const items = yield* sorted(
-        rows.filter(item => !groupedIds.has(item.id)),
-        largestFirst,
-      );
-      if (typeof key === 'string') sections[key].push(...sectionOf(key, items));
-      else sections.largeOrOld.push(...sectionOf(`folder-${key.id}`, items));
-      yield;
-    }
-    for (const category of CATEGORIES)
+    for (const category of CATEGORIES.filter(each => wanted.includes(each))) {
+      for (const [key, rows] of this.rows[category]) {
+        // A copy's row is in its group, and a kept copy must not be offered as large or old.
+        const items = yield* filtered(rows, item => !groupedIds.has(item.id));
+        sections[category].push(
+          ...sectionOf(`${category} ${key}`, yield* sorted(items, largestFirst)),
+        );
+        yield;
+      }
       sections[category] = yield* sorted(sections[category], largestSectionFirst);
+    }
     return sections;
+  }
+
+  private addUnclaimed(file: IndexedFile, largeOrOld: JunkItem | null): void {
+    if (mayBeCopy(file)) this.candidateIds.push(file.id);
+    this.addRow(largeOrOld);
   }
 
   private addRow(item: JunkItem | null): void {
     if (!item) return;
-    const key = item.category === 'largeOrOld' ? item.folder : item.category;
-    const items = this.rows.get(key);
+    const [rows, key] = [this.rows[item.category], sectionKeyOf(item)];
+    const items = rows.get(key);
     if (items) items.push(item);
-    else this.rows.set(key, [item]);
+    else rows.set(key, [item]);
   }
 }

@@ -1,6 +1,5 @@
 import { hasCaution, listCautions, type Caution } from '../../deletion/rules/cautions';
-import type { Tally } from '../../fileIndex/rules/Tally';
-import type { Section } from './Findings';
+import { countIn, emptyTally, type Tally } from '../../fileIndex/rules/Tally';
 import type { JunkItem } from './JunkItem';
 
 /** What "Select all" takes. */
@@ -8,29 +7,31 @@ export function isPlain(item: JunkItem): boolean {
   return item.cautions === 0;
 }
 
-/** What the second button takes. An original can only be ticked by hand. */
+export function isOriginal(item: JunkItem): boolean {
+  return hasCaution(item.cautions, 'original');
+}
+
+/** What the second button takes. An original can only be ticked by itself. */
 export function isCautioned(item: JunkItem): boolean {
-  return item.cautions !== 0 && !hasCaution(item.cautions, 'original');
+  return !isPlain(item) && !isOriginal(item);
 }
 
-/** The rows that "Select all" leaves out. */
-export interface Skipped {
-  cautioned: Tally & { cautions: Caution[] };
-  originalCount: number;
+/** Rows by what a bulk selection does with them. */
+export interface Makeup {
+  safe: Tally;
+  cautioned: Tally;
+  originals: Tally;
+  cautions: Caution[];
 }
 
-export function skippedIn(sections: readonly Section[]): Skipped {
-  let [count, bytes, cautions, originalCount] = [0, 0, 0, 0];
-  for (const { items } of sections) {
+export function makeupOf(lists: readonly { readonly items: readonly JunkItem[] }[]): Makeup {
+  const [safe, cautioned, originals] = [emptyTally(), emptyTally(), emptyTally()];
+  let flags = 0;
+  for (const { items } of lists) {
     items.forEach(item => {
-      if (isCautioned(item)) {
-        count++;
-        bytes += item.sizeBytes;
-        cautions |= item.cautions;
-      } else if (!isPlain(item)) {
-        originalCount++;
-      }
+      countIn(isPlain(item) ? safe : isOriginal(item) ? originals : cautioned, item);
+      flags |= item.cautions;
     });
   }
-  return { cautioned: { count, bytes, cautions: listCautions(cautions) }, originalCount };
+  return { safe, cautioned, originals, cautions: listCautions(flags) };
 }

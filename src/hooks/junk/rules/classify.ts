@@ -3,7 +3,7 @@ import { CAUTION } from '../../deletion/rules/cautions';
 import type { Criteria } from '../../fileIndex/rules/Criteria';
 import { isDownloadFolder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { extensionOf, isMedia } from '../../fileIndex/rules/kinds';
+import { extensionOf } from '../../fileIndex/rules/kinds';
 import { toItem, type JunkItem } from './JunkItem';
 
 const PARTIAL = new Set('crdownload part partial download opdownload tmp !ut !qb'.split(' '));
@@ -13,16 +13,35 @@ const SURELY_PARTIAL =
   /^\.pending-|\.(crdownload|opdownload|!ut|!qb)$|[^.]\.[a-z\d]*[a-z][a-z\d]*\.part$/i;
 
 /** What a file can become, judged by its name, place and size alone. */
-export type Prospect = 'excluded' | 'tempDownload' | 'installer' | 'image' | 'other';
+export type Prospect = 'excluded' | 'trashed' | 'tempDownload' | 'installer' | 'other';
+
+const TRASHED = /^\.trashed-\d+-(?=.)/i;
+const SMALLEST_FILE_COPY_BYTES = 100_000;
 
 export function prospectOf({ name, folder, sizeBytes, kind }: IndexedFile): Prospect {
   if (folder.isHidden || folder.area === 'android') return 'excluded';
   const isDownload = folder.area === 'download';
-  if (name[0] === '.') return isDownload && PENDING.test(name) ? 'tempDownload' : 'excluded';
-  if (folder.area === 'appMedia' && !isMedia(kind)) return 'excluded';
+  if (name[0] === '.') {
+    if (TRASHED.test(name)) return 'trashed';
+    return isDownload && PENDING.test(name) ? 'tempDownload' : 'excluded';
+  }
+  // An app's other files, such as its databases, mean nothing without it.
+  if (folder.area === 'appMedia' && (kind === 'other' || kind === 'installer')) return 'excluded';
   if (isDownload && (sizeBytes === 0 || PARTIAL.has(extensionOf(name)))) return 'tempDownload';
-  if (kind === 'image' && sizeBytes > 0) return 'image';
   return kind === 'installer' ? 'installer' : 'other';
+}
+
+export function mayBeCopy({ kind, sizeBytes }: IndexedFile): boolean {
+  return kind === 'image' ? sizeBytes > 0 : sizeBytes >= SMALLEST_FILE_COPY_BYTES;
+}
+
+export function asTrashed(file: IndexedFile): JunkItem {
+  return toItem(file, 'trashed', 'inSystemBin', CAUTION.restorable);
+}
+
+/** The name that a file had before it went to Android's bin. */
+export function untrashedName(name: string): string {
+  return name.replace(TRASHED, '');
 }
 
 function isOld(file: IndexedFile, criteria: Criteria): boolean {

@@ -1,0 +1,105 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { cautionIcons } from '../../components/cautionIcons';
+import { CheckMark, type Checked } from '../../components/CheckMark';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
+import { Thumbnail } from '../../components/Thumbnail';
+import { Touch } from '../../components/Touch';
+import { Line } from '../../components/Typography';
+import type { Folder } from '../../hooks/fileIndex/rules/Folder';
+import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import { makeupOf } from '../../hooks/junk/rules/bulkRules';
+import type { Bundle } from '../../hooks/junk/rules/Bundle';
+import { useFormat } from '../../hooks/language/useFormat';
+
+interface Props {
+  bundle: Bundle;
+  /** Null when nothing in it can be selected in bulk. */
+  checked: Checked | null;
+  onCheck(): void;
+  /** Without it, the whole row is the checkbox. */
+  onOpen?(): void;
+}
+
+export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const present = usePresenter();
+  const { ink } = useAppTheme().tints.caution;
+  const { subject, items, bytes } = bundle;
+  const { cautions } = useMemo(() => makeupOf([bundle]), [bundle]);
+  const [first] = items;
+  const count = items.length;
+  const total = format.tally({ count, bytes });
+  // An app's folders lie deep, and their last two names tell them apart.
+  const nameOf = (folder: Folder): string =>
+    folder.area === 'appMedia'
+      ? format.folder(folder).split('/').slice(-2).join('/')
+      : format.folder(folder);
+
+  function describe(): [title: string, detail: string] {
+    if (subject.type === 'source') return [format.source(subject.source), total];
+    const folder = nameOf(subject.folder);
+    if (subject.type === 'leftovers')
+      return [t(`leftover.${subject.reason}`), `${total} · ${folder}`];
+    const text = subject.folder === subject.keptIn ? 'results.pairWithin' : 'results.pair';
+    return [t(text, { count, folder, other: nameOf(subject.keptIn) }), format.size(bytes)];
+  }
+
+  const [title, detail] = describe();
+  const label = [title, detail, ...cautions.map(caution => t(`caution.${caution}.row`))].join(', ');
+  const box = {
+    role: 'checkbox',
+    label,
+    'aria-checked': checked ?? false,
+    onPress: onCheck,
+  } as const;
+  return (
+    <View style={styles.row}>
+      <Touch
+        {...(onOpen ? { role: 'button', label, onPress: onOpen } : box)}
+        style={[layout.row, layout.fill, styles.body]}
+      >
+        {first && <Thumbnail file={present(first)} />}
+        <View style={layout.fill}>
+          <Line
+            variant="titleSmall"
+            numberOfLines={onOpen && subject.type !== 'pair' ? 1 : 3}
+            ellipsizeMode="middle"
+          >
+            {title}
+          </Line>
+          <View style={styles.facts}>
+            {cautions.map(caution => (
+              <Icon key={caution} name={cautionIcons[caution]} size={16} color={ink} />
+            ))}
+            <Line isNote numberOfLines={2} style={layout.fill}>
+              {detail}
+            </Line>
+          </View>
+        </View>
+        {!onOpen && <CheckMark checked={checked ?? false} />}
+      </Touch>
+      {onOpen && checked !== null && (
+        <Touch {...box} style={styles.box}>
+          <CheckMark checked={checked} />
+        </Touch>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  body: { paddingHorizontal: space.md, paddingVertical: space.xs, minHeight: 64 },
+  facts: { flexDirection: 'row', gap: space.xs },
+  box: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,69 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { cautionIcons } from '../../../components/cautionIcons';
+import { Icon } from '../../../components/Icon';
+import { layout } from '../../../components/layout';
+import { radius, space, useAppTheme } from '../../../components/theme';
+import { Line } from '../../../components/Typography';
+import { tallyOf } from '../../../hooks/fileIndex/rules/Tally';
+import { isCautioned, type Makeup } from '../../../hooks/junk/rules/bulkRules';
+import { itemsWhere, type Section } from '../../../hooks/junk/rules/Findings';
+import { useReview } from '../../../hooks/junk/useReview';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { useSelection } from '../../../hooks/selection/useSelection';
+
+interface Props {
+  sections: readonly Section[];
+  makeup: Makeup;
+  /** Offers the rows that Select all leaves out. */
+  offersRest: boolean;
+}
+
+/** It counts what is not selected now, and stays in its place when that is nothing. */
+function RestButton({ sections }: Pick<Props, 'sections'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { has } = useSelection('clean');
+  const { selectCautioned } = useReview(sections);
+  const cautioned = useMemo(() => itemsWhere(sections, isCautioned), [sections]);
+  const { count, bytes } = tallyOf(cautioned, item => !has(item));
+  return (
+    <Button
+      kind="text"
+      label={t('select.cautioned', { count, size: format.size(bytes) })}
+      disabled={count === 0}
+      onPress={selectCautioned}
+    />
+  );
+}
+
+/** Says each caution of a page once, beside the icon that marks its rows. */
+export function Cautions({ sections, makeup, offersRest }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { ground, ink } = useAppTheme().tints.caution;
+  if (makeup.cautions.length === 0) return null;
+  return (
+    <View style={[styles.box, { backgroundColor: ground }]}>
+      {makeup.cautions.map(caution => (
+        <View key={caution} style={styles.caution}>
+          <Icon name={cautionIcons[caution]} size={16} color={ink} />
+          <Line style={[layout.fill, { color: ink }]}>{t(`caution.${caution}.row`)}</Line>
+        </View>
+      ))}
+      {offersRest && makeup.cautioned.count > 0 && <RestButton sections={sections} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    marginHorizontal: space.lg,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    gap: space.xs,
+    borderRadius: radius.md,
+  },
+  caution: { flexDirection: 'row', gap: space.sm },
+});

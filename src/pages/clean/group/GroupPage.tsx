@@ -1,0 +1,124 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { checkedOf } from '../../../components/CheckMark';
+import { Chip } from '../../../components/Chip';
+import { Hero } from '../../../components/Hero';
+import { layout } from '../../../components/layout';
+import { LongList } from '../../../components/LongList';
+import { Screen } from '../../../components/Screen';
+import { useHoldTaps } from '../../../components/TapGuard';
+import { space } from '../../../components/theme';
+import { Note } from '../../../components/Typography';
+import { isOriginal, makeupOf } from '../../../hooks/junk/rules/bulkRules';
+import { bundlesOf, type Bundle } from '../../../hooks/junk/rules/Bundle';
+import { totalOf } from '../../../hooks/junk/rules/Findings';
+import { isBySource, isDuplicate, type Category } from '../../../hooks/junk/rules/JunkItem';
+import { useReview, useSections } from '../../../hooks/junk/useReview';
+import { useScan } from '../../../hooks/junk/useScan';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { useSelection } from '../../../hooks/selection/useSelection';
+import { KEEP_RULES } from '../../../hooks/settings/settingRules';
+import { BundleRow } from '../BundleRow';
+import { CleanSelectionBar } from '../CleanSelectionBar';
+import { KeepOriginalsButton } from '../KeepOriginalsButton';
+import { SelectAllButton } from '../SelectAllButton';
+import { Cautions } from './Cautions';
+
+interface Props {
+  category: Category;
+  onBack(): void;
+  onOpenSections(sectionIds: string[]): void;
+}
+
+function KeepRuleChoice(): ReactElement {
+  const { t } = useTranslation();
+  const { chooseKeepRule } = useReview();
+  const holdTaps = useHoldTaps();
+  const rule = useScan().results?.copyFacts.rule;
+  return (
+    <View style={styles.rules}>
+      <Note variant="labelLarge">{t('keep.label')}</Note>
+      {KEEP_RULES.map(each => (
+        <Chip
+          key={each}
+          label={t(`keep.${each}`)}
+          isOn={each === rule}
+          onPress={() => {
+            holdTaps();
+            chooseKeepRule(each);
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+function SelectableBundle({ bundle, onOpen }: { bundle: Bundle; onOpen(): void }): ReactElement {
+  const ticks = useSelection('clean');
+  const takeable = useMemo(() => bundle.items.filter(item => !isOriginal(item)), [bundle]);
+  const isFull = ticks.totalOf(takeable).count === takeable.length;
+  const checked =
+    takeable.length === 0
+      ? null
+      : checkedOf(ticks.totalOf(bundle.items).count, bundle.items.length);
+  return (
+    <BundleRow
+      bundle={bundle}
+      checked={checked}
+      onCheck={() => ticks.set(isFull ? bundle.items : takeable, !isFull)}
+      onOpen={onOpen}
+    />
+  );
+}
+
+/** A group by its sources, its folders, or its pairs of folders. */
+export function GroupPage({ category, onBack, onOpenSections }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const sections = useSections(category);
+  const thresholds = useScan().results?.thresholds;
+  const makeup = useMemo(() => makeupOf(sections), [sections]);
+  const bundles = useMemo(() => bundlesOf(sections), [sections]);
+  const entries = useCallback(() => bundles, [bundles]);
+  const header = (
+    <View style={layout.tightStack}>
+      <View style={[layout.gutter, layout.tightStack]}>
+        {thresholds && <Note>{t(`category.${category}.rule`, { ...thresholds })}</Note>}
+        {isDuplicate(category) && <KeepRuleChoice />}
+        <KeepOriginalsButton originals={makeup.originals} />
+      </View>
+      <Cautions sections={sections} makeup={makeup} offersRest={!isBySource(category)} />
+      <View style={[layout.wrappingRow, styles.total]}>
+        <Note>{format.tally(totalOf(sections))}</Note>
+        {sections.length > 0 && (
+          <SelectAllButton
+            category={category}
+            sections={sections}
+            hasSafeRows={makeup.safe.count > 0}
+          />
+        )}
+      </View>
+    </View>
+  );
+  return (
+    <Screen title={t(`category.${category}.title`)} onBack={onBack}>
+      <LongList
+        entries={entries}
+        header={header}
+        render={bundle => (
+          <SelectableBundle bundle={bundle} onOpen={() => onOpenSections(bundle.sectionIds)} />
+        )}
+        footer={
+          bundles.length === 0 ? <Hero icon="check" title={t('results.noneLeft')} /> : undefined
+        }
+      />
+      <CleanSelectionBar />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  rules: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  total: { paddingLeft: space.lg, paddingRight: space.xs },
+});

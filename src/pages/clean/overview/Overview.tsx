@@ -1,0 +1,104 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IndexNotices } from '../../../components/IndexNotices';
+import { layout } from '../../../components/layout';
+import { Notice } from '../../../components/Notice';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { SourceCard } from '../../../components/SourceCard';
+import { Heading, Note } from '../../../components/Typography';
+import type { Source } from '../../../hooks/fileIndex/rules/Source';
+import { usePresenter } from '../../../hooks/fileIndex/usePresenter';
+import { useOverview } from '../../../hooks/files/useFiles';
+import { makeupOf } from '../../../hooks/junk/rules/bulkRules';
+import {
+  CATEGORIES,
+  MAIN_CATEGORIES,
+  needsComparison,
+  type Category,
+} from '../../../hooks/junk/rules/JunkItem';
+import type { ScanResults } from '../../../hooks/junk/runScan';
+import { useScan } from '../../../hooks/junk/useScan';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { CleanSelectionBar } from '../CleanSelectionBar';
+import { CoverageBanner } from '../CoverageBanner';
+import { GroupCard } from './GroupCard';
+import { Headline } from './Headline';
+
+export interface CleanLinks {
+  onOpenGroup(category: Category): void;
+  onOpenSource(source: Source): void;
+}
+
+/** Screenshots and chat videos are no junk, but they are where the room tends to go. */
+function WorthALook({ onOpenSource }: Pick<CleanLinks, 'onOpenSource'>): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const present = usePresenter();
+  const sources = useOverview()?.sources ?? [];
+  const shown = sources
+    .filter(
+      ({ source }) =>
+        source.type === 'screenshots' || (source.type === 'chat' && source.media === 'videos'),
+    )
+    .slice(0, 2);
+  if (shown.length === 0) return null;
+  return (
+    <>
+      <Heading>{t('results.inFiles')}</Heading>
+      <View style={layout.cards}>
+        {shown.map(total => (
+          <SourceCard
+            key={total.source.key}
+            title={format.source(total.source)}
+            total={format.tally(total)}
+            sample={total.sample.map(present)}
+            style={styles.source}
+            onPress={() => onOpenSource(total.source)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function Overview({
+  results,
+  onOpenGroup,
+  onOpenSource,
+}: CleanLinks & { results: ScanResults }): ReactElement {
+  const { t } = useTranslation();
+  const { isOutdated, isAccessLost } = useScan();
+  const { status } = results;
+  const { groups, all } = useMemo(() => {
+    const each = CATEGORIES.map(category => {
+      const sections =
+        results.status === 'comparing' && needsComparison(category)
+          ? []
+          : results.findings[category];
+      return { category, sections, makeup: makeupOf(sections) };
+    });
+    return { groups: each, all: each.flatMap(group => group.sections) };
+  }, [results]);
+  return (
+    <>
+      <ScrollBody>
+        {isAccessLost && <Notice tone="error" text={t('results.accessLost')} />}
+        <Headline results={results} sections={all} makeups={groups.map(group => group.makeup)} />
+        {isOutdated && <Notice tone="caution" text={t('results.outdated')} />}
+        <IndexNotices {...results} status={status === 'comparing' ? 'done' : status} />
+        <CoverageBanner scanned={results.access} />
+        {groups
+          .filter(({ sections }, at) => at < MAIN_CATEGORIES.length || sections.length > 0)
+          .map(group => (
+            <GroupCard key={group.category} {...group} results={results} onOpen={onOpenGroup} />
+          ))}
+        <WorthALook onOpenSource={onOpenSource} />
+        <Note variant="bodySmall">{t('results.notChecked')}</Note>
+      </ScrollBody>
+      <CleanSelectionBar />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ source: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { isDuplicate } from '../hooks/junk/rules/JunkItem';
+import { CopiesPage } from '../pages/clean/group/CopiesPage';
+import { GroupPage } from '../pages/clean/group/GroupPage';
+import { SectionPage } from '../pages/clean/group/SectionPage';
+import { useShowViewer } from './fileRoutes';
+import type { RouteProps } from './params';
+
+/** Downloads and installers are one list. Any other group leads to its lists through a page of its own. */
+export function CleanGroupRoute({ navigation, route }: RouteProps<'CleanGroup'>): ReactElement {
+  const { category, sectionIds } = route.params;
+  const props = {
+    category,
+    sectionIds,
+    onBack: navigation.goBack,
+    onShowViewer: useShowViewer(navigation, 'clean'),
+  };
+  if (sectionIds || category === 'tempDownload' || category === 'oldInstaller') {
+    return isDuplicate(category) ? <CopiesPage {...props} /> : <SectionPage {...props} />;
+  }
+  return (
+    <GroupPage
+      {...props}
+      onOpenSections={ids => navigation.push('CleanGroup', { category, sectionIds: ids })}
+    />
+  );
+}
