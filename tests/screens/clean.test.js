@@ -325,3 +325,19 @@ test('the selected total is a live region that Android keeps', async () => {
   while (!region.props.accessibilityLiveRegion) region = region.parent;
   expect(region.props).toMatchObject({ accessibilityLiveRegion: 'polite', collapsable: false });
 });
+
+test('the total of a long list follows each tick', async () => {
+  await scanned(
+    phoneWith(
+      many(
+        300,
+        index => `Download/${index}.part`,
+        index => ({ sizeBytes: 1000 + Number(index === 0) * 5000 }),
+      ),
+    ),
+  );
+  await tap(/^Temporary downloads/);
+  await tap('Select all');
+  await tap(/^0\.part/, 'checkbox');
+  expectTexts('299 selected', '299 kB');
+});

@@ -1,5 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { filesGone, indexDropped } from '../fileIndex/indexSlice';
+import { filesGone, indexDropped, readerChanged } from '../fileIndex/indexSlice';
 import { isSelected, NO_SELECTION, withTicks, type Selection } from '../selection/rules/Selection';
 import { selectionReducer } from '../selection/selectionReducer';
 import type { KeepRule } from '../settings/settingRules';
@@ -24,7 +24,7 @@ export type ScanState =
 
 export interface JunkState {
   scan: ScanState;
-  /** Of the last scan. They stay through the next one, which takes over their ticks. */
+  /** Of the last scan. Its ticked rows stay through the next one, which takes their ticks over. */
   results: ScanResults | null;
   selection: Selection;
 }
@@ -127,12 +127,28 @@ function ticksThatStand(selection: Selection, before: Findings, after: Findings)
   return withTicks(NO_SELECTION, standing, true);
 }
 
+/** All that a new scan needs of the last. Two scans' rows of a million files would not fit in memory. */
+function onlyTicked({ results, selection }: JunkState): ScanResults | null {
+  if (!results) return null;
+  const findings = byCategory(category =>
+    results.findings[category].flatMap(({ id, items, kept }) =>
+      sectionOf(
+        id,
+        items.filter(item => isSelected(selection, item)),
+        kept,
+      ),
+    ),
+  );
+  return { ...results, findings };
+}
+
 const initialState: JunkState = { scan: { phase: 'idle' }, results: null, selection: NO_SELECTION };
 
 /** A plain reducer: `createSlice` would draft and freeze up to a million rows. */
 export function junkReducer(state = initialState, action: UnknownAction): JunkState {
   const scan = scanReducer(state.scan, action);
-  const results = resultsReducer(state.results, action);
+  const isScanUnderWay = readerChanged.match(action) && action.payload === 'scan';
+  const results = isScanUnderWay ? onlyTicked(state) : resultsReducer(state.results, action);
   let selection = selectionReducer('clean', state.selection, action);
   if (results && state.results && results !== state.results) {
     selection = ticksThatStand(selection, state.results.findings, results.findings);

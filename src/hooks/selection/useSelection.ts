@@ -1,8 +1,9 @@
-import { useCallback, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo, useRef } from 'react';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { emptyTally, tallyOf, type Tally } from '../fileIndex/rules/Tally';
+import type { Tally } from '../fileIndex/rules/Tally';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { isSelected, NO_SELECTION, type Selection } from './rules/Selection';
+import { isSelected, selectedTotal, type Selection } from './rules/Selection';
 import { selectionCleared, ticksSet, type Tab } from './selectionReducer';
 
 export interface Ticks {
@@ -17,7 +18,13 @@ export interface Ticks {
 /** The result is new whenever the ticks are. `set` and `clear` stay the same. */
 export function useSelection(tab: Tab): Ticks {
   const dispatch = useAppDispatch();
-  const selection = useAppSelector(state => state[tab].selection);
+  // A page that is covered catches up when it shows again. Until then each tick would draw it for nothing.
+  const isInView = useIsFocused();
+  const last = useRef<Selection | null>(null);
+  const selection = useAppSelector(
+    state => (isInView ? null : last.current) ?? state[tab].selection,
+  );
+  last.current = selection;
   const set = useCallback<Ticks['set']>(
     (files, isTicked) => dispatch(ticksSet({ tab, files, isTicked })),
     [dispatch, tab],
@@ -27,8 +34,7 @@ export function useSelection(tab: Tab): Ticks {
   }, [dispatch, tab]);
   return useMemo(() => {
     const has = (file: IndexedFile): boolean => isSelected(selection, file);
-    const totalOf: Ticks['totalOf'] = files =>
-      selection === NO_SELECTION ? emptyTally() : tallyOf(files, has);
+    const totalOf: Ticks['totalOf'] = files => selectedTotal(selection, files);
     return { selection, has, totalOf, set, clear };
   }, [selection, set, clear]);
 }

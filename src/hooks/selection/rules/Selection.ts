@@ -1,4 +1,5 @@
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { emptyTally, tallyOf, type Tally } from '../../fileIndex/rules/Tally';
 
 /** One byte per file id: a tick copies it in microseconds, however many files there are. Never changed in place. */
 export type Selection = Uint8Array;
@@ -24,4 +25,36 @@ export function withoutIds(selection: Selection, ids: ReadonlySet<number>): Sele
   const flags = selection.slice();
   ids.forEach(id => (flags[id] = 0));
   return flags;
+}
+
+const SHORT_LIST = 256;
+
+/** Each tick totals long lists anew, and reading these is far quicker than visiting their files. */
+const columnsByList = new WeakMap<
+  readonly IndexedFile[],
+  { ids: Int32Array; sizes: Float64Array }
+>();
+
+/** Of those among `files` that are selected. */
+export function selectedTotal(selection: Selection, files: readonly IndexedFile[]): Tally {
+  const total = emptyTally();
+  if (selection === NO_SELECTION) return total;
+  if (files.length <= SHORT_LIST) return tallyOf(files, file => isSelected(selection, file));
+  const { ids, sizes } = columnsByList.get(files) ?? columnsOf(files);
+  for (let at = 0; at < ids.length; at++) {
+    if (selection[ids[at] ?? -1] !== 1) continue;
+    total.count++;
+    total.bytes += sizes[at] ?? 0;
+  }
+  return total;
+}
+
+function columnsOf(files: readonly IndexedFile[]): { ids: Int32Array; sizes: Float64Array } {
+  const columns = { ids: new Int32Array(files.length), sizes: new Float64Array(files.length) };
+  files.forEach((file, at) => {
+    columns.ids[at] = file.id;
+    columns.sizes[at] = file.sizeBytes;
+  });
+  columnsByList.set(files, columns);
+  return columns;
 }

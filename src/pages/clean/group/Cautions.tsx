@@ -7,7 +7,6 @@ import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { radius, space, useAppTheme } from '../../../components/theme';
 import { Line } from '../../../components/Typography';
-import { tallyOf } from '../../../hooks/fileIndex/rules/Tally';
 import { isCautioned, type Makeup } from '../../../hooks/junk/rules/bulkRules';
 import { itemsWhere, type Section } from '../../../hooks/junk/rules/Findings';
 import { useReview } from '../../../hooks/junk/useReview';
@@ -22,13 +21,17 @@ interface Props {
 }
 
 /** It counts what is not selected now, and stays in its place when that is nothing. */
-function RestButton({ sections }: Pick<Props, 'sections'>): ReactElement {
+function RestButton({ sections, makeup }: Omit<Props, 'offersRest'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { has } = useSelection('clean');
+  const { totalOf } = useSelection('clean');
   const { selectCautioned } = useReview(sections);
   const cautioned = useMemo(() => itemsWhere(sections, isCautioned), [sections]);
-  const { count, bytes } = tallyOf(cautioned, item => !has(item));
+  const selected = totalOf(cautioned);
+  const [count, bytes] = [
+    makeup.cautioned.count - selected.count,
+    makeup.cautioned.bytes - selected.bytes,
+  ];
   return (
     <Button
       kind="text"
@@ -52,7 +55,9 @@ export function Cautions({ sections, makeup, offersRest }: Props): ReactElement 
           <Line style={[layout.fill, { color: ink }]}>{t(`caution.${caution}.row`)}</Line>
         </View>
       ))}
-      {offersRest && makeup.cautioned.count > 0 && <RestButton sections={sections} />}
+      {offersRest && makeup.cautioned.count > 0 && (
+        <RestButton sections={sections} makeup={makeup} />
+      )}
     </View>
   );
 }
