@@ -2,7 +2,7 @@ import type { Access, StorageModule } from 'storage-module';
 import { indexDropped } from '../src/hooks/fileIndex/indexSlice';
 import { refreshIndex } from '../src/hooks/fileIndex/refreshIndex';
 import type { FileIndex } from '../src/hooks/fileIndex/rules/FileIndex';
-import type { ScanResults } from '../src/hooks/junk/runScan';
+import type { ScanResults } from '../src/hooks/junk/rules/ScanResults';
 import { scanForJunk } from '../src/hooks/junk/scanForJunk';
 import { createStore, type AppStore } from '../src/hooks/store/createStore';
 import type { KeyValueStore, Services } from '../src/hooks/store/Services';

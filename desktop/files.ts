@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { ORDERS } from '../src/hooks/fileIndex/rules/FileSet';
 import { pathOf, type IndexedFile } from '../src/hooks/fileIndex/rules/IndexedFile';
-import { show } from '../src/hooks/fileIndex/rules/ListView';
+import { show, viewBy } from '../src/hooks/fileIndex/rules/ListView';
 import { atOnce } from '../src/hooks/fileIndex/rules/Work';
 import { overviewOf } from '../src/hooks/files/rules/Overview';
 import { cutOffsAt, FILE_CATEGORIES, filesIn } from '../src/hooks/files/rules/Scope';
@@ -37,10 +37,9 @@ runCommand(async () => {
   const cutOffs = cutOffsAt(listedAtMs, selectSettings(app.store.getState()).largeFileMB);
   const { categories } = atOnce(overviewOf(present.files, cutOffs));
   const view = {
-    order,
+    ...viewBy(order),
     isDescending: values.desc,
     search: values.search ?? '',
-    olderThanMonths: null,
   };
   const wantsItems = category !== 'all' || values.search !== undefined;
   const shown = wantsItems

@@ -72,8 +72,10 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
 
     override fun cacheFolder(): Path? = System.getProperty("state")?.let { Paths.get(it) }
 
-    /** A computer has no media index. */
-    override fun reportDeleted(files: List<Path>) = Unit
+    /** A computer has no media index. The file that `media.log` names stands in for one, with a line per path. */
+    override fun reportChanged(paths: List<Path>) {
+        System.getProperty("media.log")?.let { File(it).appendText(paths.joinToString("\n", postfix = "\n")) }
+    }
 
     /** Nor has it installed apps. */
     override fun readInstaller(file: Path): InstallerVersions? = null

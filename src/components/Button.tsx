@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { useAreTapsHeld } from './TapGuard';
 import { radius, space, TOUCH_TARGET, useAppTheme, type AppTheme, type Tint } from './theme';
 
-type Kind = 'filled' | 'tonal' | 'text' | 'danger';
+type Kind = 'filled' | 'tonal' | 'text' | 'danger' | 'dangerText';
 
 interface Props {
   label: string;
@@ -19,8 +19,9 @@ interface Props {
 }
 
 function tintOf(kind: Kind, disabled: boolean, { colors }: AppTheme): Tint {
-  if (kind === 'text') {
-    return { ground: 'transparent', ink: disabled ? colors.onSurfaceDisabled : colors.primary };
+  if (kind === 'text' || kind === 'dangerText') {
+    const ink = kind === 'text' ? colors.primary : colors.error;
+    return { ground: 'transparent', ink: disabled ? colors.onSurfaceDisabled : ink };
   }
   if (disabled) return { ground: colors.surfaceDisabled, ink: colors.onSurfaceDisabled };
   return {
@@ -43,7 +44,7 @@ function PlainButton(props: Props): ReactElement {
       borderless
       style={[styles.button, { backgroundColor: ground }, style]}
     >
-      <View style={[styles.content, kind === 'text' && styles.textContent]}>
+      <View style={[styles.content, ground === 'transparent' && styles.textContent]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
         <Text variant="labelLarge" style={[styles.label, { color: ink }]}>
           {label}
@@ -59,7 +60,11 @@ function DangerButton(props: Props): ReactElement {
 }
 
 export function Button(props: Props): ReactElement {
-  return props.kind === 'danger' ? <DangerButton {...props} /> : <PlainButton {...props} />;
+  return props.kind?.startsWith('danger') ? (
+    <DangerButton {...props} />
+  ) : (
+    <PlainButton {...props} />
+  );
 }
 
 const styles = StyleSheet.create({

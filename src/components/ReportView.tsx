@@ -2,17 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { lookOf } from './categoryLooks';
-import { IconBadge } from './IconBadge';
 import { InfoRow } from './InfoRow';
 import { layout } from './layout';
-import { Live } from './Live';
 import { MessageSheet } from './MessageSheet';
-import { Heading, Note } from './Typography';
+import { ResultHeading } from './ResultHeading';
+import { Note } from './Typography';
 
 interface Props {
   headline: string;
   counts: string;
   isClean: boolean;
+  remark?: string | null;
   categories: { category: string; title: string; total: string }[];
   hasShareFailed: boolean;
   dismissShareFailure(): void;
@@ -25,17 +25,8 @@ export function ReportView(props: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={layout.stack}>
-      <View style={layout.row}>
-        <IconBadge
-          icon={props.isClean ? 'check' : 'alert-outline'}
-          tone={props.isClean ? 'primary' : 'caution'}
-          size={48}
-        />
-        <Live style={layout.fill}>
-          <Heading variant="headlineSmall">{props.headline}</Heading>
-          <Note>{props.counts}</Note>
-        </Live>
-      </View>
+      <ResultHeading {...props} />
+      {props.remark && <Note>{props.remark}</Note>}
       {props.children}
       {props.categories.map(({ category, title, total }) => (
         <InfoRow key={category} {...lookOf(category)} title={title} body={total} />

@@ -2,20 +2,20 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Presented } from '../hooks/fileIndex/usePresenter';
 import { categoryLooks } from './categoryLooks';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { radius, space, TOUCH_TARGET, useAppTheme } from './theme';
 
 interface Props {
-  file: Pick<Presented, 'kind' | 'thumbnailUri'>;
+  file: Pick<Presented, 'kind' | 'thumbnailUri'> & { icon?: IconName };
   style?: StyleProp<ViewStyle>;
 }
 
 /** A file's picture. Its kind's icon shows through until that loads, and stays if it cannot. */
 export function Thumbnail({
-  file: { kind, thumbnailUri },
+  file: { kind, thumbnailUri, icon = categoryLooks[kind].icon },
   style = styles.small,
 }: Props): ReactElement {
-  const { icon, tone } = categoryLooks[kind];
+  const { tone } = categoryLooks[kind];
   const { ground, ink } = useAppTheme().tints[tone];
   // The words of a list are drawn first, and its pictures directly after.
   const isDue = useDeferredValue(thumbnailUri, null) === thumbnailUri;

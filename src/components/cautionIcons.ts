@@ -11,5 +11,6 @@ export const cautionIcons: Record<Caution, IconName> = {
   original: 'camera-outline',
   location: 'map-marker-question-outline',
   restorable: 'delete-restore',
+  kept: 'pin',
   inSet: 'link-variant',
 };

@@ -20,6 +20,7 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...pro
 function DashboardTab({ navigation }: TabProps): ReactElement {
   return (
     <DashboardPage
+      onOpenBin={() => navigation.navigate('Bin')}
       onOpenClean={() => navigation.navigate('Clean')}
       onOpenFiles={() => navigation.navigate('Files')}
       onOpenHistory={() => navigation.navigate('History')}
@@ -32,6 +33,7 @@ function DashboardTab({ navigation }: TabProps): ReactElement {
 function CleanTab({ navigation }: TabProps): ReactElement {
   return (
     <CleanPage
+      onOpenBin={() => navigation.navigate('Bin')}
       onOpenGroup={category => navigation.navigate('CleanGroup', { category })}
       onOpenSource={source => navigation.navigate('FileList', { scope: { source } })}
     />
@@ -41,6 +43,7 @@ function CleanTab({ navigation }: TabProps): ReactElement {
 function FilesTab({ navigation }: TabProps): ReactElement {
   return (
     <FilesPage
+      onOpenBin={() => navigation.navigate('Bin')}
       onOpenList={scope => navigation.navigate('FileList', { scope })}
       onOpenFolder={folderId => navigation.navigate('Folder', { folderId })}
     />

@@ -10,7 +10,7 @@ import { PermissionsPage } from '../pages/permissions/PermissionsPage';
 import { ReportPage } from '../pages/report/ReportPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
 import { CleanGroupRoute } from './cleanRoutes';
-import { FileListRoute, FolderRoute, ViewerRoute } from './fileRoutes';
+import { BinRoute, FileListRoute, FolderRoute, KeptRoute, ViewerRoute } from './fileRoutes';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './params';
 
@@ -46,11 +46,18 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="FileList" component={FileListRoute} />
             <Stack.Screen name="Folder" component={FolderRoute} />
             <Stack.Screen name="Viewer" component={ViewerRoute} />
+            <Stack.Screen name="Bin" component={BinRoute} />
+            <Stack.Screen name="Kept" component={KeptRoute} />
             <Stack.Screen name="Permissions">
               {({ navigation }) => <PermissionsPage onBack={navigation.goBack} />}
             </Stack.Screen>
             <Stack.Screen name="Settings">
-              {({ navigation }) => <SettingsPage onBack={navigation.goBack} />}
+              {({ navigation }) => (
+                <SettingsPage
+                  onBack={navigation.goBack}
+                  onOpenKept={() => navigation.navigate('Kept')}
+                />
+              )}
             </Stack.Screen>
             <Stack.Screen name="History">
               {({ navigation }) => (

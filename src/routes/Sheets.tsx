@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MessageSheet } from '../components/MessageSheet';
 import { usePermissions } from '../hooks/permissions/usePermissions';
 import { DeletionSheet } from '../pages/deletion/DeletionSheet';
+import { KeepSheet } from '../pages/keeping/KeepSheet';
 
 /** Above every screen. Navigation starts afresh when Android recreates the Activity, and a deletion goes on. */
 export function Sheets(): ReactElement {
@@ -11,6 +12,7 @@ export function Sheets(): ReactElement {
   return (
     <>
       <DeletionSheet />
+      <KeepSheet />
       {hasOpeningFailed && (
         <MessageSheet text={t('permissions.openingFailed')} onClose={dismissFailure} />
       )}

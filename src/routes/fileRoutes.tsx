@@ -1,14 +1,16 @@
 import { useCallback, type ReactElement } from 'react';
 import type { Tab } from '../hooks/selection/selectionReducer';
+import { BinPage } from '../pages/bin/BinPage';
 import { FileListPage } from '../pages/files/FileListPage';
 import { FolderPage } from '../pages/files/FolderPage';
+import { KeptPage } from '../pages/kept/KeptPage';
 import { ViewerPage } from '../pages/viewer/ViewerPage';
 import type { RouteProps } from './params';
 
 /** It stays the same, as every row of a list depends on it. */
 export function useShowViewer(
   navigation: Pick<RouteProps<'Tabs'>['navigation'], 'navigate'>,
-  tab: Tab,
+  tab: Tab | null,
 ): () => void {
   return useCallback(() => navigation.navigate('Viewer', { tab }), [navigation, tab]);
 }
@@ -35,5 +37,19 @@ export function FolderRoute({ navigation, route }: RouteProps<'Folder'>): ReactE
 }
 
 export function ViewerRoute({ navigation, route }: RouteProps<'Viewer'>): ReactElement {
-  return <ViewerPage tab={route.params.tab} onBack={navigation.goBack} />;
+  return (
+    <ViewerPage
+      tab={route.params.tab}
+      onBack={navigation.goBack}
+      onOpenKept={() => navigation.replace('Kept')}
+    />
+  );
+}
+
+export function BinRoute({ navigation }: RouteProps<'Bin'>): ReactElement {
+  return <BinPage onBack={navigation.goBack} onShowViewer={useShowViewer(navigation, 'bin')} />;
+}
+
+export function KeptRoute({ navigation }: RouteProps<'Kept'>): ReactElement {
+  return <KeptPage onBack={navigation.goBack} onShowViewer={useShowViewer(navigation, null)} />;
 }

@@ -15,10 +15,12 @@ export type StackParams = {
   Permissions: undefined;
   Settings: undefined;
   History: undefined;
+  Bin: undefined;
+  Kept: undefined;
   CleanGroup: { category: Category; sectionIds?: string[] };
   FileList: { scope: Scope };
   Folder: { folderId: number | null };
-  Viewer: { tab: Tab };
+  Viewer: { tab: Tab | null };
   Report: { recordId: string };
 };
 

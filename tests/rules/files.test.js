@@ -99,8 +99,8 @@ test.each([true, false])(
       null,
     ];
     const files = dates.map(date => fileAt('a', 5, date?.getTime() ?? null));
-    const runs = shownOf(files, { order: 'date', isDescending }).months.map(
-      ({ monthMs, files: run }) => [monthMs && new Date(monthMs).getMonth(), run.length * 5],
+    const runs = shownOf(files, { order: 'date', isDescending }).periods.map(
+      ({ startMs, files: run }) => [startMs && new Date(startMs).getMonth(), run.length * 5],
     );
     expect(isDescending ? runs.reverse() : runs).toEqual([
       [null, 10],

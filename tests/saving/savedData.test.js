@@ -30,7 +30,7 @@ async function start(saved, faults = {}) {
 }
 
 async function cleanUp(owner) {
-  (await owner.scan()).selectAll();
+  (await owner.scan()).tick(...Object.keys(owner.rows));
   return (await owner.delete()).record;
 }
 
@@ -48,7 +48,7 @@ test('data saved in format 1 opens whole, is saved as format 2, and opens the sa
     for (const key of ['settings', 'launch']) {
       expect({ version: 1, ...state[key], _persist: undefined }).toEqual(JSON.parse(sample[key]));
     }
-    expect([...saved.keys()]).toEqual(['history', 'settings', 'launch']);
+    expect([...saved.keys()]).toEqual(['history', 'settings', 'launch', 'kept']);
   }
 });
 

@@ -1,16 +1,22 @@
+import sortBy from 'lodash/sortBy';
 import { headlessServices } from '../../desktop/HeadlessApp';
+import { deleteFromBin, restore } from '../../src/hooks/bin/binActions';
+import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
 import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
 import { sheetClosed } from '../../src/hooks/deletion/deletionSlice';
 import { listCautions } from '../../src/hooks/deletion/rules/cautions';
 import { refreshIndex } from '../../src/hooks/fileIndex/refreshIndex';
 import { pathOf } from '../../src/hooks/fileIndex/rules/IndexedFile';
+import { atOnce } from '../../src/hooks/fileIndex/rules/Work';
 import { deleteFiles } from '../../src/hooks/files/deleteFiles';
 import { keptCopyChosen } from '../../src/hooks/junk/junkSlice';
 import * as review from '../../src/hooks/junk/reviewActions';
 import { allSections, rowsOf } from '../../src/hooks/junk/rules/Findings';
 import { scanForJunk } from '../../src/hooks/junk/scanForJunk';
+import { keep, proposeKeeping } from '../../src/hooks/kept/keepActions';
 import { isSelected } from '../../src/hooks/selection/rules/Selection';
-import { ticksSet } from '../../src/hooks/selection/selectionReducer';
+import { selectionCleared, ticksSet } from '../../src/hooks/selection/selectionReducer';
+import { tickMany } from '../../src/hooks/selection/tickMany';
 import { createStore } from '../../src/hooks/store/createStore';
 
 export const testPathOf = item => (item.folder.volume.isPrimary ? '' : 'SD/') + pathOf(item);
@@ -48,7 +54,7 @@ export class Owner {
   }
 
   /** As Files would, after the confirm. */
-  deleteInFiles(paths, folderIds) {
+  deleteInFiles(paths, folderIds, action) {
     const { files } = this;
     this.store.dispatch(
       deleteFiles(
@@ -56,7 +62,50 @@ export class Owner {
         folderIds,
       ),
     );
+    return this.confirm(action);
+  }
+
+  binInFiles(...paths) {
+    return this.deleteInFiles(paths, [], 'bin');
+  }
+
+  /** The bin's files, oldest move first. */
+  get binned() {
+    const entries = atOnce(binEntriesOf(this.index));
+    return sortBy(entries, 'modifiedMs', 'name').map(entry => entry.file);
+  }
+
+  async restore(files = this.binned) {
+    await this.store.dispatch(restore(files));
+    return this.closeSummary();
+  }
+
+  deleteFromBin(files = this.binned) {
+    this.store.dispatch(deleteFromBin(files));
     return this.confirm();
+  }
+
+  /** Puts files on the Keep list, or with `inFolders` the folders that they lie in. */
+  async keep(paths, inFolders = false) {
+    const { files } = this;
+    this.store.dispatch(
+      proposeKeeping(
+        'files',
+        paths.map(path => files[path]),
+      ),
+    );
+    await this.store.dispatch(keep(this.state.keepSheet.choices.at(inFolders ? -1 : 0)));
+  }
+
+  /** Select all, on a list of every file. Returns what is selected then. */
+  selectAllInFiles() {
+    const { files } = this.index.present;
+    this.store.dispatch(selectionCleared('files'));
+    this.store.dispatch(tickMany('files', files));
+    return files
+      .filter(file => isSelected(this.state.files.selection, file))
+      .map(testPathOf)
+      .sort();
   }
 
   get items() {
@@ -115,18 +164,22 @@ export class Owner {
     return this.state.deletion.plan;
   }
 
-  delete() {
+  delete(action) {
     this.openSheet();
-    return this.confirm();
+    return this.confirm(action);
   }
 
   /** Confirms, and closes the summary. `failed` has each failure's outcome by its path. */
-  async confirm() {
-    await this.store.dispatch(carryOutDeletion());
+  async confirm(action) {
+    await this.store.dispatch(carryOutDeletion(action));
+    return this.closeSummary();
+  }
+
+  closeSummary() {
     const { summary } = this.state.deletion;
     this.store.dispatch(sheetClosed());
     const failed = summary.failures.map(({ item, outcome }) => [testPathOf(item), outcome]);
-    return { ...summary, freed: summary.record.bytesFreed, failed: Object.fromEntries(failed) };
+    return { ...summary, freed: summary.record?.bytesFreed, failed: Object.fromEntries(failed) };
   }
 }
 

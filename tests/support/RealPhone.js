@@ -66,6 +66,19 @@ export class RealPhone {
       .sort();
   }
 
+  /** Each file's bytes and date, by its path. */
+  contents() {
+    return Object.fromEntries(
+      this.paths().map(path => [
+        path,
+        {
+          bytes: fs.readFileSync(this.locate(path), 'latin1'),
+          modifiedMs: fs.statSync(this.locate(path)).mtimeMs,
+        },
+      ]),
+    );
+  }
+
   /** Overwrites the first bytes in place, as an editor would. */
   edit(path) {
     fs.writeFileSync(this.locate(path), 'edited', { flag: 'r+' });

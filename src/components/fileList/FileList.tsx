@@ -3,7 +3,7 @@ import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import type { Month } from '../../hooks/fileIndex/rules/ListView';
+import type { Period, Span } from '../../hooks/fileIndex/rules/ListView';
 import type { FileListState } from '../../hooks/fileIndex/useFileList';
 import type { Format } from '../../hooks/language/useFormat';
 import type { Ticks } from '../../hooks/selection/useSelection';
@@ -27,7 +27,7 @@ interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting
   ticks: Ticks;
   format: Format;
   isGrid: boolean;
-  /** Ticks as many of these as a bulk selection may. By default that is all. Must be memoised. */
+  /** Ticks as many of these as a bulk selection may, where that is fewer than `ticks.setMany` takes. Must be memoised. */
   selectMany?(files: readonly File[]): void;
   /** Above the rows. It scrolls with them. */
   header?: ReactElement;
@@ -36,23 +36,29 @@ interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting
 
 const TILE_WIDTH = 110;
 
-interface MonthProps<File> extends Pick<Required<Props<File>>, 'ticks' | 'format' | 'selectMany'> {
-  month: Month<File>;
+interface PeriodProps<File> extends Pick<Required<Props<File>>, 'ticks' | 'format' | 'selectMany'> {
+  period: Period<File>;
+  span: Span;
 }
 
-function MonthHeader<File extends IndexedFile>({
-  month,
+function PeriodHeader<File extends IndexedFile>({
+  period,
+  span,
   ticks,
   format,
   selectMany,
-}: MonthProps<File>): ReactElement {
+}: PeriodProps<File>): ReactElement {
   const { t } = useTranslation();
-  const { files } = month;
+  const { files } = period;
   const bytes = useMemo(() => sumBy(files, 'sizeBytes'), [files]);
   const ticked = ticks.totalOf(files).count;
   return (
     <SectionHeader
-      title={month.monthMs === null ? t('row.unknownDate') : format.month(month.monthMs)}
+      title={
+        period.startMs === null
+          ? t('row.unknownDate')
+          : format[span === 'day' ? 'date' : 'month'](period.startMs)
+      }
       detail={format.tally({ count: files.length, bytes })}
       checked={checkedOf(ticked, files.length)}
       // A bulk selection may leave files out, so a header that is partly ticked must be able to clear too.
@@ -68,9 +74,8 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
   const { t } = useTranslation();
   const { list, ticks, format, present, isSelecting, onOpen, isGrid } = props;
   const { shown, view } = list;
-  const { set } = ticks;
-  const selectEach = useCallback((files: readonly File[]) => set(files, true), [set]);
-  const selectMany = props.selectMany ?? selectEach;
+  const { span } = view;
+  const selectMany = props.selectMany ?? ticks.setMany;
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const columns = isGrid ? Math.max(3, Math.floor(width / TILE_WIDTH)) : null;
   const entries = useCallback(() => (shown ? fileEntries(shown, columns) : []), [shown, columns]);
@@ -86,8 +91,8 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
         onTick: ticks.set,
       });
       if (entry.type === 'row') return <FileRow {...cellOf(entry.file)} />;
-      if (entry.type === 'month')
-        return <MonthHeader {...{ ticks, format, selectMany }} month={entry.month} />;
+      if (entry.type === 'period')
+        return <PeriodHeader {...{ ticks, format, selectMany, span }} period={entry.period} />;
       return (
         <View style={styles.tiles}>
           {Array.from({ length: columns ?? 0 }, (_, column) => {
@@ -101,7 +106,7 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
         </View>
       );
     },
-    [columns, format, isSelecting, onOpen, present, selectMany, ticks],
+    [columns, format, isSelecting, onOpen, present, selectMany, span, ticks],
   );
   if (!shown) return <Loading label={t('list.sorting')} />;
 

@@ -18,6 +18,8 @@ export interface Mark {
 }
 
 export interface RowText extends Presented {
+  /** In place of its kind's. */
+  icon?: IconName;
   reason?: string;
   marks?: Mark[];
 }

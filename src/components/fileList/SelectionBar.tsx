@@ -16,8 +16,11 @@ interface Props {
   /** While files are being read, nothing can be deleted. */
   lockHolder: Holder | null;
   isDisabled?: boolean;
-  deleteLabel?: string;
-  onDelete(): void;
+  /** Above the bar. */
+  note?: string | null;
+  /** The main action, which is "Delete selected" unless told. */
+  actionLabel?: string;
+  onAction(): void;
   onClear(): void;
   /** Further actions. */
   children?: ReactNode;
@@ -28,19 +31,22 @@ export function SelectionBar(props: Props): ReactElement {
   const { colors } = useAppTheme();
   const { count, lockHolder } = props;
   const waitsFor = lockHolder === 'deletion' ? null : lockHolder;
+  const note = waitsFor && count > 0 ? t(`lock.${waitsFor}`) : props.note;
   return (
     <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
-      {waitsFor && count > 0 && (
-        <Note variant="bodySmall" style={styles.waiting}>
-          {t(`lock.${waitsFor}`)}
-        </Note>
+      {note && (
+        <Live>
+          <Note variant="bodySmall" style={styles.note}>
+            {note}
+          </Note>
+        </Live>
       )}
       <View style={styles.parts}>
         <View style={styles.total}>
           <IconButton
             icon="close"
             label={t('select.none')}
-            disabled={count === 0}
+            disabled={count === 0 && !props.note}
             onPress={props.onClear}
           />
           <Live style={layout.shrink}>
@@ -51,9 +57,9 @@ export function SelectionBar(props: Props): ReactElement {
         <View style={styles.actions}>
           {props.children}
           <Button
-            label={props.deleteLabel ?? t('select.delete')}
+            label={props.actionLabel ?? t('select.delete')}
             disabled={count === 0 || waitsFor !== null || props.isDisabled}
-            onPress={props.onDelete}
+            onPress={props.onAction}
             style={layout.shrink}
           />
         </View>
@@ -69,8 +75,15 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderTopWidth: 1,
   },
-  waiting: { paddingLeft: space.md, paddingBottom: space.xs },
+  note: { paddingLeft: space.md, paddingBottom: space.xs },
   parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   total: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', maxWidth: '100%' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    marginLeft: 'auto',
+    maxWidth: '100%',
+  },
 });

@@ -1,9 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { VolumeUsage } from 'storage-module';
+import pick from 'lodash/pick';
+import type { DeletionAction, VolumeUsage } from 'storage-module';
 import { refreshDevice } from '../device/deviceSlice';
-import { filesGone, indexDropped } from '../fileIndex/indexSlice';
-import { refreshIndex } from '../fileIndex/refreshIndex';
-import { emptyRecord } from '../history/CleanupRecord';
+import { filesGone, filesRestored, indexDropped } from '../fileIndex/indexSlice';
+import { listArrivals, refreshIndex } from '../fileIndex/refreshIndex';
+import { emptyRecord, type CleanupRecord } from '../history/CleanupRecord';
 import { cleanupRecorded } from '../history/historySlice';
 import { accessCovers } from '../permissions/accessRules';
 import { readAccess } from '../permissions/permissionsSlice';
@@ -29,7 +30,7 @@ function measureVolumes(): AppThunk<Promise<VolumeUsage[]>> {
 
 /** For each volume that lost a file. */
 function freeSpaceOf(
-  { deleted }: DeletionRun,
+  { handled }: DeletionRun,
   before: VolumeUsage[],
   after: VolumeUsage[],
 ): FreeSpace[] {
@@ -37,7 +38,7 @@ function freeSpaceOf(
     const beforeBytes = before.find(({ root }) => root === volume.root)?.freeBytes ?? null;
     const afterBytes = volume.freeBytes;
     if (beforeBytes === null || afterBytes === null) return [];
-    return deleted.some(item => item.folder.volume.root === volume.root)
+    return handled.some(item => item.folder.volume.root === volume.root)
       ? [{ volume, beforeBytes, afterBytes }]
       : [];
   });
@@ -52,65 +53,77 @@ function deleteInSteps(
       const state = getState().deletion;
       return state.phase === 'deleting' && state.isStopping;
     }
-    await storage.beginDeletion(index.indexId, items);
+    await storage.beginDeletion(index.indexId, items, run.action, now());
     for (let done = false; !done && !isStopping();) {
       const step = await storage.continueDeletion();
       run.add(step, now());
-      if (step.ids.length > 0) dispatch(cleanupRecorded(run.record));
+      if (step.ids.length > 0 && run.record) dispatch(cleanupRecorded(run.record));
       // redux-persist writes from a timer, and Android stops timers while the app is out of sight.
       savedData.flush();
-      dispatch(deletionAdvanced({ checked: step.checked, bytesFreed: run.record.bytesFreed }));
+      dispatch(deletionAdvanced({ checked: step.checked, bytes: run.bytes }));
       done = step.done;
     }
-    if (folderIds.length > 0 && run.deleted.length > 0 && index.access.allFiles && !isStopping()) {
+    if (folderIds.length > 0 && run.handled.length > 0 && index.access.allFiles && !isStopping()) {
       await storage.removeEmptyFolders(index.indexId, folderIds);
     }
   };
 }
 
-/** The only way in which the app deletes files. It carries out the plan on the confirm sheet. */
-export function carryOutDeletion(): AppThunk<Promise<void>> {
+/**
+ * The only way in which the app deletes or moves files. It carries out the plan on the confirm sheet. `undone` is the
+ * record of the move that a restore takes back.
+ */
+export function carryOutDeletion(
+  action: DeletionAction = 'delete',
+  undone: CleanupRecord | null = null,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { storage, now }, savedData }) => {
     const { deletion } = getState();
     // The phase moves on before anything is awaited, so a second tap finds nothing to confirm.
     if (deletion.phase !== 'confirming') return;
-    dispatch(deletionConfirmed());
     const { plan } = deletion;
-    const run = new DeletionRun(plan, { ...emptyRecord(nanoid(), now()), source: plan.origin });
+    if (action === 'bin' && plan.bin !== 'open') return;
+    dispatch(deletionConfirmed(action));
+    const fresh = { ...emptyRecord(nanoid(), now()), source: plan.origin };
+    const run = new DeletionRun(plan, action, action === 'restore' ? undone : fresh);
+    const record = (): unknown => run.record && dispatch(cleanupRecorded(run.record));
     const before = dispatch(measureVolumes());
 
     storage.keepScreenOn(true);
     try {
       // On disk before the first file goes: if the app is killed, History still knows of this cleanup.
-      dispatch(cleanupRecorded(run.record));
+      record();
       const [access] = await Promise.all([dispatch(readAccess()), savedData.flush(), before]);
       if (accessCovers(access, plan.index.access)) await dispatch(deleteInSteps(plan, run));
       else run.refuseAll('unreachable');
       run.end(now());
-      dispatch(cleanupRecorded(run.record));
+      record();
       const refused = run.failures.map(({ item }) => item);
-      if (plan.origin === 'clean' || plan.origin === 'files')
+      if (plan.origin !== 'safety')
         dispatch(ticksSet({ tab: plan.origin, files: refused, isTicked: false }));
       dispatch(filesGone(run.goneIds));
+      if (action !== 'delete' && run.handled.length > 0) await dispatch(listArrivals());
+      if (action === 'restore' && run.handled.length > 0) dispatch(filesRestored());
     } catch (error) {
       dispatch(indexDropped(messageOf(error)));
     }
     storage.keepScreenOn(false);
     // On a full phone, this is the first moment at which there is room to save.
     const [after] = await Promise.all([dispatch(measureVolumes()), dispatch(retrySaving())]);
-    const { record, deleted, failures, untouchedCount, wasDeclined, lostKeptCount } = run;
-    const freeSpace = freeSpaceOf(run, await before, after);
-    dispatch(
-      deletionEnded({
-        record,
-        deleted,
-        failures,
-        untouchedCount,
-        wasDeclined,
-        lostKeptCount,
-        freeSpace,
-      }),
+    const { lostKeptCount, failures, untouchedCount } = run;
+    const freeSpace = action === 'delete' ? freeSpaceOf(run, await before, after) : [];
+    const totals = pick(
+      run,
+      'action',
+      'record',
+      'handled',
+      'arrivedIds',
+      'bytes',
+      'renamedCount',
+      'hasEnded',
+      'wasDeclined',
     );
+    dispatch(deletionEnded({ ...totals, failures, lostKeptCount, untouchedCount, freeSpace }));
     // A file that changed left the index with the others, though it is still there.
     const hasChanges =
       lostKeptCount > 0 || failures.some(({ outcome }) => /^(changed|keptCopy)/.test(outcome));

@@ -1,11 +1,11 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Volume } from 'storage-module';
+import type { DeletionAction, Volume } from 'storage-module';
 import type { DeletionRun } from './DeletionRun';
 import type { DeletionPlan } from './rules/DeletionPlan';
 
 export interface DeletionProgress {
   checked: number;
-  bytesFreed: number;
+  bytes: number;
 }
 
 /** As the system measured it. */
@@ -17,7 +17,17 @@ export interface FreeSpace {
 
 export interface DeletionSummary extends Pick<
   DeletionRun,
-  'record' | 'deleted' | 'failures' | 'untouchedCount' | 'wasDeclined' | 'lostKeptCount'
+  | 'action'
+  | 'record'
+  | 'handled'
+  | 'arrivedIds'
+  | 'bytes'
+  | 'renamedCount'
+  | 'hasEnded'
+  | 'failures'
+  | 'untouchedCount'
+  | 'wasDeclined'
+  | 'lostKeptCount'
 > {
   freeSpace: FreeSpace[];
 }
@@ -25,11 +35,17 @@ export interface DeletionSummary extends Pick<
 export type DeletionState =
   | { phase: 'idle' }
   | { phase: 'confirming'; plan: DeletionPlan }
-  | { phase: 'deleting'; plan: DeletionPlan; progress: DeletionProgress; isStopping: boolean }
+  | {
+      phase: 'deleting';
+      action: DeletionAction;
+      plan: DeletionPlan;
+      progress: DeletionProgress;
+      isStopping: boolean;
+    }
   | { phase: 'done'; summary: DeletionSummary };
 
 export const deletionProposed = createAction<DeletionPlan>('deletion/proposed');
-export const deletionConfirmed = createAction('deletion/confirmed');
+export const deletionConfirmed = createAction<DeletionAction>('deletion/confirmed');
 export const deletionAdvanced = createAction<DeletionProgress>('deletion/advanced');
 export const stopRequested = createAction('deletion/stopRequested');
 export const deletionEnded = createAction<DeletionSummary>('deletion/ended');
@@ -49,8 +65,14 @@ export function deletionReducer(
     return { phase: 'confirming', plan: action.payload };
   }
   if (state.phase === 'confirming' && deletionConfirmed.match(action)) {
-    const progress = { checked: 0, bytesFreed: 0 };
-    return { phase: 'deleting', plan: state.plan, progress, isStopping: false };
+    const progress = { checked: 0, bytes: 0 };
+    return {
+      phase: 'deleting',
+      action: action.payload,
+      plan: state.plan,
+      progress,
+      isStopping: false,
+    };
   }
   return sheetClosed.match(action) ? { phase: 'idle' } : state;
 }

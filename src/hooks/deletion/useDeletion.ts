@@ -4,7 +4,7 @@ import { sheetClosed, stopRequested, type DeletionState } from './deletionSlice'
 
 interface Deletion {
   state: DeletionState;
-  confirm(): void;
+  confirm(action: 'delete' | 'bin'): void;
   stop(): void;
   close(): void;
 }
@@ -13,7 +13,7 @@ export function useDeletion(): Deletion {
   const dispatch = useAppDispatch();
   return {
     state: useAppSelector(({ deletion }) => deletion),
-    confirm: () => dispatch(carryOutDeletion()),
+    confirm: action => dispatch(carryOutDeletion(action)),
     stop: () => dispatch(stopRequested()),
     close: () => dispatch(sheetClosed()),
   };

@@ -45,7 +45,7 @@ export class Listing {
     batch.goneIds.forEach(id => this.goneIds.add(id));
   }
 
-  *toIndex(end: ListingEnd, wasCancelled: boolean): Work<FileIndex> {
+  *toIndex(end: ListingEnd, wasCancelled: boolean, listedAtMs = this.nowMs): Work<FileIndex> {
     const { earlier, files, folders, goneIds } = this;
     markFolders(folders, end.markedFolderIds);
     let present = earlier?.present ?? new FileSet(files);
@@ -62,7 +62,7 @@ export class Listing {
       status: wasCancelled ? 'cancelled' : isCutShort ? 'incomplete' : 'done',
       unreadable: end.unreadable,
       limits: end.limits,
-      listedAtMs: this.nowMs,
+      listedAtMs,
     };
   }
 

@@ -25,6 +25,8 @@ export const listingAdvanced = createAction<ListingProgress>('index/listingAdvan
 export const indexRefreshed = createAction<FileIndex>('index/refreshed');
 /** The one event for files that were deleted here, or found to be missing or changed. */
 export const filesGone = createAction<ReadonlySet<number>>('index/filesGone');
+/** Files came back from the bin, so what was found before is no longer all there is. */
+export const filesRestored = createAction('index/filesRestored');
 /** Every id is void. Unless the engine failed, which the payload then names, a new index follows. */
 export const indexDropped = createAction<string | null>('index/dropped');
 

@@ -1,4 +1,5 @@
 import throttle from 'lodash/throttle';
+import type { ListingEnd } from 'storage-module';
 import { accessRead } from '../permissions/permissionsSlice';
 import type { AppThunk } from '../store/createStore';
 import {
@@ -53,6 +54,23 @@ export function listFiles(isCancelled = (): boolean => false): AppThunk<Promise<
     if (listing.goneIds.size > 0) dispatch(filesGone(listing.goneIds));
     dispatch(indexRefreshed(index));
     return index;
+  };
+}
+
+/** Adds the files that the app has just moved, with no walk. The caller holds the lock. */
+export function listArrivals(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { storage, now } }) => {
+    const known = getState().fileIndex.index;
+    if (!known) return;
+    const listing = new Listing(known, known, now());
+    let end: ListingEnd | null = null;
+    while (!end) {
+      const batch = await storage.nextListing(known.indexId);
+      listing.add(batch);
+      end = batch.end;
+    }
+    const work = listing.toIndex(end, known.status === 'cancelled', known.listedAtMs);
+    dispatch(indexRefreshed(await inSlices(work, storage.nextTask)));
   };
 }
 

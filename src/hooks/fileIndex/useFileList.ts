@@ -2,7 +2,14 @@ import { useCallback, useMemo, useState } from 'react';
 import { useServices } from '../store/useStore';
 import { ORDERS, startsDescending, type FileSet, type Order } from './rules/FileSet';
 import type { IndexedFile } from './rules/IndexedFile';
-import { OLDER_THAN_MONTHS, show, viewBy, type ListView, type Shown } from './rules/ListView';
+import {
+  OLDER_THAN_MONTHS,
+  show,
+  viewBy,
+  type ListView,
+  type Shown,
+  type Span,
+} from './rules/ListView';
 import { prepareSearch } from './rules/search';
 import { PAUSE, type Work } from './rules/Work';
 import { useSliced } from './useSliced';
@@ -35,9 +42,10 @@ const CHOICES = {
 export function useFileList<File extends IndexedFile>(
   collect: () => Work<FileSet<File>>,
   firstOrder: Order,
+  span?: Span,
 ): FileListState<File> {
   const { now } = useServices();
-  const [view, setView] = useState(() => viewBy(firstOrder));
+  const [view, setView] = useState(() => viewBy(firstOrder, span));
   const kept = useMemo(() => ({ collect, set: null as FileSet<File> | null }), [collect]);
   const { value, isWorking } = useSliced(
     useCallback(

@@ -24,9 +24,13 @@ export const useLockHolder = (): Holder | null => useAppSelector(selectLockHolde
 export const useListingProgress = (): ListingProgress | null =>
   useAppSelector(({ fileIndex }) => fileIndex.progress);
 
-function selectNeedsIndex({ fileIndex, permissions: { access } }: RootState): boolean {
+function selectNeedsIndex(
+  { fileIndex, permissions: { access } }: RootState,
+  need: 'any' | 'whole',
+): boolean {
   if (!access || !hasAnyAccess(access) || fileIndex.failureCause !== null) return false;
-  return fileIndex.reader === null && !isEqual(fileIndex.index?.access, access);
+  const isPartial = need === 'whole' && fileIndex.index?.status === 'cancelled';
+  return fileIndex.reader === null && (isPartial || !isEqual(fileIndex.index?.access, access));
 }
 
 interface IndexAccess {
@@ -36,10 +40,10 @@ interface IndexAccess {
   refresh(): void;
 }
 
-/** While `isWanted`, builds the index if there is none for the present access. */
-export function useIndexOnDemand(isWanted: boolean): void {
+/** While `isWanted`, builds the index if there is none for the present access. `whole` also finishes one that was cancelled. */
+export function useIndexOnDemand(isWanted: boolean, need: 'any' | 'whole' = 'any'): void {
   const dispatch = useAppDispatch();
-  const needsIndex = useAppSelector(selectNeedsIndex);
+  const needsIndex = useAppSelector(state => selectNeedsIndex(state, need));
   useEffect(() => {
     if (isWanted && needsIndex) dispatch(refreshIndex());
   }, [isWanted, needsIndex, dispatch]);

@@ -1,23 +1,23 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { NO_SELECTION, type Selection } from '../selection/rules/Selection';
-import { selectionReducer } from '../selection/selectionReducer';
+import { selectionReducer, ticksSet } from '../selection/selectionReducer';
 
 export interface FilesState {
   selection: Selection;
+  /** Files on the Keep list that the last change of the selection passed over. */
+  leftOutCount: number;
   showsHidden: boolean;
 }
 
 export const hiddenShown = createAction<boolean>('files/hiddenShown');
 
-const initialState: FilesState = { selection: NO_SELECTION, showsHidden: false };
+const initialState: FilesState = { selection: NO_SELECTION, leftOutCount: 0, showsHidden: false };
 
 export function filesReducer(state = initialState, action: UnknownAction): FilesState {
   // Hiding would leave ticks out of sight.
   if (hiddenShown.match(action))
-    return {
-      selection: action.payload ? state.selection : NO_SELECTION,
-      showsHidden: action.payload,
-    };
+    return action.payload ? { ...state, showsHidden: true } : initialState;
   const selection = selectionReducer('files', state.selection, action);
-  return selection === state.selection ? state : { ...state, selection };
+  const leftOutCount = ticksSet.match(action) ? (action.payload.leftOutCount ?? 0) : 0;
+  return selection === state.selection ? state : { ...state, selection, leftOutCount };
 }

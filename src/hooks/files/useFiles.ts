@@ -119,6 +119,7 @@ export function useFolder(openedId: number | null): FolderView {
 export interface FilesSelection {
   ticks: Ticks;
   total: Tally;
+  leftOutCount: number;
   selected(): IndexedFile[];
 }
 
@@ -128,7 +129,8 @@ export function useFilesSelection(): FilesSelection {
   const { files } = useKnownIndex()?.present ?? NO_FILES;
   useEffect(() => ticks.clear, [ticks.clear]);
   const total = useMemo(() => ticks.totalOf(files), [ticks, files]);
-  return { ticks, total, selected: () => files.filter(ticks.has) };
+  const leftOutCount = useAppSelector(state => state.files.leftOutCount);
+  return { ticks, total, leftOutCount, selected: () => files.filter(ticks.has) };
 }
 
 export function useDeleteFiles(): (...what: Parameters<typeof deleteFiles>) => void {

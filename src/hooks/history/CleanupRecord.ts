@@ -1,7 +1,9 @@
+import pickBy from 'lodash/pickBy';
 import sumBy from 'lodash/sumBy';
+import type { DeletionAction } from 'storage-module';
 import * as v from 'valibot';
 import { ORIGINS, type PlanItem } from '../deletion/rules/DeletionPlan';
-import type { Tally } from '../fileIndex/rules/Tally';
+import { sumOf, type Tally } from '../fileIndex/rules/Tally';
 import { isFields, soundFields } from '../store/SavedFormat';
 
 /** A cleanup as it is saved: totals only, never a file's name. */
@@ -79,23 +81,21 @@ export function readRecord(saved: unknown, onDamage: () => void): CleanupRecord 
   };
 }
 
-export function withOutcomes(
+/** A record is of one action, so its categories are all of deleted files or all of moved ones. A restore undoes a move. */
+export function withFiles(
   record: CleanupRecord,
-  newlyDeleted: PlanItem[],
-  itemsFailed: number,
-  nowMs: number,
+  items: readonly PlanItem[],
+  action: DeletionAction,
 ): CleanupRecord {
-  const byCategory = { ...record.byCategory };
-  for (const { category, sizeBytes } of newlyDeleted) {
-    const { count = 0, bytes = 0 } = byCategory[category] ?? {};
-    byCategory[category] = { count: count + 1, bytes: bytes + sizeBytes };
+  const sign = action === 'restore' ? -1 : 1;
+  const totals = { ...record.byCategory };
+  for (const { category, sizeBytes } of items) {
+    const { count = 0, bytes = 0 } = totals[category] ?? {};
+    totals[category] = { count: count + sign, bytes: bytes + sign * sizeBytes };
   }
-  return {
-    ...record,
-    finishedAt: new Date(nowMs).toISOString(),
-    itemsDeleted: record.itemsDeleted + newlyDeleted.length,
-    itemsFailed,
-    bytesFreed: record.bytesFreed + sumBy(newlyDeleted, 'sizeBytes'),
-    byCategory,
-  };
+  const byCategory = pickBy(totals, total => total.count > 0);
+  const { count, bytes } = sumOf(Object.values(byCategory));
+  return action === 'delete'
+    ? { ...record, byCategory, itemsDeleted: count, bytesFreed: bytes }
+    : { ...record, byCategory, itemsMoved: count, bytesMoved: bytes };
 }

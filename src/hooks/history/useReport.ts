@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
@@ -17,6 +18,8 @@ interface Report {
   counts: string;
   /** The deletion ended, and nothing failed. */
   isClean: boolean;
+  /** Says that a move freed nothing. */
+  remark: string | null;
   categories: { category: string; title: string; total: string }[];
   hasShareFailed: boolean;
   dismissShareFailure(): void;
@@ -24,8 +27,8 @@ interface Report {
   share(namedFiles?: readonly IndexedFile[]): void;
 }
 
-/** A cleanup in words, for the screen and for sharing. */
-export function useReport(record: CleanupRecord): Report {
+/** A cleanup in words, for the screen and for sharing. A record in which every file failed cannot tell that it was a move. */
+export function useReport(record: CleanupRecord, isMove = record.itemsMoved > 0): Report {
   const { t } = useTranslation();
   const format = useFormat();
   const services = useServices();
@@ -36,10 +39,14 @@ export function useReport(record: CleanupRecord): Report {
   const rounding = record.interrupted ? 'down' : 'nearest';
   const bound = (text: string): string =>
     record.interrupted ? t('report.atLeast', { text }) : text;
-  const size = format.size(record.bytesFreed, rounding);
-  const headline = t(record.interrupted ? 'report.interrupted' : 'report.freed', { size });
+  const size = format.size(isMove ? record.bytesMoved : record.bytesFreed, rounding);
+  const headline = isMove
+    ? t(record.interrupted ? 'report.movedInterrupted' : 'report.moved', { size })
+    : t(record.interrupted ? 'report.interrupted' : 'report.freed', { size });
   const counts = [
-    t('report.deleted', { count: record.itemsDeleted }),
+    isMove
+      ? t('report.movedFiles', { count: record.itemsMoved })
+      : t('report.deleted', { count: record.itemsDeleted }),
     ...(record.itemsFailed > 0 ? [t('report.failed', { count: record.itemsFailed })] : []),
   ]
     .map(bound)
@@ -52,11 +59,13 @@ export function useReport(record: CleanupRecord): Report {
       total: bound(format.tally(total, rounding)),
     }));
 
+  const remark = record.itemsMoved > 0 ? t('report.movedNotFreed') : null;
+
   function nameLines(files: readonly IndexedFile[]): string[] {
     if (files.length === 0) return [];
     const rest = files.length - MAX_SHARED_NAMES;
     return [
-      t('report.namesTitle'),
+      t(isMove ? 'report.movedNamesTitle' : 'report.namesTitle'),
       ...files.slice(0, MAX_SHARED_NAMES).map(({ name }) => `- ${visibleName(name)}`),
       ...(rest > 0 ? [t('report.andMore', { count: rest })] : []),
     ];
@@ -65,7 +74,7 @@ export function useReport(record: CleanupRecord): Report {
   function share(namedFiles: readonly IndexedFile[] = []): void {
     const paragraphs = [
       [t('report.shareTitle'), date],
-      [headline, counts],
+      compact([headline, counts, remark]),
       categories.map(({ title, total }) => `${title}: ${total}`),
       nameLines(namedFiles),
     ].filter(lines => lines.length > 0);
@@ -82,6 +91,7 @@ export function useReport(record: CleanupRecord): Report {
     headline,
     counts,
     isClean,
+    remark,
     categories,
     hasShareFailed,
     dismissShareFailure,

@@ -1,9 +1,12 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { filesGone, indexDropped, readerChanged } from '../fileIndex/indexSlice';
+import { shallowEqual } from 'react-redux';
+import { filesGone, filesRestored, indexDropped, readerChanged } from '../fileIndex/indexSlice';
+import { entriesRemoved, keepListChanged } from '../kept/keptSlice';
+import { KeepList, NOTHING_KEPT } from '../kept/rules/KeepList';
 import { isSelected, NO_SELECTION, withTicks, type Selection } from '../selection/rules/Selection';
 import { selectionReducer } from '../selection/selectionReducer';
 import type { KeepRule } from '../settings/settingRules';
-import { duplicateGroup, type CopyFacts } from './rules/duplicateGroups';
+import { regrouped, withKeepList, withoutFiles } from './rules/amendResults';
 import {
   allSections,
   byCategory,
@@ -11,10 +14,9 @@ import {
   rowsOf,
   sectionOf,
   type Findings,
-  type Section,
 } from './rules/Findings';
 import { needsComparison, type JunkItem } from './rules/JunkItem';
-import type { ScanResults } from './runScan';
+import type { ScanResults } from './rules/ScanResults';
 
 export type ScanState =
   | { phase: 'idle' | 'noAccess' }
@@ -27,6 +29,9 @@ export interface JunkState {
   /** Of the last scan. Its ticked rows stay through the next one, which takes their ticks over. */
   results: ScanResults | null;
   selection: Selection;
+  keepList: KeepList;
+  /** Files were restored, or taken off the Keep list, after the results were found. */
+  isBehind: boolean;
 }
 
 export const accessRefused = createAction('junk/accessRefused');
@@ -52,47 +57,21 @@ function scanReducer(scan: ScanState, action: UnknownAction): ScanState {
   return cancelRequested.match(action) ? { ...scan, isCancelling: true } : scan;
 }
 
-/** The sections that are left keep their places. A group without its kept copy is formed again. */
-function withoutFiles({ findings, copyFacts }: ScanResults, ids: ReadonlySet<number>): Findings {
-  function without(section: Section): Section[] {
-    const left = section.items.filter(item => !ids.has(item.id));
-    if (section.kept && ids.has(section.kept.id))
-      return duplicateGroup(section.id, left, copyFacts);
-    return left.length === section.items.length
-      ? [section]
-      : sectionOf(section.id, left, section.kept);
-  }
-  return byCategory(category => findings[category].flatMap(without));
-}
-
-/** Not sorted again, so that a group stays under the finger that changed it. */
-function regrouped(
-  results: ScanResults,
-  change: Partial<CopyFacts>,
-  applies: (group: Section) => boolean,
-): ScanResults {
-  const copyFacts = { ...results.copyFacts, ...change };
-  const findings = byCategory(category =>
-    results.findings[category].flatMap(section =>
-      section.kept && applies(section)
-        ? duplicateGroup(section.id, rowsOf(section), copyFacts)
-        : [section],
-    ),
-  );
-  return { ...results, copyFacts, findings };
-}
-
-function resultsReducer(results: ScanResults | null, action: UnknownAction): ScanResults | null {
-  if (scanEnded.match(action)) return action.payload;
+function resultsReducer(
+  { results, keepList }: JunkState,
+  action: UnknownAction,
+): ScanResults | null {
+  if (scanEnded.match(action)) return withKeepList(action.payload, keepList);
   if (quickResultsFound.match(action)) {
     // The other categories stay as they were, out of sight, so that their ticks are there when the scan ends.
-    const quick = action.payload;
+    const quick = withKeepList(action.payload, keepList);
     const findings = byCategory(
       category => ((needsComparison(category) && results) || quick).findings[category],
     );
     return { ...quick, findings };
   }
   if (!results || indexDropped.match(action)) return null;
+  if (keepListChanged.match(action)) return withKeepList(results, action.payload);
   if (filesGone.match(action))
     return { ...results, findings: withoutFiles(results, action.payload) };
   if (keptCopyChosen.match(action)) {
@@ -142,17 +121,27 @@ function onlyTicked({ results, selection }: JunkState): ScanResults | null {
   return { ...results, findings };
 }
 
-const initialState: JunkState = { scan: { phase: 'idle' }, results: null, selection: NO_SELECTION };
+const initialState: JunkState = {
+  scan: { phase: 'idle' },
+  results: null,
+  selection: NO_SELECTION,
+  keepList: NOTHING_KEPT,
+  isBehind: false,
+};
 
 /** A plain reducer: `createSlice` would draft and freeze up to a million rows. */
 export function junkReducer(state = initialState, action: UnknownAction): JunkState {
   const scan = scanReducer(state.scan, action);
   const isScanUnderWay = readerChanged.match(action) && action.payload === 'scan';
-  const results = isScanUnderWay ? onlyTicked(state) : resultsReducer(state.results, action);
+  const results = isScanUnderWay ? onlyTicked(state) : resultsReducer(state, action);
   let selection = selectionReducer('clean', state.selection, action);
   if (results && state.results && results !== state.results) {
     selection = ticksThatStand(selection, state.results.findings, results.findings);
   }
-  const isSame = scan === state.scan && results === state.results && selection === state.selection;
-  return isSame ? state : { scan, results, selection };
+  const keepList = keepListChanged.match(action) ? action.payload : state.keepList;
+  const fallsBehind = filesRestored.match(action) || entriesRemoved.match(action);
+  const isBehind =
+    results !== null && !scanStarted.match(action) && (state.isBehind || fallsBehind);
+  const next = { scan, results, selection, keepList, isBehind };
+  return shallowEqual(next, state) ? state : next;
 }

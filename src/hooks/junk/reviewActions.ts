@@ -1,24 +1,21 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
 import { proposeDeletion } from '../deletion/proposeDeletion';
 import { hasCaution } from '../deletion/rules/cautions';
+import { proposeKeeping } from '../kept/keepActions';
 import { isSelected } from '../selection/rules/Selection';
-import { ticksSet } from '../selection/selectionReducer';
+import { tickMany } from '../selection/tickMany';
 import type { KeepRule } from '../settings/settingRules';
 import { settingsChanged } from '../settings/settingsSlice';
-import type { AppThunk } from '../store/createStore';
+import type { AppThunk, RootState } from '../store/createStore';
 import { keepRuleApplied } from './junkSlice';
 import { isCautioned, isPlain } from './rules/bulkRules';
 import { allSections, itemsWhere, type Section } from './rules/Findings';
 import { isBySource, type JunkItem } from './rules/JunkItem';
 
-const ticks = (files: JunkItem[], isTicked: boolean): UnknownAction =>
-  ticksSet({ tab: 'clean', files, isTicked });
+export const selectAll = (sections: readonly Section[]): AppThunk<void> =>
+  tickMany('clean', itemsWhere(sections, isPlain));
 
-export const selectAll = (sections: readonly Section[]): UnknownAction =>
-  ticks(itemsWhere(sections, isPlain), true);
-
-export const selectCautioned = (sections: readonly Section[]): UnknownAction =>
-  ticks(itemsWhere(sections, isCautioned), true);
+export const selectCautioned = (sections: readonly Section[]): AppThunk<void> =>
+  tickMany('clean', itemsWhere(sections, isCautioned));
 
 export function chooseKeepRule(keep: KeepRule): AppThunk<void> {
   return dispatch => {
@@ -51,12 +48,16 @@ export function deleteItems(items: readonly JunkItem[]): AppThunk<void> {
 }
 
 /** A kept copy is not among a section's items, so nothing can put it there. */
+function selectedItems({ clean: { results, selection } }: RootState): JunkItem[] {
+  return results
+    ? itemsWhere(allSections(results.findings), item => isSelected(selection, item))
+    : [];
+}
+
 export function deleteSelected(): AppThunk<void> {
-  return (dispatch, getState) => {
-    const { results, selection } = getState().clean;
-    const items = results
-      ? itemsWhere(allSections(results.findings), item => isSelected(selection, item))
-      : [];
-    dispatch(deleteItems(items));
-  };
+  return (dispatch, getState) => dispatch(deleteItems(selectedItems(getState())));
+}
+
+export function keepSelected(): AppThunk<void> {
+  return (dispatch, getState) => dispatch(proposeKeeping('clean', selectedItems(getState())));
 }

@@ -1,27 +1,15 @@
-import type { Access, ComparisonBatch, LimitReached, StorageModule } from 'storage-module';
+import type { ComparisonBatch, StorageModule } from 'storage-module';
 import { inSlices } from '../fileIndex/inSlices';
 import { criteriaAt, type Thresholds } from '../fileIndex/rules/Criteria';
 import { required, type FileIndex } from '../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { eachOf } from '../fileIndex/rules/Work';
+import { NOTHING_KEPT } from '../kept/rules/KeepList';
 import { CompanionFinder } from './rules/CompanionFinder';
 import type { CopyFacts } from './rules/duplicateGroups';
-import type { Findings } from './rules/Findings';
 import { FindingsBuilder } from './rules/FindingsBuilder';
 import { CATEGORIES, needsComparison } from './rules/JunkItem';
-
-export interface ScanResults {
-  /** While comparing, only the categories that need no comparison are this scan's. */
-  status: FileIndex['status'] | 'comparing';
-  access: Access;
-  thresholds: Thresholds;
-  filesChecked: number;
-  unreadable: number;
-  bytesRead: number;
-  limits: readonly LimitReached[];
-  copyFacts: CopyFacts;
-  findings: Findings;
-}
+import type { ScanResults } from './rules/ScanResults';
 
 interface ScanRequest {
   storage: StorageModule;
@@ -47,6 +35,8 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
 
   const copyFacts: CopyFacts = {
     ...request.keeping,
+    // The list can change while a scan runs, so it is applied to the results.
+    keepList: NOTHING_KEPT,
     locationsHidden: !access.allFiles && !access.photoLocations,
     withCompanion: index.status === 'done' ? companions.foundIds : null,
   };
@@ -57,6 +47,8 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
   ): Promise<ScanResults> {
     const isQuick = status === 'comparing';
     const wanted = CATEGORIES.filter(category => !isQuick || !needsComparison(category));
+    const work = builder.build(wanted, isQuick ? [] : groups, copyFacts);
+    const findings = await inSlices(work, storage.nextTask);
     return {
       status,
       access,
@@ -66,10 +58,8 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
       bytesRead: compared.bytesRead,
       limits: index.limits,
       copyFacts,
-      findings: await inSlices(
-        builder.build(wanted, isQuick ? [] : groups, copyFacts),
-        storage.nextTask,
-      ),
+      findings,
+      foundIn: wanted.filter(category => findings[category].length > 0),
     };
   }
 

@@ -49,6 +49,7 @@ interface Review {
   keepOriginals(): void;
   keepInstead(item: JunkItem): void;
   deleteSelected(): void;
+  keepSelected(): void;
 }
 
 export function useReview(sections: readonly Section[] = []): Review {
@@ -64,6 +65,7 @@ export function useReview(sections: readonly Section[] = []): Review {
     keepOriginals: () => dispatch(review.keepOriginals()),
     keepInstead: item => dispatch(keptCopyChosen(item)),
     deleteSelected: () => dispatch(review.deleteSelected()),
+    keepSelected: () => dispatch(review.keepSelected()),
   };
 }
 

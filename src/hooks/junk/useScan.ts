@@ -1,9 +1,10 @@
+import { useEffect } from 'react';
 import { accessCovers, hasAnyAccess } from '../permissions/accessRules';
 import { selectSettings } from '../settings/settingsSlice';
 import type { RootState } from '../store/createStore';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { cancelRequested, type ScanState } from './junkSlice';
-import type { ScanResults } from './runScan';
+import type { ScanResults } from './rules/ScanResults';
 import { scanForJunk } from './scanForJunk';
 
 interface Scan {
@@ -50,6 +51,20 @@ export function useScan(): Scan {
     isAccessLost: useAppSelector(selectIsAccessLost),
     start: () => dispatch(scanForJunk()),
   };
+}
+
+export const useIsScanBehind = (): boolean => useAppSelector(({ clean }) => clean.isBehind);
+
+/** While `isInView`, scans again as soon as the results lack files that have come back. */
+export function useCatchingUp(isInView: boolean): void {
+  const dispatch = useAppDispatch();
+  const isDue = useAppSelector(
+    ({ clean, deletion }) =>
+      clean.isBehind && clean.scan.phase === 'idle' && deletion.phase === 'idle',
+  );
+  useEffect(() => {
+    if (isInView && isDue) dispatch(scanForJunk());
+  }, [isInView, isDue, dispatch]);
 }
 
 interface RunningScan {

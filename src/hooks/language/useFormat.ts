@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Volume } from 'storage-module';
+import { binPlaceOf } from '../fileIndex/rules/binPlace';
 import type { Folder } from '../fileIndex/rules/Folder';
 import { visibleName } from '../fileIndex/rules/names';
 import type { Source } from '../fileIndex/rules/Source';
@@ -39,6 +40,9 @@ export function createFormat(t: TFunction, locale: string): Format {
     isPrimary ? t('volume.internal') : (label ?? t('volume.card'));
 
   const folder: Format['folder'] = ({ path, volume: on }) => {
+    const binned = binPlaceOf({ path });
+    if (binned)
+      return t('bin.place', { folder: folder({ path: binned.originalPath, volume: on }) });
     if (path === '') return volume(on);
     return visibleName(on.isPrimary ? path : `${volume(on)}/${path}`);
   };

@@ -3,13 +3,15 @@ import { filesGone, indexDropped } from '../fileIndex/indexSlice';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { NO_SELECTION, withoutIds, withTicks, type Selection } from './rules/Selection';
 
-/** The tabs that have a selection. Each keeps its own, in the part of the state with this name. */
-export type Tab = 'clean' | 'files';
+/** The tabs and pages that have a selection. Each keeps its own, in the part of the state with this name. */
+export type Tab = 'clean' | 'files' | 'bin';
 
 interface Ticks {
   tab: Tab;
   files: readonly IndexedFile[];
   isTicked: boolean;
+  /** Files on the Keep list that a bulk selection passed over. */
+  leftOutCount?: number;
 }
 
 export const ticksSet = createAction<Ticks>('selection/ticksSet');

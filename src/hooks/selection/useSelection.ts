@@ -1,10 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import type { Tally } from '../fileIndex/rules/Tally';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { isSelected, selectedTotal, type Selection } from './rules/Selection';
+import {
+  isSelected,
+  NO_SELECTION,
+  selectedTotal,
+  withTicks,
+  type Selection,
+} from './rules/Selection';
 import { selectionCleared, ticksSet, type Tab } from './selectionReducer';
+import { tickMany } from './tickMany';
 
 export interface Ticks {
   selection: Selection;
@@ -12,10 +19,12 @@ export interface Ticks {
   /** Of those among `files` that are ticked. */
   totalOf(files: readonly IndexedFile[]): Tally;
   set(files: readonly IndexedFile[], isTicked: boolean): void;
+  /** A bulk selection, which the Keep list limits. */
+  setMany(files: readonly IndexedFile[]): void;
   clear(): void;
 }
 
-/** The result is new whenever the ticks are. `set` and `clear` stay the same. */
+/** The result is new whenever the ticks are. `set`, `setMany` and `clear` stay the same. */
 export function useSelection(tab: Tab): Ticks {
   const dispatch = useAppDispatch();
   // A page that is covered catches up when it shows again. Until then each tick would draw it for nothing.
@@ -25,16 +34,40 @@ export function useSelection(tab: Tab): Ticks {
     state => (isInView ? null : last.current) ?? state[tab].selection,
   );
   last.current = selection;
-  const set = useCallback<Ticks['set']>(
-    (files, isTicked) => dispatch(ticksSet({ tab, files, isTicked })),
+  const changes = useMemo<Changes>(
+    () => ({
+      set: (files, isTicked) => dispatch(ticksSet({ tab, files, isTicked })),
+      setMany: files => dispatch(tickMany(tab, files)),
+      clear() {
+        dispatch(selectionCleared(tab));
+      },
+    }),
     [dispatch, tab],
   );
-  const clear = useCallback(() => {
-    dispatch(selectionCleared(tab));
-  }, [dispatch, tab]);
-  return useMemo(() => {
-    const has = (file: IndexedFile): boolean => isSelected(selection, file);
-    const totalOf: Ticks['totalOf'] = files => selectedTotal(selection, files);
-    return { selection, has, totalOf, set, clear };
-  }, [selection, set, clear]);
+  return useTicks(selection, changes);
+}
+
+/** For rows that are no files of the index. It ends with its page. */
+export function useOwnSelection(): Ticks {
+  const [selection, setSelection] = useState(NO_SELECTION);
+  const changes = useMemo<Changes>(() => {
+    const set: Ticks['set'] = (files, isTicked) =>
+      setSelection(last => withTicks(last, files, isTicked));
+    return { set, setMany: files => set(files, true), clear: () => setSelection(NO_SELECTION) };
+  }, []);
+  return useTicks(selection, changes);
+}
+
+type Changes = Pick<Ticks, 'set' | 'setMany' | 'clear'>;
+
+function useTicks(selection: Selection, changes: Changes): Ticks {
+  return useMemo(
+    () => ({
+      ...changes,
+      selection,
+      has: file => isSelected(selection, file),
+      totalOf: files => selectedTotal(selection, files),
+    }),
+    [selection, changes],
+  );
 }

@@ -7,12 +7,21 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
+import { binReducer, type BinState } from '../bin/binSlice';
 import { deletionReducer, type DeletionState } from '../deletion/deletionSlice';
 import { deviceReducer, type DeviceState } from '../device/deviceSlice';
 import { indexReducer, type IndexState } from '../fileIndex/indexSlice';
 import { filesReducer, type FilesState } from '../files/filesSlice';
 import { historyFormat, historyReducer, type HistoryState } from '../history/historySlice';
 import { junkReducer, type JunkState } from '../junk/junkSlice';
+import { keepSheetReducer, type KeepSheetState } from '../kept/keepSheetSlice';
+import {
+  keepListChanged,
+  keptFormat,
+  keptReducer,
+  selectKeepList,
+  type KeptState,
+} from '../kept/keptSlice';
 import { launchFormat, launchReducer, type LaunchState } from '../launch/launchSlice';
 import { permissionsReducer, type PermissionsState } from '../permissions/permissionsSlice';
 import { settingsFormat, settingsReducer, type SettingsState } from '../settings/settingsSlice';
@@ -26,6 +35,8 @@ export interface RootState {
   fileIndex: IndexState;
   clean: JunkState;
   files: FilesState;
+  bin: BinState;
+  keepSheet: KeepSheetState;
   viewer: ViewerState;
   deletion: DeletionState;
   device: DeviceState;
@@ -34,6 +45,7 @@ export interface RootState {
   history: HistoryState;
   settings: SettingsState;
   launch: LaunchState;
+  kept: KeptState;
 }
 
 interface SavedData {
@@ -87,6 +99,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     history: saved('history', historyFormat),
     settings: saved('settings', settingsFormat),
     launch: saved('launch', launchFormat),
+    kept: saved('kept', keptFormat),
   };
   const savedData: SavedData = {
     values,
@@ -106,6 +119,8 @@ export async function createStore(services: Services): Promise<AppStore> {
     fileIndex: indexReducer,
     clean: junkReducer,
     files: filesReducer,
+    bin: binReducer,
+    keepSheet: keepSheetReducer,
     viewer: viewerReducer,
     deletion: deletionReducer,
     device: deviceReducer,
@@ -114,6 +129,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     history: persisted('history', values.history, historyReducer),
     settings: persisted('settings', values.settings, settingsReducer),
     launch: persisted('launch', values.launch, launchReducer),
+    kept: persisted('kept', values.kept, keptReducer),
   };
   const store: AppStore = configureStore({
     reducer,
@@ -125,6 +141,12 @@ export async function createStore(services: Services): Promise<AppStore> {
         immutableCheck: false,
         serializableCheck: false,
       }),
+  });
+  let keepList = selectKeepList(store.getState());
+  store.subscribe(() => {
+    if (keepList.entries === store.getState().kept.entries) return;
+    keepList = selectKeepList(store.getState());
+    store.dispatch(keepListChanged(keepList));
   });
   let onRead = (): void => {};
   const persistor = persistStore(store, null, () => onRead());

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SavedStatus } from './SavedValue';
 
 /** Each has a key of its own, so that damage to one cannot touch another. */
-export const SAVED_KEYS = ['history', 'settings', 'launch'] as const;
+export const SAVED_KEYS = ['history', 'settings', 'launch', 'kept'] as const;
 
 export type SavedKey = (typeof SAVED_KEYS)[number];
 
@@ -12,6 +12,7 @@ const initialState: Record<SavedKey, SavedStatus> = {
   history: sound,
   settings: sound,
   launch: sound,
+  kept: sound,
 };
 
 const savingSlice = createSlice({

@@ -8,20 +8,32 @@ export function useViewer(): ViewerState & { move(by: number): void } {
   return { ...useAppSelector(({ viewer }) => viewer), move: by => dispatch(viewerMoved(by)) };
 }
 
+/** The result puts files in the viewer, and calls `showViewer`. */
+export function useShowInViewer(
+  showViewer: () => void,
+): (files: readonly IndexedFile[], position: number) => void {
+  const dispatch = useAppDispatch();
+  return useCallback(
+    (files, position) => {
+      dispatch(viewerOpened({ files, position }));
+      showViewer();
+    },
+    [dispatch, showViewer],
+  );
+}
+
 /** The result puts `file` of `files` in the viewer, and calls `showViewer`. */
 export function useOpenInViewer(
   files: readonly IndexedFile[] | undefined,
   showViewer: () => void,
 ): (file: IndexedFile) => void {
-  const dispatch = useAppDispatch();
+  const show = useShowInViewer(showViewer);
   return useCallback(
     file => {
       const position = files?.indexOf(file) ?? -1;
-      dispatch(
-        viewerOpened(files && position >= 0 ? { files, position } : { files: [file], position: 0 }),
-      );
-      showViewer();
+      if (files && position >= 0) show(files, position);
+      else show([file], 0);
     },
-    [dispatch, files, showViewer],
+    [files, show],
   );
 }

@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { categoryLooks } from '../../components/categoryLooks';
+import { Failed } from '../../components/Failed';
 import { Hero } from '../../components/Hero';
 import { InfoRow } from '../../components/InfoRow';
-import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
 import { CATEGORIES } from '../../hooks/junk/rules/JunkItem';
 import { useScan } from '../../hooks/junk/useScan';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { useSettings } from '../../hooks/settings/useSettings';
+import { CleanBinCard } from './CleanBinCard';
 import { CoverageBanner } from './CoverageBanner';
 
 /** Before the first scan, and after one that failed or had no access. */
-export function BeforeScan(): ReactElement {
+export function BeforeScan({ onOpenBin }: { onOpenBin(): void }): ReactElement {
   const { t } = useTranslation();
   const { phase, failureCause, start } = useScan();
   const { openSettings } = usePermissions();
@@ -23,15 +24,12 @@ export function BeforeScan(): ReactElement {
 
   if (failureCause !== null) {
     return (
-      <ScrollBody footer={scan}>
-        <Hero
-          icon="alert-circle-outline"
-          tone="error"
-          title={t('clean.failed.title')}
-          body={t('clean.failed.body')}
-        />
-        <Notice tone="error" title={t('clean.failed.cause')} text={failureCause} />
-      </ScrollBody>
+      <Failed
+        title={t('clean.failed.title')}
+        body={t('clean.failed.body')}
+        cause={failureCause}
+        action={scan}
+      />
     );
   }
   if (phase === 'noAccess') {
@@ -61,6 +59,7 @@ export function BeforeScan(): ReactElement {
   return (
     <ScrollBody footer={scan}>
       <CoverageBanner />
+      <CleanBinCard onOpenBin={onOpenBin} />
       <Hero icon="broom" title={t('clean.intro.title')} body={t('clean.intro.body')} />
       <Card>
         {CATEGORIES.map(category => (

@@ -38,10 +38,7 @@ function SourcesSheet({
   );
 
   function select(): void {
-    ticks.set(
-      wanted.flatMap(bundle => bundle.items),
-      true,
-    );
+    ticks.setMany(wanted.flatMap(bundle => bundle.items));
     onClose();
   }
 

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BinCard } from '../../components/BinCard';
 import { IconButton } from '../../components/IconButton';
 import { Live } from '../../components/Live';
 import { SavingNotices } from '../../components/SavingNotices';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { space } from '../../components/theme';
 import { Note } from '../../components/Typography';
+import { useBinTotal } from '../../hooks/bin/useBin';
 import { useDevice } from '../../hooks/device/useDevice';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useSaving } from '../../hooks/store/useSaving';
@@ -18,6 +20,7 @@ import { StorageCard } from './StorageCard';
 import { WeekCard } from './WeekCard';
 
 interface Props {
+  onOpenBin(): void;
   onOpenClean(): void;
   onOpenFiles(): void;
   onOpenHistory(): void;
@@ -31,6 +34,7 @@ const VISIBLE_MS = 500;
 export function DashboardPage(props: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const binTotal = useBinTotal();
   const saving = useSaving();
   const { volumes, battery, ram, takenAtMs, refresh } = useDevice();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -80,6 +84,7 @@ export function DashboardPage(props: Props): ReactElement {
           onOpenClean={props.onOpenClean}
           onOpenFiles={props.onOpenFiles}
         />
+        <BinCard total={binTotal} format={format} onPress={props.onOpenBin} />
         <WeekCard onOpenHistory={props.onOpenHistory} />
         <View style={styles.pair}>
           <BatteryCard battery={battery} />

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,7 @@ import { SheetList } from './SheetList';
 
 interface Props {
   plan: DeletionPlan;
-  onConfirm(): void;
+  onConfirm(action: 'delete' | 'bin'): void;
   onCancel(): void;
 }
 
@@ -36,6 +37,24 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
     t('deletion.permanent'),
   ];
 
+  const binLeads = plan.bin === 'open' && onlyCopyCount > 0;
+  const remove = (
+    <Button
+      kind={binLeads ? 'dangerText' : 'danger'}
+      label={t('deletion.confirm')}
+      onPress={() => onConfirm('delete')}
+      style={layout.grow}
+    />
+  );
+  const toBin = plan.bin === 'open' && (
+    <Button
+      kind={binLeads ? 'filled' : 'text'}
+      icon="delete-restore"
+      label={t('bin.moveTo')}
+      onPress={() => onConfirm('bin')}
+      style={layout.grow}
+    />
+  );
   const header = (
     <>
       <View style={[layout.gutter, styles.lead]}>
@@ -43,7 +62,14 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
           {t('deletion.question', { count: items.length, size: format.size(plan.bytes) })}
         </Heading>
         <Notice tone="error" text={warning.join(' ')} />
-        {!plan.index.access.allFiles && <Note variant="bodySmall">{t('deletion.limited')}</Note>}
+        {plan.origin !== 'bin' && (
+          <Note variant="bodySmall">
+            {compact([
+              t(`deletion.bin.${plan.bin}`),
+              !plan.index.access.allFiles && t('deletion.limited'),
+            ]).join(' ')}
+          </Note>
+        )}
       </View>
       {cautions.length > 0 && (
         <ChipRow>
@@ -76,12 +102,8 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
       <Footer>
         <ButtonRow>
           <Button kind="text" label={t('common.cancel')} onPress={onCancel} style={layout.grow} />
-          <Button
-            kind="danger"
-            label={t('deletion.confirm')}
-            onPress={onConfirm}
-            style={layout.grow}
-          />
+          {binLeads ? remove : toBin}
+          {binLeads ? toBin : remove}
         </ButtonRow>
       </Footer>
     </>

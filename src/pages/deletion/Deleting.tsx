@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
+import type { DeletionAction } from 'storage-module';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Live } from '../../components/Live';
@@ -12,17 +13,18 @@ import type { DeletionProgress } from '../../hooks/deletion/deletionSlice';
 import { useFormat } from '../../hooks/language/useFormat';
 
 interface Props {
+  action: DeletionAction;
   total: number;
   progress: DeletionProgress;
   isStopping: boolean;
   onStop(): void;
 }
 
-export function Deleting({ total, progress, isStopping, onStop }: Props): ReactElement {
+export function Deleting({ action, total, progress, isStopping, onStop }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const title = t(isStopping ? 'deletion.stopping' : 'deletion.sheet.deleting');
-  const { checked, bytesFreed } = progress;
+  const title = t(isStopping ? 'deletion.stopping' : `deletion.working.${action}`);
+  const { checked, bytes } = progress;
   return (
     <ScrollBody isInSheet>
       <View style={layout.wrappingRow}>
@@ -33,10 +35,10 @@ export function Deleting({ total, progress, isStopping, onStop }: Props): ReactE
       </View>
       <Meter fraction={checked / total} label={title} />
       <Text variant="titleMedium">
-        {t('deletion.progress', {
+        {t(`deletion.progress.${action}`, {
           checked: Math.floor(checked),
           total,
-          size: format.size(bytesFreed),
+          size: format.size(bytes),
         })}
       </Text>
       <Note>{t('deletion.keepOpen')}</Note>

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { FileList } from '../../components/fileList/FileList';
 import { ListScreen } from '../../components/fileList/ListScreen';
 import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
-import { usePresenter } from '../../hooks/fileIndex/usePresenter';
 import { isPictorial, needsAllFiles, type Scope } from '../../hooks/files/rules/Scope';
 import { useFilesSelection, useScopeList } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useOpenInViewer } from '../../hooks/viewer/useViewer';
+import { AwaitingIndex } from './AwaitingIndex';
 import { FilesSelectionBar } from './FilesSelectionBar';
 import { IndexKeeper } from './IndexKeeper';
-import { WithoutIndex } from './WithoutIndex';
+import { useFilePresenter } from './useFilePresenter';
 
 interface Props {
   scope: Scope;
@@ -22,7 +22,7 @@ interface Props {
 export function FileListPage({ scope, onBack, onShowViewer }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const present = usePresenter();
+  const present = useFilePresenter();
   const index = useKnownIndex();
   const list = useScopeList(scope);
   const selection = useFilesSelection();
@@ -50,7 +50,7 @@ export function FileListPage({ scope, onBack, onShowViewer }: Props): ReactEleme
               emptyText={t(isUnseen ? 'files.unseen' : 'files.empty')}
             />
           ) : (
-            <WithoutIndex />
+            <AwaitingIndex />
           )}
           <FilesSelectionBar selection={selection} />
         </>

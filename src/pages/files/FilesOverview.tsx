@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { BinCard } from '../../components/BinCard';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { categoryLooks } from '../../components/categoryLooks';
@@ -13,6 +14,7 @@ import { SourceCard } from '../../components/SourceCard';
 import { space } from '../../components/theme';
 import { Heading, Note } from '../../components/Typography';
 import { VolumeUse } from '../../components/VolumeUse';
+import { useBinTotal } from '../../hooks/bin/useBin';
 import { useDevice } from '../../hooks/device/useDevice';
 import type { FileIndex } from '../../hooks/fileIndex/rules/FileIndex';
 import { useLockHolder } from '../../hooks/fileIndex/useIndex';
@@ -25,6 +27,7 @@ import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { CategoryTile } from './CategoryTile';
 
 export interface FilesLinks {
+  onOpenBin(): void;
   onOpenList(scope: Scope): void;
   /** Null for the list of volumes. */
   onOpenFolder(folderId: number | null): void;
@@ -41,6 +44,7 @@ export function FilesOverview({
   index,
   overview,
   pull,
+  onOpenBin,
   onOpenList,
   onOpenFolder,
 }: Props): ReactElement {
@@ -51,6 +55,7 @@ export function FilesOverview({
   const { openSettings } = usePermissions();
   const breakdownOf = useBreakdownOf(overview);
   const isScanning = useLockHolder() === 'scan';
+  const binTotal = useBinTotal();
   useSortedAhead();
   const roots = index.folders.filter(
     folder => !folder.parent && overview.volumes.has(folder.volume.root),
@@ -135,6 +140,7 @@ export function FilesOverview({
           );
         })}
       </View>
+      <BinCard total={binTotal} format={format} alwaysShows onPress={onOpenBin} />
     </ScrollBody>
   );
 }

@@ -5,9 +5,9 @@ import { Screen } from '../../components/Screen';
 import { useDevice } from '../../hooks/device/useDevice';
 import { useIndex } from '../../hooks/fileIndex/useIndex';
 import { useOverview } from '../../hooks/files/useFiles';
+import { AwaitingIndex } from './AwaitingIndex';
 import { FilesOverview, type FilesLinks } from './FilesOverview';
 import { IndexKeeper } from './IndexKeeper';
-import { WithoutIndex } from './WithoutIndex';
 
 export function FilesPage(links: FilesLinks): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function FilesPage(links: FilesLinks): ReactElement {
           pull={{ refreshing: isRefreshing, onRefresh: refresh }}
         />
       ) : (
-        <WithoutIndex />
+        <AwaitingIndex />
       )}
     </Screen>
   );

@@ -10,15 +10,16 @@ import { Screen } from '../../components/Screen';
 import { Note } from '../../components/Typography';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { visibleName } from '../../hooks/fileIndex/rules/names';
-import { usePresenter } from '../../hooks/fileIndex/usePresenter';
 import type { FolderContents, Subfolder } from '../../hooks/files/rules/FolderContents';
 import { useFilesSelection, useFolder } from '../../hooks/files/useFiles';
+import { useKeepList } from '../../hooks/kept/useKept';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useOpenInViewer } from '../../hooks/viewer/useViewer';
+import { AwaitingIndex } from './AwaitingIndex';
 import { FilesSelectionBar } from './FilesSelectionBar';
 import { FolderRow } from './FolderRow';
 import { IndexKeeper } from './IndexKeeper';
-import { WithoutIndex } from './WithoutIndex';
+import { useFilePresenter } from './useFilePresenter';
 
 interface Props {
   /** Null for the list of volumes. */
@@ -39,7 +40,8 @@ function* entriesOf({ subfolders, files }: FolderContents): Generator<Entry> {
 export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const present = usePresenter();
+  const present = useFilePresenter();
+  const keepList = useKeepList();
   const { folder, contents, showsHidden, showHidden } = useFolder(folderId);
   const selection = useFilesSelection();
   const { ticks } = selection;
@@ -61,17 +63,18 @@ export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Pro
       <FolderRow
         subfolder={entry.subfolder}
         totalBytes={contents?.bytes ?? 0}
+        isKept={keepList.hasFolder(entry.subfolder.folder)}
         ticks={ticks}
         isSelecting={isSelecting}
         onOpen={() => onOpenFolder(entry.subfolder.folder.id)}
       />
     );
 
-  const wholeFolderIds = (): number[] =>
-    (contents?.subfolders ?? [])
-      .filter(({ files }) => files.every(ticks.has))
-      .map(each => each.folder.id);
-
+  const wholeFolders = (): Subfolder[] =>
+    (contents?.subfolders ?? []).filter(
+      ({ files }) =>
+        files.some(ticks.has) && files.every(file => ticks.has(file) || keepList.has(file)),
+    );
   const title = folder?.parent
     ? visibleName(folder.name)
     : folder
@@ -109,9 +112,9 @@ export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Pro
           />
         </View>
       ) : (
-        <WithoutIndex />
+        <AwaitingIndex />
       )}
-      <FilesSelectionBar selection={selection} folderIds={wholeFolderIds} />
+      <FilesSelectionBar selection={selection} folders={wholeFolders} />
     </Screen>
   );
 }

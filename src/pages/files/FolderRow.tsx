@@ -1,6 +1,9 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CheckMark, checkedOf } from '../../components/CheckMark';
+import { cautionIcons } from '../../components/cautionIcons';
+import { checkedOf, CheckMark } from '../../components/CheckMark';
 import { IconBadge } from '../../components/IconBadge';
 import { layout } from '../../components/layout';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
@@ -15,6 +18,7 @@ interface Props {
   subfolder: Subfolder;
   /** Of the folder that it lies in. */
   totalBytes: number;
+  isKept: boolean;
   ticks: Ticks;
   isSelecting: boolean;
   onOpen(): void;
@@ -23,27 +27,32 @@ interface Props {
 export function FolderRow({
   subfolder,
   totalBytes,
+  isKept,
   ticks,
   isSelecting,
   onOpen,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
   const { colors, tints } = useAppTheme();
   const { folder, files, bytes } = subfolder;
   const name = folder.parent ? visibleName(folder.name) : format.volume(folder.volume);
   const total = format.tally({ count: files.length, bytes });
   const checked = checkedOf(ticks.totalOf(files).count, files.length);
-  const toggle = (): void => ticks.set(files, checked !== true);
+  const toggle = (): void => (checked ? ticks.set(files, false) : ticks.setMany(files));
   return (
     <Touch
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? checked : undefined}
-      label={`${name}, ${total}`}
+      label={compact([name, total, isKept && t('caution.kept.row')]).join(', ')}
       onPress={isSelecting ? toggle : onOpen}
       onLongPress={toggle}
       style={[layout.row, styles.row, checked && { backgroundColor: tints.primary.ground }]}
     >
-      <IconBadge icon={folder.isHidden ? 'folder-hidden' : 'folder-outline'} size={TOUCH_TARGET} />
+      <IconBadge
+        icon={isKept ? cautionIcons.kept : folder.isHidden ? 'folder-hidden' : 'folder-outline'}
+        size={TOUCH_TARGET}
+      />
       <View style={[layout.fill, layout.tightStack]}>
         <View style={layout.wrappingRow}>
           <Line variant="titleSmall" style={layout.shrink}>

@@ -24,7 +24,7 @@ export function RecordRow({ record, onPress }: Props): ReactElement {
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <InfoRow
-        icon={isClean ? 'check' : 'alert-outline'}
+        icon={!isClean ? 'alert-outline' : record.itemsMoved > 0 ? 'delete-restore' : 'check'}
         tone={isClean ? 'primary' : 'caution'}
         title={headline}
         body={`${date} · ${origin}\n${counts}`}

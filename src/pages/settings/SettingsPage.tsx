@@ -2,21 +2,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { layout } from '../../components/layout';
+import { LinkCard } from '../../components/LinkCard';
 import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { useIsKeepListUnread, useKeepList } from '../../hooks/kept/useKept';
 import { useSaving } from '../../hooks/store/useSaving';
 import { ClearHistoryCard } from './ClearHistoryCard';
 import { LanguageCard } from './LanguageCard';
 import { ThresholdsForm } from './ThresholdsForm';
 
-export function SettingsPage({ onBack }: { onBack(): void }): ReactElement {
+export function SettingsPage({
+  onBack,
+  onOpenKept,
+}: {
+  onBack(): void;
+  onOpenKept(): void;
+}): ReactElement {
   const { t } = useTranslation();
+  const count = useKeepList().entries.length;
+  const isUnread = useIsKeepListUnread();
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Screen title={t('settings.title')} onBack={onBack}>
         <ScrollBody>
           <ThresholdsForm />
+          <LinkCard
+            icon="pin-outline"
+            title={t('kept.title')}
+            body={isUnread ? t('common.notAvailable') : t('kept.entries', { count })}
+            onPress={onOpenKept}
+          />
           <LanguageCard />
           <ClearHistoryCard />
         </ScrollBody>

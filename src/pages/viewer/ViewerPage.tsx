@@ -17,25 +17,27 @@ import { usePresenter } from '../../hooks/fileIndex/usePresenter';
 import type { Tab } from '../../hooks/selection/selectionReducer';
 import { useSelection } from '../../hooks/selection/useSelection';
 import { useViewer } from '../../hooks/viewer/useViewer';
+import { KeepButton } from './KeepButton';
 import { Preview } from './Preview';
 import { Swiper } from './Swiper';
 import { useTabActions } from './useTabActions';
 
 interface Props {
-  /** Whose list it shows, and whose selection and deletion it uses. */
-  tab: Tab;
+  /** Whose list it shows, and whose selection and deletion it uses. With none, it only shows. */
+  tab: Tab | null;
   onBack(): void;
+  onOpenKept(): void;
 }
 
-function Viewer({ tab, file, onBack }: Props & { file: IndexedFile }): ReactElement {
+function Viewer({ tab, file, onBack, onOpenKept }: Props & { file: IndexedFile }): ReactElement {
   const { t } = useTranslation();
   const { files, position, move } = useViewer();
   const text = usePresenter()(file);
-  const ticks = useSelection(tab);
+  const ticks = useSelection(tab ?? 'files');
   const lending = useLending();
   const holder = useLockHolder();
   const waitsFor = holder === 'deletion' ? null : holder;
-  const { canGo, remove } = useTabActions(tab, file);
+  const { canGo, remove, restore } = useTabActions(tab, file);
   const [hasPrevious, hasNext] = [position > 0, position < files.length - 1];
   const isTicked = ticks.has(file);
   const tick = canGo && (
@@ -98,6 +100,16 @@ function Viewer({ tab, file, onBack }: Props & { file: IndexedFile }): ReactElem
             label={t('viewer.openElsewhere')}
             onPress={() => lending.open(file)}
           />
+        )}
+        {restore ? (
+          <IconButton
+            icon="restore"
+            label={t('bin.restore')}
+            disabled={waitsFor !== null}
+            onPress={restore}
+          />
+        ) : (
+          tab && <KeepButton tab={tab} file={file} onOpenKept={onOpenKept} />
         )}
         {canGo && (
           <IconButton

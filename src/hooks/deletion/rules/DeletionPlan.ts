@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import { binPlaceOf } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { CAUTIONS, hasCaution, type Caution } from './cautions';
@@ -13,6 +14,16 @@ export interface PlanItem<Category extends string = string> extends IndexedFile 
   readonly cautions: number;
   /** For an extra copy: the file that must survive it. */
   readonly keptId: number | null;
+}
+
+/** For a tab that has compared nothing. Spelled out: spreading is several times slower. */
+export function plainItem(
+  file: IndexedFile,
+  cautions: number,
+  category: string = file.kind,
+): PlanItem {
+  const { id, name, folder, sizeBytes, modifiedMs, kind } = file;
+  return { id, name, folder, sizeBytes, modifiedMs, kind, category, cautions, keptId: null };
 }
 
 /** What a tab asks to delete. */
@@ -30,6 +41,8 @@ export interface DeletionPlan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> 
   bytes: number;
   cautions: { caution: Caution; count: number }[];
   onlyCopyCount: number;
+  /** Whether these files can go to the bin instead, or why not. */
+  bin: 'open' | 'needsAllFiles' | 'holdsSome';
 }
 
 export function planDeletion<Item extends PlanItem>(
@@ -38,8 +51,10 @@ export function planDeletion<Item extends PlanItem>(
 ): DeletionPlan {
   const countByFlags = new Map<number, number>();
   let [bytes, onlyCopyCount] = [0, 0];
+  let bin: DeletionPlan['bin'] = access.allFiles ? 'open' : 'needsAllFiles';
   items.forEach(item => {
     bytes += item.sizeBytes;
+    if (bin === 'open' && binPlaceOf(item.folder)) bin = 'holdsSome';
     if (mayBeOnlyCopy(item)) onlyCopyCount++;
     if (item.cautions) countByFlags.set(item.cautions, (countByFlags.get(item.cautions) ?? 0) + 1);
   });
@@ -47,5 +62,14 @@ export function planDeletion<Item extends PlanItem>(
     caution,
     count: sumBy([...countByFlags], ([flags, count]) => (hasCaution(flags, caution) ? count : 0)),
   })).filter(({ count }) => count > 0);
-  return { index: { indexId, access }, origin, items, folderIds, bytes, cautions, onlyCopyCount };
+  return {
+    index: { indexId, access },
+    origin,
+    items,
+    folderIds,
+    bytes,
+    cautions,
+    onlyCopyCount,
+    bin,
+  };
 }

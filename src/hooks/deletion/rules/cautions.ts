@@ -12,6 +12,7 @@ export const CAUTION = {
   location: 128,
   inSet: 256,
   restorable: 512,
+  kept: 1024,
 } as const;
 
 export type Caution = keyof typeof CAUTION;

@@ -7,21 +7,25 @@ import { eachOf, filtered, type Work } from './Work';
 
 export const OLDER_THAN_MONTHS = [1, 6, 12, 24] as const;
 
+export type Span = 'month' | 'day';
+
 /** What a list shows of its files, and in which order. */
 export interface ListView {
   order: Order;
   isDescending: boolean;
   search: string;
   olderThanMonths: number | null;
+  /** What a header spans, when sorted by date. */
+  span: Span;
 }
 
-export function viewBy(order: Order): ListView {
-  return { order, isDescending: startsDescending(order), search: '', olderThanMonths: null };
+export function viewBy(order: Order, span: Span = 'month'): ListView {
+  return { order, isDescending: startsDescending(order), search: '', olderThanMonths: null, span };
 }
 
-/** `monthMs` is null for unknown dates. */
-export interface Month<File> {
-  monthMs: number | null;
+/** `startMs` is null for unknown dates. */
+export interface Period<File> {
+  startMs: number | null;
   files: readonly File[];
 }
 
@@ -30,7 +34,7 @@ export interface Shown<File> {
   files: readonly File[];
   bytes: number;
   /** Empty unless sorted by date. */
-  months: Month<File>[];
+  periods: Period<File>[];
 }
 
 const bytesByList = new WeakMap<readonly IndexedFile[], number>();
@@ -42,32 +46,32 @@ function* bytesOf(files: readonly IndexedFile[]): Work<number> {
   return bytes;
 }
 
-function* monthsOf<File extends IndexedFile>(
+function* periodsOf<File extends IndexedFile>(
   files: readonly File[],
-  isDescending: boolean,
-): Work<Month<File>[]> {
-  const months: Month<File>[] = [];
+  { isDescending, span }: ListView,
+): Work<Period<File>[]> {
+  const periods: Period<File>[] = [];
   const sign = isDescending ? -1 : 1;
   for (let start = 0; start < files.length;) {
     const dateMs = files[start]?.modifiedMs ?? null;
-    const month = moment(dateMs ?? 0).startOf('month');
-    const monthMs = dateMs === null ? null : month.valueOf();
-    // The first date, in the list's direction, that lies outside this month.
+    const period = moment(dateMs ?? 0).startOf(span);
+    const startMs = dateMs === null ? null : period.valueOf();
+    // The first date, in the list's direction, that lies outside this period.
     const beyondMs = isDescending
-      ? (monthMs ?? 0) - 1
+      ? (startMs ?? 0) - 1
       : dateMs === null
         ? 1
-        : month.add(1, 'month').valueOf();
+        : period.add(1, span).valueOf();
     const end = sortedIndexBy<Pick<IndexedFile, 'modifiedMs'>>(
       files,
       { modifiedMs: beyondMs },
       file => sign * (file.modifiedMs ?? 0),
     );
-    months.push({ monthMs, files: files.slice(start, end) });
+    periods.push({ startMs, files: files.slice(start, end) });
     start = end;
     yield;
   }
-  return months;
+  return periods;
 }
 
 export function* show<File extends IndexedFile>(
@@ -84,6 +88,6 @@ export function* show<File extends IndexedFile>(
     bytes = null;
   }
   if (view.isDescending !== startsDescending(view.order)) files = files.slice().reverse();
-  const months = view.order === 'date' ? yield* monthsOf(files, view.isDescending) : [];
-  return { view, files, bytes: bytes ?? (yield* bytesOf(files)), months };
+  const periods = view.order === 'date' ? yield* periodsOf(files, view) : [];
+  return { view, files, bytes: bytes ?? (yield* bytesOf(files)), periods };
 }

@@ -1,6 +1,7 @@
 import { CAUTION } from '../../deletion/rules/cautions';
 import { isDownloadFolder, isTopFolder, type Folder } from '../../fileIndex/rules/Folder';
 import { byPath, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { KeepList } from '../../kept/rules/KeepList';
 import type { KeepRule } from '../../settings/settingRules';
 import { sectionOf, type Section } from './Findings';
 import { toItem } from './JunkItem';
@@ -14,6 +15,7 @@ export interface CopyFacts {
   rule: KeepRule;
   /** Kept copies that the owner chose by hand. */
   chosenIds: ReadonlySet<number>;
+  keepList: KeepList;
 }
 
 const GALLERY = new Set<Folder['area']>(['camera', 'pictures', 'movies']);
@@ -73,11 +75,16 @@ export function duplicateGroup(
   if (copies.length < 2) return [];
   const bestFirst = facts.rule === 'newest' ? newestFirst : mostOriginalFirst(facts);
   const chosen = copies.find(copy => facts.chosenIds.has(copy.id));
-  const kept = chosen ?? copies.reduce((best, copy) => (bestFirst(copy, best) < 0 ? copy : best));
+  const listed = copies.filter(facts.keepList.has);
+  const kept =
+    chosen ??
+    (listed.length > 0 ? listed : copies).reduce((best, copy) =>
+      bestFirst(copy, best) < 0 ? copy : best,
+    );
   const category = kept.kind === 'image' ? 'duplicateImage' : 'duplicateFile';
   const location = facts.locationsHidden && isPicture(kept) ? CAUTION.location : 0;
   const spares = copies
-    .filter(copy => copy !== kept)
+    .filter(copy => copy !== kept && !facts.keepList.has(copy))
     .map(copy => {
       const isOtherAlbum =
         copy.folder !== kept.folder && isAlbum(copy.folder) && isAlbum(kept.folder);

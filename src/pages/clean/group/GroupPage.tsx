@@ -66,7 +66,7 @@ function SelectableBundle({ bundle, onOpen }: { bundle: Bundle; onOpen(): void }
     <BundleRow
       bundle={bundle}
       checked={checked}
-      onCheck={() => ticks.set(isFull ? bundle.items : takeable, !isFull)}
+      onCheck={() => (isFull ? ticks.set(bundle.items, false) : ticks.setMany(takeable))}
       onOpen={onOpen}
     />
   );

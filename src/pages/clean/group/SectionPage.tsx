@@ -40,10 +40,10 @@ export function SectionPage({
   const open = useOpenInViewer(list.shown?.files, onShowViewer);
   // A source is taken whole: its owner opened it, and no row of it is safe.
   const isSource = isBySource(category);
-  const { set } = ticks;
+  const { setMany } = ticks;
   const selectMany = useCallback(
-    (files: readonly JunkItem[]) => set(isSource ? files : files.filter(isPlain), true),
-    [set, isSource],
+    (files: readonly JunkItem[]) => setMany(isSource ? files : files.filter(isPlain)),
+    [setMany, isSource],
   );
   const title =
     isSource && items[0] ? format.source(items[0].folder.source) : t(`category.${category}.title`);

@@ -17,7 +17,7 @@ import type { Makeup } from '../../../hooks/junk/rules/bulkRules';
 import type { Section } from '../../../hooks/junk/rules/Findings';
 import { needsComparison, type Category, type JunkItem } from '../../../hooks/junk/rules/JunkItem';
 import { useSelectedTotal } from '../../../hooks/junk/useReview';
-import type { ScanResults } from '../../../hooks/junk/runScan';
+import type { ScanResults } from '../../../hooks/junk/rules/ScanResults';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { SelectAllButton } from '../SelectAllButton';
 
@@ -32,8 +32,9 @@ interface Props {
 /** "None found" is a claim, and only a scan that could see everything may make it. */
 function emptyText(
   category: Category,
-  { status, access, filesChecked }: ScanResults,
-): 'unseen' | 'waiting' | 'stopped' | 'unread' | 'none' {
+  { status, access, filesChecked, foundIn }: ScanResults,
+): 'unseen' | 'waiting' | 'stopped' | 'unread' | 'none' | 'noneLeft' {
+  if (foundIn.includes(category)) return 'noneLeft';
   if (!access.allFiles && (category === 'tempDownload' || category === 'oldInstaller'))
     return 'unseen';
   if (status === 'comparing') return needsComparison(category) ? 'waiting' : 'none';

@@ -10,7 +10,7 @@ import { Heading, Note } from '../../../components/Typography';
 import { sumOf } from '../../../hooks/fileIndex/rules/Tally';
 import type { Makeup } from '../../../hooks/junk/rules/bulkRules';
 import type { Section } from '../../../hooks/junk/rules/Findings';
-import type { ScanResults } from '../../../hooks/junk/runScan';
+import type { ScanResults } from '../../../hooks/junk/rules/ScanResults';
 import { useReview } from '../../../hooks/junk/useReview';
 import { useRunningScan } from '../../../hooks/junk/useScan';
 import { useFormat } from '../../../hooks/language/useFormat';
@@ -85,7 +85,7 @@ export function Headline({ results, sections, makeups }: Props): ReactElement {
       </View>
       <Button
         icon="check-all"
-        label={t('select.safe', { count: safe.count })}
+        label={safe.count === 0 ? t('select.noSafe') : t('select.safe', { count: safe.count })}
         disabled={safe.count === 0}
         onPress={selectSafeOnly}
       />

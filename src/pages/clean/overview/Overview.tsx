@@ -17,15 +17,17 @@ import {
   needsComparison,
   type Category,
 } from '../../../hooks/junk/rules/JunkItem';
-import type { ScanResults } from '../../../hooks/junk/runScan';
+import type { ScanResults } from '../../../hooks/junk/rules/ScanResults';
 import { useScan } from '../../../hooks/junk/useScan';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { CleanBinCard } from '../CleanBinCard';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { CoverageBanner } from '../CoverageBanner';
 import { GroupCard } from './GroupCard';
 import { Headline } from './Headline';
 
 export interface CleanLinks {
+  onOpenBin(): void;
   onOpenGroup(category: Category): void;
   onOpenSource(source: Source): void;
 }
@@ -64,6 +66,7 @@ function WorthALook({ onOpenSource }: Pick<CleanLinks, 'onOpenSource'>): ReactEl
 
 export function Overview({
   results,
+  onOpenBin,
   onOpenGroup,
   onOpenSource,
 }: CleanLinks & { results: ScanResults }): ReactElement {
@@ -88,6 +91,7 @@ export function Overview({
         {isOutdated && <Notice tone="caution" text={t('results.outdated')} />}
         <IndexNotices {...results} status={status === 'comparing' ? 'done' : status} />
         <CoverageBanner scanned={results.access} />
+        <CleanBinCard onOpenBin={onOpenBin} />
         {groups
           .filter(({ sections }, at) => at < MAIN_CATEGORIES.length || sections.length > 0)
           .map(group => (

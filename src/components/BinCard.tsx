@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Tally } from '../hooks/fileIndex/rules/Tally';
+import type { Format } from '../hooks/language/useFormat';
+import { LinkCard } from './LinkCard';
+
+interface Props {
+  /** Null where the bin cannot be seen. */
+  total: Tally | null;
+  format: Format;
+  /** Otherwise it shows only while the bin holds anything. */
+  alwaysShows?: boolean;
+  onPress(): void;
+}
+
+export function BinCard({ total, format, alwaysShows, onPress }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (!total?.count && !alwaysShows) return null;
+  const body = total?.count
+    ? t('bin.holds', { total: format.tally(total) })
+    : t(total ? 'bin.empty' : 'files.unseen');
+  return <LinkCard icon="delete-restore" title={t('bin.title')} body={body} onPress={onPress} />;
+}

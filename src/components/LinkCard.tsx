@@ -1,0 +1,34 @@
+import compact from 'lodash/compact';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from './Icon';
+import { InfoRow } from './InfoRow';
+import { radius, space, useAppTheme } from './theme';
+import { Touch } from './Touch';
+
+interface Props extends Omit<ComponentProps<typeof InfoRow>, 'trailing'> {
+  onPress(): void;
+  /** Below the words. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A card that leads to a page. */
+export function LinkCard({ onPress, children, style, ...row }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Touch
+      role="button"
+      label={compact([row.title, row.body]).join(', ')}
+      onPress={onPress}
+      style={[styles.card, { backgroundColor: colors.surface }, style]}
+    >
+      <InfoRow {...row} trailing={<Icon name="chevron-right" />} />
+      {children}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.lg, padding: space.lg, gap: space.md },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconBadge } from './IconBadge';
+import { layout } from './layout';
+import { Live } from './Live';
+import { Heading, Note } from './Typography';
+
+interface Props {
+  headline: string;
+  counts: string;
+  isClean: boolean;
+}
+
+/** How a deletion, a move or a restore went. */
+export function ResultHeading(props: Props): ReactElement {
+  return (
+    <View style={layout.row}>
+      <IconBadge
+        icon={props.isClean ? 'check' : 'alert-outline'}
+        tone={props.isClean ? 'primary' : 'caution'}
+        size={48}
+      />
+      <Live style={layout.fill}>
+        <Heading variant="headlineSmall">{props.headline}</Heading>
+        <Note>{props.counts}</Note>
+      </Live>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { binPlaceOf } from '../../fileIndex/rules/binPlace';
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { eachOf, mapped, type Work } from '../../fileIndex/rules/Work';
+
+/** A binned file as a list sees it: its date is that of its binning. */
+export interface BinEntry extends IndexedFile {
+  readonly file: IndexedFile;
+}
+
+/** The bin is whatever the index lists in its folders. */
+export function* binEntriesOf(index: FileIndex): Work<BinEntry[]> {
+  const places = yield* mapped(index.folders, binPlaceOf);
+  const entries: BinEntry[] = [];
+  if (places.every(place => place === null)) return entries;
+  yield* eachOf(index.present.files, file => {
+    const { id, name, folder, sizeBytes, kind } = file;
+    const place = places[folder.id];
+    if (place)
+      entries.push({ id, name, folder, sizeBytes, kind, modifiedMs: place.binnedMs, file });
+  });
+  return entries;
+}
+
+/** The folders that their moves made, which can go once they are empty. */
+export function startFolderIdsOf(files: readonly IndexedFile[]): number[] {
+  const ids = new Set<number>();
+  for (let folder of new Set(files.map(file => file.folder))) {
+    while (folder.parent?.parent?.parent) folder = folder.parent;
+    ids.add(folder.id);
+  }
+  return [...ids];
+}

@@ -1,0 +1,62 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { SelectionBar } from '../../components/fileList/SelectionBar';
+import { Footer } from '../../components/ScrollBody';
+import { Note } from '../../components/Typography';
+import type { BinEntry } from '../../hooks/bin/rules/BinEntry';
+import { useBinActions, useBinEntries } from '../../hooks/bin/useBin';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { useLockHolder } from '../../hooks/fileIndex/useIndex';
+import { useFormat } from '../../hooks/language/useFormat';
+import { useSelection } from '../../hooks/selection/useSelection';
+
+/** "Empty bin", until something is selected. Back then ends the selection, and not the page. */
+export function BinBar(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const entries = useBinEntries() ?? [];
+  const ticks = useSelection('bin');
+  const lockHolder = useLockHolder();
+  const { restore, remove } = useBinActions();
+  const { count, bytes } = ticks.totalOf(entries);
+  const filesOf = (some: readonly BinEntry[]): IndexedFile[] => some.map(entry => entry.file);
+  const selected = (): IndexedFile[] => filesOf(entries.filter(ticks.has));
+  useEffect(() => ticks.clear, [ticks.clear]);
+  usePreventRemove(useIsFocused() && count > 0, ticks.clear);
+  if (entries.length === 0) return null;
+  if (count === 0) {
+    return (
+      <Footer>
+        {lockHolder && lockHolder !== 'deletion' && (
+          <Note variant="bodySmall">{t(`lock.${lockHolder}`)}</Note>
+        )}
+        <Button
+          kind="tonal"
+          icon="delete-empty-outline"
+          label={t('bin.emptyIt')}
+          disabled={lockHolder !== null}
+          onPress={() => remove(filesOf(entries))}
+        />
+      </Footer>
+    );
+  }
+  return (
+    <SelectionBar
+      count={count}
+      size={format.size(bytes)}
+      lockHolder={lockHolder}
+      actionLabel={t('bin.restore')}
+      onAction={() => restore(selected())}
+      onClear={ticks.clear}
+    >
+      <Button
+        kind="text"
+        label={t('deletion.confirm')}
+        disabled={lockHolder !== null}
+        onPress={() => remove(selected())}
+      />
+    </SelectionBar>
+  );
+}

@@ -1,0 +1,111 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { FileList } from '../../components/fileList/FileList';
+import { ListScreen } from '../../components/fileList/ListScreen';
+import { Hero } from '../../components/Hero';
+import { IndexNotices } from '../../components/IndexNotices';
+import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { WithoutIndex } from '../../components/WithoutIndex';
+import type { BinEntry } from '../../hooks/bin/rules/BinEntry';
+import { useBinList } from '../../hooks/bin/useBin';
+import { binPlaceOf } from '../../hooks/fileIndex/rules/binPlace';
+import type { FileListState } from '../../hooks/fileIndex/useFileList';
+import { useIndexOnDemand, useKnownIndex } from '../../hooks/fileIndex/useIndex';
+import { useIndexStatus } from '../../hooks/fileIndex/useIndexStatus';
+import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import { useFormat } from '../../hooks/language/useFormat';
+import { usePermissions } from '../../hooks/permissions/usePermissions';
+import { useSelection } from '../../hooks/selection/useSelection';
+import { useOpenInViewer } from '../../hooks/viewer/useViewer';
+import { BinBar } from './BinBar';
+
+interface Props {
+  onBack(): void;
+  onShowViewer(): void;
+}
+
+function Entries({
+  list,
+  isGrid,
+  onShowViewer,
+}: {
+  list: FileListState<BinEntry>;
+  isGrid: boolean;
+  onShowViewer(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const index = useKnownIndex();
+  const presentFile = usePresenter();
+  const present = useCallback(
+    ({ file }: BinEntry) => ({
+      ...presentFile(file),
+      place: format.folder({ ...file.folder, path: binPlaceOf(file.folder)?.originalPath ?? '' }),
+    }),
+    [presentFile, format],
+  );
+  const shownFiles = useMemo(() => list.shown?.files.map(entry => entry.file), [list.shown]);
+  const openFile = useOpenInViewer(shownFiles, onShowViewer);
+  const open = useCallback((entry: BinEntry) => openFile(entry.file), [openFile]);
+  const header = (
+    <View style={[layout.gutter, layout.tightStack]}>
+      <Notice text={t('bin.terms')} />
+      {index && <IndexNotices {...index} />}
+    </View>
+  );
+  return (
+    <FileList
+      {...{ list, format, present, isGrid, header }}
+      ticks={useSelection('bin')}
+      isSelecting
+      onOpen={open}
+      emptyText={t('bin.empty')}
+    />
+  );
+}
+
+/** What was moved to the bin, by the day of its move. */
+export function BinPage({ onBack, onShowViewer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { access } = usePermissions();
+  const status = useIndexStatus();
+  const index = useKnownIndex();
+  const list = useBinList();
+  const isClosed = access?.allFiles === false;
+  useIndexOnDemand(!isClosed, 'whole');
+  if (isClosed) {
+    return (
+      <Screen title={t('bin.title')} onBack={onBack}>
+        <ScrollBody
+          footer={<Button label={t('permissions.grantAllFiles')} onPress={status.askForAllFiles} />}
+        >
+          <Hero
+            icon="folder-lock-outline"
+            tone="caution"
+            title={t('files.unseen')}
+            body={t('bin.unseen')}
+          />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen title={t('bin.title')} list={list} startsAs="rows" onBack={onBack}>
+      {isGrid =>
+        index?.access.allFiles ? (
+          <>
+            <Entries {...{ list, isGrid, onShowViewer }} />
+            <BinBar />
+          </>
+        ) : (
+          <WithoutIndex {...status} />
+        )
+      }
+    </ListScreen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { WithoutIndex } from '../../components/WithoutIndex';
+import { useIndexStatus } from '../../hooks/fileIndex/useIndexStatus';
+
+/** Apart from its page, so that progress redraws only this. */
+export function AwaitingIndex(): ReactElement {
+  return <WithoutIndex {...useIndexStatus()} />;
+}

@@ -1,0 +1,23 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cautionIcons } from '../../components/cautionIcons';
+import type { Mark, RowText } from '../../components/fileList/FileRow';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import { useKeepList } from '../../hooks/kept/useKept';
+
+/** A row of Files also shows that it is on the Keep list. */
+export function useFilePresenter(): (file: IndexedFile) => RowText {
+  const { t } = useTranslation();
+  const present = usePresenter();
+  const keepList = useKeepList();
+  return useCallback(
+    file => {
+      const marks: Mark[] = [];
+      if (keepList.has(file))
+        marks.push({ icon: cautionIcons.kept, tone: 'primary', label: t('caution.kept.row') });
+      return { ...present(file), marks };
+    },
+    [t, present, keepList],
+  );
+}

@@ -1,0 +1,104 @@
+import compact from 'lodash/compact';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { layout } from '../../components/layout';
+import { MessageSheet } from '../../components/MessageSheet';
+import { SavingNotices } from '../../components/SavingNotices';
+import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
+import { Sheet } from '../../components/Sheet';
+import { Heading, Note } from '../../components/Typography';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import type { KeepChoice } from '../../hooks/kept/rules/KeepChoice';
+import { MAX_KEPT_ENTRIES } from '../../hooks/kept/rules/KeepList';
+import { useKeepSheet } from '../../hooks/kept/useKept';
+import { useFormat } from '../../hooks/language/useFormat';
+import { useSaving } from '../../hooks/store/useSaving';
+
+interface AskingProps {
+  choices: KeepChoice[];
+  onKeep(choice: KeepChoice): void;
+  onCancel(): void;
+}
+
+function Asking({ choices, onKeep, onCancel }: AskingProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [chosen, choose] = useState(choices[0]);
+  function nameOf({ folders, files }: KeepChoice): string {
+    const [file] = files;
+    const names =
+      folders.length > 5
+        ? t('kept.folders', { count: folders.length })
+        : folders.map(format.folder).join(', ');
+    return compact([
+      file &&
+        (files.length === 1
+          ? visibleName(file.name)
+          : t('kept.theseFiles', { count: files.length })),
+      folders.length > 0 && t('kept.everythingIn', { names }),
+    ]).join('; ');
+  }
+  const buttons = (
+    <ButtonRow>
+      <Button kind="text" label={t('common.cancel')} onPress={onCancel} style={layout.grow} />
+      <Button
+        icon="pin"
+        label={t('kept.add')}
+        onPress={() => chosen && onKeep(chosen)}
+        style={layout.grow}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Sheet label={t('kept.question')} onDismiss={onCancel}>
+      <ScrollBody isInSheet footer={buttons}>
+        <Heading variant="titleLarge">{t('kept.question')}</Heading>
+        <Note>{t('kept.effect')}</Note>
+        <View role="radiogroup" aria-label={t('kept.question')}>
+          {choices.map((choice, at) => (
+            <ChoiceRow
+              key={at}
+              kind="radio"
+              label={nameOf(choice)}
+              isOn={choice === chosen}
+              onPress={() => choose(choice)}
+            />
+          ))}
+        </View>
+      </ScrollBody>
+    </Sheet>
+  );
+}
+
+/** Asks what to keep, or says why the Keep list stood in the way. */
+export function KeepSheet(): ReactElement | null {
+  const { t } = useTranslation();
+  const { state, isInDoubt, keep, close } = useKeepSheet();
+  const saving = useSaving();
+  if (state.phase === 'asking')
+    return <Asking choices={state.choices} onKeep={keep} onCancel={close} />;
+  if (state.phase === 'unsaved') return <MessageSheet text={t('kept.unsaved')} onClose={close} />;
+  if (state.phase === 'tooMany') {
+    return (
+      <MessageSheet
+        text={t('kept.tooMany', { limit: MAX_KEPT_ENTRIES, count: state.wanted, room: state.room })}
+        onClose={close}
+      />
+    );
+  }
+  if (state.phase === 'closed') return null;
+  return (
+    <Sheet label={t('kept.title')} onDismiss={close}>
+      <ScrollBody isInSheet footer={<Button label={t('common.done')} onPress={close} />}>
+        <Heading variant="titleLarge">
+          {t(isInDoubt ? 'kept.bulkRefused' : 'kept.bulkAllowed')}
+        </Heading>
+        {isInDoubt && <Note>{t('kept.inDoubt')}</Note>}
+      </ScrollBody>
+      <SavingNotices {...saving} />
+    </Sheet>
+  );
+}

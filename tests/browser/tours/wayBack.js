@@ -1,0 +1,35 @@
+export async function wayBack({ app, page, t, system, check }) {
+  await app.tap(t.permissions.grantAllFiles);
+  await app.tap(system.allow);
+  await app.tab(t.files.title);
+  await app.tap(new RegExp(`^${t.category.archive.title}`));
+  await app.tap(t.select.all);
+  await app.tap(t.kept.keep);
+  await check('keep', t.kept.question);
+  await app.tap(t.kept.add);
+  await app.tap(t.select.all);
+  await check('left-out', t.select.all);
+  await app.tap(t.common.back);
+  await app.tap(new RegExp(`^${t.category.installer.title}`));
+  await app.tap(t.select.all);
+  await app.tap(t.common.delete);
+  await app.tap(t.bin.moveTo);
+  await check('moved', t.bin.undo);
+  await app.tap(t.common.done);
+  await app.tap(t.common.back);
+  await app.tap(new RegExp(`^${t.bin.title}`));
+  await check('bin', t.bin.emptyIt);
+  await app.tap(t.select.all);
+  await check('bin-selected', t.deletion.confirm);
+  await app.tap(t.bin.restore);
+  await check('restored', t.common.done);
+  await app.tap(t.common.done);
+  await check('bin-empty', t.bin.empty);
+  await app.tap(t.common.back);
+  await app.tab(t.dashboard.title);
+  await app.tap(t.settings.title);
+  await app.tap(new RegExp(`^${t.kept.title}`));
+  await app.tap(t.select.all);
+  await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+  await check('keep-list', t.kept.remove);
+}
