@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 import { Splash } from './src/components/Splash';
 import { DOUBLE_TAP_MS, TapGuard } from './src/components/TapGuard';
 import { ThemeProvider } from './src/components/ThemeProvider';
+import { useBinListed } from './src/hooks/bin/useBin';
 import { useI18n } from './src/hooks/language/useI18n';
 import { useForegroundRefresh } from './src/hooks/launch/useForegroundRefresh';
 import type { Services } from './src/hooks/store/Services';
@@ -14,6 +15,7 @@ import { Sheets } from './src/routes/Sheets';
 
 function Running({ children }: { children: ReactNode }): ReactElement {
   useForegroundRefresh();
+  useBinListed();
   return <I18nextProvider i18n={useI18n()}>{children}</I18nextProvider>;
 }
 

@@ -15,6 +15,7 @@ import java.nio.file.Path
 import java.nio.file.Paths
 import java.nio.file.SimpleFileVisitor
 import java.nio.file.attribute.BasicFileAttributes
+import java.util.stream.Collectors
 
 /** Folders of a computer in the role of a phone's volumes. Permissions and the delete dialog are simulated. */
 class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: (count: Int) -> Boolean) : Device {
@@ -61,14 +62,14 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
     }
 
     /** Java cannot ask for a file's blocks. GNU's `stat` can, and it prints nothing for a file that is gone. */
-    override fun roomOf(files: List<Path>): List<Long?> = files.chunked(500).flatMap { some ->
+    override fun roomOf(files: List<Path>): List<Long?> = files.chunked(500).parallelStream().map { some ->
         val blocks = runCatching {
             val stat = ProcessBuilder(listOf("stat", "--printf", "%b %n\\0", "--") + some.map(Path::toString))
             val output = stat.redirectError(File("/dev/null")).start().inputStream.use { it.reader().readText() }
             output.split('\u0000').associate { it.substringAfter(' ') to it.substringBefore(' ').toLongOrNull() }
         }.getOrDefault(emptyMap())
         some.map { blocks[it.toString()]?.times(512) }
-    }
+    }.collect(Collectors.toList()).flatten()
 
     override fun cacheFolder(): Path? = System.getProperty("state")?.let { Paths.get(it) }
 

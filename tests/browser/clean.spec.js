@@ -116,6 +116,8 @@ test('a long list scrolls to its end, and survives a screen pushed over it', asy
   await app.tap(/^Temporary downloads/);
   await page.mouse.move(200, 500);
   await expect(async () => {
+    // At the very end no scroll event comes, and the browser's list may be waiting for one.
+    await page.mouse.wheel(0, -50);
     await page.mouse.wheel(0, 50_000);
     await expect(page.getByRole('checkbox', { name: /^499\.part/ })).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [100] });

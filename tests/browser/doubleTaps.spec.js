@@ -47,7 +47,7 @@ for (const [gapMs, viewport] of [
       await app.tap(/^Select all/);
       await app.deleteSelected();
       await tapTwice({ app, page }, 'Stop', gapMs);
-      await app.sees('You stopped the deletion');
+      await app.sees('You stopped it');
       await expect(page.getByRole('switch', { checked: true })).toHaveCount(0);
     });
 

@@ -31,8 +31,12 @@ const step = fc.record({
 });
 
 const isBinned = path => path.includes('.StorageCleanerBin/');
-const write = ({ folder, name, ...spec }) =>
-  phone.write({ [`${folder}/${name}`]: { ...spec, sizeBytes: 9 } });
+let writes = 0;
+/** Each with a date of its own, as on a phone. */
+const write = ({ folder, name, content, ageDays }) =>
+  phone.write({
+    [`${folder}/${name}`]: { content, ageDays: ageDays + ++writes / 8640, sizeBytes: 9 },
+  });
 
 /** By inode, which a rename keeps and a copy does not. */
 function snapshot() {

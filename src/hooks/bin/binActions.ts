@@ -38,10 +38,10 @@ export function undoMove(): AppThunk<Promise<void>> {
     if (deletion.phase !== 'done' || deletion.summary.action !== 'bin' || !index) return;
     if (selectLockHolder(getState())) return;
     const { handled, arrivedIds, record } = deletion.summary;
-    // With the category and size under which the record counted them.
-    const items = handled.flatMap(({ category, sizeBytes }, at) => {
+    // With the category under which the record counted them.
+    const items = handled.flatMap(({ category }, at) => {
       const file = index.everListed[arrivedIds[at] ?? -1];
-      return file ? [plainItem({ ...file, sizeBytes }, 0, category)] : [];
+      return file ? [plainItem(file, 0, category)] : [];
     });
     dispatch(sheetClosed());
     if (dispatch(propose(items))) await dispatch(carryOutDeletion('restore', record));

@@ -5,7 +5,7 @@ import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { tallyOf, type Tally } from '../fileIndex/rules/Tally';
 import type { Work } from '../fileIndex/rules/Work';
 import { useFileList, type FileListState } from '../fileIndex/useFileList';
-import { useKnownIndex } from '../fileIndex/useIndex';
+import { useIndexOnDemand, useKnownIndex } from '../fileIndex/useIndex';
 import { useSliced } from '../fileIndex/useSliced';
 import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
 import { deleteFromBin, restore, undoMove } from './binActions';
@@ -36,21 +36,22 @@ export function useBinList(): FileListState<BinEntry> {
   );
 }
 
-/** Null where the bin cannot be seen. Without a whole index, the engine measures the bin alone. */
+/** Null while the bin cannot be seen, or has not been listed. */
 export function useBinTotal(): Tally | null {
-  const { storage } = useServices();
-  const index = useKnownIndex();
   const entries = useBinEntries();
+  const isSeen = useKnownIndex()?.access.allFiles;
+  return useMemo(() => (entries && isSeen ? tallyOf(entries) : null), [entries, isSeen]);
+}
+
+/** Has the index built if the bin holds anything, so that its size shows before any scan. */
+export function useBinListed(): void {
+  const { storage } = useServices();
   const canSee = useAppSelector(({ permissions }) => permissions.access?.allFiles === true);
-  const readAtMs = useAppSelector(({ device }) => device.takenAtMs);
-  const isListed = index?.access.allFiles === true && index.status === 'done';
-  const [measured, setMeasured] = useState<Tally | null>(null);
+  const [isFilled, setIsFilled] = useState(false);
   useEffect(() => {
-    if (canSee && !isListed) storage.measureBin().then(setMeasured, () => setMeasured(null));
-  }, [storage, canSee, isListed, readAtMs]);
-  const listed = useMemo(() => entries && tallyOf(entries), [entries]);
-  if (!canSee) return null;
-  return isListed ? listed : measured;
+    if (canSee) storage.isBinFilled().then(setIsFilled, () => {});
+  }, [storage, canSee]);
+  useIndexOnDemand(canSee && isFilled);
 }
 
 interface BinActions {

@@ -1,10 +1,12 @@
-import type { ListingBatch, ListingEnd, RefreshStart } from 'storage-module';
+import type { ListingBatch, ListingEnd, RefreshStart, StorageModule } from 'storage-module';
+import { inSlices } from './inSlices';
 import { knownDate } from './rules/Criteria';
 import { required, type FileIndex } from './rules/FileIndex';
 import { FileSet } from './rules/FileSet';
 import { childFolder, markFolders, rootFolder, type Folder } from './rules/Folder';
 import type { IndexedFile } from './rules/IndexedFile';
 import { kindOf } from './rules/kinds';
+import { mayReserveRoom } from './rules/unfinished';
 import type { Work } from './rules/Work';
 
 /** Applies the batches of one refresh to the index that was there before, and leaves that one as it is. */
@@ -12,6 +14,8 @@ export class Listing {
   readonly goneIds = new Set<number>();
   readonly folders: Folder[];
   private readonly files: IndexedFile[];
+  private readonly roomBytes: Map<number, number>;
+  private readonly unmeasured: IndexedFile[] = [];
   private readonly earlier: FileIndex | null;
 
   constructor(
@@ -21,6 +25,7 @@ export class Listing {
   ) {
     this.earlier = known?.indexId === start.indexId ? known : null;
     this.folders = this.earlier?.folders.slice() ?? [];
+    this.roomBytes = new Map(this.earlier?.roomBytes);
     this.files = this.earlier?.everListed.slice() ?? [];
   }
 
@@ -33,19 +38,38 @@ export class Listing {
     const { firstId, folderIds, sizesBytes, modifiedMs } = batch;
     batch.names.forEach((name, row) => {
       const sizeBytes = sizesBytes[row] ?? 0;
-      files.push({
+      const file = {
         id: firstId + row,
         name,
         folder: required(folders[folderIds[row] ?? -1]),
         sizeBytes,
         modifiedMs: knownDate(modifiedMs[row] ?? 0, nowMs),
         kind: kindOf(name, sizeBytes),
-      });
+      };
+      files.push(file);
+      if (mayReserveRoom(file)) this.unmeasured.push(file);
     });
     batch.goneIds.forEach(id => this.goneIds.add(id));
   }
 
-  *toIndex(end: ListingEnd, wasCancelled: boolean, listedAtMs = this.nowMs): Work<FileIndex> {
+  async finish(
+    storage: StorageModule,
+    end: ListingEnd,
+    wasCancelled: boolean,
+    listedAtMs = this.nowMs,
+  ): Promise<FileIndex> {
+    const rooms = await storage.readRoom(
+      this.start.indexId,
+      this.unmeasured.map(file => file.id),
+    );
+    this.unmeasured.forEach(({ id, sizeBytes }, at) => {
+      const room = rooms[at] ?? sizeBytes;
+      if (room < sizeBytes) this.roomBytes.set(id, room);
+    });
+    return inSlices(this.toIndex(end, wasCancelled, listedAtMs), storage.nextTask);
+  }
+
+  private *toIndex(end: ListingEnd, wasCancelled: boolean, listedAtMs: number): Work<FileIndex> {
     const { earlier, files, folders, goneIds } = this;
     markFolders(folders, end.markedFolderIds);
     let present = earlier?.present ?? new FileSet(files);
@@ -59,6 +83,7 @@ export class Listing {
       folders,
       everListed: files,
       present,
+      roomBytes: this.roomBytes,
       status: wasCancelled ? 'cancelled' : isCutShort ? 'incomplete' : 'done',
       unreadable: end.unreadable,
       limits: end.limits,

@@ -9,7 +9,6 @@ import {
   listingAdvanced,
   type ListingProgress,
 } from './indexSlice';
-import { inSlices } from './inSlices';
 import { Listing } from './Listing';
 import { withLock } from './lock';
 import type { FileIndex } from './rules/FileIndex';
@@ -50,7 +49,7 @@ export function listFiles(isCancelled = (): boolean => false): AppThunk<Promise<
     }
     listing.add(batch);
 
-    const index = await inSlices(listing.toIndex(batch.end, wasCancelled), storage.nextTask);
+    const index = await listing.finish(storage, batch.end, wasCancelled);
     if (listing.goneIds.size > 0) dispatch(filesGone(listing.goneIds));
     dispatch(indexRefreshed(index));
     return index;
@@ -69,8 +68,8 @@ export function listArrivals(): AppThunk<Promise<void>> {
       listing.add(batch);
       end = batch.end;
     }
-    const work = listing.toIndex(end, known.status === 'cancelled', known.listedAtMs);
-    dispatch(indexRefreshed(await inSlices(work, storage.nextTask)));
+    const wasCancelled = known.status === 'cancelled';
+    dispatch(indexRefreshed(await listing.finish(storage, end, wasCancelled, known.listedAtMs)));
   };
 }
 

@@ -63,18 +63,9 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
     };
   }
 
-  async function askTheSystem(): Promise<void> {
-    const { downloads, installers } = builder;
-    const rooms = await storage.readRoom(
-      indexId,
-      downloads.map(file => file.id),
-    );
-    await inSlices(
-      eachOf(downloads, (file, at) => builder.addDownload(file, rooms[at] ?? null)),
-      storage.nextTask,
-    );
+  async function readInstallers(): Promise<void> {
     // An unread installer gets no row: it could be an update that is waiting.
-    for (const file of installers) {
+    for (const file of builder.installers) {
       if (!isCancelled()) builder.addInstaller(file, await storage.readInstaller(indexId, file.id));
     }
   }
@@ -99,8 +90,8 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
     }
   }
 
-  await inSlices(builder.addFiles(present.files), storage.nextTask);
-  await askTheSystem();
+  await inSlices(builder.addFiles(index), storage.nextTask);
+  await readInstallers();
   const compared = await compare();
   const status = isCancelled() ? 'cancelled' : index.status;
   await inSlices(

@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { binPlaceOf } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { withRoom } from '../../fileIndex/rules/unfinished';
 import { CAUTIONS, hasCaution, type Caution } from './cautions';
 
 export const ORIGINS = ['clean', 'files', 'safety', 'bin'] as const;
@@ -46,9 +47,11 @@ export interface DeletionPlan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> 
 }
 
 export function planDeletion<Item extends PlanItem>(
-  { indexId, access }: FileIndex,
-  { origin, items, mayBeOnlyCopy, folderIds = [] }: Proposal<Item>,
+  index: FileIndex,
+  { origin, items: proposed, mayBeOnlyCopy, folderIds = [] }: Proposal<Item>,
 ): DeletionPlan {
+  const { indexId, access } = index;
+  const items = index.roomBytes.size === 0 ? proposed : proposed.map(item => withRoom(index, item));
   const countByFlags = new Map<number, number>();
   let [bytes, onlyCopyCount] = [0, 0];
   let bin: DeletionPlan['bin'] = access.allFiles ? 'open' : 'needsAllFiles';

@@ -13,6 +13,8 @@ export interface FileIndex {
   /** By id, with those that are gone. */
   readonly everListed: readonly IndexedFile[];
   readonly present: FileSet;
+  /** By id: the room that an unfinished download takes, where that is less than its length. */
+  readonly roomBytes: ReadonlyMap<number, number>;
   /** Incomplete: a limit ended the listing. */
   readonly status: 'done' | 'cancelled' | 'incomplete';
   readonly unreadable: number;

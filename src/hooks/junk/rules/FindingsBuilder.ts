@@ -1,7 +1,9 @@
 import partition from 'lodash/partition';
 import type { InstallerVersions } from 'storage-module';
 import type { Criteria } from '../../fileIndex/rules/Criteria';
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import { largestFirst, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { withRoom } from '../../fileIndex/rules/unfinished';
 import { eachOf, filtered, sorted, type Work } from '../../fileIndex/rules/Work';
 import {
   asInstaller,
@@ -29,9 +31,8 @@ function sectionKeyOf(item: JunkItem): string {
 
 /** Gives each file of a scan at most one row. A file that has a row of its own joins no duplicate group. */
 export class FindingsBuilder {
-  /** They get their rows once the system has told their versions, and the room that they take. */
+  /** They get their rows once the system has told their versions. */
   readonly installers: IndexedFile[] = [];
-  readonly downloads: IndexedFile[] = [];
   /** The files that may join a duplicate group. */
   readonly candidateIds: number[] = [];
   private readonly rows = byCategory(() => new Map<string, JunkItem[]>());
@@ -41,12 +42,13 @@ export class FindingsBuilder {
     this.leftovers = new LeftoverFinder(criteria);
   }
 
-  *addFiles(files: readonly IndexedFile[]): Work<void> {
-    yield* eachOf(files, file => {
+  *addFiles(index: FileIndex): Work<void> {
+    yield* eachOf(index.present.files, file => {
       const prospect = prospectOf(file);
       if (prospect === 'other') this.addUnclaimed(file, asLargeOrOld(file, this.criteria));
       else if (prospect === 'installer') this.installers.push(file);
-      else if (prospect === 'tempDownload') this.downloads.push(file);
+      else if (prospect === 'tempDownload')
+        this.addRow(withRoom(index, asTempDownload(file, this.criteria)));
       else this.addRow(prospect === 'trashed' ? asTrashed(file) : this.leftovers.see(file));
     });
     this.leftovers.oldBackups().forEach(item => this.addRow(item));
@@ -56,14 +58,6 @@ export class FindingsBuilder {
     const item = asInstaller(file, versions, this.criteria);
     if (item?.category === 'oldInstaller') this.addRow(item);
     else this.addUnclaimed(file, item);
-  }
-
-  /** A torrent reserves its full length long before it fills it. */
-  addDownload(file: IndexedFile, roomBytes: number | null): void {
-    const item = asTempDownload(file, this.criteria);
-    this.addRow(
-      roomBytes !== null && roomBytes < item.sizeBytes ? { ...item, sizeBytes: roomBytes } : item,
-    );
   }
 
   /** Other categories than the `wanted` stay empty. */

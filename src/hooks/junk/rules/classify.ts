@@ -3,11 +3,9 @@ import { CAUTION } from '../../deletion/rules/cautions';
 import type { Criteria } from '../../fileIndex/rules/Criteria';
 import { isDownloadFolder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { extensionOf } from '../../fileIndex/rules/kinds';
+import { hasPartialEnding, isPendingName } from '../../fileIndex/rules/unfinished';
 import { toItem, type JunkItem } from './JunkItem';
 
-const PARTIAL = new Set('crdownload part partial download opdownload tmp !ut !qb'.split(' '));
-const PENDING = /^\.pending-/i;
 /** Names that only a downloader gives. `wheel.part`, `a.tmp` or an empty file may belong to a project. */
 const SURELY_PARTIAL =
   /^\.pending-|\.(crdownload|opdownload|!ut|!qb)$|[^.]\.[a-z\d]*[a-z][a-z\d]*\.part$/i;
@@ -23,11 +21,11 @@ export function prospectOf({ name, folder, sizeBytes, kind }: IndexedFile): Pros
   const isDownload = folder.area === 'download';
   if (name[0] === '.') {
     if (TRASHED.test(name)) return 'trashed';
-    return isDownload && PENDING.test(name) ? 'tempDownload' : 'excluded';
+    return isDownload && isPendingName(name) ? 'tempDownload' : 'excluded';
   }
   // An app's other files, such as its databases, mean nothing without it.
   if (folder.area === 'appMedia' && (kind === 'other' || kind === 'installer')) return 'excluded';
-  if (isDownload && (sizeBytes === 0 || PARTIAL.has(extensionOf(name)))) return 'tempDownload';
+  if (isDownload && (sizeBytes === 0 || hasPartialEnding(name))) return 'tempDownload';
   return kind === 'installer' ? 'installer' : 'other';
 }
 
@@ -53,7 +51,7 @@ function recentCaution(file: IndexedFile, criteria: Criteria): number {
 }
 
 export function asTempDownload(file: IndexedFile, criteria: Criteria): JunkItem {
-  const isPartial = PENDING.test(file.name) || PARTIAL.has(extensionOf(file.name));
+  const isPartial = isPendingName(file.name) || hasPartialEnding(file.name);
   const reason = isPartial ? 'partialDownload' : 'emptyDownload';
   const inSet = isDownloadFolder(file.folder) || SURELY_PARTIAL.test(file.name) ? 0 : CAUTION.inSet;
   return toItem(file, 'tempDownload', reason, inSet | recentCaution(file, criteria));
