@@ -48,6 +48,11 @@ export class EngineClient {
     });
   }
 
+  /** Null when the file is gone. */
+  async pathOf(indexId: string, id: number): Promise<string | null> {
+    return JSON.parse(await this.call('pathOf', indexId, id)) as string | null;
+  }
+
   async setAccess(change: Partial<Access>): Promise<Access> {
     this.access = { ...this.access, ...change };
     const { allFiles, media, photoLocations } = this.access;

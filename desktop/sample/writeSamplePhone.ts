@@ -16,6 +16,7 @@ const FILES: SampleFile[] = [
   ['Download/podcast-episode.mp3.part', 9.8, 0.1],
   ['Download/invoice.pdf', 0, 25],
   ['Download/transit-app-4.2.apk', 38.5, 310],
+  ['Download/maps-5.1.apk', 61, 4],
   ['Download/puzzle-game.xapk', 142, 420],
   ['Backups/notes-app.apk', 17.2, 600],
   ['Download/linux-live.iso', 720, 65],

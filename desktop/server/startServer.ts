@@ -3,8 +3,9 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { freemem, totalmem } from 'node:os';
 import { WebSocketServer, type WebSocket } from 'ws';
-import type { Computer } from '../web/Computer';
 import { spawnEngine } from '../engine/spawnEngine';
+import type { SimulatedPhone } from '../phone/SimulatedPhone';
+import type { Computer } from '../web/Computer';
 import type { Assets } from './buildPage';
 import { serveMedia } from './serveMedia';
 
@@ -14,6 +15,7 @@ interface ServerOptions {
   jar: string;
   /** Where comparisons are remembered from one page to the next. */
   state: string;
+  phone: SimulatedPhone | null;
   assets: Assets;
 }
 
@@ -53,11 +55,13 @@ function relay(page: WebSocket, { jar, root, state }: ServerOptions): void {
 function respond(
   request: IncomingMessage,
   response: ServerResponse,
-  { root, assets }: ServerOptions,
+  { root, assets, phone }: ServerOptions,
 ): void {
   response.setHeaders(HEADERS);
   const url = URL.parse(request.url ?? '', 'http://localhost');
   const asset = assets.get(url?.pathname ?? '');
+  const sendJson = (value: unknown): unknown =>
+    response.writeHead(200, { 'Content-Type': 'application/json' }).end(JSON.stringify(value));
   if (!isFromOwnPage(request)) {
     response.writeHead(403).end('The demo answers only its own page.');
   } else if (asset) {
@@ -68,7 +72,9 @@ function respond(
       ramTotalBytes: totalmem(),
       ramAvailableBytes: freemem(),
     };
-    response.writeHead(200, { 'Content-Type': 'application/json' }).end(JSON.stringify(computer));
+    sendJson(computer);
+  } else if (url?.pathname === '/phone') {
+    sendJson(phone);
   } else if (url?.pathname === '/media') {
     serveMedia(root, url.searchParams.get('path') ?? '', request, response);
   } else {

@@ -1,3 +1,5 @@
+import type { SimulatedPhone } from '../phone/SimulatedPhone';
+
 /** What the demo's server knows and a browser cannot. */
 export interface Computer {
   folder: string;
@@ -7,4 +9,8 @@ export interface Computer {
 
 export async function readComputer(): Promise<Computer> {
   return (await (await fetch('/computer')).json()) as Computer;
+}
+
+export async function readSimulatedPhone(): Promise<SimulatedPhone | null> {
+  return (await (await fetch('/phone')).json()) as SimulatedPhone | null;
 }

@@ -4,12 +4,23 @@ import * as v from 'valibot';
 import type { Services } from '../../src/hooks/store/Services';
 import { desktopStorage } from '../engine/desktopStorage';
 import { EngineClient } from '../engine/EngineClient';
+import { simulatedApps } from '../phone/simulatedApps';
+import type { SimulatedPhone } from '../phone/SimulatedPhone';
+import { withSimulatedInstallers } from '../phone/withSimulatedInstallers';
 import { readComputer } from './Computer';
 import { connectSocket } from './connectSocket';
-import { askSimulated, showSharedFiles, showSharedText } from './systemDialogs';
+import { askSimulated, showSharedFiles, showSharedText, showSimulatedPage } from './systemDialogs';
 import { text } from './texts';
 
 const ACCESS_KEY = 'simulated-access';
+
+const USAGE_ACCESS_KEY = 'simulated-usage-access';
+
+interface Demo {
+  folder: string;
+  phone: SimulatedPhone;
+  onEngineState(isRunning: boolean): void;
+}
 
 const savedAccess = v.fallback(
   v.object({
@@ -22,7 +33,8 @@ const savedAccess = v.fallback(
 
 const mediaUrl = (path: string): string => `/media?${new URLSearchParams({ path })}`;
 
-function browserStorage(onEngineState: (isRunning: boolean) => void): StorageModule {
+function browserStorage({ folder, phone, onEngineState }: Demo): StorageModule {
+  let hasUsageAccess = localStorage.getItem(USAGE_ACCESS_KEY) === 'true';
   const engine = new EngineClient({
     connect: connectSocket,
     access: v.parse(savedAccess, attempt(JSON.parse, localStorage.getItem(ACCESS_KEY))),
@@ -33,9 +45,9 @@ function browserStorage(onEngineState: (isRunning: boolean) => void): StorageMod
     },
   });
 
-  async function askFor(permission: 'media' | 'allFiles'): Promise<boolean> {
+  async function askFor(permission: 'media' | 'allFiles'): Promise<void> {
     const isAllowed = await askSimulated(text(permission));
-    if (isAllowed === null) return true;
+    if (isAllowed === null) return;
     const change: Partial<Access> =
       permission === 'allFiles'
         ? { allFiles: isAllowed }
@@ -43,17 +55,32 @@ function browserStorage(onEngineState: (isRunning: boolean) => void): StorageMod
     const access = await engine.setAccess(change);
     // A phone's permissions do not need room on its disk, so a full localStorage must not undo this one.
     attempt(() => localStorage.setItem(ACCESS_KEY, JSON.stringify(access)));
+  }
+
+  async function openSettings(page: string): Promise<boolean> {
+    if (page === 'battery') await showSimulatedPage(text('battery'));
+    else if (page === 'usageAccess') {
+      hasUsageAccess = (await askSimulated(text('usageAccess'))) ?? hasUsageAccess;
+      attempt(() => localStorage.setItem(USAGE_ACCESS_KEY, String(hasUsageAccess)));
+    } else await askFor(page === 'allFiles' ? 'allFiles' : 'media');
     return true;
   }
 
   const storage = desktopStorage(engine, {
+    ...simulatedApps(phone, () => hasUsageAccess, Date.now()),
+    async openAppInfo(packageName) {
+      if (await showSimulatedPage(text('appInfo', { packageName }), text('uninstall'))) {
+        phone.apps = phone.apps?.filter(app => app.packageName !== packageName);
+      }
+      return true;
+    },
     async requestMediaAccess() {
       await askFor('media');
     },
-    openSettings: page => askFor(page === 'allFiles' ? 'allFiles' : 'media'),
+    openSettings,
     async getVitals() {
       const vitals: Vitals = {
-        battery: null,
+        battery: phone.battery ?? null,
         ramAvailableBytes: (await readComputer()).ramAvailableBytes,
       };
       return JSON.stringify(vitals);
@@ -67,7 +94,7 @@ function browserStorage(onEngineState: (isRunning: boolean) => void): StorageMod
     },
   });
   return {
-    ...storage,
+    ...withSimulatedInstallers(storage, engine, phone, folder),
     refreshIndex(...request) {
       onEngineState(true);
       return storage.refreshIndex(...request);
@@ -75,11 +102,15 @@ function browserStorage(onEngineState: (isRunning: boolean) => void): StorageMod
   };
 }
 
-export function browserServices(onEngineState: (isRunning: boolean) => void): Services {
+export function browserServices(demo: Demo): Services {
+  const { percent = -100, charging } = demo.phone.battery ?? {};
   return {
-    storage: browserStorage(onEngineState),
+    storage: browserStorage(demo),
     deviceInfo: {
-      getPowerState: async () => ({}),
+      getPowerState: async () => ({
+        batteryLevel: percent / 100,
+        batteryState: charging === 'discharging' ? 'unplugged' : charging,
+      }),
       getTotalMemory: async () => (await readComputer()).ramTotalBytes,
     },
     keyValueStore: {

@@ -1,7 +1,8 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
+import { NO_PHONE } from '../phone/SimulatedPhone';
 import { browserServices } from './browserServices';
-import { readComputer } from './Computer';
+import { readComputer, readSimulatedPhone } from './Computer';
 import { text } from './texts';
 
 function element(id: string): HTMLElement {
@@ -10,12 +11,20 @@ function element(id: string): HTMLElement {
   return found;
 }
 
-readComputer().then(({ folder }) => {
+Promise.all([readComputer(), readSimulatedPhone()]).then(([{ folder }, phone]) => {
   function showStrip(isEngineRunning: boolean): void {
     const warning = isEngineRunning ? [] : [text('engineStopped')];
-    element('strip').textContent = [text('folder', { folder }), ...warning].join('\n');
+    element('strip').textContent = [
+      text('folder', { folder }),
+      ...(phone ? [text('simulatedPhone')] : []),
+      ...warning,
+    ].join('\n');
   }
   document.title = text('title');
   showStrip(true);
-  createRoot(element('app')).render(<App services={browserServices(showStrip)} />);
+  createRoot(element('app')).render(
+    <App
+      services={browserServices({ folder, phone: phone ?? NO_PHONE, onEngineState: showStrip })}
+    />,
+  );
 });

@@ -28,15 +28,19 @@ function show<Answer>(render: (answer: (value: Answer) => void) => ReactElement)
 }
 
 /** Null when the dialog was dismissed without an answer. */
-export function askSimulated(question: string): Promise<boolean | null> {
+export function askSimulated(
+  question: string,
+  yes = text('allow'),
+  no = text('deny'),
+): Promise<boolean | null> {
   return show(answer => (
     <Sheet label={text('simulated')} onDismiss={() => answer(null)}>
       <ScrollBody
         isInSheet
         footer={
           <>
-            <Button label={text('allow')} onPress={() => answer(true)} />
-            <Button kind="tonal" label={text('deny')} onPress={() => answer(false)} />
+            {yes !== '' && <Button label={yes} onPress={() => answer(true)} />}
+            <Button kind="tonal" label={no} onPress={() => answer(false)} />
           </>
         }
       >
@@ -46,6 +50,10 @@ export function askSimulated(question: string): Promise<boolean | null> {
     </Sheet>
   ));
 }
+
+/** Resolves to whether its action, if it has one, was taken. */
+export const showSimulatedPage = (title: string, action = ''): Promise<boolean | null> =>
+  askSimulated(title, action, text('close'));
 
 interface ShareProps {
   title: string;

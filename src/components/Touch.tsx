@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 interface Props extends Omit<PressableProps, 'style' | 'aria-label' | 'role'> {
-  role: 'button' | 'checkbox' | 'radio';
+  role: 'button' | 'checkbox' | 'radio' | 'tab';
   label: string;
   style?: StyleProp<ViewStyle>;
 }

@@ -18,6 +18,7 @@ export const layout = StyleSheet.create({
   /** On Android, a scrolling view without this stretches its sheet to the full height. */
   snug: { flexGrow: 0 },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   grow: { flexGrow: 1 },
   gutter: { paddingHorizontal: space.lg },
   shrink: { flexShrink: 1 },

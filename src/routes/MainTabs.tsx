@@ -4,14 +4,18 @@ import {
   type BottomTabScreenProps,
 } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { CleanPage } from '../pages/clean/CleanPage';
 import { DashboardPage } from '../pages/dashboard/DashboardPage';
 import { FilesPage } from '../pages/files/FilesPage';
+import { InsightsPage } from '../pages/insights/InsightsPage';
 import type { RouteProps, TabParams } from './params';
 import { TabBar } from './TabBar';
 
-type TabProps = CompositeScreenProps<BottomTabScreenProps<TabParams>, RouteProps<'Tabs'>>;
+type TabProps<Name extends keyof TabParams = keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  RouteProps<'Tabs'>
+>;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -22,6 +26,7 @@ function DashboardTab({ navigation }: TabProps): ReactElement {
     <DashboardPage
       onOpenBin={() => navigation.navigate('Bin')}
       onOpenClean={() => navigation.navigate('Clean')}
+      onOpenDevice={() => navigation.navigate('Insights', { part: 'device' })}
       onOpenFiles={() => navigation.navigate('Files')}
       onOpenHistory={() => navigation.navigate('History')}
       onOpenPermissions={() => navigation.navigate('Permissions')}
@@ -50,6 +55,16 @@ function FilesTab({ navigation }: TabProps): ReactElement {
   );
 }
 
+function InsightsTab({ navigation, route }: TabProps<'Insights'>): ReactElement {
+  return (
+    <InsightsPage
+      part={route.params.part}
+      onChangePart={part => navigation.setParams({ part })}
+      onOpenFiles={useCallback(scope => navigation.navigate('FileList', { scope }), [navigation])}
+    />
+  );
+}
+
 /** Each tab is a component of its own, which navigation does not draw again when another screen comes or goes. */
 export function MainTabs(): ReactElement {
   return (
@@ -57,6 +72,7 @@ export function MainTabs(): ReactElement {
       <Tabs.Screen name="Dashboard" component={DashboardTab} />
       <Tabs.Screen name="Clean" component={CleanTab} />
       <Tabs.Screen name="Files" component={FilesTab} />
+      <Tabs.Screen name="Insights" component={InsightsTab} initialParams={{ part: 'apps' }} />
     </Tabs.Navigator>
   );
 }

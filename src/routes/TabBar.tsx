@@ -11,9 +11,10 @@ const TABS = [
   { name: 'Dashboard', title: 'dashboard.title', icon: 'view-dashboard-outline' },
   { name: 'Clean', title: 'clean.title', icon: 'broom' },
   { name: 'Files', title: 'files.title', icon: 'folder-outline' },
+  { name: 'Insights', title: 'insights.title', icon: 'chart-box-outline' },
 ] as const;
 
-/** Material 3's navigation bar, with labels that can grow with the system's font size. */
+/** Material 3's navigation bar, with labels that grow with the system's font size as far as they fit. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -48,7 +49,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               >
                 <Icon name={icon} color={ink} />
               </View>
-              <Text variant="labelMedium" style={[{ color: ink }, isActive && styles.active]}>
+              <Text
+                variant="labelMedium"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={[{ color: ink }, isActive && styles.active]}
+              >
                 {t(title)}
               </Text>
             </View>
@@ -62,6 +68,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   tab: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
-  pill: { width: 64, paddingVertical: space.xs, alignItems: 'center', borderRadius: radius.md },
+  pill: { width: 56, paddingVertical: space.xs, alignItems: 'center', borderRadius: radius.md },
   active: { fontWeight: '700' },
 });

@@ -2,11 +2,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Scope } from '../hooks/files/rules/Scope';
 import type { Category } from '../hooks/junk/rules/JunkItem';
 import type { Tab } from '../hooks/selection/selectionReducer';
+import type { InsightPart } from '../pages/insights/PartTabs';
 
 export type TabParams = {
   Dashboard: undefined;
   Clean: undefined;
   Files: undefined;
+  Insights: { part: InsightPart };
 };
 
 export type StackParams = {

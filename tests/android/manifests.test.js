@@ -39,7 +39,7 @@ test('a release has no INTERNET permission, whatever a library asks for, and deb
   expect(permissionsOf(debug)).toEqual([{ name: 'android.permission.INTERNET' }]);
 });
 
-test('a release asks only for the storage permissions that the adapter uses', () => {
+test('a release asks only for the permissions that the adapter uses', () => {
   const asked = [main, release, ...libraries]
     .flatMap(permissionsOf)
     .filter(({ node }) => node !== 'remove');
@@ -53,6 +53,7 @@ test('a release asks only for the storage permissions that the adapter uses', ()
   const expected = [
     'ACCESS_MEDIA_LOCATION',
     'MANAGE_EXTERNAL_STORAGE',
+    'PACKAGE_USAGE_STATS',
     'READ_EXTERNAL_STORAGE',
     'READ_MEDIA_AUDIO',
     'READ_MEDIA_IMAGES',

@@ -1,9 +1,10 @@
+import { expect, test as base } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { test as base, expect } from '@playwright/test';
 import { startDemo } from '../../bench/startDemo';
+import { sampleFacts } from '../../desktop/sample/sampleFacts';
 import { writePhoneFile } from '../../desktop/sample/writeSparseFile';
 import { fileState } from '../support/fileState';
 
@@ -27,14 +28,16 @@ function doubleText() {
 }
 
 export const test = base.extend({
-  /** The demo command, on a folder of its own. */
+  /** The demo command, on a folder of its own and with the sample phone's apps. */
   demo: [
     async ({ browserName }, provide) => {
       const root = fs.realpathSync(fs.mkdtempSync(join(tmpdir(), `cleaner-${browserName}-`)));
-      const demo = await startDemo(root);
+      const phoneFile = `${root}.json`;
+      fs.writeFileSync(phoneFile, JSON.stringify(sampleFacts));
+      const demo = await startDemo(root, '--phone', phoneFile);
       await provide({ ...demo, root });
       await demo.stop();
-      fs.rmSync(root, { recursive: true });
+      for (const path of [root, phoneFile]) fs.rmSync(path, { recursive: true });
     },
     { scope: 'worker', timeout: 300_000 },
   ],

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
 import { RealPhone } from '../support/RealPhone';
 import { copy } from '../support/withRealPhone';
 
@@ -80,6 +81,24 @@ test.each([
   const { status, stdout, stderr } = run(command, args);
   expect([status, stdout]).toEqual([2, '']);
   expect(stderr.trim().split('\n')).toEqual([expect.stringMatching(message)]);
+});
+
+test.each([
+  [
+    '{"apps":[{"packageName":"a","label":"A","sizeBytes":"big"}]}',
+    'apps.0.sizeBytes must be number, not "big"',
+  ],
+  ['{"apps":[{"label":"A"}]}', 'apps.0.packageName is missing'],
+  ['\uFEFF{"battery":{"percent":140}}', 'battery.percent must be <=100, not 140'],
+  ['{"battery":{"health":"fine"}}', 'battery.health must be ("good" |'],
+  ['{"aps":[]}', 'aps is not a field'],
+  ['[]', 'one JSON object'],
+  ['{\n"apps"', 'JSON'],
+])('the phone file %j gets one line that names the fault', (text, message) => {
+  const file = `${phone.home}/phone.json`;
+  writeFileSync(file, text);
+  const { status, stderr } = run('demo', ['--phone', file]);
+  expect([status, stderr.trim().split('\n')]).toEqual([2, [expect.stringContaining(message)]]);
 });
 
 test.each(['scan', 'demo'])('%s without a JDK gets one line', command => {

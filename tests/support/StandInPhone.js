@@ -16,6 +16,11 @@ export class StandInPhone extends RealPhone {
   mediaAnswer = {};
   vitals = { battery: { temperatureC: 31.5, health: 'good' }, ramAvailableBytes: 3e9 };
   isScreenKeptOn = false;
+  hasUsageAccess = false;
+  appList = { apps: [], keyboards: [], launchers: [] };
+  usage = [];
+  /** By package. Any other app's size is withheld. */
+  appSizes = {};
 
   constructor() {
     super();
@@ -24,6 +29,12 @@ export class StandInPhone extends RealPhone {
       requestMediaAccess: () => this.setAccess(this.mediaAnswer),
       openSettings: async page => this.openedPages.push(page) > 0,
       getVitals: async () => JSON.stringify(this.vitals),
+      hasUsageAccess: async () => this.hasUsageAccess,
+      listApps: async () => JSON.stringify(this.appList),
+      readUsage: async (_, fromMs) =>
+        JSON.stringify(this.usage.filter(({ periodStartMs }) => periodStartMs >= fromMs)),
+      readAppSize: async name => JSON.stringify(this.appSizes[name]),
+      openAppInfo: async name => this.openedPages.push(name) > 0,
       openPath: path => this.openedFiles.push(this.#below(path)) > 0,
       sharePaths: (paths, type) =>
         this.sharedFiles.push([paths.map(path => this.#below(path)), type]) > 0,
@@ -33,8 +44,7 @@ export class StandInPhone extends RealPhone {
       keepScreenOn: isOn => (this.isScreenKeptOn = isOn),
       getVolumes: async () => (await storage.getVolumes()).map(volume => this.#halfFull(volume)),
       readInstaller: async (...file) =>
-        this.installers.get(this.#below(JSON.parse(await this.engine.call('pathOf', ...file)))) ??
-        null,
+        this.installers.get(this.#below(await this.engine.pathOf(...file))) ?? null,
     };
   }
 

@@ -79,7 +79,8 @@ export function useScopeList(scope: Scope): FileListState<IndexedFile> {
   const cutOffs = useCutOffs(index);
   const present = index?.present ?? NO_FILES;
   const isBySize =
-    'category' in scope && (scope.category === 'large' || scope.category === 'hidden');
+    'app' in scope ||
+    ('category' in scope && (scope.category === 'large' || scope.category === 'hidden'));
   return useFileList(
     useCallback(() => filesIn(present, scope, cutOffs), [present, scope, cutOffs]),
     isBySize ? 'size' : 'date',

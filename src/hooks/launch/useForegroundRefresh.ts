@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { refreshApps } from '../apps/refreshApps';
 import { refreshDevice } from '../device/deviceSlice';
 import { refreshAccess } from '../permissions/permissionsSlice';
 import { retrySaving } from '../store/retrySaving';
@@ -16,6 +17,7 @@ export function useForegroundRefresh(): void {
       dispatch(refreshAccess());
       dispatch(refreshDevice());
       dispatch(retrySaving());
+      dispatch((_, getState) => getState().apps.reading > 0 && dispatch(refreshApps(true)));
     });
     return () => subscription.remove();
   }, [dispatch]);

@@ -8,6 +8,8 @@ import { hasAnyAccess } from './accessRules';
 export interface PermissionsState {
   /** Null until the system has answered. */
   access: Access | null;
+  /** Null until the system has answered, and when it fails to. */
+  hasUsageAccess: boolean | null;
   /** The last reading of access failed, or is overdue. */
   hasReadingFailed: boolean;
   /** The last system page or dialog could not be opened. */
@@ -16,6 +18,7 @@ export interface PermissionsState {
 
 const initialState: PermissionsState = {
   access: null,
+  hasUsageAccess: null,
   hasReadingFailed: false,
   hasOpeningFailed: false,
 };
@@ -27,6 +30,9 @@ const permissionsSlice = createSlice({
     accessRead(state, { payload }: PayloadAction<Access>) {
       state.access = payload;
       state.hasReadingFailed = false;
+    },
+    usageAccessRead(state, { payload }: PayloadAction<boolean | null>) {
+      state.hasUsageAccess = payload;
     },
     readingFailed(state) {
       state.hasReadingFailed = true;
@@ -40,8 +46,9 @@ const permissionsSlice = createSlice({
   },
 });
 
-const { readingFailed, systemPageTried } = permissionsSlice.actions;
-export const { accessRead, failureAcknowledged } = permissionsSlice.actions;
+const { readingFailed } = permissionsSlice.actions;
+export const { accessRead, usageAccessRead, systemPageTried, failureAcknowledged } =
+  permissionsSlice.actions;
 export const permissionsReducer = permissionsSlice.reducer;
 
 /** Android can take access away at any time, so each scan and each deletion reads it anew. */
@@ -50,10 +57,23 @@ export function readAccess(): AppThunk<Promise<Access>> {
     dispatch(accessRead(await services.storage.getAccess())).payload;
 }
 
+/** Never rejects. */
+export function readUsageAccess(): AppThunk<Promise<boolean | null>> {
+  return async (dispatch, _, { services }) => {
+    const answer = await within(SYSTEM_PATIENCE_MS, services.storage.hasUsageAccess(), null).catch(
+      () => null,
+    );
+    return dispatch(usageAccessRead(answer)).payload;
+  };
+}
+
 /** For the screens. Never rejects. */
 export function refreshAccess(): AppThunk<Promise<void>> {
   return async dispatch => {
-    const access = await within(SYSTEM_PATIENCE_MS, dispatch(readAccess()), null).catch(() => null);
+    const [access] = await Promise.all([
+      within(SYSTEM_PATIENCE_MS, dispatch(readAccess()), null).catch(() => null),
+      dispatch(readUsageAccess()),
+    ]);
     if (!access) dispatch(readingFailed());
   };
 }

@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
+import { appsReducer, type AppsState } from '../apps/appsSlice';
 import { binReducer, type BinState } from '../bin/binSlice';
 import { deletionReducer, type DeletionState } from '../deletion/deletionSlice';
 import { deviceReducer, type DeviceState } from '../device/deviceSlice';
@@ -35,6 +36,7 @@ export interface RootState {
   fileIndex: IndexState;
   clean: JunkState;
   files: FilesState;
+  apps: AppsState;
   bin: BinState;
   keepSheet: KeepSheetState;
   viewer: ViewerState;
@@ -119,6 +121,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     fileIndex: indexReducer,
     clean: junkReducer,
     files: filesReducer,
+    apps: appsReducer,
     bin: binReducer,
     keepSheet: keepSheetReducer,
     viewer: viewerReducer,

@@ -2,9 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BatteryCard } from '../../components/BatteryCard';
 import { BinCard } from '../../components/BinCard';
 import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout';
 import { Live } from '../../components/Live';
+import { MemoryCard } from '../../components/MemoryCard';
 import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -14,14 +17,13 @@ import { useBinTotal } from '../../hooks/bin/useBin';
 import { useDevice } from '../../hooks/device/useDevice';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useSaving } from '../../hooks/store/useSaving';
-import { BatteryCard } from './BatteryCard';
-import { MemoryCard } from './MemoryCard';
 import { StorageCard } from './StorageCard';
 import { WeekCard } from './WeekCard';
 
 interface Props {
   onOpenBin(): void;
   onOpenClean(): void;
+  onOpenDevice(): void;
   onOpenFiles(): void;
   onOpenHistory(): void;
   onOpenPermissions(): void;
@@ -86,9 +88,9 @@ export function DashboardPage(props: Props): ReactElement {
         />
         <BinCard total={binTotal} format={format} onPress={props.onOpenBin} />
         <WeekCard onOpenHistory={props.onOpenHistory} />
-        <View style={styles.pair}>
-          <BatteryCard battery={battery} />
-          <MemoryCard ram={ram} />
+        <View style={layout.pair}>
+          <BatteryCard battery={battery} onPress={props.onOpenDevice} />
+          <MemoryCard ram={ram} format={format} onPress={props.onOpenDevice} />
         </View>
       </ScrollBody>
     </Screen>
@@ -97,5 +99,4 @@ export function DashboardPage(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   updated: { paddingHorizontal: space.lg, paddingBottom: space.sm, marginTop: -space.sm },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

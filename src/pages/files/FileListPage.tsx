@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileList } from '../../components/fileList/FileList';
 import { ListScreen } from '../../components/fileList/ListScreen';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
 import { isPictorial, needsAllFiles, type Scope } from '../../hooks/files/rules/Scope';
 import { useFilesSelection, useScopeList } from '../../hooks/files/useFiles';
@@ -29,7 +30,11 @@ export function FileListPage({ scope, onBack, onShowViewer }: Props): ReactEleme
   const open = useOpenInViewer(list.shown?.files, onShowViewer);
   const category = 'category' in scope ? scope.category : null;
   const title =
-    'source' in scope ? format.source(scope.source) : t(`category.${scope.category}.title`);
+    'app' in scope
+      ? t('apps.filesOf', { name: visibleName(scope.app.label) })
+      : 'source' in scope
+        ? format.source(scope.source)
+        : t(`category.${scope.category}.title`);
   const isUnseen = category !== null && needsAllFiles(category) && !index?.access.allFiles;
   return (
     <ListScreen

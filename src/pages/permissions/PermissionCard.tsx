@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MediaAccess, SettingsPage } from 'storage-module';
+import type { MediaAccess, Permission } from 'storage-module';
 import { Card } from '../../components/Card';
 import { InfoRow } from '../../components/InfoRow';
 import { Note } from '../../components/Typography';
@@ -12,8 +12,9 @@ const LOOKS = {
 } as const;
 
 interface Props {
-  permission: SettingsPage;
-  status: MediaAccess;
+  permission: Permission;
+  /** Null when the system did not say. */
+  status: MediaAccess | null;
   children: ReactNode;
 }
 
@@ -22,9 +23,9 @@ export function PermissionCard({ permission, status, children }: Props): ReactEl
   return (
     <Card>
       <InfoRow
-        {...LOOKS[status]}
+        {...LOOKS[status ?? 'denied']}
         title={t(`permissions.${permission}.title`)}
-        body={t(`permissions.status.${status}`)}
+        body={t(status ? `permissions.status.${status}` : 'common.notAvailable')}
       />
       <Note>{t(`permissions.${permission}.enables`)}</Note>
       {children}

@@ -8,6 +8,7 @@ import { Live } from '../../components/Live';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { Note } from '../../components/Typography';
 import { levelOf } from '../../hooks/permissions/accessRules';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { PermissionCard } from './PermissionCard';
@@ -20,7 +21,8 @@ const LOOKS = {
 
 export function PermissionsPage({ onBack }: { onBack(): void }): ReactElement {
   const { t } = useTranslation();
-  const { access, hasReadingFailed, refresh, askForMedia, openSettings } = usePermissions();
+  const { access, hasUsageAccess, hasReadingFailed, refresh, askForMedia, openSettings } =
+    usePermissions();
   const level = access && levelOf(access);
   return (
     <Screen title={t('permissions.title')} onBack={onBack}>
@@ -71,6 +73,21 @@ export function PermissionsPage({ onBack }: { onBack(): void }): ReactElement {
               label={t('permissions.openAppSettings')}
               onPress={() => openSettings('media')}
             />
+          </PermissionCard>
+          <PermissionCard
+            permission="usageAccess"
+            status={hasUsageAccess === null ? null : hasUsageAccess ? 'granted' : 'denied'}
+          >
+            <Button
+              kind="tonal"
+              label={t(
+                hasUsageAccess ? 'permissions.manageUsageAccess' : 'permissions.grantUsageAccess',
+              )}
+              onPress={() => openSettings('usageAccess')}
+            />
+            {!hasUsageAccess && (
+              <Note variant="bodySmall">{t('permissions.usageAccess.hint')}</Note>
+            )}
           </PermissionCard>
         </ScrollBody>
       )}

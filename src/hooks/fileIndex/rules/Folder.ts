@@ -105,3 +105,8 @@ export function markFolders(
     folder.isBelowNoMedia = noMedia.has(folder.id) || folder.parent?.isBelowNoMedia === true;
   });
 }
+
+/** In lower case: the package whose folder of `Android/media` this lies in. */
+export function mediaOwnerOf({ area, path }: Folder): string | null {
+  return area === 'appMedia' ? (path.split('/', 3)[2]?.toLowerCase() ?? null) : null;
+}

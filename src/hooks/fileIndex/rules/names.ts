@@ -27,6 +27,9 @@ export function folded(text: string): string {
   return withAsciiDigits(deburr(bare).replace(/ς/g, 'σ'));
 }
 
+/** For comparing paths: a phone's storage ignores letter case, and apps write accents composed or not. */
+export const caseless = (text: string): string => text.toUpperCase().toLowerCase().normalize('NFC');
+
 /** Keys in the order of their code units are names in natural order: each number is led by its length. */
 export function naturalKey(foldedName: string): string {
   // Splitting and joining is several times faster than replacing through a function. Every other part is a number.

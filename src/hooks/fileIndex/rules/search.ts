@@ -19,12 +19,14 @@ export function* prepareSearch(files: readonly IndexedFile[]): Work<Columns> {
   return columns;
 }
 
+export const searchWords = (text: string): string[] => folded(text).trim().split(/\s+/);
+
 /** The files whose names hold every word of `text`, in their order. The words are plain text. */
 export function* search<File extends IndexedFile>(
   files: readonly File[],
   text: string,
 ): Work<{ files: File[]; bytes: number }> {
-  const [first = '', ...others] = folded(text).trim().split(/\s+/);
+  const [first = '', ...others] = searchWords(text);
   const { names, sizes } = yield* prepareSearch(files);
   const found: File[] = [];
   let bytes = 0;

@@ -1,5 +1,7 @@
+import memoize from 'lodash/memoize';
 import { DAY_MS } from '../../fileIndex/rules/Criteria';
 import type { FileSet } from '../../fileIndex/rules/FileSet';
+import { mediaOwnerOf, type Folder } from '../../fileIndex/rules/Folder';
 import { isHidden, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { KINDS } from '../../fileIndex/rules/kinds';
 import type { Source } from '../../fileIndex/rules/Source';
@@ -19,7 +21,10 @@ export function needsAllFiles(category: FileCategory | 'all'): boolean {
 }
 
 /** Which files a list holds. */
-export type Scope = { category: FileCategory | 'all' } | { source: Source };
+export type Scope =
+  | { category: FileCategory | 'all' }
+  | { source: Source }
+  | { app: { packageName: string; label: string } };
 
 export interface CutOffs {
   largeBytes: number;
@@ -49,6 +54,11 @@ export function crossTests({
 export function testOf(scope: Scope, cutOffs: CutOffs): Test {
   if ('source' in scope)
     return file => file.folder.source.key === scope.source.key && !isHidden(file);
+  if ('app' in scope) {
+    const owner = scope.app.packageName.toLowerCase();
+    const isOwn = memoize((folder: Folder) => mediaOwnerOf(folder) === owner);
+    return file => isOwn(file.folder) && !isHidden(file);
+  }
   const { category } = scope;
   if (category === 'hidden') return isHidden;
   if (category === 'all') return file => !isHidden(file);
@@ -62,6 +72,7 @@ export function testOf(scope: Scope, cutOffs: CutOffs): Test {
 /** Whether its files are best shown as pictures. */
 export function isPictorial(scope: Scope): boolean {
   if ('category' in scope) return scope.category === 'image' || scope.category === 'video';
+  if ('app' in scope) return false;
   const { source } = scope;
   if (source.type === 'chat') return source.media === 'images' || source.media === 'videos';
   if (source.type === 'folder') return /^(pictures|movies)$/i.test(source.folder.path);
@@ -74,7 +85,12 @@ const subsets = new WeakMap<FileSet, Map<string, FileSet>>();
 export function* filesIn(all: FileSet, scope: Scope, cutOffs: CutOffs): Work<FileSet> {
   const known = subsets.get(all) ?? new Map<string, FileSet>();
   subsets.set(all, known);
-  const name = 'source' in scope ? `source ${scope.source.key}` : scope.category;
+  const name =
+    'category' in scope
+      ? scope.category
+      : 'app' in scope
+        ? `app ${scope.app.packageName}`
+        : `source ${scope.source.key}`;
   const key = name === 'large' || name === 'recent' ? `${name} ${JSON.stringify(cutOffs)}` : name;
   const subset = known.get(key) ?? (yield* all.where(testOf(scope, cutOffs)));
   known.set(key, subset);

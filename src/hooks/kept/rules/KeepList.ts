@@ -1,6 +1,7 @@
 import type { Volume } from 'storage-module';
 import type { Folder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { caseless } from '../../fileIndex/rules/names';
 
 export const MAX_KEPT_ENTRIES = 5000;
 
@@ -18,9 +19,6 @@ export interface KeptEntry {
 export function volumeNameOf({ isPrimary, root }: Volume): string {
   return isPrimary ? INTERNAL : root.slice(root.lastIndexOf('/') + 1);
 }
-
-/** A phone's storage ignores letter case, and apps write accents composed or not. */
-const caseless = (text: string): string => text.toUpperCase().toLowerCase().normalize('NFC');
 
 export const keyOf = ({ volume, path }: Pick<KeptEntry, 'volume' | 'path'>): string =>
   caseless(path === '' ? volume : `${volume}/${path}`);

@@ -1,0 +1,100 @@
+import partition from 'lodash/partition';
+import throttle from 'lodash/throttle';
+import type { AppCalls, UsageInterval, UsageRecord } from 'storage-module';
+import { SYSTEM_PATIENCE_MS } from '../device/deviceSlice';
+import { DAY_MS } from '../fileIndex/rules/Criteria';
+import { readUsageAccess, systemPageTried } from '../permissions/permissionsSlice';
+import type { AppThunk } from '../store/createStore';
+import { messageOf } from '../store/messageOf';
+import { within } from '../store/within';
+import { appsListed, appVisited, listingFailed, readingBegan, sizesMeasured } from './appsSlice';
+import { FOREGROUND_DAYS, insightsOf, type Usage } from './rules/AppInsight';
+import { packagesInOrder } from './rules/appOrder';
+
+const USAGE_DAYS = 2 * 365;
+const SIZES_AT_ONCE = 8;
+/** Sizes come in batches, so that the list is not drawn for each. */
+const SIZES_EVERY_MS = 250;
+const LIST_PATIENCE_MS = 30_000;
+
+/** Null when the system fails to answer. */
+async function usageFrom(storage: AppCalls, nowMs: number): Promise<Usage | null> {
+  const read = (interval: UsageInterval, days: number): Promise<UsageRecord[]> =>
+    storage.readUsage(interval, nowMs - days * DAY_MS, nowMs);
+  const reads = Promise.all([
+    read('daily', FOREGROUND_DAYS),
+    read('monthly', USAGE_DAYS),
+    read('yearly', USAGE_DAYS),
+  ]);
+  const answers = await within(SYSTEM_PATIENCE_MS, reads, null).catch(() => null);
+  return answers && { days: answers[0], longer: [...answers[1], ...answers[2]] };
+}
+
+function measureApps(waiting: string[], isWanted: () => boolean): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services: { storage } }) => {
+    const measured = new Map<string, number | null>();
+    const report = throttle(() => isWanted() && dispatch(sizesMeasured(measured)), SIZES_EVERY_MS, {
+      leading: false,
+    });
+    async function work(): Promise<void> {
+      for (let name = waiting.shift(); name !== undefined && isWanted(); name = waiting.shift()) {
+        const size = await within(LIST_PATIENCE_MS, storage.readAppSize(name), null).catch(
+          () => null,
+        );
+        measured.set(name, size && size.appBytes + size.dataBytes);
+        report();
+      }
+    }
+    await Promise.all(Array.from({ length: SIZES_AT_ONCE }, work));
+    report.flush();
+  };
+}
+
+/** Reads the list, then the sizes that it lacks, and with `again` the others too. An old size shows until its new one comes. */
+export function refreshApps(again: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { storage, now } }) => {
+    dispatch(readingBegan());
+    const { reading } = getState().apps;
+    const isCurrent = (): boolean => getState().apps.reading === reading;
+    const mayMeasure = (): boolean => isCurrent() && getState().permissions.hasUsageAccess === true;
+    try {
+      const [list, usage] = await Promise.all([
+        within(LIST_PATIENCE_MS, storage.listApps(), 'late' as const),
+        dispatch(readUsageAccess()).then(isGranted =>
+          isGranted ? usageFrom(storage, now()) : null,
+        ),
+      ]);
+      if (list === 'late') throw new Error('Android did not answer');
+      if (!isCurrent()) return;
+      const apps = list && insightsOf(list, mayMeasure() ? usage : null, now());
+      dispatch(appsListed(apps));
+      const { sizes, visited } = getState().apps;
+      const [known, unknown] = partition(packagesInOrder(apps ?? [], sizes, 'lastUse'), name =>
+        sizes.has(name),
+      );
+      await dispatch(
+        measureApps(
+          again
+            ? [
+                ...known.filter(name => name === visited),
+                ...unknown,
+                ...known.filter(name => name !== visited),
+              ]
+            : unknown,
+          mayMeasure,
+        ),
+      );
+    } catch (error) {
+      if (isCurrent()) dispatch(listingFailed(messageOf(error)));
+    }
+  };
+}
+
+/** On the system's page an app can be uninstalled, or lose its cache. */
+export function openAppInfo(packageName: string): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services: { storage } }) => {
+    dispatch(appVisited(packageName));
+    dispatch(systemPageTried(await storage.openAppInfo(packageName).catch(() => false)));
+    await dispatch(refreshApps(false));
+  };
+}

@@ -1,0 +1,35 @@
+import sortBy from 'lodash/sortBy';
+import { folded, naturalKey } from '../../fileIndex/rules/names';
+import { searchWords } from '../../fileIndex/rules/search';
+import type { AppInsight } from './AppInsight';
+
+export const APP_ORDERS = ['lastUse', 'size', 'name'] as const;
+export type AppOrder = (typeof APP_ORDERS)[number];
+
+/** By package. Null is a size that the system withholds; one that is absent has not come yet. */
+export type AppSizes = ReadonlyMap<string, number | null>;
+
+/** Longest unused first, largest first, or from A to Z. */
+export function packagesInOrder(
+  apps: readonly AppInsight[],
+  sizes: AppSizes,
+  order: AppOrder,
+): string[] {
+  const rankOf = ({ packageName, use }: AppInsight): number => {
+    if (order === 'size') return -(sizes.get(packageName) ?? -1);
+    // An app that is merely never opened, such as a keyboard, must not lead the idle ones.
+    return order === 'lastUse' ? (use?.lastUsedMs ?? (use?.isInactive ? 0 : Infinity)) : 0;
+  };
+  return sortBy(apps, rankOf, app => naturalKey(folded(app.label)), 'packageName').map(
+    app => app.packageName,
+  );
+}
+
+/** Those whose name or package holds every word of `text`. */
+export function searchApps(apps: readonly AppInsight[], text: string): readonly AppInsight[] {
+  const words = searchWords(text);
+  return apps.filter(({ label, packageName }) => {
+    const names = folded(`${label} ${packageName}`);
+    return words.every(word => names.includes(word));
+  });
+}

@@ -1,0 +1,78 @@
+import memoize from 'lodash/memoize';
+import moment from 'moment';
+import { useCallback, useEffect, useState } from 'react';
+import type { AppCalls } from 'storage-module';
+import { useDevice } from '../device/useDevice';
+import { PAUSE } from '../fileIndex/rules/Work';
+import { useKnownIndex } from '../fileIndex/useIndex';
+import { useSliced } from '../fileIndex/useSliced';
+import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
+import type { AppsState } from './appsSlice';
+import { openAppInfo, refreshApps } from './refreshApps';
+import { appMediaOf } from './rules/appMedia';
+import type { AppSizes } from './rules/appOrder';
+import { guidanceOf, type Guidance } from './rules/guidance';
+
+interface Apps extends Pick<AppsState, 'apps' | 'failureCause'> {
+  refresh(): void;
+  openInfo(packageName: string): void;
+}
+
+export function useApps(): Apps {
+  const dispatch = useAppDispatch();
+  return {
+    apps: useAppSelector(({ apps }) => apps.apps),
+    failureCause: useAppSelector(({ apps }) => apps.failureCause),
+    refresh: () => dispatch(refreshApps(true)),
+    openInfo: useCallback(packageName => dispatch(openAppInfo(packageName)), [dispatch]),
+  };
+}
+
+/** Reads the apps whenever `isInView` or Usage Access begins. */
+export function useAppsOnDemand(isInView: boolean): void {
+  const dispatch = useAppDispatch();
+  const isGranted = useAppSelector(({ permissions }) => permissions.hasUsageAccess === true);
+  useEffect(() => {
+    if (isInView) dispatch(refreshApps(false));
+  }, [dispatch, isInView, isGranted]);
+}
+
+export const useAppSizes = (): AppSizes => useAppSelector(({ apps }) => apps.sizes);
+
+export function useAppMedia(): ReadonlyMap<string, number> | null {
+  const index = useKnownIndex();
+  return useSliced(
+    useCallback(
+      function* () {
+        yield PAUSE;
+        return index && (yield* appMediaOf(index));
+      },
+      [index],
+    ),
+  ).value;
+}
+
+const iconsOf = memoize((storage: AppCalls) =>
+  memoize((packageName: string) => storage.readAppIcon(packageName).catch(() => null)),
+);
+
+/** For one app: mount anew for another. Null until it has come, and if it cannot. */
+export function useAppIcon(packageName: string): string | null {
+  const { storage } = useServices();
+  const [uri, setUri] = useState<string | null>(null);
+  useEffect(() => {
+    iconsOf(storage)(packageName).then(setUri);
+  }, [storage, packageName]);
+  return uri;
+}
+
+export function useGuidance(): Guidance {
+  const { battery, volumes } = useDevice();
+  return guidanceOf({ ...battery, volumes, apps: useApps().apps ?? null });
+}
+
+/** Calendar days in the phone's time zone, 0 for today. */
+export function useDaysAgo(): (ms: number) => number {
+  const { now } = useServices();
+  return ms => moment(now()).startOf('day').diff(moment(ms).startOf('day'), 'days');
+}

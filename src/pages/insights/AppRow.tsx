@@ -1,0 +1,150 @@
+import compact from 'lodash/compact';
+import isNil from 'lodash/isNil';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
+import { layout } from '../../components/layout';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
+import { Touch } from '../../components/Touch';
+import { Line } from '../../components/Typography';
+import { FOREGROUND_DAYS, type AppInsight, type AppUse } from '../../hooks/apps/rules/AppInsight';
+import { useAppIcon, useDaysAgo } from '../../hooks/apps/useApps';
+import type { Fact } from '../../hooks/device/deviceFacts';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import type { Scope } from '../../hooks/files/rules/Scope';
+import { useFormat } from '../../hooks/language/useFormat';
+
+interface Props {
+  app: AppInsight;
+  /** Without Usage Access a row has only its name and package. */
+  showsUse: boolean;
+  sizeBytes: Fact<number>;
+  /** Its files in `Android/media`, which the size may or may not include. */
+  mediaBytes: number;
+  onOpen(packageName: string): void;
+  onOpenFiles(scope: Scope): void;
+}
+
+function useLastUse(use: AppUse | null): string {
+  const { t } = useTranslation();
+  const daysAgo = useDaysAgo();
+  if (!use) return t('apps.useUnknown');
+  if (use.lastUsedMs === null) return t('apps.noUse');
+  const days = daysAgo(use.lastUsedMs);
+  const last = days === 0 ? t('apps.usedToday') : t('apps.usedDaysAgo', { count: days });
+  if (days > FOREGROUND_DAYS) return last;
+  const total = Math.floor((use.foregroundMs ?? 0) / 60_000);
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  const time =
+    use.foregroundMs === null
+      ? t('common.notAvailable')
+      : t(hours > 0 ? 'apps.hours' : 'apps.minutes', { hours, minutes });
+  return `${last} · ${t('apps.inSevenDays', { time })}`;
+}
+
+function Row({ app, showsUse, sizeBytes, mediaBytes, onOpen, onOpenFiles }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors, tints } = useAppTheme();
+  const { packageName, label, use } = app;
+  const uri = useAppIcon(packageName);
+  const name = visibleName(label);
+  const used = useLastUse(use);
+  const size = isNil(sizeBytes)
+    ? t(sizeBytes === null ? 'common.notAvailable' : 'common.reading')
+    : format.size(sizeBytes);
+  const inactive = use?.isInactive && t('apps.inactive');
+  const files = t('apps.files', { size: format.size(mediaBytes) });
+  const hasFiles = showsUse && mediaBytes > 0;
+  return (
+    <View>
+      <Touch
+        role="button"
+        label={compact([name, packageName, ...(showsUse ? [size, used, inactive] : [])]).join(', ')}
+        onPress={() => onOpen(packageName)}
+        style={[layout.row, styles.row]}
+      >
+        <View aria-hidden style={styles.icon}>
+          {uri ? (
+            <Image source={{ uri }} style={styles.icon} />
+          ) : (
+            <IconBadge icon="apps" tone="neutral" />
+          )}
+        </View>
+        <View style={layout.fill}>
+          <View style={layout.row}>
+            <Line variant="titleSmall" numberOfLines={1} style={layout.fill}>
+              {name}
+            </Line>
+            {showsUse && (
+              <Line variant="labelLarge" numberOfLines={1} style={styles.size}>
+                {size}
+              </Line>
+            )}
+          </View>
+          <View style={showsUse && styles.beside}>
+            <Line isNote numberOfLines={1} ellipsizeMode="middle">
+              {packageName}
+            </Line>
+            {showsUse && <Line isNote>{used}</Line>}
+          </View>
+          {inactive && (
+            <Line
+              variant="labelMedium"
+              style={[
+                styles.badge,
+                { color: tints.caution.ink, backgroundColor: tints.caution.ground },
+              ]}
+            >
+              {inactive}
+            </Line>
+          )}
+        </View>
+      </Touch>
+      {hasFiles && (
+        <Touch
+          role="button"
+          label={`${files}: ${name}`}
+          onPress={() => onOpenFiles({ app: { packageName, label } })}
+          style={styles.files}
+        >
+          <Icon name="folder-outline" size={16} color={colors.primary} />
+          <Line variant="labelMedium" numberOfLines={1} style={{ color: colors.primary }}>
+            {format.size(mediaBytes)}
+          </Line>
+        </Touch>
+      )}
+    </View>
+  );
+}
+
+export const AppRow = memo(Row);
+
+/** Every row keeps this much free for the link to its files, so that none grows when the index comes. */
+const FILES_WIDTH = 72;
+
+const styles = StyleSheet.create({
+  row: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  icon: { width: 40, height: 40 },
+  size: { maxWidth: '60%' },
+  beside: { marginRight: FILES_WIDTH - space.sm },
+  badge: {
+    alignSelf: 'flex-start',
+    marginTop: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: space.xs,
+    borderRadius: radius.sm,
+  },
+  files: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: 0,
+    width: FILES_WIDTH,
+    minHeight: TOUCH_TARGET,
+    paddingRight: space.xs,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

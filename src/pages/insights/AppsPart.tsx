@@ -1,0 +1,177 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Failed } from '../../components/Failed';
+import { Hero } from '../../components/Hero';
+import { layout } from '../../components/layout';
+import { Loading } from '../../components/Loading';
+import { LongList } from '../../components/LongList';
+import { Notice } from '../../components/Notice';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SearchField } from '../../components/SearchField';
+import { useHoldTapsOn } from '../../components/TapGuard';
+import { space, TOUCH_TARGET } from '../../components/theme';
+import { Note } from '../../components/Typography';
+import type { AppInsight } from '../../hooks/apps/rules/AppInsight';
+import { APP_ORDERS, searchApps, type AppOrder } from '../../hooks/apps/rules/appOrder';
+import { useAppMedia, useApps, useAppSizes } from '../../hooks/apps/useApps';
+import { useSteadyOrder } from '../../hooks/apps/useSteadyOrder';
+import type { Scope } from '../../hooks/files/rules/Scope';
+import { usePermissions } from '../../hooks/permissions/usePermissions';
+import { AppRow } from './AppRow';
+
+export interface AppFilter {
+  search: string;
+  isInactiveOnly: boolean;
+}
+
+interface Props {
+  filter: AppFilter;
+  onFilter(filter: AppFilter): void;
+  onOpenFiles(scope: Scope): void;
+}
+
+/** Every phone has more. Some makers cut the list short unless a permission of their own is held. */
+const SUSPICIOUSLY_FEW = 3;
+
+function List({
+  apps,
+  filter,
+  onFilter,
+  onOpenFiles,
+}: Props & { apps: readonly AppInsight[] }): ReactElement {
+  const { t } = useTranslation();
+  const { hasUsageAccess, openSettings } = usePermissions();
+  const { openInfo } = useApps();
+  const sizes = useAppSizes();
+  const media = useAppMedia();
+  const [chosenOrder, setOrder] = useState<AppOrder>('lastUse');
+  const hasUse = apps.some(app => app.use);
+  const orders = APP_ORDERS.filter(each => (each === 'lastUse' ? hasUse : hasUsageAccess));
+  const order = orders.includes(chosenOrder) ? chosenOrder : 'name';
+  const { sorted, isBehind, sortAgain } = useSteadyOrder(apps, sizes, order);
+  const { search } = filter;
+  const isInactiveOnly = hasUse && filter.isInactiveOnly;
+  const shown = useMemo(
+    () => searchApps(sorted, search).filter(app => !isInactiveOnly || app.use?.isInactive),
+    [sorted, search, isInactiveOnly],
+  );
+  const waiting = hasUsageAccess ? apps.filter(app => !sizes.has(app.packageName)).length : 0;
+  useHoldTapsOn(hasUse);
+
+  const header = (
+    <>
+      <View style={[layout.gutter, styles.notices]}>
+        {!hasUsageAccess && (
+          <Notice
+            text={t('apps.grantBanner')}
+            action={
+              <Button
+                kind="text"
+                label={t('permissions.grantUsageAccess')}
+                onPress={() => openSettings('usageAccess')}
+              />
+            }
+          />
+        )}
+        {apps.length <= SUSPICIOUSLY_FEW && <Notice tone="caution" text={t('apps.withheld')} />}
+      </View>
+      <ChipRow>
+        {hasUse && (
+          <Chip
+            icon="sleep"
+            label={t('apps.inactiveOnly')}
+            isOn={isInactiveOnly}
+            onPress={() => onFilter({ search, isInactiveOnly: !isInactiveOnly })}
+          />
+        )}
+        {orders.map(each => (
+          <Chip
+            key={each}
+            label={t(`apps.order.${each}`)}
+            isOn={each === order}
+            onPress={() => (each === order ? sortAgain() : setOrder(each))}
+          />
+        ))}
+      </ChipRow>
+      {/* Of one height, whatever it says: the rows below must not move. */}
+      <View style={[layout.row, styles.status]}>
+        <Note numberOfLines={1} style={layout.fill}>
+          {waiting > 0
+            ? t('apps.measuring', { count: waiting })
+            : t('apps.count', { count: shown.length })}
+        </Note>
+        {order !== 'name' && (
+          <Button
+            kind="text"
+            label={t('apps.sortAgain')}
+            disabled={!isBehind}
+            onPress={sortAgain}
+            style={layout.shrink}
+          />
+        )}
+      </View>
+    </>
+  );
+  return (
+    <>
+      <SearchField
+        label={t('apps.search')}
+        text={search}
+        onChange={text => onFilter({ ...filter, search: text })}
+      />
+      <LongList
+        entries={useCallback(() => shown, [shown])}
+        resetKey={`${order} ${isInactiveOnly} ${search}`}
+        firstCount={9}
+        header={header}
+        footer={shown.length === 0 ? <Hero icon="magnify" title={t('apps.noMatch')} /> : undefined}
+        render={app => (
+          <AppRow
+            key={app.packageName}
+            app={app}
+            showsUse={hasUsageAccess === true}
+            sizeBytes={sizes.get(app.packageName)}
+            mediaBytes={media?.get(app.packageName.toLowerCase()) ?? 0}
+            onOpen={openInfo}
+            onOpenFiles={onOpenFiles}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+export function AppsPart(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const { apps, failureCause, refresh } = useApps();
+  if (failureCause !== null)
+    return (
+      <Failed
+        title={t('apps.failed')}
+        cause={failureCause}
+        action={<Button label={t('common.tryAgain')} onPress={refresh} />}
+      />
+    );
+  if (apps === undefined) return <Loading label={t('common.reading')} />;
+  if (apps === null) {
+    return (
+      <ScrollBody>
+        <Hero
+          icon="apps"
+          tone="neutral"
+          title={t('common.notAvailable')}
+          body={t('apps.noSystem')}
+        />
+      </ScrollBody>
+    );
+  }
+  return <List {...props} apps={apps} />;
+}
+
+const styles = StyleSheet.create({
+  notices: { paddingTop: space.sm, gap: space.sm },
+  status: { minHeight: TOUCH_TARGET, paddingLeft: space.lg, paddingRight: space.xs },
+});

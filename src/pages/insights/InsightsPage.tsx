@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useHoldTapsOn } from '../../components/TapGuard';
+import { useApps, useAppsOnDemand } from '../../hooks/apps/useApps';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useIndexOnDemand } from '../../hooks/fileIndex/useIndex';
+import type { Scope } from '../../hooks/files/rules/Scope';
+import { AppsPart, type AppFilter } from './AppsPart';
+import { DevicePart } from './DevicePart';
+import { PartTabs, type InsightPart } from './PartTabs';
+
+interface Props {
+  part: InsightPart;
+  onChangePart(part: InsightPart): void;
+  onOpenFiles(scope: Scope): void;
+}
+
+/** Reads all anew whenever the tab comes into view. It draws nothing, so that the page is not drawn again when it is covered. */
+function Reader(): null {
+  const isInView = useIsFocused();
+  const { refresh } = useDevice();
+  useAppsOnDemand(isInView);
+  useIndexOnDemand(isInView);
+  useEffect(() => {
+    if (isInView) refresh();
+  }, [isInView, refresh]);
+  return null;
+}
+
+export function InsightsPage({ part, onChangePart, onOpenFiles }: Props): ReactElement {
+  const { t } = useTranslation();
+  const refreshApps = useApps().refresh;
+  const refreshDevice = useDevice().refresh;
+  const [filter, setFilter] = useState<AppFilter>({ search: '', isInactiveOnly: false });
+  useHoldTapsOn(part);
+  function refresh(): void {
+    refreshApps();
+    refreshDevice();
+  }
+  function showInactive(): void {
+    setFilter({ search: '', isInactiveOnly: true });
+    onChangePart('apps');
+  }
+  return (
+    <Screen
+      isTab
+      title={t('insights.title')}
+      actions={<IconButton icon="refresh" label={t('dashboard.refresh')} onPress={refresh} />}
+    >
+      <Reader />
+      <PartTabs part={part} onChange={onChangePart} />
+      {part === 'apps' ? (
+        <AppsPart filter={filter} onFilter={setFilter} onOpenFiles={onOpenFiles} />
+      ) : (
+        <DevicePart
+          onShowInactive={showInactive}
+          onOpenLarge={() => onOpenFiles({ category: 'large' })}
+        />
+      )}
+    </Screen>
+  );
+}

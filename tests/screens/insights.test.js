@@ -1,0 +1,158 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { appRecords } from '../support/appRecords';
+import {
+  button,
+  expectTexts,
+  openApp,
+  phoneWith,
+  returnToForeground,
+  settle,
+  tap,
+} from '../support/openApp';
+
+function phoneWithApps(files) {
+  const phone = phoneWith(files);
+  const { ago, app, record } = appRecords(Date.now());
+  phone.appList.apps = ['Chat', 'Puzzle', 'Bank', 'Notes'].map(label => app(label));
+  phone.usage = [
+    record('Chat', 1, { lastUsedMs: ago(0), foregroundMs: 130 * 60_000 }),
+    record('Puzzle', 300, { lastUsedMs: ago(200) }),
+    record('Bank', 300, { lastUsedMs: ago(12) }),
+    record('Notes', 300, { lastUsedMs: ago(20) }),
+  ];
+  phone.appSizes = {
+    'org.Chat': { appBytes: 1e8, dataBytes: 9e8 },
+    'org.Puzzle': { appBytes: 2e9, dataBytes: 0 },
+    'org.Notes': { appBytes: 5e6, dataBytes: 0 },
+  };
+  return phone;
+}
+
+async function openInsights(phone, options) {
+  const app = await openApp(phone, options);
+  await tap('Insights', 'tab');
+  return app;
+}
+
+const rows = () =>
+  screen.getAllByRole('button', { name: /, org\./ }).map(row => row.props.accessibilityLabel);
+const names = () => rows().map(row => row.split(',')[0]);
+
+test('apps have only name and package until Usage Access is granted, and again as soon as it is revoked', async () => {
+  const phone = phoneWithApps();
+  const { saved } = await openInsights(phone);
+  const bare = ['Bank, org.Bank', 'Chat, org.Chat', 'Notes, org.Notes', 'Puzzle, org.Puzzle'];
+  expect(rows()).toEqual(bare);
+  await tap('Grant Usage Access');
+  expect(phone.openedPages).toEqual(['usageAccess']);
+
+  phone.hasUsageAccess = true;
+  await returnToForeground();
+  expect(rows()).toEqual([
+    'Puzzle, org.Puzzle, 2 GB, Used 200 days ago, Inactive',
+    'Notes, org.Notes, 5 MB, Used 20 days ago',
+    'Bank, org.Bank, Not available, Used 12 days ago',
+    'Chat, org.Chat, 1 GB, Used today · 2 h 10 min in 7 days',
+  ]);
+  expect([...saved.values()].join()).not.toMatch(/Puzzle|Chat/);
+
+  phone.hasUsageAccess = false;
+  // Even if the list itself never answers again.
+  phone.storage.listApps = () => new Promise(() => {});
+  await returnToForeground();
+  expect(rows()).toEqual(bare);
+  expect(button('Grant Usage Access')).toBeOnTheScreen();
+});
+
+test('a tap opens the app’s page, and the list is fresh on return', async () => {
+  const phone = Object.assign(phoneWithApps(), { hasUsageAccess: true });
+  await openInsights(phone);
+  await tap(/^Puzzle/);
+  expect(phone.openedPages).toEqual(['org.Puzzle']);
+  phone.appList.apps.splice(1, 1);
+  phone.appSizes['org.Chat'].dataBytes = 0;
+  await returnToForeground();
+  expect(names()).toEqual(['Notes', 'Bank', 'Chat']);
+  expectTexts(/^100 MB/, /may be withholding/);
+});
+
+test('sizes that come late move no row until the owner sorts again', async () => {
+  const phone = Object.assign(phoneWithApps(), { hasUsageAccess: true });
+  const readAppSize = name =>
+    new Promise(resolve => setTimeout(resolve, 3000)).then(() => phone.storage.readAppSize(name));
+  await openInsights(phone, { storage: { ...phone.storage, readAppSize } });
+  await tap('Largest', 'checkbox');
+  expectTexts('Reading 4 sizes…');
+  await settle(4000);
+  expect(names()).toEqual(['Bank', 'Chat', 'Notes', 'Puzzle']);
+  await tap('Sort again');
+  expect(names()).toEqual(['Puzzle', 'Chat', 'Notes', 'Bank']);
+  fireEvent.changeText(screen.getByLabelText('Search apps'), 'ORG.no');
+  expect(names()).toEqual(['Notes']);
+});
+
+test('an app’s shared files show beside its size, and lead to Files', async () => {
+  const phone = Object.assign(
+    phoneWithApps({
+      'Android/media/org.chat/v.mp4': { sizeBytes: 7e6 },
+      'Android/media/org.Chatter/x.mp4': {},
+    }),
+    { hasUsageAccess: true },
+  );
+  await openInsights(phone);
+  expect(rows().at(-1)).toContain('1 GB');
+  await tap('7 MB of shared files: Chat');
+  expectTexts('Files of Chat', '1 file · 7 MB');
+});
+
+test('Dashboard leads to the guidance, and each card to the place to act', async () => {
+  const phone = Object.assign(phoneWithApps({ 'SD/film.mkv': { sizeBytes: 7e9 } }), {
+    hasUsageAccess: true,
+  });
+  phone.vitals.battery = { temperatureC: 41, health: 'overheat' };
+  await openApp(phone);
+  await tap('Battery, 76% · Charging · 41 °C');
+  expectTexts('Overheating', '5 GB', '3 GB', '8 GB');
+  await tap(/^The battery is at 41 °C/);
+  await tap(/^Android reports the battery as: Overheating/);
+  expect(phone.openedPages).toEqual(['battery', 'battery']);
+  await tap(/^SD card has 1 GB free \(6%\)/);
+  expectTexts(/^film.mkv/);
+  await tap('Back');
+  await tap(/^1 app has had no use in 30 days/);
+  expect(names()).toEqual(['Puzzle']);
+});
+
+test('with nothing to advise it says so, and what it could not check', async () => {
+  const phone = phoneWithApps();
+  phone.vitals.battery = null;
+  await openInsights(phone);
+  await tap('Device', 'tab');
+  expectTexts(
+    /^Nothing to advise/,
+    'Not checked, for lack of a reading: battery temperature, battery health, idle apps.',
+  );
+  expect(screen.getAllByText('Not available')).toHaveLength(4);
+});
+
+test('a list that fails names the cause, and can be tried again', async () => {
+  const phone = phoneWithApps();
+  const listApps = jest.fn().mockRejectedValue(new Error('Package manager has died'));
+  await openInsights(phone, { storage: { ...phone.storage, listApps } });
+  expectTexts('Package manager has died');
+  listApps.mockImplementation(phone.storage.listApps);
+  await tap('Try again');
+  expect(names()).toHaveLength(4);
+});
+
+test('the Permission Center has Usage Access, with a hint while it is denied', async () => {
+  const phone = phoneWithApps();
+  await openApp(phone);
+  await tap('Permission Center');
+  expectTexts(/Allow restricted settings/);
+  phone.hasUsageAccess = true;
+  await returnToForeground();
+  await tap('Manage Usage Access');
+  expect(phone.openedPages).toEqual(['usageAccess']);
+  expect(screen.queryByText(/Allow restricted settings/)).toBeNull();
+});
