@@ -4,12 +4,16 @@ import { refreshIndex } from '../src/hooks/fileIndex/refreshIndex';
 import type { FileIndex } from '../src/hooks/fileIndex/rules/FileIndex';
 import type { ScanResults } from '../src/hooks/junk/rules/ScanResults';
 import { scanForJunk } from '../src/hooks/junk/scanForJunk';
+import { reviewFiles } from '../src/hooks/safety/reviewFiles';
+import type { ReviewResults } from '../src/hooks/safety/runReview';
 import { createStore, type AppStore } from '../src/hooks/store/createStore';
 import type { KeyValueStore, Services } from '../src/hooks/store/Services';
 import { buildEngine } from './engine/buildEngine';
 import { desktopStorage, noSystem } from './engine/desktopStorage';
 import { EngineClient } from './engine/EngineClient';
 import { spawnEngine } from './engine/spawnEngine';
+import { NO_PHONE } from './phone/SimulatedPhone';
+import { withSimulatedInstallers } from './phone/withSimulatedInstallers';
 
 export interface Timing {
   ms: number;
@@ -50,6 +54,7 @@ export class HeadlessApp {
     root: string,
     isLimited = false,
     javaOptions: string[] = [],
+    phone = NO_PHONE,
   ): Promise<HeadlessApp> {
     const jar = buildEngine();
     const access: Access = { allFiles: !isLimited, media: 'granted', photoLocations: true };
@@ -61,7 +66,8 @@ export class HeadlessApp {
     });
     // Waits for the JVM, so that its start is not timed as part of a scan.
     await engine.call('getAccess');
-    const store = await createStore(headlessServices(desktopStorage(engine, noSystem)));
+    const storage = withSimulatedInstallers(desktopStorage(engine, noSystem), engine, phone, root);
+    const store = await createStore(headlessServices(storage));
     return new HeadlessApp(store, engine);
   }
 
@@ -95,6 +101,17 @@ export class HeadlessApp {
     const startMs = performance.now();
     await this.store.dispatch(scanForJunk());
     return { ms: Math.round(performance.now() - startMs), bytesRead: this.results.bytesRead };
+  }
+
+  async review(): Promise<ReviewResults & { ms: number }> {
+    const startMs = performance.now();
+    await this.store.dispatch(reviewFiles());
+    const { review, results } = this.store.getState().safety;
+    if (!results)
+      throw new Error(
+        `The review failed: ${review.phase === 'failed' ? review.cause : review.phase}`,
+      );
+    return { ...results, ms: Math.round(performance.now() - startMs) };
   }
 
   close(): void {

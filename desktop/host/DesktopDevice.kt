@@ -3,6 +3,7 @@ package app.storagecleaner.desktop
 import app.storagecleaner.engine.Access
 import app.storagecleaner.engine.Device
 import app.storagecleaner.engine.DialogAnswer
+import app.storagecleaner.engine.InstallerFacts
 import app.storagecleaner.engine.InstallerVersions
 import app.storagecleaner.engine.MediaAccess
 import app.storagecleaner.engine.Volume
@@ -80,4 +81,6 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
 
     /** Nor has it installed apps. */
     override fun readInstaller(file: Path): InstallerVersions? = null
+
+    override fun inspectInstaller(file: Path): InstallerFacts? = null
 }

@@ -43,6 +43,12 @@ export const sampleFacts: SimulatedPhone = v.parse(simulatedPhoneSchema, {
     role,
   })),
   installers: [
+    {
+      path: 'Download/bank-update.apk',
+      packageName: 'com.example.update',
+      permissions: ['READ_SMS'],
+      servicePermissions: ['BIND_ACCESSIBILITY_SERVICE'],
+    },
     { path: 'Download/transit-app-4.2.apk', packageName: 'com.example.transit', versionCode: 42 },
     { path: 'Download/maps-5.1.apk', packageName: 'com.example.maps', versionCode: 51 },
     { path: 'Backups/notes-app.apk', packageName: 'com.example.notes', versionCode: 30 },

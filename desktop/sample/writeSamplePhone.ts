@@ -1,7 +1,8 @@
+import memoize from 'lodash/memoize';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import memoize from 'lodash/memoize';
 import { drawLandscape } from './drawLandscape';
+import { APP_ENTRIES, writeSparseZip } from './harmlessFiles';
 import { tone } from './tone';
 import { writePhoneFile } from './writeSparseFile';
 
@@ -17,6 +18,9 @@ const FILES: SampleFile[] = [
   ['Download/invoice.pdf', 0, 25],
   ['Download/transit-app-4.2.apk', 38.5, 310],
   ['Download/maps-5.1.apk', 61, 4],
+  ['Download/invoice.pdf.apk', 0.4, 6],
+  ['Download/bank-update.apk', 5.2, 2],
+  ['Download/printer-driver.zip', 12, 20],
   ['Download/puzzle-game.xapk', 142, 420],
   ['Backups/notes-app.apk', 17.2, 600],
   ['Download/linux-live.iso', 720, 65],
@@ -55,16 +59,31 @@ const SHOPPING_LIST = 'Shopping\n\n- Bread\n- Tomatoes\n- Olive oil\n- Café mol
 
 /** The clip is a pan across one of the drawn landscapes. */
 function startOf(path: string): string | Buffer {
+  if (path.includes('.pdf')) return `%PDF-1.7 ${path}`;
   if (path.endsWith('.mp4')) return readFileSync(join(__dirname, 'clip.mp4'));
   return path.endsWith('.wav') ? tone(4) : path;
+}
+
+/** Null for a file that is no ZIP. */
+function entriesOf(path: string): string[] | null {
+  if (path.endsWith('driver.zip')) return ['readme.txt', 'setup.exe'];
+  if (path.endsWith('.zip')) return ['IMG_0311.jpg'];
+  return /(?<!\.pdf)\.apk$/.test(path) ? APP_ENTRIES : null;
 }
 
 /** A small phone with something for each screen. Only its media and its text have real content. */
 export function writeSamplePhone(root: string, nowMs: number): void {
   const draw = memoize(drawLandscape);
   for (const [path, sizeMB, ageDays, picture] of FILES) {
-    const start = picture === undefined ? startOf(path) : draw(picture);
-    writePhoneFile(join(root, path), start, Math.round(sizeMB * 1e6), nowMs - ageDays * DAY_MS);
+    const state = [Math.round(sizeMB * 1e6), nowMs - ageDays * DAY_MS] as const;
+    const entries = entriesOf(path);
+    if (entries) writeSparseZip(join(root, path), entries, ...state);
+    else
+      writePhoneFile(
+        join(root, path),
+        picture === undefined ? startOf(path) : draw(picture),
+        ...state,
+      );
   }
   const list = Buffer.from(SHOPPING_LIST);
   writePhoneFile(join(root, 'Documents/shopping-list.txt'), list, list.length, nowMs - 2 * DAY_MS);

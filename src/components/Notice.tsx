@@ -16,12 +16,14 @@ interface Props {
   tone?: keyof typeof ICONS;
   title?: string;
   text: string;
+  /** For one that stays in view. */
+  isCompact?: boolean;
   action?: ReactNode;
 }
 
 const Alert = (props: ViewProps): ReactElement => <Live isUrgent role="alert" {...props} />;
 
-export function Notice({ tone = 'neutral', title, text, action }: Props): ReactElement {
+export function Notice({ tone = 'neutral', title, text, isCompact, action }: Props): ReactElement {
   const { ground, ink } = useAppTheme().tints[tone];
   const Frame = tone === 'error' ? Alert : View;
   return (
@@ -34,7 +36,7 @@ export function Notice({ tone = 'neutral', title, text, action }: Props): ReactE
               {title}
             </Text>
           )}
-          <Text variant="bodyMedium" style={{ color: ink }}>
+          <Text variant={isCompact ? 'bodySmall' : 'bodyMedium'} style={{ color: ink }}>
             {text}
           </Text>
         </View>

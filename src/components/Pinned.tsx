@@ -12,6 +12,6 @@ export function Pinned({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
   content: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
 });

@@ -9,6 +9,7 @@ import { CleanPage } from '../pages/clean/CleanPage';
 import { DashboardPage } from '../pages/dashboard/DashboardPage';
 import { FilesPage } from '../pages/files/FilesPage';
 import { InsightsPage } from '../pages/insights/InsightsPage';
+import { SafetyPage } from '../pages/safety/SafetyPage';
 import type { RouteProps, TabParams } from './params';
 import { TabBar } from './TabBar';
 
@@ -65,6 +66,10 @@ function InsightsTab({ navigation, route }: TabProps<'Insights'>): ReactElement 
   );
 }
 
+function SafetyTab({ navigation }: TabProps): ReactElement {
+  return <SafetyPage onOpenFinding={fileId => navigation.navigate('Finding', { fileId })} />;
+}
+
 /** Each tab is a component of its own, which navigation does not draw again when another screen comes or goes. */
 export function MainTabs(): ReactElement {
   return (
@@ -73,6 +78,7 @@ export function MainTabs(): ReactElement {
       <Tabs.Screen name="Clean" component={CleanTab} />
       <Tabs.Screen name="Files" component={FilesTab} />
       <Tabs.Screen name="Insights" component={InsightsTab} initialParams={{ part: 'apps' }} />
+      <Tabs.Screen name="Safety" component={SafetyTab} />
     </Tabs.Navigator>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useHoldTaps, useHoldTapsOn } from '../components/TapGuard';
 import { useAppTheme } from '../components/theme';
 import { useLaunch } from '../hooks/launch/useLaunch';
+import { FindingPage } from '../pages/finding/FindingPage';
 import { HistoryPage } from '../pages/history/HistoryPage';
 import { OnboardingPage } from '../pages/onboarding/OnboardingPage';
 import { PermissionsPage } from '../pages/permissions/PermissionsPage';
@@ -48,6 +49,11 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="Viewer" component={ViewerRoute} />
             <Stack.Screen name="Bin" component={BinRoute} />
             <Stack.Screen name="Kept" component={KeptRoute} />
+            <Stack.Screen name="Finding">
+              {({ navigation, route }) => (
+                <FindingPage fileId={route.params.fileId} onBack={navigation.goBack} />
+              )}
+            </Stack.Screen>
             <Stack.Screen name="Permissions">
               {({ navigation }) => <PermissionsPage onBack={navigation.goBack} />}
             </Stack.Screen>

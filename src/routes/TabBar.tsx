@@ -12,6 +12,7 @@ const TABS = [
   { name: 'Clean', title: 'clean.title', icon: 'broom' },
   { name: 'Files', title: 'files.title', icon: 'folder-outline' },
   { name: 'Insights', title: 'insights.title', icon: 'chart-box-outline' },
+  { name: 'Safety', title: 'safety.title', icon: 'shield-search' },
 ] as const;
 
 /** Material 3's navigation bar, with labels that grow with the system's font size as far as they fit. */

@@ -8,6 +8,7 @@ export type TabParams = {
   Dashboard: undefined;
   Clean: undefined;
   Files: undefined;
+  Safety: undefined;
   Insights: { part: InsightPart };
 };
 
@@ -19,6 +20,7 @@ export type StackParams = {
   History: undefined;
   Bin: undefined;
   Kept: undefined;
+  Finding: { fileId: number };
   CleanGroup: { category: Category; sectionIds?: string[] };
   FileList: { scope: Scope };
   Folder: { folderId: number | null };

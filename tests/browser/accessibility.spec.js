@@ -5,6 +5,7 @@ import { aroundTheTabs } from './tours/aroundTheTabs';
 import { clean } from './tours/clean';
 import { files } from './tours/files';
 import { insights } from './tours/insights';
+import { safety } from './tours/safety';
 import { wayBack } from './tours/wayBack';
 
 test.describe.configure({ mode: 'parallel' });
@@ -19,7 +20,14 @@ for (const [locale, colorScheme, isDoubled] of [
   test.describe(`at 320 px in ${locale}, ${colorScheme}${isDoubled ? ', with doubled text' : ''}`, () => {
     test.use({ locale, colorScheme, viewport: { width: 320, height: 640 } });
 
-    for (const [name, tour] of Object.entries({ aroundTheTabs, clean, files, wayBack, insights })) {
+    for (const [name, tour] of Object.entries({
+      aroundTheTabs,
+      clean,
+      files,
+      wayBack,
+      insights,
+      safety,
+    })) {
       test(`every screen is accessible and whole: ${name}`, async ({ app, page, demo }, info) => {
         const t = require(`../../locales/${locale}.json`);
         const system = require(`../../locales/desktop/${locale}.json`);

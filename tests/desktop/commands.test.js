@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
+import { APP_ENTRIES, zipOf } from '../../desktop/sample/harmlessFiles';
 import { RealPhone } from '../support/RealPhone';
 import { copy } from '../support/withRealPhone';
 
@@ -75,6 +76,8 @@ test.each([
   ['scan', ['.', '--state', 'build/x'], /outside the one that is scanned/],
   ['files', ['.', '--category', 'cats'], /--category takes one of image, /],
   ['files', ['.', '--sort', 'age'], /--sort takes one of/],
+  ['safety', [], /Name one folder/],
+  ['safety', ['.', '--phone', 'no/such'], /--phone "no\/such": no such file/],
   ['demo', ['no/such'], /no such folder/],
   ['demo', ['--port', 'http'], /--port takes a whole number/],
 ])('%s %j gets one line and exit status 2', (command, args, message) => {
@@ -151,4 +154,30 @@ test('scan --keep chooses the kept copy, and --state spares the next run its rea
     [timing(0)],
     first.items,
   ]);
+});
+
+test('safety prints its findings, and on standard error what it did not check', () => {
+  const root = phone.roots[1];
+  phone.writeBytes({ 'SD/a.apk': zipOf(APP_ENTRIES), 'SD/b.7z': '7z' });
+  const file = `${phone.home}/facts.json`;
+  writeFileSync(file, '{"installers":[{"path":"A.APK","packageName":"a","state":"Unsigned"}]}');
+  expect(JSON.parse(run('safety', [root]).stdout)).toMatchObject({ notChecked: 2, findings: [] });
+  const { stdout, stderr } = run('safety', [root, '--phone', file]);
+  expect(JSON.parse(stdout)).toEqual({
+    status: 'done',
+    filesChecked: 1,
+    notChecked: 1,
+    ms: expect.any(Number),
+    bytesRead: expect.any(Number),
+    findings: [
+      {
+        path: 'a.apk',
+        fileType: 'apk',
+        indicators: ['noSigningIdentity'],
+        riskLevel: 'medium',
+        fileHash: expect.stringMatching(/^[0-9a-f]{64}$/),
+      },
+    ],
+  });
+  expect(stderr).toMatch(/simulated[^]*1 file: archives other than ZIP/);
 });

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { undoMove } from '../../src/hooks/bin/binActions';
 import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
-import { deleteFiles } from '../../src/hooks/files/deleteFiles';
+import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
 import { lastSevenDays } from '../../src/hooks/history/lastSevenDays';
 import { many, Owner } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { sheetClosed } from '../../src/hooks/deletion/deletionSlice';
-import { deleteFiles } from '../../src/hooks/files/deleteFiles';
+import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
 import { cancelRequested } from '../../src/hooks/junk/junkSlice';
 import { many, Owner } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';

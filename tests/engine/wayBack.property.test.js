@@ -5,7 +5,7 @@ import { basename, dirname } from 'node:path';
 import { memoryStore } from '../../desktop/HeadlessApp';
 import { undoMove } from '../../src/hooks/bin/binActions';
 import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
-import { deleteFiles } from '../../src/hooks/files/deleteFiles';
+import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
 import { afterEachStep } from '../support/afterEachStep';
 import { testPathOf } from '../support/Owner';
 import { withRealPhone } from '../support/withRealPhone';

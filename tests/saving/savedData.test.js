@@ -48,7 +48,7 @@ test('data saved in format 1 opens whole, is saved as format 2, and opens the sa
     for (const key of ['settings', 'launch']) {
       expect({ version: 1, ...state[key], _persist: undefined }).toEqual(JSON.parse(sample[key]));
     }
-    expect([...saved.keys()]).toEqual(['history', 'settings', 'launch', 'kept']);
+    expect([...saved.keys()]).toEqual(['history', 'settings', 'launch', 'kept', 'keptFindings']);
   }
 });
 

@@ -49,10 +49,10 @@ test('apps have only name and package until Usage Access is granted, and again a
   phone.hasUsageAccess = true;
   await returnToForeground();
   expect(rows()).toEqual([
-    'Puzzle, org.Puzzle, 2 GB, Used 200 days ago, Inactive',
-    'Notes, org.Notes, 5 MB, Used 20 days ago',
-    'Bank, org.Bank, Not available, Used 12 days ago',
-    'Chat, org.Chat, 1 GB, Used today · 2 h 10 min in 7 days',
+    'Puzzle, 2 GB, org.Puzzle, Used 200 days ago, Inactive',
+    'Notes, 5 MB, org.Notes, Used 20 days ago',
+    'Bank, Not available, org.Bank, Used 12 days ago',
+    'Chat, 1 GB, org.Chat, Used today · 2 h 10 min in 7 days',
   ]);
   expect([...saved.values()].join()).not.toMatch(/Puzzle|Chat/);
 

@@ -1,19 +1,22 @@
+import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import { headlessServices } from '../../desktop/HeadlessApp';
 import { deleteFromBin, restore } from '../../src/hooks/bin/binActions';
 import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
 import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
+import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
 import { sheetClosed } from '../../src/hooks/deletion/deletionSlice';
 import { listCautions } from '../../src/hooks/deletion/rules/cautions';
 import { refreshIndex } from '../../src/hooks/fileIndex/refreshIndex';
 import { pathOf } from '../../src/hooks/fileIndex/rules/IndexedFile';
 import { atOnce } from '../../src/hooks/fileIndex/rules/Work';
-import { deleteFiles } from '../../src/hooks/files/deleteFiles';
 import { keptCopyChosen } from '../../src/hooks/junk/junkSlice';
 import * as review from '../../src/hooks/junk/reviewActions';
 import { allSections, rowsOf } from '../../src/hooks/junk/rules/Findings';
 import { scanForJunk } from '../../src/hooks/junk/scanForJunk';
 import { keep, proposeKeeping } from '../../src/hooks/kept/keepActions';
+import { selectFindings } from '../../src/hooks/safety/keptFindingsSlice';
+import { reviewFiles } from '../../src/hooks/safety/reviewFiles';
 import { isSelected } from '../../src/hooks/selection/rules/Selection';
 import { selectionCleared, ticksSet } from '../../src/hooks/selection/selectionReducer';
 import { tickMany } from '../../src/hooks/selection/tickMany';
@@ -133,6 +136,24 @@ export class Owner {
 
   item(path) {
     return this.items.find(item => testPathOf(item) === path);
+  }
+
+  async review() {
+    await this.store.dispatch(reviewFiles());
+    return this;
+  }
+
+  /** Each listed finding as "level evidence evidence", by its path. */
+  get findings() {
+    const rows = selectFindings(this.state).pending.map(({ file, riskLevel, evidence }) => [
+      testPathOf(file),
+      [riskLevel, ...evidence.map(each => each.type)].join(' '),
+    ]);
+    return Object.fromEntries(rows);
+  }
+
+  get unchecked() {
+    return pickBy(this.state.safety.results.unchecked);
   }
 
   async scan() {

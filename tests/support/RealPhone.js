@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -50,6 +51,11 @@ export class RealPhone {
       writePhoneFile(this.locate(path), content, sizeBytes, modifiedMs);
       this.#open(dirname(this.locate(path)));
     }
+  }
+
+  /** Files with exactly these bytes. */
+  writeBytes(files) {
+    this.write(mapValues(files, content => ({ content, sizeBytes: Buffer.byteLength(content) })));
   }
 
   remove(path) {

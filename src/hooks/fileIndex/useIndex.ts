@@ -58,3 +58,6 @@ export function useIndex(): IndexAccess {
     refresh: () => dispatch(refreshIndex()),
   };
 }
+
+export const useFlaggedIds = (): ReadonlySet<number> =>
+  useAppSelector(({ fileIndex }) => fileIndex.flaggedIds);

@@ -5,6 +5,7 @@ import { useServices } from '../store/useStore';
 import { absolutePathOf, type IndexedFile } from './rules/IndexedFile';
 import type { Kind } from './rules/kinds';
 import { visibleName } from './rules/names';
+import { useFlaggedIds } from './useIndex';
 
 /** A file in words and a picture. */
 export interface Presented {
@@ -18,18 +19,22 @@ export interface Presented {
   /** Null for a name that is not valid text, which would lead to another file or to none. */
   uri: string | null;
   thumbnailUri: string | null;
+  /** By Safety. Such a file has no `uri`, so that no decoder sees it. */
+  isFlagged: boolean;
 }
 
 export function usePresenter(): (file: IndexedFile) => Presented {
   const { t } = useTranslation();
   const format = useFormat();
   const { storage } = useServices();
+  const flaggedIds = useFlaggedIds();
   return useCallback(
     file => {
       const { kind, modifiedMs } = file;
       const name = visibleName(file.name);
       const path = absolutePathOf(file);
-      const uri = path.includes('\uFFFD') ? null : storage.uriOf(path);
+      const isFlagged = flaggedIds.has(file.id);
+      const uri = isFlagged || path.includes('\uFFFD') ? null : storage.uriOf(path);
       const hasPicture = kind === 'image' || (kind === 'video' && storage.drawsVideoFrames);
       return {
         name,
@@ -39,9 +44,10 @@ export function usePresenter(): (file: IndexedFile) => Presented {
         date: modifiedMs === null ? t('row.unknownDate') : format.date(modifiedMs),
         place: format.folder(file.folder),
         uri,
+        isFlagged,
         thumbnailUri: hasPicture ? uri : null,
       };
     },
-    [t, format, storage],
+    [t, format, storage, flaggedIds],
   );
 }

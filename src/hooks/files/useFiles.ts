@@ -14,7 +14,7 @@ import { useSliced } from '../fileIndex/useSliced';
 import { useSelection, type Ticks } from '../selection/useSelection';
 import { useSettings } from '../settings/useSettings';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { deleteFiles } from './deleteFiles';
+import { deleteFiles } from '../deletion/deleteFiles';
 import { hiddenShown } from './filesSlice';
 import { breakdownOf, type Breakdown } from './rules/Breakdown';
 import { contentsOf, type FolderContents } from './rules/FolderContents';

@@ -61,10 +61,7 @@ export function isEmptyRecord(record: CleanupRecord): boolean {
 /** Null for a record without its id or its time. Any other bad field costs only itself. */
 export function readRecord(saved: unknown, onDamage: () => void): CleanupRecord | null {
   const fields = soundFields(schemas, isFields(saved) ? saved : {}, onDamage);
-  if (fields.id === undefined || fields.finishedAt === undefined) {
-    onDamage();
-    return null;
-  }
+  if (fields.id === undefined || fields.finishedAt === undefined) return null;
   const byCategory: Record<string, Tally> = {};
   for (const [category, total] of Object.entries(fields.byCategory ?? {})) {
     if (v.is(tally, total)) byCategory[category] = total;

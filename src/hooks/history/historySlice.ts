@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import compact from 'lodash/compact';
 import omitBy from 'lodash/omitBy';
 import unionBy from 'lodash/unionBy';
-import { isFields, type Fields, type SavedFormat } from '../store/SavedFormat';
+import { isFields, soundEntries, type Fields, type SavedFormat } from '../store/SavedFormat';
 import { isEmptyRecord, readRecord, type CleanupRecord } from './CleanupRecord';
 
 const MAX_RECORDS = 365;
@@ -48,11 +47,8 @@ function toVersion2(history: Fields): Fields {
 
 export const historyFormat: SavedFormat<HistoryState> = {
   migrations: [toVersion2],
-  read({ records = [] }, onDamage) {
-    if (Array.isArray(records))
-      return { records: compact(records.map(record => readRecord(record, onDamage))) };
-    onDamage();
-    return initialState;
-  },
+  read: ({ records }, onDamage) => ({
+    records: soundEntries(records, onDamage, record => readRecord(record, onDamage)),
+  }),
   merge: (saved, current) => joined(current.records, saved.records),
 };

@@ -3,7 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import unionBy from 'lodash/unionBy';
 import * as v from 'valibot';
 import type { RootState } from '../store/createStore';
-import { isFields, soundFields, type SavedFormat } from '../store/SavedFormat';
+import { isFields, soundEntries, soundFields, type SavedFormat } from '../store/SavedFormat';
 import { KeepList, keyOf, type KeptEntry } from './rules/KeepList';
 
 export interface KeptState {
@@ -34,25 +34,21 @@ const schemas = {
 };
 
 /** Its volume and path are all that an entry needs to protect its files. */
-function readEntry(saved: unknown, onDamage: () => void): KeptEntry[] {
+function readEntry(saved: unknown, onDamage: () => void): KeptEntry | null {
   const {
     volume,
     path,
     isFolder = false,
     keptAtMs = 0,
   } = soundFields(schemas, isFields(saved) ? saved : {}, onDamage);
-  if (volume !== undefined && path !== undefined) return [{ volume, path, isFolder, keptAtMs }];
-  onDamage();
-  return [];
+  return volume === undefined || path === undefined ? null : { volume, path, isFolder, keptAtMs };
 }
 
 export const keptFormat: SavedFormat<KeptState> = {
   migrations: [],
-  read({ entries = [] }, onDamage) {
-    // Anything but a list is read as one damaged entry.
-    const saved: unknown[] = Array.isArray(entries) ? entries : [null];
-    return { entries: saved.flatMap(entry => readEntry(entry, onDamage)) };
-  },
+  read: ({ entries }, onDamage) => ({
+    entries: soundEntries(entries, onDamage, entry => readEntry(entry, onDamage)),
+  }),
   merge: (saved, current) => joined(current.entries, saved.entries),
 };
 

@@ -38,6 +38,17 @@ export function soundFields<Schemas extends v.ObjectEntries>(
   return sound as Sound<Schemas>;
 }
 
+/** The entries of a saved list that `read` can make sense of. An absent list is empty. */
+export function soundEntries<Entry>(
+  saved: unknown = [],
+  onDamage: () => void,
+  read: (entry: unknown) => Entry | null,
+): Entry[] {
+  const entries = Array.isArray(saved) ? saved.map(read) : [null];
+  if (entries.includes(null)) onDamage();
+  return entries.filter(entry => entry !== null);
+}
+
 /**
  * For a few independent fields. The state holds only those that were set, and its readers supply the defaults. So a
  * field that was set to its default still wins over one that is read later.

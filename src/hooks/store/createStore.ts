@@ -11,7 +11,7 @@ import { appsReducer, type AppsState } from '../apps/appsSlice';
 import { binReducer, type BinState } from '../bin/binSlice';
 import { deletionReducer, type DeletionState } from '../deletion/deletionSlice';
 import { deviceReducer, type DeviceState } from '../device/deviceSlice';
-import { indexReducer, type IndexState } from '../fileIndex/indexSlice';
+import { filesFlagged, indexReducer, type IndexState } from '../fileIndex/indexSlice';
 import { filesReducer, type FilesState } from '../files/filesSlice';
 import { historyFormat, historyReducer, type HistoryState } from '../history/historySlice';
 import { junkReducer, type JunkState } from '../junk/junkSlice';
@@ -25,6 +25,13 @@ import {
 } from '../kept/keptSlice';
 import { launchFormat, launchReducer, type LaunchState } from '../launch/launchSlice';
 import { permissionsReducer, type PermissionsState } from '../permissions/permissionsSlice';
+import {
+  keptFindingsFormat,
+  keptFindingsReducer,
+  selectFlaggedIds,
+  type KeptFindingsState,
+} from '../safety/keptFindingsSlice';
+import { safetyReducer, type SafetyState } from '../safety/safetySlice';
 import { settingsFormat, settingsReducer, type SettingsState } from '../settings/settingsSlice';
 import { viewerReducer, type ViewerState } from '../viewer/viewerSlice';
 import type { SavedFormat } from './SavedFormat';
@@ -37,6 +44,7 @@ export interface RootState {
   clean: JunkState;
   files: FilesState;
   apps: AppsState;
+  safety: SafetyState;
   bin: BinState;
   keepSheet: KeepSheetState;
   viewer: ViewerState;
@@ -48,6 +56,7 @@ export interface RootState {
   settings: SettingsState;
   launch: LaunchState;
   kept: KeptState;
+  keptFindings: KeptFindingsState;
 }
 
 interface SavedData {
@@ -88,6 +97,21 @@ function persisted<State extends object>(
   return persistReducer(config, reducer) as unknown as Reducer<State>;
 }
 
+/** Tells the other reducers whenever what `select` gives is new, be it from an action or from a late read. */
+function announce<T>(
+  store: AppStore,
+  select: (state: RootState) => T,
+  actionOf: (value: T) => UnknownAction,
+): void {
+  let last = select(store.getState());
+  store.subscribe(() => {
+    const value = select(store.getState());
+    if (value === last) return;
+    last = value;
+    store.dispatch(actionOf(value));
+  });
+}
+
 /** Resolves once the saved data has been read, however long that takes. */
 export async function createStore(services: Services): Promise<AppStore> {
   const saved = <State extends object>(
@@ -102,6 +126,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     settings: saved('settings', settingsFormat),
     launch: saved('launch', launchFormat),
     kept: saved('kept', keptFormat),
+    keptFindings: saved('keptFindings', keptFindingsFormat),
   };
   const savedData: SavedData = {
     values,
@@ -122,6 +147,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     clean: junkReducer,
     files: filesReducer,
     apps: appsReducer,
+    safety: safetyReducer,
     bin: binReducer,
     keepSheet: keepSheetReducer,
     viewer: viewerReducer,
@@ -133,6 +159,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     settings: persisted('settings', values.settings, settingsReducer),
     launch: persisted('launch', values.launch, launchReducer),
     kept: persisted('kept', values.kept, keptReducer),
+    keptFindings: persisted('keptFindings', values.keptFindings, keptFindingsReducer),
   };
   const store: AppStore = configureStore({
     reducer,
@@ -145,12 +172,8 @@ export async function createStore(services: Services): Promise<AppStore> {
         serializableCheck: false,
       }),
   });
-  let keepList = selectKeepList(store.getState());
-  store.subscribe(() => {
-    if (keepList.entries === store.getState().kept.entries) return;
-    keepList = selectKeepList(store.getState());
-    store.dispatch(keepListChanged(keepList));
-  });
+  announce(store, selectKeepList, keepListChanged);
+  announce(store, selectFlaggedIds, filesFlagged);
   let onRead = (): void => {};
   const persistor = persistStore(store, null, () => onRead());
   await new Promise<void>(resolve => {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { cautionIcons } from '../../components/cautionIcons';
 import type { RowText } from '../../components/fileList/FileRow';
 import { listCautions } from '../../hooks/deletion/rules/cautions';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { untrashedName, visibleName } from '../../hooks/fileIndex/rules/names';
 import { usePresenter } from '../../hooks/fileIndex/usePresenter';
-import { untrashedName } from '../../hooks/junk/rules/classify';
 import type { JunkItem } from '../../hooks/junk/rules/JunkItem';
 
 /** A row of Clean also has its reason and its cautions. */

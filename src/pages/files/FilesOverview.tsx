@@ -54,7 +54,7 @@ export function FilesOverview({
   const { volumes } = useDevice();
   const { openSettings } = usePermissions();
   const breakdownOf = useBreakdownOf(overview);
-  const isScanning = useLockHolder() === 'scan';
+  const holder = useLockHolder();
   const binTotal = useBinTotal();
   useSortedAhead();
   const roots = index.folders.filter(
@@ -67,8 +67,8 @@ export function FilesOverview({
         <Note variant="bodySmall">
           {pull.refreshing
             ? t('files.listing')
-            : isScanning
-              ? `${updated} · ${t('lock.scan')}`
+            : holder === 'scan' || holder === 'review'
+              ? `${updated} · ${t(`lock.${holder}`)}`
               : updated}
         </Note>
       </Live>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
-import { LendingFailure } from '../../components/LendingFailure';
+import { LendingSheets } from '../../components/LendingSheets';
 import { useLockHolder } from '../../hooks/fileIndex/useIndex';
 import { useLending } from '../../hooks/fileIndex/useLending';
 import type { Subfolder } from '../../hooks/files/rules/FolderContents';
@@ -60,7 +60,7 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
           )
         }
       />
-      <LendingFailure lending={lending} />
+      <LendingSheets lending={lending} />
     </SelectionBar>
   );
 }

@@ -6,17 +6,20 @@ import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { usePresenter } from '../../hooks/fileIndex/usePresenter';
 import { useKeepList } from '../../hooks/kept/useKept';
 
-/** A row of Files also shows that it is on the Keep list. */
+/** A row of Files also shows that it is flagged, or on the Keep list. */
 export function useFilePresenter(): (file: IndexedFile) => RowText {
   const { t } = useTranslation();
   const present = usePresenter();
   const keepList = useKeepList();
   return useCallback(
     file => {
+      const text = present(file);
       const marks: Mark[] = [];
+      if (text.isFlagged)
+        marks.push({ icon: 'shield-alert', tone: 'error', label: t('safety.flagged') });
       if (keepList.has(file))
         marks.push({ icon: cautionIcons.kept, tone: 'primary', label: t('caution.kept.row') });
-      return { ...present(file), marks };
+      return { ...text, marks };
     },
     [t, present, keepList],
   );

@@ -62,7 +62,9 @@ function Row({ app, showsUse, sizeBytes, mediaBytes, onOpen, onOpenFiles }: Prop
     <View>
       <Touch
         role="button"
-        label={compact([name, packageName, ...(showsUse ? [size, used, inactive] : [])]).join(', ')}
+        label={compact(
+          showsUse ? [name, size, packageName, used, inactive] : [name, packageName],
+        ).join(', ')}
         onPress={() => onOpen(packageName)}
         style={[layout.row, styles.row]}
       >

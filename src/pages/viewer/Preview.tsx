@@ -17,6 +17,7 @@ export function Preview(props: PreviewProps): ReactElement {
   const [status, setStatus] = useState<'loading' | 'shown' | 'failed'>('loading');
   const { file, text } = props;
   const { uri } = text;
+  if (text.isFlagged) return <NoPreview {...props} cause={t('safety.flagged')} />;
   if (isText(file)) return <TextPreview {...props} />;
   if (!isMedia(file.kind))
     return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '../../components/CheckMark';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
-import { LendingFailure } from '../../components/LendingFailure';
+import { LendingSheets } from '../../components/LendingSheets';
 import { Live } from '../../components/Live';
 import { Screen } from '../../components/Screen';
 import { space, TOUCH_TARGET } from '../../components/theme';
@@ -126,7 +126,7 @@ function Viewer({ tab, file, onBack, onOpenKept }: Props & { file: IndexedFile }
           onPress={() => move(1)}
         />
       </View>
-      <LendingFailure lending={lending} />
+      <LendingSheets lending={lending} />
     </Screen>
   );
 }

@@ -52,6 +52,10 @@ export function isMedia(kind: Kind): boolean {
   return kind === 'image' || kind === 'video' || kind === 'audio';
 }
 
-export const MEDIA_EXTENSIONS: readonly string[] = [...KIND_BY_EXTENSION.keys()].filter(extension =>
-  isMedia(kindOfExtension(extension)),
-);
+export function extensionsOf(...kinds: Kind[]): string[] {
+  return [...KIND_BY_EXTENSION]
+    .filter(([, kind]) => kinds.includes(kind))
+    .map(([extension]) => extension);
+}
+
+export const MEDIA_EXTENSIONS: readonly string[] = extensionsOf('image', 'video', 'audio');

@@ -49,3 +49,11 @@ export function visibleName(name: string): string {
     mark => `[U+${mark.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}]`,
   );
 }
+
+const TRASHED = /^\.trashed-\d+-(?=.)/i;
+
+/** The file is in Android's own bin. */
+export const isTrashedName = (name: string): boolean => TRASHED.test(name);
+
+/** The name that a file had before it went there. */
+export const untrashedName = (name: string): string => name.replace(TRASHED, '');

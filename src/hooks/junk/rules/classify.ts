@@ -3,7 +3,8 @@ import { CAUTION } from '../../deletion/rules/cautions';
 import type { Criteria } from '../../fileIndex/rules/Criteria';
 import { isDownloadFolder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { hasPartialEnding, isPendingName } from '../../fileIndex/rules/unfinished';
+import { isTrashedName } from '../../fileIndex/rules/names';
+import { hasPartialEnding, isPendingName, isUnfinished } from '../../fileIndex/rules/unfinished';
 import { toItem, type JunkItem } from './JunkItem';
 
 /** Names that only a downloader gives. `wheel.part`, `a.tmp` or an empty file may belong to a project. */
@@ -13,19 +14,18 @@ const SURELY_PARTIAL =
 /** What a file can become, judged by its name, place and size alone. */
 export type Prospect = 'excluded' | 'trashed' | 'tempDownload' | 'installer' | 'other';
 
-const TRASHED = /^\.trashed-\d+-(?=.)/i;
 const SMALLEST_FILE_COPY_BYTES = 100_000;
 
-export function prospectOf({ name, folder, sizeBytes, kind }: IndexedFile): Prospect {
+export function prospectOf(file: IndexedFile): Prospect {
+  const { name, folder, kind } = file;
   if (folder.isHidden || folder.area === 'android') return 'excluded';
-  const isDownload = folder.area === 'download';
   if (name[0] === '.') {
-    if (TRASHED.test(name)) return 'trashed';
-    return isDownload && isPendingName(name) ? 'tempDownload' : 'excluded';
+    if (isTrashedName(name)) return 'trashed';
+    return folder.area === 'download' && isPendingName(name) ? 'tempDownload' : 'excluded';
   }
   // An app's other files, such as its databases, mean nothing without it.
   if (folder.area === 'appMedia' && (kind === 'other' || kind === 'installer')) return 'excluded';
-  if (isDownload && (sizeBytes === 0 || hasPartialEnding(name))) return 'tempDownload';
+  if (isUnfinished(file)) return 'tempDownload';
   return kind === 'installer' ? 'installer' : 'other';
 }
 
@@ -35,11 +35,6 @@ export function mayBeCopy({ kind, sizeBytes }: IndexedFile): boolean {
 
 export function asTrashed(file: IndexedFile): JunkItem {
   return toItem(file, 'trashed', 'inSystemBin', CAUTION.restorable);
-}
-
-/** The name that a file had before it went to Android's bin. */
-export function untrashedName(name: string): string {
-  return name.replace(TRASHED, '');
 }
 
 function isOld(file: IndexedFile, criteria: Criteria): boolean {

@@ -1,0 +1,23 @@
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import type { Folder } from '../../fileIndex/rules/Folder';
+import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { isTrashedName } from '../../fileIndex/rules/names';
+import { isPendingName, isUnfinished } from '../../fileIndex/rules/unfinished';
+import { filtered, mapped, type Work } from '../../fileIndex/rules/Work';
+import { endingOf, isReviewedAnywhere } from './endings';
+
+const ARRIVALS = /^(bluetooth|documents)(\/|$)|^android\/media\/[^/]+\/.*(documents|files)/i;
+
+/** Where files from other people arrive. */
+const isArrivalPlace = (folder: Folder): boolean =>
+  !folder.parent || folder.area === 'download' || ARRIVALS.test(folder.path);
+
+export function* filesToReview({ folders, present }: FileIndex): Work<IndexedFile[]> {
+  const isArrival = yield* mapped(folders, isArrivalPlace);
+  return yield* filtered(present.files, file => {
+    const { folder, name } = file;
+    if (folder.isHidden || !(isArrival[folder.id] || isReviewedAnywhere(endingOf(name))))
+      return false;
+    return !isUnfinished(file) && !isTrashedName(name) && !isPendingName(name);
+  });
+}

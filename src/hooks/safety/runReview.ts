@@ -1,0 +1,145 @@
+import pick from 'lodash/pick';
+import sumBy from 'lodash/sumBy';
+import type { InstallerFacts, OnBatch, StorageModule } from 'storage-module';
+import { inSlices } from '../fileIndex/inSlices';
+import { required, type FileIndex } from '../fileIndex/rules/FileIndex';
+import { recordOf } from '../fileIndex/rules/Tally';
+import { eachOf, filtered, mapped, sorted, type Work } from '../fileIndex/rules/Work';
+import { secondHeaderOffset } from './rules/content';
+import {
+  highestRiskFirst,
+  UNCHECKED_REASONS,
+  type Finding,
+  type UncheckedReason,
+} from './rules/Finding';
+import {
+  judge,
+  needsSecondHeader,
+  needsSystem,
+  needsZip,
+  ZIP_QUERY,
+  type FileFacts,
+} from './rules/judge';
+import { filesToReview } from './rules/reviewScope';
+
+export interface ReviewResults extends Pick<
+  FileIndex,
+  'status' | 'access' | 'limits' | 'unreadable' | 'listedAtMs'
+> {
+  /** With the findings, and without the files that are not checked. */
+  filesChecked: number;
+  unchecked: Record<UncheckedReason, number>;
+  bytesRead: number;
+  /** However many have gone since. */
+  foundCount: number;
+  /** Highest risk first, kept ones included. */
+  findings: readonly Finding[];
+}
+
+export interface ReviewProgress {
+  stage: 'headers' | 'archives' | 'installers' | 'hashes';
+  done: number;
+  total: number;
+}
+
+interface ReviewRequest {
+  storage: StorageModule;
+  index: FileIndex;
+  isCancelled(): boolean;
+  onProgress(progress: ReviewProgress): void;
+}
+
+/** Each reads a whole file. */
+const INSTALLERS_AT_ONCE = 3;
+
+/** Reads in stages, cheapest first. Each takes only the files for which the facts so far call for it. */
+export async function runReview({
+  storage,
+  index,
+  isCancelled,
+  onProgress,
+}: ReviewRequest): Promise<ReviewResults> {
+  const { indexId } = index;
+  const sliced = <T>(work: Work<T>): Promise<T> => inSlices(work, storage.nextTask);
+  const byId = new Map<number, FileFacts>();
+  const all = await sliced(
+    mapped(await sliced(filesToReview(index)), (file): FileFacts => ({ file })),
+  );
+  await sliced(eachOf(all, facts => byId.set(facts.file.id, facts)));
+  let bytesRead = 0;
+
+  async function read<Name extends Exclude<keyof FileFacts, 'file'>>(
+    stage: ReviewProgress['stage'],
+    name: Name,
+    isNeeded: (facts: FileFacts) => boolean,
+    ask: (ids: number[], onBatch: OnBatch<NonNullable<FileFacts[Name]>>) => Promise<unknown>,
+  ): Promise<void> {
+    if (isCancelled()) return;
+    const ids = (await sliced(filtered(all, isNeeded))).map(({ file }) => file.id);
+    let done = 0;
+    await ask(ids, batch => {
+      batch.ids.forEach((id, at) =>
+        Object.assign(required(byId.get(id)), { [name]: batch.facts[at] }),
+      );
+      bytesRead += batch.bytesRead;
+      done += batch.ids.length;
+      onProgress({ stage, done, total: ids.length });
+      return !isCancelled();
+    });
+  }
+
+  function readHeaders(ids: number[], onBatch: OnBatch<string>): Promise<void> {
+    const files = ids.map(id => {
+      const { file, header } = required(byId.get(id));
+      return { id, offset: secondHeaderOffset(header ?? '', file.sizeBytes) ?? 0 };
+    });
+    return storage.readHeaders(indexId, files, onBatch);
+  }
+
+  function askTheSystem(ids: number[], onBatch: OnBatch<InstallerFacts>): Promise<unknown> {
+    const waiting = ids.slice();
+    async function work(): Promise<void> {
+      for (let id = waiting.pop(); id !== undefined; id = waiting.pop()) {
+        const facts = [await storage.inspectInstaller(indexId, id)];
+        if (!onBatch({ ids: [id], facts, bytesRead: 0, done: false })) return;
+      }
+    }
+    return Promise.all(Array.from({ length: INSTALLERS_AT_ONCE }, work));
+  }
+
+  await read('headers', 'header', () => true, readHeaders);
+  await read('headers', 'secondHeader', needsSecondHeader, readHeaders);
+  await read('archives', 'zip', needsZip, (ids, onBatch) =>
+    storage.readZips(indexId, ids, ZIP_QUERY, onBatch),
+  );
+  await read('installers', 'installer', needsSystem, askTheSystem);
+  const unchecked = recordOf(UNCHECKED_REASONS, () => 0);
+  function* findingsOf(some: readonly FileFacts[]): Work<Finding[]> {
+    const found: Finding[] = [];
+    yield* eachOf(some, facts => {
+      const verdict = judge(facts);
+      if (typeof verdict === 'string') unchecked[verdict]++;
+      else if (verdict) found.push(verdict);
+    });
+    return found;
+  }
+  const flagged = new Set(
+    (await sliced(findingsOf(all))).map(({ file }) => required(byId.get(file.id))),
+  );
+  await read(
+    'hashes',
+    'hash',
+    facts => flagged.has(facts),
+    (ids, onBatch) => storage.readHashes(indexId, ids, onBatch),
+  );
+  const findings = await sliced(findingsOf([...flagged]));
+  return {
+    ...pick(index, 'access', 'limits', 'unreadable', 'listedAtMs'),
+    status: isCancelled() ? 'cancelled' : index.status,
+    filesChecked: all.length - sumBy(UNCHECKED_REASONS, reason => unchecked[reason]),
+    unchecked,
+    bytesRead,
+    foundCount: findings.length,
+    findings: await sliced(sorted(findings, highestRiskFirst)),
+  };
+}

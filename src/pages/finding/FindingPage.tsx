@@ -1,0 +1,131 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { RiskBadge } from '../../components/RiskBadge';
+import { Screen } from '../../components/Screen';
+import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
+import { Heading, Note } from '../../components/Typography';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { useLockHolder } from '../../hooks/fileIndex/useIndex';
+import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import {
+  indicatorOf,
+  type Evidence,
+  type Finding,
+  type Indicator,
+} from '../../hooks/safety/rules/Finding';
+import { useDecisions, useSafety } from '../../hooks/safety/useSafety';
+
+interface Props {
+  fileId: number;
+  onBack(): void;
+}
+
+function IndicatorCard({
+  indicator,
+  evidence,
+}: {
+  indicator: Indicator;
+  evidence: readonly Evidence[];
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={layout.tightStack}>
+      <Heading>{t(`safety.indicator.${indicator}.title`)}</Heading>
+      {evidence.map(({ type, content = 'unknown', names = [] }) => (
+        <Text key={type} variant="bodyMedium">
+          {t(`safety.evidence.${type}`, {
+            content: t(`safety.content.${content}`),
+            names: names.map(visibleName).join(', '),
+          })}
+        </Text>
+      ))}
+      <Note>{t(`safety.indicator.${indicator}.why`)}</Note>
+    </Card>
+  );
+}
+
+function Details({
+  finding,
+  isKept,
+  onBack,
+}: {
+  finding: Finding;
+  isKept: boolean;
+  onBack(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { keep, undoKeep, remove } = useDecisions();
+  const holder = useLockHolder();
+  const { file, fileHash } = finding;
+  const { name, size, date, place } = usePresenter()(file);
+  function decide(): void {
+    if (fileHash !== null) (isKept ? undoKeep : keep)(fileHash);
+    onBack();
+  }
+  const footer = (
+    <>
+      {holder && holder !== 'deletion' && <Note variant="bodySmall">{t(`lock.${holder}`)}</Note>}
+      <ButtonRow>
+        <Button
+          kind="tonal"
+          label={t(isKept ? 'safety.undoKeep' : 'kept.keep')}
+          disabled={fileHash === null}
+          onPress={decide}
+          style={layout.grow}
+        />
+        <Button
+          kind="danger"
+          label={t('deletion.confirm')}
+          disabled={holder !== null}
+          onPress={() => remove(file)}
+          style={layout.grow}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <ScrollBody footer={footer}>
+      <View style={layout.tightStack}>
+        <RiskBadge level={finding.riskLevel} />
+        <Heading variant="titleLarge">{name}</Heading>
+        <Note>{[t(`safety.fileType.${finding.fileType}`), size, date, place].join(' · ')}</Note>
+      </View>
+      {finding.indicators.map(indicator => (
+        <IndicatorCard
+          key={indicator}
+          indicator={indicator}
+          evidence={finding.evidence.filter(each => indicatorOf(each) === indicator)}
+        />
+      ))}
+      <Note>{t(fileHash === null ? 'safety.noHash' : 'safety.keepEffect')}</Note>
+      {fileHash !== null && (
+        <Note selectable variant="bodySmall">
+          {t('safety.hash', { hash: fileHash })}
+        </Note>
+      )}
+      <Notice isCompact text={t('safety.disclaimer')} />
+    </ScrollBody>
+  );
+}
+
+/** It never opens its file, and closes when that has gone. */
+export function FindingPage({ fileId, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { results, kept } = useSafety();
+  const finding = results?.findings.find(({ file }) => file.id === fileId);
+  const isGone = !finding;
+  useEffect(() => {
+    if (isGone) onBack();
+  }, [isGone, onBack]);
+  return (
+    <Screen title={t('safety.finding')} onBack={onBack}>
+      {finding && <Details finding={finding} isKept={kept.includes(finding)} onBack={onBack} />}
+    </Screen>
+  );
+}

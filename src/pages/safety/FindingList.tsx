@@ -1,0 +1,120 @@
+import compact from 'lodash/compact';
+import sumBy from 'lodash/sumBy';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { Icon } from '../../components/Icon';
+import { IndexNotices } from '../../components/IndexNotices';
+import { layout } from '../../components/layout';
+import { Live } from '../../components/Live';
+import { LongList } from '../../components/LongList';
+import { Notice } from '../../components/Notice';
+import { RiskBadge } from '../../components/RiskBadge';
+import { SavingNotices } from '../../components/SavingNotices';
+import { radius, space, useAppTheme } from '../../components/theme';
+import { Touch } from '../../components/Touch';
+import { Heading, Line, Note } from '../../components/Typography';
+import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import { useFormat } from '../../hooks/language/useFormat';
+import type { Finding } from '../../hooks/safety/rules/Finding';
+import type { ReviewResults } from '../../hooks/safety/runReview';
+import { useSafety } from '../../hooks/safety/useSafety';
+import { useSaving } from '../../hooks/store/useSaving';
+import { AccessNotice } from './AccessNotice';
+import { Coverage } from './Coverage';
+
+interface Props {
+  results: ReviewResults;
+  onOpen(fileId: number): void;
+}
+
+function FindingRow({ finding, onPress }: { finding: Finding; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { name, size, place } = usePresenter()(finding.file);
+  const indicators = finding.indicators
+    .map(each => t(`safety.indicator.${each}.title`))
+    .join(' · ');
+  const label = [t(`safety.risk.${finding.riskLevel}`), name, indicators, size, place].join(', ');
+  return (
+    <Touch
+      role="button"
+      label={label}
+      onPress={onPress}
+      style={[layout.row, styles.row, { backgroundColor: colors.surface }]}
+    >
+      <View style={[layout.fill, layout.tightStack]}>
+        <RiskBadge level={finding.riskLevel} />
+        <Line variant="titleSmall">{name}</Line>
+        <Line>{indicators}</Line>
+        <Line isNote numberOfLines={1} ellipsizeMode="middle">{`${size} · ${place}`}</Line>
+      </View>
+      <Icon name="chevron-right" />
+    </Touch>
+  );
+}
+
+export function FindingList({ results, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { pending, kept, isBehind } = useSafety();
+  const [showsKept, setShowsKept] = useState(false);
+  const shown = showsKept ? kept : pending;
+  const notChecked = sumBy(Object.values(results.unchecked));
+  const counts = compact([
+    t('clean.filesChecked', { count: results.filesChecked }),
+    notChecked > 0 && t('safety.notCheckedCount', { count: notChecked }),
+    format.dateTime(results.listedAtMs),
+  ]);
+  const noFindings =
+    results.filesChecked === 0
+      ? 'results.nothingChecked'
+      : kept.length > 0
+        ? 'safety.noOthers'
+        : results.foundCount > 0
+          ? 'safety.noneLeft'
+          : 'safety.none';
+  const header = (
+    <View style={[layout.gutter, styles.header]}>
+      <Live>
+        <Heading variant="titleLarge">
+          {pending.length > 0 ? t('safety.count', { count: pending.length }) : t(noFindings)}
+        </Heading>
+        <Note>{counts.join(' · ')}</Note>
+      </Live>
+      {isBehind && <Notice tone="caution" text={t('safety.behind')} />}
+      <IndexNotices {...results} />
+      <AccessNotice reviewed={results.access} />
+      <ChoiceRow
+        kind="switch"
+        label={t('safety.showKept', { count: kept.length })}
+        isOn={showsKept}
+        onPress={() => setShowsKept(!showsKept)}
+      />
+      {showsKept && <Note>{t(kept.length > 0 ? 'safety.keptHint' : 'safety.noKept')}</Note>}
+    </View>
+  );
+  return (
+    <>
+      <SavingNotices {...useSaving()} />
+      <LongList
+        entries={useCallback(() => shown, [shown])}
+        firstCount={6}
+        header={header}
+        footer={<Coverage results={results} />}
+        render={finding => <FindingRow finding={finding} onPress={() => onOpen(finding.file.id)} />}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm },
+  row: {
+    marginHorizontal: space.lg,
+    marginTop: space.sm,
+    padding: space.lg,
+    borderRadius: radius.lg,
+  },
+});
