@@ -5,7 +5,7 @@ import { kindOf } from '../../src/hooks/fileIndex/rules/kinds';
 import { show, viewBy } from '../../src/hooks/fileIndex/rules/ListView';
 import { commonMimeType, isText, mimeTypeOf } from '../../src/hooks/fileIndex/rules/mimeTypes';
 import { visibleName } from '../../src/hooks/fileIndex/rules/names';
-import { atOnce, sorted } from '../../src/hooks/fileIndex/rules/Work';
+import { atOnce, sorted, sortedByRank } from '../../src/hooks/fileIndex/rules/Work';
 import { breakdownOf } from '../../src/hooks/files/rules/Breakdown';
 import { overviewOf } from '../../src/hooks/files/rules/Overview';
 import { cutOffsAt, FILE_CATEGORIES, testOf } from '../../src/hooks/files/rules/Scope';
@@ -210,4 +210,16 @@ test('text is cut into short pieces that lose nothing and split no character', (
     { seed: 1 },
   );
   expect(paragraphsOf('a\r\n\r\nb')).toEqual(['a\n\nb']);
+});
+
+test('sorting by rank gives the order of sorting by comparison, whatever the ranks', () => {
+  const rank = fc.oneof(fc.nat(3), fc.nat(), fc.maxSafeNat());
+  const compare = (a, b) => b.rank - a.rank || b.at - a.at;
+  const property = fc.property(fc.array(rank, { maxLength: 600, size: 'max' }), ranks => {
+    const items = ranks.map((each, at) => ({ rank: each, at }));
+    expect(atOnce(sortedByRank(items, item => item.rank, compare))).toEqual(
+      items.slice().sort(compare),
+    );
+  });
+  fc.assert(property, { seed: 20270105, numRuns: 60 });
 });

@@ -1,12 +1,12 @@
 import type { ListingBatch, ListingEnd, RefreshStart, StorageModule } from 'storage-module';
 import { inSlices } from './inSlices';
-import { knownDate } from './rules/Criteria';
+import { knownDates } from './rules/Criteria';
 import { required, type FileIndex } from './rules/FileIndex';
 import { FileSet } from './rules/FileSet';
 import { childFolder, markFolders, rootFolder, type Folder } from './rules/Folder';
 import type { IndexedFile } from './rules/IndexedFile';
-import { kindOf } from './rules/kinds';
-import { mayReserveRoom } from './rules/unfinished';
+import { kindsInTurn } from './rules/kinds';
+import { hasUnfinishedName, mayHoldUnfinished } from './rules/unfinished';
 import type { Work } from './rules/Work';
 
 /** Applies the batches of one refresh to the index that was there before, and leaves that one as it is. */
@@ -30,26 +30,41 @@ export class Listing {
   }
 
   add(batch: ListingBatch): void {
-    const { folders, files, nowMs } = this;
+    const { folders } = this;
     batch.folderNames.forEach((name, row) => {
       const parent = folders[required(batch.parentIds[row])];
       folders.push(parent ? childFolder(folders.length, parent, name) : this.rootAt(name));
     });
-    const { firstId, folderIds, sizesBytes, modifiedMs } = batch;
-    batch.names.forEach((name, row) => {
+    this.addFiles(batch);
+    batch.goneIds.forEach(id => this.goneIds.add(id));
+  }
+
+  /** The one loop that runs for every file of a listing, so it calls as little as it can. */
+  private addFiles({ firstId, folderIds, names, sizesBytes, modifiedMs }: ListingBatch): void {
+    const { folders, files, unmeasured } = this;
+    const [earliestMs, latestMs] = knownDates(this.nowMs);
+    const kindOfNext = kindsInTurn();
+    let folder: Folder | undefined;
+    let mayHoldDownloads = false;
+    for (let row = 0; row < names.length; row++) {
+      if (!folder || folder.id !== folderIds[row]) {
+        folder = required(folders[folderIds[row] ?? -1]);
+        mayHoldDownloads = mayHoldUnfinished(folder);
+      }
+      const name = names[row] ?? '';
       const sizeBytes = sizesBytes[row] ?? 0;
+      const dateMs = modifiedMs[row] ?? 0;
       const file = {
         id: firstId + row,
         name,
-        folder: required(folders[folderIds[row] ?? -1]),
+        folder,
         sizeBytes,
-        modifiedMs: knownDate(modifiedMs[row] ?? 0, nowMs),
-        kind: kindOf(name, sizeBytes),
+        modifiedMs: dateMs < earliestMs || dateMs > latestMs ? null : dateMs,
+        kind: kindOfNext(name, sizeBytes),
       };
       files.push(file);
-      if (mayReserveRoom(file)) this.unmeasured.push(file);
-    });
-    batch.goneIds.forEach(id => this.goneIds.add(id));
+      if (mayHoldDownloads && hasUnfinishedName(name)) unmeasured.push(file);
+    }
   }
 
   async finish(

@@ -110,7 +110,7 @@ function ticksThatStand(selection: Selection, before: Findings, after: Findings)
 function onlyTicked({ results, selection }: JunkState): ScanResults | null {
   if (!results) return null;
   const findings = byCategory(category =>
-    results.findings[category].flatMap(({ id, items, kept }) =>
+    (selection === NO_SELECTION ? [] : results.findings[category]).flatMap(({ id, items, kept }) =>
       sectionOf(
         id,
         items.filter(item => isSelected(selection, item)),

@@ -1,9 +1,8 @@
 import type { ComparisonBatch, StorageModule } from 'storage-module';
 import { inSlices } from '../fileIndex/inSlices';
-import { criteriaAt, type Thresholds } from '../fileIndex/rules/Criteria';
+import type { Thresholds } from '../fileIndex/rules/Criteria';
 import { required, type FileIndex } from '../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { eachOf } from '../fileIndex/rules/Work';
 import { NOTHING_KEPT } from '../kept/rules/KeepList';
 import { CompanionFinder } from './rules/CompanionFinder';
 import type { CopyFacts } from './rules/duplicateGroups';
@@ -14,6 +13,8 @@ import type { ScanResults } from './rules/ScanResults';
 interface ScanRequest {
   storage: StorageModule;
   index: FileIndex;
+  /** It has all files of the index. */
+  builder: FindingsBuilder;
   thresholds: Thresholds;
   keeping: Pick<CopyFacts, 'rule' | 'chosenIds'>;
   isCancelled(): boolean;
@@ -25,11 +26,10 @@ interface ScanRequest {
 
 const QUICK_RESULTS_AFTER_MS = 400;
 
-/** Classifies and compares the files of an index. */
+/** Compares the classified files of an index. */
 export async function runScan(request: ScanRequest): Promise<ScanResults> {
-  const { storage, index, thresholds, isCancelled } = request;
+  const { storage, index, builder, thresholds, isCancelled } = request;
   const { indexId, access, present } = index;
-  const builder = new FindingsBuilder(criteriaAt(index.listedAtMs, thresholds));
   const companions = new CompanionFinder();
   const groups: IndexedFile[][] = [];
 
@@ -72,10 +72,14 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
 
   async function compare(): Promise<ComparisonBatch> {
     await storage.beginComparison(indexId, builder.candidateIds);
+    let sorting: Promise<void> | undefined;
     let quickDueMs = Date.now() + QUICK_RESULTS_AFTER_MS;
     for (;;) {
       if (isCancelled()) await storage.cancelComparison();
-      const batch = await storage.nextComparison();
+      const [batch] = await Promise.all([
+        storage.nextComparison(),
+        (sorting ??= inSlices(builder.sortRows(), storage.nextTask)),
+      ]);
       for (const ids of batch.groups) {
         const copies = ids.map(id => required(index.everListed[id]));
         groups.push(copies);
@@ -90,13 +94,9 @@ export async function runScan(request: ScanRequest): Promise<ScanResults> {
     }
   }
 
-  await inSlices(builder.addFiles(index), storage.nextTask);
   await readInstallers();
   const compared = await compare();
   const status = isCancelled() ? 'cancelled' : index.status;
-  await inSlices(
-    eachOf(present.files, file => companions.see(file)),
-    storage.nextTask,
-  );
+  await inSlices(companions.search(present.files), storage.nextTask);
   return resultsSoFar(status, compared);
 }

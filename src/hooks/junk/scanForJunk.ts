@@ -1,11 +1,13 @@
 import throttle from 'lodash/throttle';
 import { withLock } from '../fileIndex/lock';
 import { listFiles, PROGRESS_INTERVAL_MS } from '../fileIndex/refreshIndex';
+import { criteriaAt } from '../fileIndex/rules/Criteria';
 import { scanFinished } from '../launch/launchSlice';
 import { obtainAnyAccess } from '../permissions/permissionsSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../store/createStore';
 import { messageOf } from '../store/messageOf';
+import { classifyAhead } from './classifyAhead';
 import {
   accessRefused,
   comparisonAdvanced,
@@ -29,14 +31,21 @@ export function scanForJunk(): AppThunk<Promise<void>> {
 
     async function scanNow(): Promise<void> {
       const { largeFileMB, oldFileDays, keep } = selectSettings(getState());
+      const thresholds = { largeFileMB, oldFileDays };
+      const builderFor = classifyAhead(
+        getState().fileIndex.index,
+        criteriaAt(now(), thresholds),
+        storage.nextTask,
+      );
       const index = await dispatch(listFiles(isCancelled));
       const chosenIds = getState().clean.results?.copyFacts.chosenIds ?? new Set<number>();
       const results = await runScan({
         storage,
         index,
+        builder: await builderFor(index),
         keeping: { rule: keep, chosenIds },
         onQuickResults: quick => dispatch(quickResultsFound(quick)),
-        thresholds: { largeFileMB, oldFileDays },
+        thresholds,
         isCancelled,
         onCompared: throttle(
           fraction => dispatch(comparisonAdvanced(fraction)),

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import type { AppList, InstalledApp, UsageRecord } from 'storage-module';
-import { DAY_MS, knownDate } from '../../fileIndex/rules/Criteria';
+import { DAY_MS, knownDates } from '../../fileIndex/rules/Criteria';
 
 export const IDLE_DAYS = 30;
 export const FOREGROUND_DAYS = 7;
@@ -33,7 +33,8 @@ export interface AppInsight {
 export function insightsOf(list: AppList, usage: Usage | null, nowMs: number): AppInsight[] {
   const records = usage ? [...usage.days, ...usage.longer] : [];
   // A phone that starts without a clock dates records in 1970. A date ahead is a use all the same.
-  const dated = (ms: number): number | null => knownDate(Math.min(ms, nowMs), nowMs);
+  const [earliestMs] = knownDates(nowMs);
+  const dated = (ms: number): number | null => (ms < earliestMs ? null : Math.min(ms, nowMs));
   const idleBeforeMs = nowMs - IDLE_DAYS * DAY_MS;
   const reachesBack = records.some(
     ({ periodStartMs }) => (dated(periodStartMs) ?? nowMs) <= idleBeforeMs,

@@ -27,6 +27,6 @@ export function criteriaAt(nowMs: number, thresholds: Thresholds): Criteria {
 }
 
 /** Cameras without a clock write 1970 or 1980, and some apps write dates far ahead. */
-export function knownDate(modifiedMs: number, nowMs: number): number | null {
-  return modifiedMs < EARLIEST_KNOWN_MS || modifiedMs > nowMs + DAY_MS ? null : modifiedMs;
+export function knownDates(nowMs: number): [earliestMs: number, latestMs: number] {
+  return [EARLIEST_KNOWN_MS, nowMs + DAY_MS];
 }

@@ -1,6 +1,6 @@
-import { byPath, byText, largestFirst, type IndexedFile } from './IndexedFile';
+import { byPath, byText, sortedBySize, type IndexedFile } from './IndexedFile';
 import { folded, naturalKey } from './names';
-import { filtered, mapped, sorted, type Work } from './Work';
+import { filtered, mapped, sorted, sortedByRank, type Work } from './Work';
 
 export const ORDERS = ['date', 'size', 'name'] as const;
 
@@ -49,6 +49,7 @@ export class FileSet<File extends IndexedFile = IndexedFile> {
 
   private sort(order: Order): Work<File[]> {
     if (order === 'name') return byName(this.files);
-    return sorted(this.files, order === 'date' ? newestFirst : largestFirst);
+    if (order === 'size') return sortedBySize(this.files);
+    return sortedByRank(this.files, file => file.modifiedMs ?? 0, newestFirst);
   }
 }

@@ -1,5 +1,6 @@
 import type { Folder } from './Folder';
 import type { Kind } from './kinds';
+import { sortedByRank, type Work } from './Work';
 
 /** An id names one path, size and date. */
 export interface IndexedFile {
@@ -40,6 +41,9 @@ export function byPath(a: IndexedFile, b: IndexedFile): number {
   return isNested ? byText(first + a.name, second + b.name) : byText(first, second);
 }
 
-export function largestFirst(a: IndexedFile, b: IndexedFile): number {
+function largestFirst(a: IndexedFile, b: IndexedFile): number {
   return b.sizeBytes - a.sizeBytes || byPath(a, b);
 }
+
+export const sortedBySize = <File extends IndexedFile>(files: readonly File[]): Work<File[]> =>
+  sortedByRank(files, file => file.sizeBytes, largestFirst);

@@ -7,6 +7,7 @@ export const PAUSE = 'pause';
 export type Compare<T> = (a: T, b: T) => number;
 
 const PIECE = 2048;
+const FEW = 64;
 
 export function* eachOf<T>(items: readonly T[], visit: (item: T, at: number) => void): Work<void> {
   for (let start = 0; start < items.length; start += PIECE) {
@@ -27,7 +28,10 @@ function visitPiece<T>(
 
 export function* filtered<T>(items: readonly T[], test: (item: T) => boolean): Work<T[]> {
   const found: T[] = [];
-  yield* eachOf(items, item => test(item) && found.push(item));
+  for (let start = 0; start < items.length; start += PIECE) {
+    if (start > 0) yield;
+    found.push(...items.slice(start, start + PIECE).filter(test));
+  }
   return found;
 }
 
@@ -53,6 +57,52 @@ export function* sorted<T>(items: readonly T[], compare: Compare<T>): Work<T[]> 
       r === right.length || (l < middle && compare(left[l] as T, right[r] as T) <= 0);
     return (takesLeft ? left[l++] : right[r++]) as T;
   });
+}
+
+/**
+ * As `sorted`, for a `compare` that puts the highest `rankOf` first, which is never negative. The engine sorts plain numbers
+ * many times faster than it calls a function, so each holds a rank and a position, and `compare` only breaks the ties.
+ */
+export function* sortedByRank<T>(
+  items: readonly T[],
+  rankOf: (item: T) => number,
+  compare: Compare<T>,
+): Work<T[]> {
+  const count = items.length;
+  if (count < FEW) return items.slice().sort(compare);
+  const keys = new Float64Array(count);
+  let highest = 0;
+  yield* eachOf(items, (item, at) => {
+    if ((keys[at] = rankOf(item)) > highest) highest = keys[at];
+  });
+  // Ranks are made as coarse as it takes for each key to stay exact.
+  const step = Math.ceil(((highest + 1) * count) / 2 ** 52);
+  yield* eachOf(
+    items,
+    (_, at) => (keys[at] = Math.floor((highest - (keys[at] ?? 0)) / step) * count + at),
+  );
+  yield;
+  keys.sort();
+  yield;
+  const ties: [start: number, end: number][] = [];
+  let [start, tieKey] = [0, -1];
+  const result = yield* mapped(items, (_, at) => {
+    const key = keys[at] ?? 0;
+    const position = key % count;
+    if (key - position !== tieKey) {
+      if (at - start > 1) ties.push([start, at]);
+      start = at;
+      tieKey = key - position;
+    }
+    return items[position] as T;
+  });
+  for (const [at, [from, end]] of [...ties, [start, count] as const].entries()) {
+    const tied = result.slice(from, end);
+    const inOrder = tied.length < FEW ? tied.sort(compare) : yield* sorted(tied, compare);
+    inOrder.forEach((item, offset) => (result[from + offset] = item));
+    if (at % FEW === 0 || tied.length >= FEW) yield;
+  }
+  return result;
 }
 
 /** For reducers and commands, which cannot pause. */

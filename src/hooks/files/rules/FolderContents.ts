@@ -3,7 +3,7 @@ import type { Folder } from '../../fileIndex/rules/Folder';
 import {
   byText,
   isHidden,
-  largestFirst,
+  sortedBySize,
   type IndexedFile,
 } from '../../fileIndex/rules/IndexedFile';
 import { eachOf, filtered, sorted, type Work } from '../../fileIndex/rules/Work';
@@ -64,7 +64,7 @@ export function* contentsOf(
       showsHidden ? filled : visibleFolders,
       (a, b) => b.bytes - a.bytes || byText(a.folder.name, b.folder.name),
     ),
-    files: yield* sorted(showsHidden ? files : visibleFiles, largestFirst),
+    files: yield* sortedBySize(showsHidden ? files : visibleFiles),
     bytes,
     hiddenCount: filled.length + files.length - visibleFolders.length - visibleFiles.length,
   };

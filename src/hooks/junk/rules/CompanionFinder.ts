@@ -1,4 +1,5 @@
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { eachOf, type Work } from '../../fileIndex/rules/Work';
 
 type Beside = Map<string, number[]>;
 
@@ -6,6 +7,12 @@ function add(beside: Beside, key: string, id: number): void {
   const ids = beside.get(key);
   if (ids) ids.push(id);
   else beside.set(key, [id]);
+}
+
+/** The same for a file and its companions, and far cheaper to look up than they are. */
+function startOf(name: string): string {
+  const dot = name.indexOf('.');
+  return (dot < 0 ? name : name.slice(0, dot)).toLowerCase();
 }
 
 /**
@@ -16,7 +23,10 @@ export class CompanionFinder {
   readonly foundIds = new Set<number>();
   private readonly folders = new Map<number, { byStem: Beside; byName: Beside }>();
 
+  private readonly starts = new Set<string>();
+
   lookFor({ id, folder, name }: IndexedFile): void {
+    this.starts.add(startOf(name));
     const wanted = this.folders.get(folder.id) ?? { byStem: new Map(), byName: new Map() };
     this.folders.set(folder.id, wanted);
     const lowerName = name.toLowerCase();
@@ -24,8 +34,14 @@ export class CompanionFinder {
     add(wanted.byName, lowerName, id);
   }
 
-  /** Call for every file of the listing, once all that are looked for have been named. */
-  see({ id, folder, name }: IndexedFile): void {
+  /** Call with every file of the listing, once all that are looked for have been named. */
+  *search(files: readonly IndexedFile[]): Work<void> {
+    const { starts } = this;
+    if (starts.size > 0)
+      yield* eachOf(files, file => starts.has(startOf(file.name)) && this.see(file));
+  }
+
+  private see({ id, folder, name }: IndexedFile): void {
     const wanted = this.folders.get(folder.id);
     if (!wanted) return;
     const lowerName = name.toLowerCase();

@@ -22,7 +22,7 @@ export function byCategory<T>(valueOf: (category: Category) => T): Record<Catego
 /** A list of one section, or of none if there are no items. */
 export function sectionOf(id: string, items: JunkItem[], kept: JunkItem | null = null): Section[] {
   if (items.length === 0) return [];
-  const bytes = sumBy(items, item => item.sizeBytes);
+  const bytes = items.reduce((sum, item) => sum + item.sizeBytes, 0);
   return [{ id, items: items as [JunkItem, ...JunkItem[]], bytes, kept }];
 }
 

@@ -62,8 +62,10 @@ export function toItem(
 ): JunkItem {
   // Spelled out: spreading is several times slower, and this runs for each listed file.
   const { id, name, folder, sizeBytes, modifiedMs, kind } = file;
-  // A leftover is what its app no longer needs.
-  const ofPlace = cautionsOfPlace(folder) & (category === 'leftover' ? ~CAUTION.appOwned : ~0);
-  const all = reason === 'keptCopy' ? 0 : cautions | ofPlace;
+  let all = cautions;
+  if (reason !== 'keptCopy' && (folder.isSynced || folder.area === 'appMedia')) {
+    // A leftover is what its app no longer needs.
+    all |= cautionsOfPlace(folder) & (category === 'leftover' ? ~CAUTION.appOwned : ~0);
+  }
   return { id, name, folder, sizeBytes, modifiedMs, kind, category, reason, cautions: all, keptId };
 }

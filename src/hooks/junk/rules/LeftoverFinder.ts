@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { CAUTION } from '../../deletion/rules/cautions';
 import type { Criteria } from '../../fileIndex/rules/Criteria';
 import type { Folder } from '../../fileIndex/rules/Folder';
@@ -31,7 +32,7 @@ export function leftoverFolder({ folder, reason }: JunkItem): Folder {
 export class LeftoverFinder {
   private readonly places = new Map<Folder, Place | null>();
   private readonly datedBackups = new Map<Folder, IndexedFile[]>();
-  private readonly withCurrentBackup = new Set<Folder>();
+  private readonly currentBackups: IndexedFile[] = [];
 
   constructor(private readonly criteria: Criteria) {}
 
@@ -46,7 +47,7 @@ export class LeftoverFinder {
       return hasExpired ? toItem(file, 'leftover', 'viewedStatus', 0) : null;
     }
     if (place === 'databases' && file.sizeBytes > 0) {
-      if (CURRENT_BACKUP.test(name)) this.withCurrentBackup.add(folder);
+      if (CURRENT_BACKUP.test(name)) this.currentBackups.push(file);
       if (DATED_BACKUP.test(name))
         this.datedBackups.set(folder, [...(this.datedBackups.get(folder) ?? []), file]);
     }
@@ -54,10 +55,11 @@ export class LeftoverFinder {
   }
 
   /** The newest dated backup stays, in case the current one is bad. */
-  oldBackups(): JunkItem[] {
-    return [...this.withCurrentBackup]
+  oldBackups(isPresent: (file: IndexedFile) => boolean): JunkItem[] {
+    return uniq(this.currentBackups.filter(isPresent).map(file => file.folder))
       .flatMap(folder =>
         (this.datedBackups.get(folder) ?? [])
+          .filter(isPresent)
           .sort((a, b) => byText(backupOrder(b), backupOrder(a)))
           .slice(1),
       )

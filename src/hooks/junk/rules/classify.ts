@@ -4,7 +4,7 @@ import type { Criteria } from '../../fileIndex/rules/Criteria';
 import { isDownloadFolder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { isTrashedName } from '../../fileIndex/rules/names';
-import { hasPartialEnding, isPendingName, isUnfinished } from '../../fileIndex/rules/unfinished';
+import { hasUnfinishedName, isPendingName, isUnfinished } from '../../fileIndex/rules/unfinished';
 import { toItem, type JunkItem } from './JunkItem';
 
 /** Names that only a downloader gives. `wheel.part`, `a.tmp` or an empty file may belong to a project. */
@@ -25,7 +25,7 @@ export function prospectOf(file: IndexedFile): Prospect {
   }
   // An app's other files, such as its databases, mean nothing without it.
   if (folder.area === 'appMedia' && (kind === 'other' || kind === 'installer')) return 'excluded';
-  if (isUnfinished(file)) return 'tempDownload';
+  if (folder.area === 'download' && isUnfinished(file)) return 'tempDownload';
   return kind === 'installer' ? 'installer' : 'other';
 }
 
@@ -46,8 +46,7 @@ function recentCaution(file: IndexedFile, criteria: Criteria): number {
 }
 
 export function asTempDownload(file: IndexedFile, criteria: Criteria): JunkItem {
-  const isPartial = isPendingName(file.name) || hasPartialEnding(file.name);
-  const reason = isPartial ? 'partialDownload' : 'emptyDownload';
+  const reason = hasUnfinishedName(file.name) ? 'partialDownload' : 'emptyDownload';
   const inSet = isDownloadFolder(file.folder) || SURELY_PARTIAL.test(file.name) ? 0 : CAUTION.inSet;
   return toItem(file, 'tempDownload', reason, inSet | recentCaution(file, criteria));
 }
@@ -68,11 +67,16 @@ export function asInstaller(
   return large && { ...large, cautions: large.cautions | backup };
 }
 
+const { personal } = CAUTION;
+
 export function asLargeOrOld(file: IndexedFile, criteria: Criteria): JunkItem | null {
   const old = isOld(file, criteria);
-  if (file.sizeBytes < criteria.largeBytes) {
-    return old ? toItem(file, 'largeOrOld', 'old', CAUTION.personal) : null;
-  }
-  const cautions = CAUTION.personal | recentCaution(file, criteria);
-  return toItem(file, 'largeOrOld', old ? 'largeAndOld' : 'large', cautions);
+  if (file.sizeBytes < criteria.largeBytes)
+    return old ? toItem(file, 'largeOrOld', 'old', personal) : null;
+  return toItem(
+    file,
+    'largeOrOld',
+    old ? 'largeAndOld' : 'large',
+    personal | recentCaution(file, criteria),
+  );
 }
