@@ -2,8 +2,8 @@ import { nanoid } from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
 import type { DeletionAction, VolumeUsage } from 'storage-module';
 import { refreshDevice } from '../device/deviceSlice';
-import { filesGone, filesRestored, indexDropped } from '../fileIndex/indexSlice';
-import { listArrivals, refreshIndex } from '../fileIndex/refreshIndex';
+import { filesRestored, indexDropped } from '../fileIndex/indexSlice';
+import { dropFiles, listArrivals, refreshIndex } from '../fileIndex/refreshIndex';
 import { emptyRecord, type CleanupRecord } from '../history/CleanupRecord';
 import { cleanupRecorded } from '../history/historySlice';
 import { accessCovers } from '../permissions/accessRules';
@@ -101,7 +101,7 @@ export function carryOutDeletion(
       const refused = run.failures.map(({ item }) => item);
       if (plan.origin !== 'safety')
         dispatch(ticksSet({ tab: plan.origin, files: refused, isTicked: false }));
-      dispatch(filesGone(run.goneIds));
+      await dispatch(dropFiles(run.goneIds));
       if (action !== 'delete' && run.handled.length > 0) await dispatch(listArrivals());
       if (action === 'restore' && run.handled.length > 0) dispatch(filesRestored());
     } catch (error) {

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useCallback } from 'react';
 import type { VolumeUsage } from 'storage-module';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
@@ -9,17 +10,28 @@ interface Device {
   battery: Battery;
   ram: Ram;
   takenAtMs: number | undefined;
-  refresh(): Promise<void>;
 }
 
 export function useDevice(): Device {
-  const dispatch = useAppDispatch();
   const device = useAppSelector(state => state.device);
   return {
     volumes: device.volumes,
     battery: batteryOf(device),
     ram: ramOf(device),
     takenAtMs: device.takenAtMs,
-    refresh: useCallback(() => dispatch(refreshDevice()), [dispatch]),
   };
+}
+
+/** Apart from `useDevice`, so that a page that only asks for readings is not drawn again for each. */
+export function useRefreshDevice(): () => Promise<void> {
+  const dispatch = useAppDispatch();
+  return useCallback(() => dispatch(refreshDevice()), [dispatch]);
+}
+
+export const useVolumes = (): Fact<VolumeUsage[]> =>
+  useAppSelector(({ device }) => device.volumes, isEqual);
+
+/** Draws its caller again after each refresh, for what the system may have changed besides. */
+export function useAfterEachRefresh(): void {
+  useAppSelector(({ device }) => device.takenAtMs);
 }

@@ -1,6 +1,6 @@
 import { PAUSE, type Work } from './rules/Work';
 
-const SLICE_MS = 25;
+const SLICE_MS = 20;
 
 export function runSlice<T>(work: Work<T>): ReturnType<Work<T>['next']> {
   const endMs = Date.now() + SLICE_MS;

@@ -1,7 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { FileIndex } from './rules/FileIndex';
+import { FileSet } from './rules/FileSet';
 import type { Folder } from './rules/Folder';
-import { atOnce } from './rules/Work';
 
 /** Work that reads files, and so must not overlap with other such work or with a deletion. */
 export type Reader = 'refresh' | 'scan' | 'review';
@@ -26,8 +26,10 @@ export const readerChanged = createAction<Reader | null>('index/readerChanged');
 export const listingAdvanced = createAction<ListingProgress>('index/listingAdvanced');
 export const indexRefreshed = createAction<FileIndex>('index/refreshed');
 export const filesFlagged = createAction<ReadonlySet<number>>('index/filesFlagged');
-/** The one event for files that were deleted here, or found to be missing or changed. */
-export const filesGone = createAction<ReadonlySet<number>>('index/filesGone');
+/** The one event for files that were deleted here, or found to be missing or changed. `present` is what they leave. */
+export const filesGone = createAction<{ ids: ReadonlySet<number>; present: FileSet }>(
+  'index/filesGone',
+);
 /** Files came back from the bin, so what was found before is no longer all there is. */
 export const filesRestored = createAction('index/filesRestored');
 /** Every id is void. Unless the engine failed, which the payload then names, a new index follows. */
@@ -58,8 +60,7 @@ export function indexReducer(state = initialState, action: UnknownAction): Index
     };
   }
   if (filesGone.match(action) && state.index) {
-    const present = atOnce(state.index.present.where(file => !action.payload.has(file.id)));
-    return { ...state, index: { ...state.index, present } };
+    return { ...state, index: { ...state.index, present: action.payload.present } };
   }
   return state;
 }

@@ -9,6 +9,7 @@ import {
   listingAdvanced,
   type ListingProgress,
 } from './indexSlice';
+import { inSlices } from './inSlices';
 import { Listing } from './Listing';
 import { withLock } from './lock';
 import type { FileIndex } from './rules/FileIndex';
@@ -50,9 +51,24 @@ export function listFiles(isCancelled = (): boolean => false): AppThunk<Promise<
     listing.add(batch);
 
     const index = await listing.finish(storage, batch.end, wasCancelled);
-    if (listing.goneIds.size > 0) dispatch(filesGone(listing.goneIds));
+    if (listing.goneIds.size > 0)
+      dispatch(filesGone({ ids: listing.goneIds, present: index.present }));
     dispatch(indexRefreshed(index));
     return index;
+  };
+}
+
+/** Takes files out of the index, and so out of every tab. The caller holds the lock. */
+export function dropFiles(ids: ReadonlySet<number>): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const known = getState().fileIndex.index;
+    if (!known || ids.size === 0) return;
+    const present = await inSlices(
+      known.present.where(file => !ids.has(file.id)),
+      storage.nextTask,
+    );
+    await storage.nextTask();
+    dispatch(filesGone({ ids, present }));
   };
 }
 

@@ -1,25 +1,22 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { VolumeUsage } from 'storage-module';
+import { deleteFiles } from '../deletion/deleteFiles';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { KINDS } from '../fileIndex/rules/kinds';
-import { show, viewBy } from '../fileIndex/rules/ListView';
 import type { Tally } from '../fileIndex/rules/Tally';
-import { PAUSE } from '../fileIndex/rules/Work';
 import { useFileList, type FileListState } from '../fileIndex/useFileList';
 import { useKnownIndex } from '../fileIndex/useIndex';
 import { useSliced } from '../fileIndex/useSliced';
 import { useSelection, type Ticks } from '../selection/useSelection';
 import { useSettings } from '../settings/useSettings';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { deleteFiles } from '../deletion/deleteFiles';
 import { hiddenShown } from './filesSlice';
 import { breakdownOf, type Breakdown } from './rules/Breakdown';
 import { contentsOf, type FolderContents } from './rules/FolderContents';
 import { overviewOf, type Overview } from './rules/Overview';
-import { cutOffsAt, filesIn, type CutOffs, type Scope } from './rules/Scope';
+import { cutOffsAt, filesIn, sortAhead, type CutOffs, type Scope } from './rules/Scope';
 
 const NO_FILES = new FileSet([]);
 
@@ -56,22 +53,11 @@ export function useBreakdownOf(
   return volume => (overview && isListed(volume) ? breakdownOf(overview, volume, sawAll) : null);
 }
 
-/** Sorts all files by date, and parts them by kind, ahead of need. A list then opens with little or no work. */
 export function useSortedAhead(): void {
   const index = useKnownIndex();
   const cutOffs = useCutOffs(index);
   const present = index?.present ?? NO_FILES;
-  useSliced(
-    useCallback(
-      function* () {
-        yield PAUSE;
-        yield* present.inOrder('date');
-        for (const category of KINDS)
-          yield* show(yield* filesIn(present, { category }, cutOffs), viewBy('date'), 0);
-      },
-      [present, cutOffs],
-    ),
-  );
+  useSliced(useCallback(() => sortAhead(present, cutOffs), [present, cutOffs]));
 }
 
 export function useScopeList(scope: Scope): FileListState<IndexedFile> {

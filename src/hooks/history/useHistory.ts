@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { useEffect, useReducer, useState } from 'react';
-import { useDevice } from '../device/useDevice';
+import { useAfterEachRefresh } from '../device/useDevice';
 import type { AppThunk } from '../store/createStore';
 import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
 import type { CleanupRecord } from './CleanupRecord';
@@ -59,7 +59,7 @@ export function useHistoryClearing(): HistoryClearing {
 export function useLastSevenDays(): DayTotal[] {
   const { now } = useServices();
   const records = useAppSelector(({ history }) => history.records);
-  useDevice();
+  useAfterEachRefresh();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   const nowMs = now();
   useEffect(() => {

@@ -3,18 +3,11 @@ import { shallowEqual } from 'react-redux';
 import { filesGone, filesRestored, indexDropped, readerChanged } from '../fileIndex/indexSlice';
 import { entriesRemoved, keepListChanged } from '../kept/keptSlice';
 import { KeepList, NOTHING_KEPT } from '../kept/rules/KeepList';
-import { isSelected, NO_SELECTION, withTicks, type Selection } from '../selection/rules/Selection';
+import { isSelected, NO_SELECTION, type Selection } from '../selection/rules/Selection';
 import { selectionReducer } from '../selection/selectionReducer';
 import type { KeepRule } from '../settings/settingRules';
-import { regrouped, withKeepList, withoutFiles } from './rules/amendResults';
-import {
-  allSections,
-  byCategory,
-  itemsWhere,
-  rowsOf,
-  sectionOf,
-  type Findings,
-} from './rules/Findings';
+import { regrouped, ticksThatStand, withKeepList, withoutFiles } from './rules/amendResults';
+import { byCategory, rowsOf, sectionOf } from './rules/Findings';
 import { needsComparison, type JunkItem } from './rules/JunkItem';
 import type { ScanResults } from './rules/ScanResults';
 
@@ -73,7 +66,7 @@ function resultsReducer(
   if (!results || indexDropped.match(action)) return null;
   if (keepListChanged.match(action)) return withKeepList(results, action.payload);
   if (filesGone.match(action))
-    return { ...results, findings: withoutFiles(results, action.payload) };
+    return { ...results, findings: withoutFiles(results, action.payload.ids) };
   if (keptCopyChosen.match(action)) {
     const { id, keptId, category } = action.payload;
     const group = results.findings[category].find(({ kept }) => kept?.id === keptId);
@@ -84,26 +77,6 @@ function resultsReducer(
   return keepRuleApplied.match(action)
     ? regrouped(results, { rule: action.payload }, () => true)
     : results;
-}
-
-/** A tick was set with a category, a kept copy and cautions in view. It stands only while they do. */
-function ticksThatStand(selection: Selection, before: Findings, after: Findings): Selection {
-  if (selection === NO_SELECTION) return selection;
-  const ticked = new Map(
-    itemsWhere(allSections(before), item => isSelected(selection, item)).map(item => [
-      item.id,
-      item,
-    ]),
-  );
-  const standing = itemsWhere(allSections(after), item => {
-    const was = ticked.get(item.id);
-    return (
-      was?.category === item.category &&
-      was.keptId === item.keptId &&
-      was.cautions === item.cautions
-    );
-  });
-  return withTicks(NO_SELECTION, standing, true);
 }
 
 /** All that a new scan needs of the last. Two scans' rows of a million files would not fit in memory. */

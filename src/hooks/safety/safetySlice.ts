@@ -46,7 +46,7 @@ export function safetyReducer(state = initialState, action: UnknownAction): Safe
   if (indexDropped.match(action)) return { ...initialState, review };
   if (filesRestored.match(action)) return { ...state, isBehind: true };
   if (!filesGone.match(action)) return state;
-  const findings = results.findings.filter(({ file }) => !action.payload.has(file.id));
+  const findings = results.findings.filter(({ file }) => !action.payload.ids.has(file.id));
   return findings.length === results.findings.length
     ? state
     : { ...state, results: { ...results, findings } };

@@ -21,7 +21,7 @@ export function selectionReducer(tab: Tab, selection: Selection, action: Unknown
   if (ticksSet.match(action) && action.payload.tab === tab) {
     return withTicks(selection, action.payload.files, action.payload.isTicked);
   }
-  if (filesGone.match(action)) return withoutIds(selection, action.payload);
+  if (filesGone.match(action)) return withoutIds(selection, action.payload.ids);
   const isCleared = selectionCleared.match(action) && action.payload === tab;
   return isCleared || indexDropped.match(action) ? NO_SELECTION : selection;
 }

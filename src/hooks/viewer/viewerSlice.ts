@@ -23,7 +23,7 @@ export function viewerReducer(state = closed, action: UnknownAction): ViewerStat
   if (viewerOpened.match(action)) return action.payload;
   if (viewerMoved.match(action)) return at(state.files, state.position + action.payload);
   if (filesGone.match(action)) {
-    const isLeft = (file: IndexedFile): boolean => !action.payload.has(file.id);
+    const isLeft = (file: IndexedFile): boolean => !action.payload.ids.has(file.id);
     // The file that followed a deleted one takes its place.
     return at(
       state.files.filter(isLeft),

@@ -14,7 +14,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { space } from '../../components/theme';
 import { Note } from '../../components/Typography';
 import { useBinTotal } from '../../hooks/bin/useBin';
-import { useDevice } from '../../hooks/device/useDevice';
+import { useDevice, useRefreshDevice } from '../../hooks/device/useDevice';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useSaving } from '../../hooks/store/useSaving';
 import { StorageCard } from './StorageCard';
@@ -33,12 +33,39 @@ interface Props {
 /** A reading takes moments, too few to show that it ran. */
 const VISIBLE_MS = 500;
 
+// These two follow each reading by themselves, so that the page is not drawn again for every one.
+
+function Updated({ isRefreshing }: { isRefreshing: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { takenAtMs } = useDevice();
+  return (
+    <Live style={styles.updated}>
+      <Note variant="bodySmall">
+        {isRefreshing || takenAtMs === undefined
+          ? t('common.reading')
+          : t('dashboard.updated', { time: format.time(takenAtMs) })}
+      </Note>
+    </Live>
+  );
+}
+
+function Vitals({ onPress }: { onPress(): void }): ReactElement {
+  const { battery, ram } = useDevice();
+  return (
+    <View style={layout.pair}>
+      <BatteryCard battery={battery} onPress={onPress} />
+      <MemoryCard ram={ram} format={useFormat()} onPress={onPress} />
+    </View>
+  );
+}
+
 export function DashboardPage(props: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const binTotal = useBinTotal();
   const saving = useSaving();
-  const { volumes, battery, ram, takenAtMs, refresh } = useDevice();
+  const refresh = useRefreshDevice();
   const [isRefreshing, setIsRefreshing] = useState(false);
   useFocusEffect(
     useCallback(() => {
@@ -72,26 +99,13 @@ export function DashboardPage(props: Props): ReactElement {
         </>
       }
     >
-      <Live style={styles.updated}>
-        <Note variant="bodySmall">
-          {isRefreshing || takenAtMs === undefined
-            ? t('common.reading')
-            : t('dashboard.updated', { time: format.time(takenAtMs) })}
-        </Note>
-      </Live>
+      <Updated isRefreshing={isRefreshing} />
       <SavingNotices {...saving} />
       <ScrollBody>
-        <StorageCard
-          volumes={volumes}
-          onOpenClean={props.onOpenClean}
-          onOpenFiles={props.onOpenFiles}
-        />
+        <StorageCard onOpenClean={props.onOpenClean} onOpenFiles={props.onOpenFiles} />
         <BinCard total={binTotal} format={format} onPress={props.onOpenBin} />
         <WeekCard onOpenHistory={props.onOpenHistory} />
-        <View style={layout.pair}>
-          <BatteryCard battery={battery} onPress={props.onOpenDevice} />
-          <MemoryCard ram={ram} format={format} onPress={props.onOpenDevice} />
-        </View>
+        <Vitals onPress={props.onOpenDevice} />
       </ScrollBody>
     </Screen>
   );

@@ -13,9 +13,9 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SourceCard } from '../../components/SourceCard';
 import { space } from '../../components/theme';
 import { Heading, Note } from '../../components/Typography';
-import { VolumeUse } from '../../components/VolumeUse';
+import { VolumesUse } from '../../components/VolumesUse';
 import { useBinTotal } from '../../hooks/bin/useBin';
-import { useDevice } from '../../hooks/device/useDevice';
+import { useVolumes } from '../../hooks/device/useDevice';
 import type { FileIndex } from '../../hooks/fileIndex/rules/FileIndex';
 import { useLockHolder } from '../../hooks/fileIndex/useIndex';
 import { usePresenter } from '../../hooks/fileIndex/usePresenter';
@@ -51,7 +51,7 @@ export function FilesOverview({
   const { t } = useTranslation();
   const format = useFormat();
   const present = usePresenter();
-  const { volumes } = useDevice();
+  const volumes = useVolumes();
   const { openSettings } = usePermissions();
   const breakdownOf = useBreakdownOf(overview);
   const holder = useLockHolder();
@@ -87,14 +87,7 @@ export function FilesOverview({
         />
       )}
       <Card>
-        {volumes?.map(volume => (
-          <VolumeUse
-            key={volume.root}
-            volume={volume}
-            breakdown={breakdownOf(volume)}
-            format={format}
-          />
-        ))}
+        <VolumesUse {...{ volumes, breakdownOf, format }} />
         <Button
           kind="tonal"
           icon="folder-outline"

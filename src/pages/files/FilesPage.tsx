@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { useDevice } from '../../hooks/device/useDevice';
+import { useRefreshDevice } from '../../hooks/device/useDevice';
 import { useIndex } from '../../hooks/fileIndex/useIndex';
 import { useOverview } from '../../hooks/files/useFiles';
 import { AwaitingIndex } from './AwaitingIndex';
@@ -13,7 +13,7 @@ export function FilesPage(links: FilesLinks): ReactElement {
   const { t } = useTranslation();
   const { index, isRefreshing, refresh } = useIndex();
   const overview = useOverview();
-  const refreshDevice = useDevice().refresh;
+  const refreshDevice = useRefreshDevice();
   // The bar adds up only if the used space is as fresh as the listing.
   const listedAtMs = index?.listedAtMs;
   useEffect(() => {

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useHoldTapsOn } from '../../components/TapGuard';
 import { useApps, useAppsOnDemand } from '../../hooks/apps/useApps';
-import { useDevice } from '../../hooks/device/useDevice';
+import { useRefreshDevice } from '../../hooks/device/useDevice';
 import { useIndexOnDemand } from '../../hooks/fileIndex/useIndex';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { AppsPart, type AppFilter } from './AppsPart';
@@ -21,7 +21,7 @@ interface Props {
 /** Reads all anew whenever the tab comes into view. It draws nothing, so that the page is not drawn again when it is covered. */
 function Reader(): null {
   const isInView = useIsFocused();
-  const { refresh } = useDevice();
+  const refresh = useRefreshDevice();
   useAppsOnDemand(isInView);
   useIndexOnDemand(isInView);
   useEffect(() => {
@@ -33,7 +33,7 @@ function Reader(): null {
 export function InsightsPage({ part, onChangePart, onOpenFiles }: Props): ReactElement {
   const { t } = useTranslation();
   const refreshApps = useApps().refresh;
-  const refreshDevice = useDevice().refresh;
+  const refreshDevice = useRefreshDevice();
   const [filter, setFilter] = useState<AppFilter>({ search: '', isInactiveOnly: false });
   useHoldTapsOn(part);
   function refresh(): void {

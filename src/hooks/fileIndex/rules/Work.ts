@@ -105,7 +105,7 @@ export function* sortedByRank<T>(
   return result;
 }
 
-/** For reducers and commands, which cannot pause. */
+/** For commands, which need no pauses. */
 export function atOnce<T>(work: Work<T>): T {
   for (;;) {
     const step = work.next();

@@ -4,8 +4,9 @@ import type { FileSet } from '../../fileIndex/rules/FileSet';
 import { mediaOwnerOf, type Folder } from '../../fileIndex/rules/Folder';
 import { isHidden, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { KINDS } from '../../fileIndex/rules/kinds';
+import { show, viewBy } from '../../fileIndex/rules/ListView';
 import type { Source } from '../../fileIndex/rules/Source';
-import type { Work } from '../../fileIndex/rules/Work';
+import { PAUSE, type Work } from '../../fileIndex/rules/Work';
 
 /** These cut across the kinds. */
 const CROSS_CATEGORIES = ['download', 'large', 'recent'] as const;
@@ -95,4 +96,12 @@ export function* filesIn(all: FileSet, scope: Scope, cutOffs: CutOffs): Work<Fil
   const subset = known.get(key) ?? (yield* all.where(testOf(scope, cutOffs)));
   known.set(key, subset);
   return subset;
+}
+
+/** Sorts all files by date, and parts them by kind, ahead of need. A list then opens with little or no work. */
+export function* sortAhead(all: FileSet, cutOffs: CutOffs): Work<void> {
+  yield PAUSE;
+  yield* all.inOrder('date');
+  for (const category of KINDS)
+    yield* show(yield* filesIn(all, { category }, cutOffs), viewBy('date'), 0);
 }

@@ -1,6 +1,22 @@
+import difference from 'lodash/difference';
 import { KeepList } from '../../kept/rules/KeepList';
+import {
+  isSelected,
+  NO_SELECTION,
+  withTicks,
+  type Selection,
+} from '../../selection/rules/Selection';
 import { duplicateGroup, type CopyFacts } from './duplicateGroups';
-import { byCategory, rowsOf, sectionOf, type Findings, type Section } from './Findings';
+import {
+  allSections,
+  byCategory,
+  itemsWhere,
+  rowsOf,
+  sectionOf,
+  type Findings,
+  type Section,
+} from './Findings';
+import type { JunkItem } from './JunkItem';
 import type { ScanResults } from './ScanResults';
 
 /** The sections that are left keep their places. A group without its kept copy is formed again. */
@@ -53,4 +69,22 @@ export function withKeepList(results: ScanResults, keepList: KeepList): ScanResu
     copyFacts,
     findings: byCategory(category => results.findings[category].flatMap(amended)),
   };
+}
+
+/** A tick was set with a category, a kept copy and cautions in view. It stands only while they do. */
+export function ticksThatStand(selection: Selection, before: Findings, after: Findings): Selection {
+  if (selection === NO_SELECTION) return selection;
+  const [old, fresh] = [allSections(before), allSections(after)];
+  const ticked = itemsWhere(difference(old, fresh), item => isSelected(selection, item));
+  const byId = new Map<number, JunkItem>();
+  ticked.forEach(item => byId.set(item.id, item));
+  const standing = itemsWhere(difference(fresh, old), item => {
+    const was = byId.get(item.id);
+    return (
+      was?.category === item.category &&
+      was.keptId === item.keptId &&
+      was.cautions === item.cautions
+    );
+  });
+  return withTicks(withTicks(selection, ticked, false), standing, true);
 }

@@ -1,5 +1,5 @@
 import { hasCaution, listCautions, type Caution } from '../../deletion/rules/cautions';
-import { countIn, emptyTally, type Tally } from '../../fileIndex/rules/Tally';
+import { countIn, emptyTally, recordOf, sumOf, type Tally } from '../../fileIndex/rules/Tally';
 import type { JunkItem } from './JunkItem';
 
 /** What "Select all" takes. */
@@ -24,14 +24,30 @@ export interface Makeup {
   cautions: Caution[];
 }
 
+type Counts = Omit<Makeup, 'cautions'> & { flags: number };
+
+/** The overview counts every list, and each page that it leads to needs the same counts again. */
+const countsByList = new WeakMap<readonly JunkItem[], Counts>();
+
+function countsOf(items: readonly JunkItem[]): Counts {
+  const known = countsByList.get(items);
+  if (known) return known;
+  const counts = { safe: emptyTally(), cautioned: emptyTally(), originals: emptyTally(), flags: 0 };
+  items.forEach(item => {
+    countIn(
+      isPlain(item) ? counts.safe : isOriginal(item) ? counts.originals : counts.cautioned,
+      item,
+    );
+    counts.flags |= item.cautions;
+  });
+  countsByList.set(items, counts);
+  return counts;
+}
+
 export function makeupOf(lists: readonly { readonly items: readonly JunkItem[] }[]): Makeup {
-  const [safe, cautioned, originals] = [emptyTally(), emptyTally(), emptyTally()];
-  let flags = 0;
-  for (const { items } of lists) {
-    items.forEach(item => {
-      countIn(isPlain(item) ? safe : isOriginal(item) ? originals : cautioned, item);
-      flags |= item.cautions;
-    });
-  }
-  return { safe, cautioned, originals, cautions: listCautions(flags) };
+  const counts = lists.map(({ items }) => countsOf(items));
+  return {
+    ...recordOf(['safe', 'cautioned', 'originals'], part => sumOf(counts.map(each => each[part]))),
+    cautions: listCautions(counts.reduce((flags, each) => flags | each.flags, 0)),
+  };
 }

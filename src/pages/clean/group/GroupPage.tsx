@@ -56,7 +56,13 @@ function KeepRuleChoice(): ReactElement {
 
 function SelectableBundle({ bundle, onOpen }: { bundle: Bundle; onOpen(): void }): ReactElement {
   const ticks = useSelection('clean');
-  const takeable = useMemo(() => bundle.items.filter(item => !isOriginal(item)), [bundle]);
+  const takeable = useMemo(
+    () =>
+      makeupOf([bundle]).originals.count === 0
+        ? bundle.items
+        : bundle.items.filter(item => !isOriginal(item)),
+    [bundle],
+  );
   const isFull = ticks.totalOf(takeable).count === takeable.length;
   const checked =
     takeable.length === 0

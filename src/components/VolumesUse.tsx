@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { VolumeUsage } from 'storage-module';
+import type { Fact } from '../hooks/device/deviceFacts';
 import type { Breakdown } from '../hooks/files/rules/Breakdown';
 import type { Format } from '../hooks/language/useFormat';
 import { BreakdownBar } from './BreakdownBar';
@@ -19,7 +20,7 @@ interface Props {
 }
 
 /** One volume's free and used space. */
-export function VolumeUse({ volume, breakdown, format, isLead }: Props): ReactElement {
+function VolumeUse({ volume, breakdown, format, isLead }: Props): ReactElement {
   const { t } = useTranslation();
   const { totalBytes, freeBytes } = volume;
   const name = format.volume(volume);
@@ -45,6 +46,35 @@ export function VolumeUse({ volume, breakdown, format, isLead }: Props): ReactEl
       ) : (
         isKnown && <Meter fraction={1 - freeBytes / totalBytes} label={name} height={16} />
       )}
+    </View>
+  );
+}
+
+interface ListProps {
+  volumes: Fact<VolumeUsage[]>;
+  breakdownOf(volume: VolumeUsage): Breakdown | null;
+  format: Format;
+  /** Internal storage's free space is the screen's large figure. */
+  leads?: boolean;
+}
+
+export function VolumesUse({ volumes, breakdownOf, format, leads }: ListProps): ReactNode {
+  const { t } = useTranslation();
+  if (volumes?.length) {
+    return volumes.map(volume => (
+      <VolumeUse
+        key={volume.root}
+        volume={volume}
+        breakdown={breakdownOf(volume)}
+        format={format}
+        isLead={leads && volume.isPrimary}
+      />
+    ));
+  }
+  return (
+    <View style={layout.tightStack}>
+      <Heading>{t('volume.internal')}</Heading>
+      <Note>{t(volumes === undefined ? 'common.reading' : 'common.notAvailable')}</Note>
     </View>
   );
 }
