@@ -15,7 +15,7 @@ export interface LinkEvents {
 export interface ClientOptions {
   connect(events: LinkEvents): EngineLink;
   access: Access;
-  /** Stands for the system's delete dialog. */
+  /** Stands for the system's delete dialog. It rejects if that cannot be shown. */
   confirmDeletion(count: number): Promise<boolean>;
   /** Told when the engine dies. Returns the message with which the calls under way fail. */
   onStopped(): string;
@@ -83,7 +83,11 @@ export class EngineClient {
       const link = this.link;
       this.options
         .confirmDeletion(Number(json))
-        .then(isAllowed => (this.link === link ? this.call('answer', isAllowed) : null))
+        .then(
+          isAllowed => (isAllowed ? 'allowed' : 'declined'),
+          () => 'failed',
+        )
+        .then(answer => (this.link === link ? this.call('answer', answer) : null))
         .catch(() => this.close());
       return;
     }

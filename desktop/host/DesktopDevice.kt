@@ -19,7 +19,7 @@ import java.nio.file.attribute.BasicFileAttributes
 import java.util.stream.Collectors
 
 /** Folders of a computer in the role of a phone's volumes. Permissions and the delete dialog are simulated. */
-class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: (count: Int) -> Boolean) : Device {
+class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: (count: Int) -> DialogAnswer) : Device {
     @Volatile var granted = Access(allFiles = false, media = MediaAccess.DENIED, photoLocations = false)
 
     @Volatile var mediaExtensions = emptySet<String>()
@@ -56,7 +56,8 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
     }
 
     override fun askToDelete(addresses: List<String>): DialogAnswer {
-        if (!confirmDeletion(addresses.size)) return DialogAnswer.DECLINED
+        val answer = confirmDeletion(addresses.size)
+        if (answer != DialogAnswer.ALLOWED) return answer
         // As on a phone, the answer says nothing about single files: the engine looks for itself.
         for (address in addresses) runCatching { Files.delete(Paths.get(URI(address))) }
         return DialogAnswer.ALLOWED

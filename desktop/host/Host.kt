@@ -1,6 +1,7 @@
 package app.storagecleaner.desktop
 
 import app.storagecleaner.engine.Access
+import app.storagecleaner.engine.DialogAnswer
 import app.storagecleaner.engine.Engine
 import app.storagecleaner.engine.Limits
 import app.storagecleaner.engine.MediaAccess
@@ -23,7 +24,7 @@ import kotlin.system.exitProcess
  */
 class Host(roots: List<Path>, limits: Limits) {
     private val output = FileOutputStream(FileDescriptor.out)
-    private val answers = LinkedBlockingQueue<Boolean>()
+    private val answers = LinkedBlockingQueue<DialogAnswer>()
     private val device = DesktopDevice(roots) { count ->
         send("0", "ask", count.toString())
         answers.take()
@@ -53,7 +54,7 @@ class Host(roots: List<Path>, limits: Limits) {
         "dropIndex" -> engine.dropIndex()
         "setAccess" -> setAccess(args)
         "setForeground" -> device.run { isInForeground = args[0].toBoolean() }
-        "answer" -> answers.put(args[0].toBoolean())
+        "answer" -> answers.put(DialogAnswer.valueOf(args[0].uppercase()))
         else -> engine.dispatch(method, args)
     }
 

@@ -5,15 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Icon } from '../components/Icon';
 import { layout } from '../components/layout';
+import { TABS } from '../components/tabs';
 import { radius, space, useAppTheme } from '../components/theme';
-
-const TABS = [
-  { name: 'Dashboard', title: 'dashboard.title', icon: 'view-dashboard-outline' },
-  { name: 'Clean', title: 'clean.title', icon: 'broom' },
-  { name: 'Files', title: 'files.title', icon: 'folder-outline' },
-  { name: 'Insights', title: 'insights.title', icon: 'chart-box-outline' },
-  { name: 'Safety', title: 'safety.title', icon: 'shield-search' },
-] as const;
 
 /** Material 3's navigation bar, with labels that grow with the system's font size as far as they fit. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

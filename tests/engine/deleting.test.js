@@ -300,3 +300,16 @@ test.each([
   expect((await owner.delete()).failed).toEqual({ 'b.jpg': 'unreachable' });
   expect(phone.paths()).toHaveLength(2);
 });
+
+test('a system dialog that fails is a failure for each file, and all of them stay', async () => {
+  await phone.setAccess({ allFiles: false });
+  phone.answerDialog = () => Promise.reject(new Error('No such activity'));
+  const owner = await scanned({ 'DCIM/a.jpg': copy(2), 'Download/a.jpg': copy(9) });
+  owner.selectAll();
+  expect(await owner.delete()).toMatchObject({
+    freed: 0,
+    wasDeclined: false,
+    failed: { 'Download/a.jpg': 'system' },
+  });
+  expect([phone.paths().length, owner.rows['Download/a.jpg']]).toEqual([2, 'spareCopy']);
+});

@@ -1,10 +1,14 @@
 import fc from 'fast-check';
+import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
 import { FileSet } from '../../src/hooks/fileIndex/rules/FileSet';
 import { childFolder, rootFolder } from '../../src/hooks/fileIndex/rules/Folder';
 import { kindOf } from '../../src/hooks/fileIndex/rules/kinds';
 import { show, viewBy } from '../../src/hooks/fileIndex/rules/ListView';
 import { commonMimeType, isText, mimeTypeOf } from '../../src/hooks/fileIndex/rules/mimeTypes';
 import { visibleName } from '../../src/hooks/fileIndex/rules/names';
+import { search as searchIn } from '../../src/hooks/fileIndex/rules/search';
+import { sortedByName } from '../../src/hooks/fileIndex/rules/sortedByName';
 import { atOnce, sorted, sortedByRank } from '../../src/hooks/fileIndex/rules/Work';
 import { breakdownOf } from '../../src/hooks/files/rules/Breakdown';
 import { overviewOf } from '../../src/hooks/files/rules/Overview';
@@ -222,4 +226,28 @@ test('sorting by rank gives the order of sorting by comparison, whatever the ran
     );
   });
   fc.assert(property, { seed: 20270105, numRuns: 60 });
+});
+
+test('a search across thousands of names finds exactly those that hold every word', () => {
+  const files = range(5000).map(at => ({ name: `É\n${at} x${at % 7}`, sizeBytes: at }));
+  for (const [text, words] of [
+    ['204', ['204']],
+    ['X3 99', ['x3', '99']],
+    ['e', []],
+  ]) {
+    const expected = files.filter(({ name }) => words.every(word => name.includes(word)));
+    expect(atOnce(searchIn(files, text))).toEqual({
+      files: expected,
+      bytes: sumBy(expected, 'sizeBytes'),
+    });
+  }
+});
+
+test('names that are sorted in runs come in the same order', () => {
+  const folder = { prefix: '/' };
+  const files = range(500).map(at => ({
+    folder,
+    name: `Página ${(at * 7919) % 311} ${at % 2 ? 'a' : 'B'}${at}`,
+  }));
+  expect(atOnce(sortedByName(files, 64))).toEqual(atOnce(sortedByName(files)));
 });

@@ -5,8 +5,10 @@ import { stopRequested } from '../../src/hooks/deletion/deletionSlice';
 import { onboardingFinished } from '../../src/hooks/launch/launchSlice';
 import { selectSettings, settingsChanged } from '../../src/hooks/settings/settingsSlice';
 import { retrySaving } from '../../src/hooks/store/retrySaving';
+import { SAVED_KEYS } from '../../src/hooks/store/savingSlice';
 import { within } from '../../src/hooks/store/within';
 import sample from '../saved/version-1.json';
+import sample2 from '../saved/version-2.json';
 import { afterEachStep } from '../support/afterEachStep';
 import { Owner } from '../support/Owner';
 import { recordOf, savedWith } from '../support/savedData';
@@ -49,6 +51,16 @@ test('data saved in format 1 opens whole, is saved as format 2, and opens the sa
       expect({ version: 1, ...state[key], _persist: undefined }).toEqual(JSON.parse(sample[key]));
     }
     expect([...saved.keys()]).toEqual(['history', 'settings', 'launch', 'kept', 'keptFindings']);
+  }
+});
+
+test('data saved in format 2 opens whole, and is left as it is', async () => {
+  const saved = new Map(Object.entries(sample2));
+  const { state } = await start(saved);
+  expect(Object.keys(sample2)).toEqual(SAVED_KEYS);
+  for (const key of SAVED_KEYS) {
+    expect(omit(state[key], '_persist')).toEqual(omit(JSON.parse(sample2[key]), 'version'));
+    expect(JSON.parse(saved.get(key))).toEqual(JSON.parse(sample2[key]));
   }
 });
 

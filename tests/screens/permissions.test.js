@@ -113,3 +113,20 @@ test('the Permission Center says that it waits, that reading failed, and tries a
   await tap('Try again');
   expectTexts('Full access');
 });
+
+test.each([
+  ['Clean', 'Scan', 'The scanner stopped'],
+  ['Safety', 'Review files', 'The review stopped'],
+  ['Files', 'Grant media access', /could not be opened/],
+])('in %s, a permission dialog that fails says so', async (tab, action, text) => {
+  const phone = phoneWith({}, NO_ACCESS);
+  await openApp(phone, {
+    storage: {
+      ...phone.storage,
+      requestMediaAccess: () => Promise.reject(new Error('The app is not open')),
+    },
+  });
+  await tap(tab, 'tab');
+  await tap(action);
+  expectTexts(text);
+});

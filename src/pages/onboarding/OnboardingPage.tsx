@@ -6,6 +6,7 @@ import { Hero } from '../../components/Hero';
 import { InfoRow } from '../../components/InfoRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { TABS } from '../../components/tabs';
 import { useLaunch } from '../../hooks/launch/useLaunch';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 
@@ -56,6 +57,17 @@ export function OnboardingPage(): ReactElement {
               icon={icon}
               title={t(`onboarding.${key}.title`)}
               body={t(`onboarding.${key}.body`)}
+            />
+          ))}
+        </Card>
+        <Card>
+          {TABS.map(({ name, title, icon }) => (
+            <InfoRow
+              key={name}
+              icon={icon}
+              tone="neutral"
+              title={t(title)}
+              body={t(`onboarding.tabs.${name}`)}
             />
           ))}
         </Card>

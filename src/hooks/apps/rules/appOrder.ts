@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { folded, naturalKey } from '../../fileIndex/rules/names';
-import { searchWords } from '../../fileIndex/rules/search';
+import { hasAll, searchWords } from '../../fileIndex/rules/search';
 import type { AppInsight } from './AppInsight';
 
 export const APP_ORDERS = ['lastUse', 'size', 'name'] as const;
@@ -28,8 +28,5 @@ export function packagesInOrder(
 /** Those whose name or package holds every word of `text`. */
 export function searchApps(apps: readonly AppInsight[], text: string): readonly AppInsight[] {
   const words = searchWords(text);
-  return apps.filter(({ label, packageName }) => {
-    const names = folded(`${label} ${packageName}`);
-    return words.every(word => names.includes(word));
-  });
+  return apps.filter(({ label, packageName }) => hasAll(folded(`${label} ${packageName}`), words));
 }

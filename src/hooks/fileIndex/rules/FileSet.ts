@@ -1,6 +1,6 @@
-import { byPath, byText, sortedBySize, type IndexedFile } from './IndexedFile';
-import { folded, naturalKey } from './names';
-import { filtered, mapped, sorted, sortedByRank, type Work } from './Work';
+import { byPath, sortedBySize, type IndexedFile } from './IndexedFile';
+import { sortedByName } from './sortedByName';
+import { filtered, sortedByRank, type Work } from './Work';
 
 export const ORDERS = ['date', 'size', 'name'] as const;
 
@@ -11,12 +11,6 @@ export const startsDescending = (order: Order): boolean => order !== 'name';
 
 function newestFirst(a: IndexedFile, b: IndexedFile): number {
   return (b.modifiedMs ?? 0) - (a.modifiedMs ?? 0) || byPath(a, b);
-}
-
-function* byName<File extends IndexedFile>(files: readonly File[]): Work<File[]> {
-  const keyed = yield* mapped(files, file => ({ file, key: naturalKey(folded(file.name)) }));
-  const inOrder = yield* sorted(keyed, (a, b) => byText(a.key, b.key) || byPath(a.file, b.file));
-  return yield* mapped(inOrder, ({ file }) => file);
 }
 
 /** Files that remember each order they were put in. A subset inherits those orders, since filtering is cheap and sorting is not. */
@@ -35,8 +29,11 @@ export class FileSet<File extends IndexedFile = IndexedFile> {
       const known = this.orders.get(order);
       if (known) return known;
       const step = (this.sorts[order] ??= this.sort(order)).next();
-      if (step.done) this.orders.set(order, step.value);
-      else yield;
+      if (step.done) {
+        this.orders.set(order, step.value);
+        // A generator that has ended still holds its keys.
+        delete this.sorts[order];
+      } else yield;
     }
   }
 
@@ -48,7 +45,7 @@ export class FileSet<File extends IndexedFile = IndexedFile> {
   }
 
   private sort(order: Order): Work<File[]> {
-    if (order === 'name') return byName(this.files);
+    if (order === 'name') return sortedByName(this.files);
     if (order === 'size') return sortedBySize(this.files);
     return sortedByRank(this.files, file => file.modifiedMs ?? 0, newestFirst);
   }
