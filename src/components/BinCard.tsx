@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Fact } from '../hooks/device/deviceFacts';
 import type { Tally } from '../hooks/fileIndex/rules/Tally';
 import type { Format } from '../hooks/language/useFormat';
 import { LinkCard } from './LinkCard';
 
 interface Props {
-  /** Null where the bin cannot be seen. */
-  total: Tally | null;
+  total: Fact<Tally>;
   format: Format;
   /** Otherwise it shows only while the bin holds anything. */
   alwaysShows?: boolean;
@@ -19,5 +19,12 @@ export function BinCard({ total, format, alwaysShows, onPress }: Props): ReactEl
   const body = total?.count
     ? t('bin.holds', { total: format.tally(total) })
     : t(total ? 'bin.empty' : 'files.unseen');
-  return <LinkCard icon="delete-restore" title={t('bin.title')} body={body} onPress={onPress} />;
+  return (
+    <LinkCard
+      icon="delete-restore"
+      title={t('bin.title')}
+      body={total === undefined ? undefined : body}
+      onPress={onPress}
+    />
+  );
 }

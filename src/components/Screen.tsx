@@ -31,15 +31,17 @@ export function Screen({ title, isName, onBack, actions, isTab, children }: Prop
       <View style={[layout.fill, layout.column]}>
         {title && (
           <View style={styles.header}>
-            {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
-            <Heading
-              variant={isName ? 'titleMedium' : 'titleLarge'}
-              numberOfLines={3}
-              style={[styles.title, !onBack && styles.indented]}
-            >
-              {title}
-            </Heading>
-            {actions}
+            <View style={[styles.lead, isName && layout.fill]}>
+              {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+              <Heading
+                variant={isName ? 'titleMedium' : 'titleLarge'}
+                numberOfLines={3}
+                style={[styles.title, !onBack && styles.indented]}
+              >
+                {title}
+              </Heading>
+            </View>
+            <View style={styles.actions}>{actions}</View>
           </View>
         )}
         {children}
@@ -49,7 +51,17 @@ export function Screen({ title, isName, onBack, actions, isTab, children }: Prop
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, flexDirection: 'row', alignItems: 'center', padding: space.xs },
-  title: { flex: 1, marginHorizontal: space.xs },
+  // The actions drop to a line of their own before they squeeze the title.
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    padding: space.xs,
+  },
+  lead: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', maxWidth: '100%' },
+  title: { flexShrink: 1, marginHorizontal: space.xs },
   indented: { marginLeft: space.md },
 });

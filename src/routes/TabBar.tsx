@@ -61,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  tab: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  tab: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm, paddingHorizontal: 1 },
   pill: { width: 56, paddingVertical: space.xs, alignItems: 'center', borderRadius: radius.md },
   active: { fontWeight: '700' },
 });

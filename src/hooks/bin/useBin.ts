@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import type { Fact } from '../device/deviceFacts';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
@@ -36,11 +37,13 @@ export function useBinList(): FileListState<BinEntry> {
   );
 }
 
-/** Null while the bin cannot be seen, or has not been listed. */
-export function useBinTotal(): Tally | null {
+/** Null where the bin cannot be seen, and undefined until all of it has been listed. */
+export function useBinTotal(): Fact<Tally> {
+  const index = useKnownIndex();
   const entries = useBinEntries();
-  const isSeen = useKnownIndex()?.access.allFiles;
-  return useMemo(() => (entries && isSeen ? tallyOf(entries) : null), [entries, isSeen]);
+  const total = useMemo(() => (entries ? tallyOf(entries) : undefined), [entries]);
+  if (index?.access.allFiles === false) return null;
+  return index?.status === 'cancelled' ? undefined : total;
 }
 
 /** Has the index built if the bin holds anything, so that its size shows before any scan. */

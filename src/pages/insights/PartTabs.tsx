@@ -6,7 +6,7 @@ import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
 import { useGuidance } from '../../hooks/apps/useApps';
 
-export const INSIGHT_PARTS = ['apps', 'device'] as const;
+const INSIGHT_PARTS = ['apps', 'device'] as const;
 export type InsightPart = (typeof INSIGHT_PARTS)[number];
 
 interface Props {

@@ -2,8 +2,8 @@ import isNil from 'lodash/isNil';
 import type { BatteryHealth, Volume, VolumeUsage } from 'storage-module';
 import type { AppInsight } from './AppInsight';
 
-export const HOT_C = 40;
-export const LOW_FREE_SHARE = 0.1;
+const HOT_C = 40;
+const LOW_FREE_SHARE = 0.1;
 
 export type Advice =
   | { type: 'hot'; temperatureC: number }

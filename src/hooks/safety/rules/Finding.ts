@@ -11,7 +11,7 @@ export const INDICATORS = [
 export type Indicator = (typeof INDICATORS)[number];
 
 /** Highest first. */
-export const RISK_LEVELS = ['high', 'medium', 'low'] as const;
+const RISK_LEVELS = ['high', 'medium', 'low'] as const;
 export type RiskLevel = (typeof RISK_LEVELS)[number];
 
 export const UNCHECKED_REASONS = [
