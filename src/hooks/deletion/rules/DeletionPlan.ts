@@ -51,13 +51,17 @@ export function planDeletion<Item extends PlanItem>(
   { origin, items: proposed, mayBeOnlyCopy, folderIds = [] }: Proposal<Item>,
 ): DeletionPlan {
   const { indexId, access } = index;
-  const items = index.roomBytes.size === 0 ? proposed : proposed.map(item => withRoom(index, item));
+  // Clean's rows have their room already.
+  const items =
+    origin === 'clean' || index.roomBytes.size === 0
+      ? proposed
+      : proposed.map(item => withRoom(index, item));
   const countByFlags = new Map<number, number>();
   let [bytes, onlyCopyCount] = [0, 0];
   let bin: DeletionPlan['bin'] = access.allFiles ? 'open' : 'needsAllFiles';
   items.forEach(item => {
     bytes += item.sizeBytes;
-    if (bin === 'open' && binPlaceOf(item.folder)) bin = 'holdsSome';
+    if (bin === 'open' && item.folder.isHidden && binPlaceOf(item.folder)) bin = 'holdsSome';
     if (mayBeOnlyCopy(item)) onlyCopyCount++;
     if (item.cautions) countByFlags.set(item.cautions, (countByFlags.get(item.cautions) ?? 0) + 1);
   });
