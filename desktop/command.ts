@@ -13,10 +13,12 @@ export function runCommand(main: () => Promise<void>): void {
   });
 }
 
+/** npm runs scripts in the project's root, and passes the caller's folder in INIT_CWD. */
+export const callerPath = (given: string): string => resolve(process.env.INIT_CWD ?? '.', given);
+
 /** The real path of a folder named on the command line. */
 export function folderArgument(given: string): string {
-  // npm runs scripts in the project's root, and passes the caller's folder in INIT_CWD.
-  const path = resolve(process.env.INIT_CWD ?? '.', given);
+  const path = callerPath(given);
   try {
     if (given === '') throw new Error('the name is empty');
     if (!statSync(path).isDirectory()) throw new Error('it is not a folder');
@@ -54,7 +56,7 @@ export function oneFolder([folder, ...extra]: string[], usage: string): string {
 
 /** The folder for what comparisons learned, made if need be. It cannot lie in `root`, which no command changes. */
 export function stateArgument(given: string, root: string): string {
-  const path = resolve(process.env.INIT_CWD ?? '.', given);
+  const path = callerPath(given);
   let existing = path;
   while (!existsSync(existing)) existing = dirname(existing);
   if (relative(root, realpathSync(existing)).split(sep)[0] !== '..') {

@@ -1,9 +1,8 @@
 import { readFileSync, statSync } from 'node:fs';
-import { resolve } from 'node:path';
 import * as v from 'valibot';
 import { messageOf } from '../../src/hooks/store/messageOf';
 import { isFields } from '../../src/hooks/store/SavedFormat';
-import { UsageError } from '../command';
+import { callerPath, UsageError } from '../command';
 import { simulatedPhoneSchema, type SimulatedPhone } from './SimulatedPhone';
 
 const MAX_BYTES = 10_000_000;
@@ -18,7 +17,7 @@ function complaintOf(issue: v.GenericIssue): string {
 
 /** The simulated phone in the file that `--phone` names. */
 export function phoneArgument(given: string): SimulatedPhone {
-  const path = resolve(process.env.INIT_CWD ?? '.', given);
+  const path = callerPath(given);
   try {
     const file = statSync(path, { throwIfNoEntry: false });
     if (!file?.isFile()) throw new Error('no such file');

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './Icon';
 import { InfoRow } from './InfoRow';
@@ -8,13 +8,11 @@ import { Touch } from './Touch';
 
 interface Props extends Omit<ComponentProps<typeof InfoRow>, 'trailing'> {
   onPress(): void;
-  /** Below the words. */
-  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A card that leads to a page. */
-export function LinkCard({ onPress, children, style, ...row }: Props): ReactElement {
+export function LinkCard({ onPress, style, ...row }: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Touch
@@ -24,11 +22,10 @@ export function LinkCard({ onPress, children, style, ...row }: Props): ReactElem
       style={[styles.card, { backgroundColor: colors.surface }, style]}
     >
       <InfoRow {...row} trailing={<Icon name="chevron-right" />} />
-      {children}
     </Touch>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.lg, padding: space.lg, gap: space.md },
+  card: { borderRadius: radius.lg, padding: space.lg },
 });

@@ -5,8 +5,9 @@ import { SYSTEM_PATIENCE_MS } from '../device/deviceSlice';
 import { DAY_MS } from '../fileIndex/rules/Criteria';
 import { readUsageAccess, systemPageTried } from '../permissions/permissionsSlice';
 import type { AppThunk } from '../store/createStore';
+import { fewAtOnce } from '../store/fewAtOnce';
 import { messageOf } from '../store/messageOf';
-import { within } from '../store/within';
+import { answerWithin, within } from '../store/within';
 import { appsListed, appVisited, listingFailed, readingBegan, sizesMeasured } from './appsSlice';
 import { FOREGROUND_DAYS, insightsOf, type Usage } from './rules/AppInsight';
 import { packagesInOrder } from './rules/appOrder';
@@ -26,7 +27,7 @@ async function usageFrom(storage: AppCalls, nowMs: number): Promise<Usage | null
     read('monthly', USAGE_DAYS),
     read('yearly', USAGE_DAYS),
   ]);
-  const answers = await within(SYSTEM_PATIENCE_MS, reads, null).catch(() => null);
+  const answers = await answerWithin(SYSTEM_PATIENCE_MS, reads);
   return answers && { days: answers[0], longer: [...answers[1], ...answers[2]] };
 }
 
@@ -36,16 +37,11 @@ function measureApps(waiting: string[], isWanted: () => boolean): AppThunk<Promi
     const report = throttle(() => isWanted() && dispatch(sizesMeasured(measured)), SIZES_EVERY_MS, {
       leading: false,
     });
-    async function work(): Promise<void> {
-      for (let name = waiting.shift(); name !== undefined && isWanted(); name = waiting.shift()) {
-        const size = await within(LIST_PATIENCE_MS, storage.readAppSize(name), null).catch(
-          () => null,
-        );
-        measured.set(name, size && size.appBytes + size.dataBytes);
-        report();
-      }
-    }
-    await Promise.all(Array.from({ length: SIZES_AT_ONCE }, work));
+    await fewAtOnce(SIZES_AT_ONCE, waiting, isWanted, async name => {
+      const size = await answerWithin(LIST_PATIENCE_MS, storage.readAppSize(name));
+      measured.set(name, size && size.appBytes + size.dataBytes);
+      report();
+    });
     report.flush();
   };
 }

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Vitals, VolumeUsage } from 'storage-module';
 import type { AppThunk } from '../store/createStore';
 import type { DeviceInfo } from '../store/Services';
-import { within } from '../store/within';
+import { answerWithin } from '../store/within';
 
 /** A reading is absent until it first comes, and null when it failed. */
 export interface Readings {
@@ -40,7 +40,7 @@ export function refreshDevice(): AppThunk<Promise<void>> {
       name: Name,
       reading: Promise<Readings[Name]>,
     ): Promise<void> {
-      const value = await within(SYSTEM_PATIENCE_MS, reading, null).catch(() => null);
+      const value = await answerWithin(SYSTEM_PATIENCE_MS, reading);
       dispatch(deviceRead({ [name]: value }));
     }
     await Promise.all([

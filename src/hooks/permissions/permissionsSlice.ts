@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Access, SettingsPage } from 'storage-module';
 import { SYSTEM_PATIENCE_MS } from '../device/deviceSlice';
 import type { AppThunk } from '../store/createStore';
-import { within } from '../store/within';
+import { answerWithin } from '../store/within';
 import { hasAnyAccess } from './accessRules';
 
 export interface PermissionsState {
@@ -60,9 +60,7 @@ export function readAccess(): AppThunk<Promise<Access>> {
 /** Never rejects. */
 export function readUsageAccess(): AppThunk<Promise<boolean | null>> {
   return async (dispatch, _, { services }) => {
-    const answer = await within(SYSTEM_PATIENCE_MS, services.storage.hasUsageAccess(), null).catch(
-      () => null,
-    );
+    const answer = await answerWithin(SYSTEM_PATIENCE_MS, services.storage.hasUsageAccess());
     return dispatch(usageAccessRead(answer)).payload;
   };
 }
@@ -71,7 +69,7 @@ export function readUsageAccess(): AppThunk<Promise<boolean | null>> {
 export function refreshAccess(): AppThunk<Promise<void>> {
   return async dispatch => {
     const [access] = await Promise.all([
-      within(SYSTEM_PATIENCE_MS, dispatch(readAccess()), null).catch(() => null),
+      answerWithin(SYSTEM_PATIENCE_MS, dispatch(readAccess())),
       dispatch(readUsageAccess()),
     ]);
     if (!access) dispatch(readingFailed());

@@ -5,6 +5,7 @@ import { inSlices } from '../fileIndex/inSlices';
 import { required, type FileIndex } from '../fileIndex/rules/FileIndex';
 import { recordOf } from '../fileIndex/rules/Tally';
 import { eachOf, filtered, mapped, sorted, type Work } from '../fileIndex/rules/Work';
+import { fewAtOnce } from '../store/fewAtOnce';
 import { secondHeaderOffset } from './rules/content';
 import {
   highestRiskFirst,
@@ -97,14 +98,15 @@ export async function runReview({
   }
 
   function askTheSystem(ids: number[], onBatch: OnBatch<InstallerFacts>): Promise<unknown> {
-    const waiting = ids.slice();
-    async function work(): Promise<void> {
-      for (let id = waiting.pop(); id !== undefined; id = waiting.pop()) {
+    return fewAtOnce(
+      INSTALLERS_AT_ONCE,
+      ids,
+      () => !isCancelled(),
+      async id => {
         const facts = [await storage.inspectInstaller(indexId, id)];
-        if (!onBatch({ ids: [id], facts, bytesRead: 0, done: false })) return;
-      }
-    }
-    return Promise.all(Array.from({ length: INSTALLERS_AT_ONCE }, work));
+        onBatch({ ids: [id], facts, bytesRead: 0, done: false });
+      },
+    );
   }
 
   await read('headers', 'header', () => true, readHeaders);

@@ -6,3 +6,7 @@ export function within<T, Late>(ms: number, work: Promise<T>, otherwise: Late): 
   });
   return Promise.race([work, late]).finally(() => clearTimeout(timer));
 }
+
+/** Null if `work` fails, or takes longer than `ms`. */
+export const answerWithin = <T>(ms: number, work: Promise<T>): Promise<T | null> =>
+  within(ms, work, null).catch(() => null);

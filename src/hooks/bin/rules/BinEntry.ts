@@ -1,5 +1,7 @@
+import uniq from 'lodash/uniq';
 import { binPlaceOf } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import { secondLevelOf } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { withRoom } from '../../fileIndex/rules/unfinished';
 import { eachOf, mapped, type Work } from '../../fileIndex/rules/Work';
@@ -26,10 +28,5 @@ export function* binEntriesOf(index: FileIndex): Work<BinEntry[]> {
 
 /** The folders that their moves made, which can go once they are empty. */
 export function startFolderIdsOf(files: readonly IndexedFile[]): number[] {
-  const ids = new Set<number>();
-  for (let folder of new Set(files.map(file => file.folder))) {
-    while (folder.parent?.parent?.parent) folder = folder.parent;
-    ids.add(folder.id);
-  }
-  return [...ids];
+  return uniq(uniq(files.map(file => file.folder)).map(folder => secondLevelOf(folder).id));
 }

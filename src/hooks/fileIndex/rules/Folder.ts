@@ -89,6 +89,11 @@ export function isTopFolder(folder: Folder): boolean {
   return folder.parent?.parent === null;
 }
 
+/** The folder directly below a top folder that this one lies in, or this one if it is no deeper. */
+export function secondLevelOf(folder: Folder): Folder {
+  return folder.parent?.parent?.parent ? secondLevelOf(folder.parent) : folder;
+}
+
 /** `Download` itself, where browsers put files. Its subfolders are someone's arrangement. */
 export function isDownloadFolder(folder: Folder): boolean {
   return folder.area === 'download' && isTopFolder(folder);

@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 import { CAUTION } from '../../deletion/rules/cautions';
 import type { Criteria } from '../../fileIndex/rules/Criteria';
-import type { Folder } from '../../fileIndex/rules/Folder';
+import { secondLevelOf, type Folder } from '../../fileIndex/rules/Folder';
 import { byText, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { toItem, type JunkItem } from './JunkItem';
 
@@ -23,9 +23,7 @@ function backupOrder({ name }: IndexedFile): string {
 
 /** The folder whose one row a leftover belongs to. */
 export function leftoverFolder({ folder, reason }: JunkItem): Folder {
-  let top = folder;
-  while (reason === 'thumbnailCache' && top.parent?.parent?.parent) top = top.parent;
-  return top;
+  return reason === 'thumbnailCache' ? secondLevelOf(folder) : folder;
 }
 
 /** Finds what apps made and no longer need: thumbnail caches, viewed statuses and old chat backups. */
