@@ -23,6 +23,7 @@ module.exports = {
     {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
       testMatch: ['<rootDir>/tests/screens/*.test.js'],
       setupFiles: ['<rootDir>/tests/support/setUpScreens.js'],
       transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],

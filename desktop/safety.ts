@@ -22,8 +22,8 @@ runCommand(async () => {
 
   const { t } = createI18n('en');
   if (phone) console.error('What Android says of each installer is simulated.');
-  for (const line of uncheckedLines(t, unchecked)) console.error(`Not checked: ${line}`);
-  const notChecked = sumBy(Object.values(unchecked));
+  for (const { text } of uncheckedLines(t, unchecked)) console.error(`Not checked: ${text}`);
+  const notChecked = sumBy(Object.values(unchecked), 'length');
   await printReport<Finding>(
     limits,
     { status, filesChecked, notChecked, ms, bytesRead },

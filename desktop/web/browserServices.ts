@@ -31,7 +31,8 @@ const savedAccess = v.fallback(
   { allFiles: false, media: 'denied', photoLocations: false },
 );
 
-const mediaUrl = (path: string): string => `/media?${new URLSearchParams({ path })}`;
+const mediaUrl = (path: string, version = ''): string =>
+  `/media?${new URLSearchParams({ path, version })}`;
 
 function browserStorage({ folder, phone, onEngineState }: Demo): StorageModule {
   let hasUsageAccess = localStorage.getItem(USAGE_ACCESS_KEY) === 'true';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
-import { useAreTapsHeld } from './TapGuard';
+import { useAreTapsHeld, useFirstTap } from './TapGuard';
 import { radius, space, TOUCH_TARGET, useAppTheme, type AppTheme, type Tint } from './theme';
 
-type Kind = 'filled' | 'tonal' | 'text' | 'danger' | 'dangerText';
+type Kind = 'filled' | 'tonal' | 'text' | 'danger' | 'dangerTonal' | 'dangerText';
 
 interface Props {
   label: string;
@@ -18,7 +18,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-function tintOf(kind: Kind, disabled: boolean, { colors }: AppTheme): Tint {
+function tintOf(kind: Kind, disabled: boolean, { colors, tints }: AppTheme): Tint {
   if (kind === 'text' || kind === 'dangerText') {
     const ink = kind === 'text' ? colors.primary : colors.error;
     return { ground: 'transparent', ink: disabled ? colors.onSurfaceDisabled : ink };
@@ -28,6 +28,7 @@ function tintOf(kind: Kind, disabled: boolean, { colors }: AppTheme): Tint {
     filled: { ground: colors.primary, ink: colors.onPrimary },
     tonal: { ground: colors.secondaryContainer, ink: colors.onSecondaryContainer },
     danger: { ground: colors.error, ink: colors.onError },
+    dangerTonal: tints.error,
   }[kind];
 }
 
@@ -35,12 +36,13 @@ function tintOf(kind: Kind, disabled: boolean, { colors }: AppTheme): Tint {
 function PlainButton(props: Props): ReactElement {
   const { label, onPress, kind = 'filled', icon, disabled = false, subject, style } = props;
   const { ground, ink } = tintOf(kind, disabled, useAppTheme());
+  const press = useFirstTap(onPress);
   return (
     <TouchableRipple
       role="button"
       aria-label={subject ? `${label}: ${subject}` : label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       borderless
       style={[styles.button, { backgroundColor: ground }, style]}
     >
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
   content: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     flexDirection: 'row',
     alignItems: 'center',

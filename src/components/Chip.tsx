@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
 import { radius, space, TOUCH_TARGET, useAppTheme, type Tone } from './theme';
 import { Touch } from './Touch';
 
@@ -29,7 +30,7 @@ export function Chip({ label, icon, isOn, tone, onPress }: Props): ReactElement 
     >
       <View style={[styles.chip, { backgroundColor: tint?.ground, borderColor }]}>
         {icon && <Icon name={isOn ? 'check' : icon} size={18} color={ink} />}
-        <Text variant="labelLarge" style={{ color: ink }}>
+        <Text variant="labelLarge" style={[layout.shrink, { color: ink }]}>
           {label}
         </Text>
       </View>
@@ -53,7 +54,12 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

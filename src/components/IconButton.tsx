@@ -2,22 +2,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
+import { useFirstTap } from './TapGuard';
 import { radius, TOUCH_TARGET, useAppTheme } from './theme';
 
 interface Props {
   icon: IconName;
   label: string;
   disabled?: boolean;
+  /** Quick taps in a row each count, as when paging. */
+  repeats?: boolean;
   onPress(): void;
 }
 
-export function IconButton({ icon, label, disabled, onPress }: Props): ReactElement {
+export function IconButton({ icon, label, disabled, repeats, onPress }: Props): ReactElement {
   const { colors } = useAppTheme();
+  const press = useFirstTap(onPress);
   return (
     <TouchableRipple
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={repeats ? () => onPress() : press}
       disabled={disabled}
       borderless
       style={styles.button}

@@ -1,5 +1,5 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from './layout';
 import { TapGuard, useHoldTaps, useHoldTapsOn } from './TapGuard';
@@ -19,6 +19,8 @@ function Panel({ label, onDismiss, children }: Props): ReactElement {
   const { colors } = useAppTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   useHoldTapsOn(label);
+  // On Android a Modal drops its label.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
   return (
     <View
       style={[

@@ -55,3 +55,14 @@ export function useHoldTapsOn(stage: unknown): void {
     shown.current = stage;
   }, [hold, stage]);
 }
+
+/** `onPress`, but not for the second tap of a double tap. It is for what opens outside the app, where no guard reaches. */
+export function useFirstTap(onPress: () => void): () => void {
+  const lastMs = useRef(-Infinity);
+  return () => {
+    const sinceMs = Math.abs(Date.now() - lastMs.current);
+    if (sinceMs < DOUBLE_TAP_MS) return;
+    lastMs.current = Date.now();
+    onPress();
+  };
+}

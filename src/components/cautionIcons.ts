@@ -12,5 +12,7 @@ export const cautionIcons: Record<Caution, IconName> = {
   location: 'map-marker-question-outline',
   restorable: 'delete-restore',
   kept: 'pin',
+  filed: 'image-album',
+  unsaved: 'content-save-alert-outline',
   inSet: 'link-variant',
 };

@@ -67,7 +67,12 @@ function InsightsTab({ navigation, route }: TabProps<'Insights'>): ReactElement 
 }
 
 function SafetyTab({ navigation }: TabProps): ReactElement {
-  return <SafetyPage onOpenFinding={fileId => navigation.navigate('Finding', { fileId })} />;
+  return (
+    <SafetyPage
+      onOpenFinding={fileId => navigation.navigate('Finding', { fileId })}
+      onOpenList={scope => navigation.navigate('FileList', { scope })}
+    />
+  );
 }
 
 /** Each tab is a component of its own, which navigation does not draw again when another screen comes or goes. */

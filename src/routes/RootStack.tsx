@@ -37,7 +37,10 @@ export function RootStack(): ReactElement {
         setReturnTo(state?.routes.at(-1)?.name === 'Permissions' ? 'permissions' : null)
       }
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenListeners={{ blur: holdTaps }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ blur: holdTaps, beforeRemove: holdTaps }}
+      >
         {needsOnboarding ? (
           <Stack.Screen name="Onboarding" component={OnboardingPage} />
         ) : (

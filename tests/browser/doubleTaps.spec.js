@@ -51,6 +51,26 @@ for (const [gapMs, viewport] of [
       await expect(page.getByRole('switch', { checked: true })).toHaveCount(0);
     });
 
+    test('on Back, and on Share', async ({ app, page }) => {
+      await app.openFiles({ 'DCIM/a.jpg': {} });
+      await app.tap(/^Images/);
+      await app.tap(/^a\.jpg/);
+      await tapTwice({ app, page }, 'Share', gapMs);
+      await app.tap('Close');
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await tapTwice({ app, page }, 'Back', gapMs);
+      await app.sees('Select all');
+    });
+
+    test('on Keep on a finding', async ({ app, page }) => {
+      await app.start({ 'Download/a.exe': {} });
+      await app.tab('Safety');
+      await app.tap('Review files');
+      await app.tap(/^Medium risk/);
+      await tapTwice({ app, page }, /^Keep$/, gapMs);
+      await app.sees('No warning sign beyond the files you kept');
+    });
+
     test('on Keep this one instead', async ({ app, page }) => {
       await app.scan({ 'DCIM/a.jpg': copy(5), 'Pictures/b.jpg': copy(6) });
       await app.tap(/^Duplicate images/);

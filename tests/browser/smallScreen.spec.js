@@ -31,3 +31,46 @@ test('with doubled text the chart keeps each size on one line', async ({ app, pa
   const heightOf = async text => (await chart.getByText(text).first().boundingBox()).height;
   expect(await heightOf('19.8 MB')).toBe(await heightOf('0 B'));
 });
+
+test('the confirm sheet shows every caution and the Keep warning, with its actions in the same places in every tab', async ({
+  app,
+  page,
+}) => {
+  const places = () =>
+    Promise.all(['Move to bin', 'Delete permanently'].map(name => app.button(name).boundingBox()));
+  await app.scan({
+    'Download/a.part': {},
+    'Download/x/.stfolder': {},
+    'Download/x/b.tmp': { ageDays: 0 },
+  });
+  await app.tap(/^Select all/);
+  await app.tap('Delete selected');
+  const inClean = await places();
+  await app.tap('Cancel');
+  await app.tap(/^Temporary downloads/);
+  await app.tap(/^Also select/);
+  await app.tap('Delete selected');
+  const cautions = await page.getByRole('dialog').getByRole('checkbox').all();
+  expect(cautions).toHaveLength(4);
+  for (const caution of cautions) await expect(caution).toBeInViewport({ ratio: 1 });
+  await app.tap('Cancel');
+  await app.tap('Back');
+
+  await app.tab('Files');
+  await app.tap(/^Other/);
+  await app.tap('Select all');
+  await app.tap(/^Keep$/);
+  await app.tap('Add to Keep list');
+  await app.button(/^b\.tmp/).click({ delay: 700 });
+  await app.tap(/^Delete$/);
+  expect(await places()).toEqual(inClean);
+  await app.doubleText();
+  await expect(page.getByText('1 file is on your Keep list.')).toBeInViewport({ ratio: 1 });
+});
+
+test('onboarding shows its text on a phone that lies on its side', async ({ app, page, demo }) => {
+  await page.setViewportSize({ width: 740, height: 360 });
+  await page.goto(demo.address);
+  await expect(page.getByText(/^See what fills your phone/)).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Continue limited')).toBeInViewport({ ratio: 1 });
+});

@@ -8,7 +8,7 @@ let phone;
 beforeAll(() => {
   phone = new RealPhone();
   phone.write({
-    'DCIM/ñu 写真.JPG': copy(9),
+    'DCIM/Camera/ñu 写真.JPG': copy(9),
     'Download/b.jpg': copy(2),
     'Download/c.part': { sizeBytes: 7 },
   });
@@ -46,10 +46,10 @@ test('scan prints one JSON object and deletes nothing, from any folder and in an
       { ...image, path: 'Download/b.jpg', reason: 'keptCopy', keep: true, cautions: [] },
       {
         ...image,
-        path: 'DCIM/ñu 写真.JPG',
+        path: 'DCIM/Camera/ñu 写真.JPG',
         reason: 'spareCopy',
         keep: false,
-        cautions: ['original'],
+        cautions: ['original', 'filed'],
       },
     ],
     scans: [timing(2e6)],
@@ -141,14 +141,14 @@ test('files prints the categories, and items only for a category or a search', (
     'Download/b.jpg',
   ]);
   expect(files('--search', 'NU', '--limited', '--desc').items).toEqual([
-    { path: 'DCIM/ñu 写真.JPG', sizeBytes: 1e6, kind: 'image' },
+    { path: 'DCIM/Camera/ñu 写真.JPG', sizeBytes: 1e6, kind: 'image' },
   ]);
 });
 
 test('scan --keep chooses the kept copy, and --state spares the next run its reading', () => {
   const args = [phone.roots[0], '--keep', 'Originals', '--state', `${phone.home}/new/state`];
   const [first, second] = [1, 2].map(() => JSON.parse(run('scan', args).stdout));
-  expect(first.items.find(item => item.keep).path).toBe('DCIM/ñu 写真.JPG');
+  expect(first.items.find(item => item.keep).path).toBe('DCIM/Camera/ñu 写真.JPG');
   expect([first.scans, second.scans, second.items]).toEqual([
     [timing(2e6)],
     [timing(0)],

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { undoMove } from '../../src/hooks/bin/binActions';
 import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
 import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
+import { ownNameOf } from '../../src/hooks/fileIndex/rules/binPlace';
 import { lastSevenDays } from '../../src/hooks/history/lastSevenDays';
 import { many, Owner } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
@@ -244,4 +245,24 @@ test('a download that only reserves its length counts its room in Files and in t
   const owner = await scanned({});
   expect((await owner.binInFiles('Download/film.mkv.part')).record.bytesMoved).toBe(room);
   expect((await owner.deleteFromBin()).freed).toBe(room);
+});
+
+test.each(['.trashed-1900000000-a.jpg', '.PENDING-1900000000-a.jpg', '~.trashed-1-a.jpg'])(
+  '%s has a name in the bin that Android will not expire, and comes back under its own',
+  async name => {
+    const owner = await scanned({ [`DCIM/${name}`]: small('A') });
+    const before = phone.contents();
+    await owner.binInFiles(`DCIM/${name}`);
+    expect(phone.paths()).toEqual([inBin(`DCIM/~${name}`)]);
+    expect(owner.binned.map(ownNameOf)).toEqual([name]);
+    expect(await owner.restore()).toMatchObject({ renamedCount: 0 });
+    expect(phone.contents()).toEqual(before);
+  },
+);
+
+test('a restore refuses a file that is not in the bin', async () => {
+  const owner = await scanned({ 'DCIM/a.jpg': small('A') });
+  const summary = await owner.restore([owner.files['DCIM/a.jpg']]);
+  expect(summary.failed).toEqual({ 'DCIM/a.jpg': 'notMoved' });
+  expect([phone.paths(), phone.folders()]).toEqual([['DCIM/a.jpg'], ['DCIM']]);
 });

@@ -4,6 +4,7 @@ import { memoryStore } from '../../desktop/HeadlessApp';
 import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
 import { stopRequested } from '../../src/hooks/deletion/deletionSlice';
 import { lastSevenDays } from '../../src/hooks/history/lastSevenDays';
+import { deleteItems } from '../../src/hooks/junk/reviewActions';
 import { totalOf } from '../../src/hooks/junk/rules/Findings';
 import { afterEachStep } from '../support/afterEachStep';
 import { many, Owner } from '../support/Owner';
@@ -112,8 +113,8 @@ test('odd names stay as they are, and only the ticked file goes', async () => {
     ]);
     fs.writeFileSync(odd, 'x');
     const owner = await scanned({});
-    owner.selectCautioned();
-    expect((await owner.delete()).freed).toBe(1);
+    owner.store.dispatch(deleteItems(owner.items.filter(item => item.sizeBytes === 1)));
+    expect((await owner.confirm()).freed).toBe(1);
     expect(fs.existsSync(odd)).toBe(false);
     expect(phone.paths()).toEqual(['Download/\uFFFD.part']);
   },

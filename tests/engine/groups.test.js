@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { judgeLivedIn } from '../../bench/judgeLivedIn';
 import { writeLivedInPhone } from '../../bench/writeLivedInPhone';
 import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
-import { chooseKeepRule, keepOriginals } from '../../src/hooks/junk/reviewActions';
+import { chooseKeepRule } from '../../src/hooks/junk/reviewActions';
 import { bundlesOf } from '../../src/hooks/junk/rules/Bundle';
 import { many, Owner } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
@@ -25,7 +25,7 @@ test('with Originals, the oldest copy in an album stays and only its numbered tw
     'Pictures/Holiday/b.jpg': copy(20, B),
     'Pictures/Holiday/b (1).jpg': copy(10, B),
   });
-  owner.store.dispatch(keepOriginals());
+  owner.keepOriginals();
   expect(owner.selected).toEqual(['Pictures/Holiday/b (1).jpg']);
   expect(owner.state.settings.keep).toBe('originals');
 });
@@ -45,13 +45,10 @@ test('copies of any kind form groups, and one tap keeps the camera’s video', a
     ),
   });
   expect(keptIn(owner)).toEqual(['Download/tax (2).pdf', 'Movies/Shared/v.mp4']);
-  expect(owner.rows['DCIM/Camera/v.mp4']).toBe('spareCopy original');
-  owner.store.dispatch(keepOriginals());
-  expect(owner.selected).toEqual([
-    'Download/tax (1).pdf',
-    'Download/tax (2).pdf',
-    'Movies/Shared/v.mp4',
-  ]);
+  expect(owner.rows['DCIM/Camera/v.mp4']).toBe('spareCopy original filed');
+  owner.keepOriginals();
+  expect(owner.selected).toEqual(['Download/tax (1).pdf', 'Download/tax (2).pdf']);
+  expect(owner.rows['Movies/Shared/v.mp4']).toBe('spareCopy filed');
 });
 
 test('an installer that its own group claims joins no duplicate group', async () => {
@@ -144,7 +141,7 @@ test('a choice by hand outlives Originals and a new scan, and so do the ticks', 
   expect(owner.rows['DCIM/a.jpg']).toBe('spareCopy');
   owner.selectAll();
   const { selected } = owner;
-  owner.store.dispatch(keepOriginals());
+  owner.keepOriginals();
   await owner.scan();
   expect([keptIn(owner), owner.selected, selected.length]).toEqual([['Movies/a.jpg'], selected, 3]);
 });
@@ -153,7 +150,10 @@ test('Originals settles on the copy outside a cache, however often it is chosen'
   const owner = await scanned({ 'DCIM/cache/a.jpg': copy(5), 'Pictures/a.jpg': copy(50) });
   for (let round = 0; round < 2; round++) {
     owner.store.dispatch(chooseKeepRule('originals'));
-    expect(owner.rows).toEqual({ 'Pictures/a.jpg': 'keptCopy', 'DCIM/cache/a.jpg': 'spareCopy' });
+    expect(owner.rows).toEqual({
+      'Pictures/a.jpg': 'keptCopy',
+      'DCIM/cache/a.jpg': 'spareCopy filed',
+    });
   }
 });
 

@@ -1,8 +1,11 @@
 import range from 'lodash/range';
 import { memoryStore } from '../../desktop/HeadlessApp';
+import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
 import { chooseKeepRule } from '../../src/hooks/junk/reviewActions';
+import { entriesRemoved } from '../../src/hooks/kept/keptSlice';
+import { keepFinding, undoKeep } from '../../src/hooks/safety/keepFinding';
+import { acknowledgeDamage } from '../../src/hooks/store/acknowledgeDamage';
 import { retrySaving } from '../../src/hooks/store/retrySaving';
-import { damageAcknowledged } from '../../src/hooks/store/savingSlice';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;
@@ -45,21 +48,21 @@ test.each([
 test('in a duplicate group a kept file beats both rules, and is never offered even when another is chosen by hand', async () => {
   const owner = await scanned({
     'Download/a.jpg': copy(30),
-    'DCIM/a.jpg': copy(20),
+    'DCIM/Camera/a.jpg': copy(20),
     'Download/b.jpg': copy(2),
   });
   await owner.keep(['Download/a.jpg']);
   owner.store.dispatch(chooseKeepRule('originals'));
   const rows = {
     'Download/a.jpg': 'keptCopy',
-    'DCIM/a.jpg': 'spareCopy original',
+    'DCIM/Camera/a.jpg': 'spareCopy original filed',
     'Download/b.jpg': 'spareCopy',
   };
   expect(owner.rows).toEqual(rows);
   expect((await owner.scan()).rows).toEqual(rows);
-  owner.keepInstead('DCIM/a.jpg');
+  owner.keepInstead('DCIM/Camera/a.jpg');
   expect((await owner.scan()).rows).toEqual({
-    'DCIM/a.jpg': 'keptCopy',
+    'DCIM/Camera/a.jpg': 'keptCopy',
     'Download/b.jpg': 'spareCopy',
   });
 });
@@ -109,6 +112,65 @@ test('a damaged entry costs only itself, and holds bulk selections up until its 
     { keyValueStore: memoryStore(saved) },
   );
   expect(owner.selectAllInFiles()).toEqual([]);
-  owner.store.dispatch(damageAcknowledged());
+  owner.store.dispatch(acknowledgeDamage());
   expect(owner.selectAllInFiles()).toEqual(['Download/b.part']);
+});
+
+test('a list that was cut short holds bulk selections up through every restart, until its owner has heard', async () => {
+  const whole = savedList({ volume: 'internal', path: 'Download/a.part' }).get('kept');
+  const keyValueStore = memoryStore(new Map([['kept', whole.slice(0, -9)]]));
+  async function launch() {
+    const owner = await scanned({ 'Download/a.part': {} }, { keyValueStore });
+    await owner.store.dispatch(retrySaving());
+    return owner;
+  }
+  await launch();
+  const second = await launch();
+  expect([second.state.saving.kept.wasDamaged, second.selectAllInFiles()]).toEqual([true, []]);
+  second.store.dispatch(acknowledgeDamage());
+  await second.store.dispatch(retrySaving());
+  expect((await launch()).selectAllInFiles()).toEqual(['Download/a.part']);
+});
+
+test('a kept file that is ticked by itself is named on the confirm sheet', async () => {
+  const owner = await scanned({ 'Movies/a.mp4': old, 'Movies/b.mp4': old });
+  await owner.keep(['Movies/a.mp4']);
+  owner.store.dispatch(deleteFiles(Object.values(owner.files)));
+  expect(owner.state.deletion.plan.cautions).toEqual([{ caution: 'kept', count: 1 }]);
+});
+
+describe('Keep in Safety', () => {
+  const disguised = { content: '%PDF-1.7', ageDays: 200, sizeBytes: 9 };
+  const PATHS = ['Download/invoice.pdf.apk', 'Download/invoice.pdf (1).apk'];
+  let owner;
+  let hash;
+  const offered = async () => Object.keys((await owner.scan()).rows).sort();
+
+  beforeEach(async () => {
+    owner = await (await scanned({ [PATHS[0]]: disguised, [PATHS[1]]: disguised })).review();
+    hash = owner.state.safety.results.findings[0].fileHash;
+  });
+
+  test('takes every file of that content out of Clean, also one that a later review finds', async () => {
+    owner.store.dispatch(keepFinding(hash));
+    expect(owner.rows).toEqual({});
+    phone.write({ 'Download/again.pdf.apk': disguised });
+    await owner.review();
+    expect(await offered()).toEqual([]);
+  });
+
+  test('is undone whole, but for an entry that was made with the pin', async () => {
+    await owner.keep([PATHS[0]]);
+    owner.store.dispatch(keepFinding(hash));
+    owner.store.dispatch(undoKeep(hash));
+    expect(await offered()).toEqual([PATHS[1]]);
+    expect(Object.keys(owner.findings)).toHaveLength(2);
+  });
+
+  test('ends when its entries are removed from the Keep list', async () => {
+    owner.store.dispatch(keepFinding(hash));
+    owner.store.dispatch(entriesRemoved(owner.state.kept.entries));
+    expect(Object.keys((await owner.review()).findings)).toHaveLength(2);
+    expect(await offered()).toHaveLength(2);
+  });
 });

@@ -50,7 +50,7 @@ test('old copies have one row each, and one survives selecting everything', asyn
   const owner = await scanned({ 'DCIM/Camera/a.jpg': copy(400), 'Pictures/a.jpg': copy(300) });
   expect(owner.rows).toEqual({
     'Pictures/a.jpg': 'keptCopy',
-    'DCIM/Camera/a.jpg': 'spareCopy original',
+    'DCIM/Camera/a.jpg': 'spareCopy original filed',
   });
   owner.selectAll();
   owner.selectCautioned();
@@ -86,7 +86,7 @@ test('the camera original needs a swap before Select all takes anything', async 
   const owner = await scanned({ 'DCIM/Camera/a.jpg': copy(100), 'Download/a (1).jpg': copy(1) });
   expect(owner.rows).toEqual({
     'Download/a (1).jpg': 'keptCopy',
-    'DCIM/Camera/a.jpg': 'spareCopy original',
+    'DCIM/Camera/a.jpg': 'spareCopy original filed',
   });
   owner.tick('DCIM/Camera/a.jpg');
   owner.keepInstead('DCIM/Camera/a.jpg');

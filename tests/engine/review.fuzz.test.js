@@ -67,7 +67,10 @@ test('cut and mutated files each get a verdict, within a heap of 48 MB', async (
   });
   const owner = await (await Owner.of(phone)).review();
   const { status, filesChecked, unchecked } = owner.state.safety.results;
-  expect([status, filesChecked + sumBy(Object.values(unchecked))]).toEqual(['done', 4001]);
+  expect([status, filesChecked + sumBy(Object.values(unchecked), 'length')]).toEqual([
+    'done',
+    4001,
+  ]);
   expect(Object.keys(owner.unchecked)).toEqual(['noSystem', 'unreadableZip', 'largeZip']);
   expect(owner.findings['Documents/whole.zip']).toBe('medium unsafeEntry');
 });

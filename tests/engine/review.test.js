@@ -57,6 +57,10 @@ test.each([
   ['half.apk', APK.subarray(0, APK.length / 2), 'low noZip'],
   ['setup.zip', zipOf(['a/readme.txt', 'a/SETUP.EXE']), 'medium unsafeEntry'],
   ['mail.zip', zipOf(['order.pdf.exe']), 'high disguisedEntry unsafeEntry'],
+  ['invoice.pdf (1).apk', APK, 'medium doubleEnding'],
+  ['invoice.pdf-1.apk', APK, 'medium doubleEnding'],
+  ['card.pdf..apk', APK, 'medium doubleEnding'],
+  ['card.pdf.apk.1', APK, 'medium doubleEnding'],
   ['apps.zip', zipOf(['a\u202efdp.apk']), 'medium disguisedEntry'],
 ])('%j is flagged', async (name, content, finding) => {
   const owner = await reviewed(inDownload({ [name]: content }));
@@ -180,6 +184,7 @@ test('first bytes are read where files arrive, names count anywhere, and hidden 
     'Download/x/.a',
     'Android/media/c/Chat Documents/Sent/a.dat',
     'Music/a.exe',
+    'WhatsApp/Media/WhatsApp Documents/a.dat',
   ];
   const unseen = [
     'Music/a.mp3',
@@ -247,3 +252,48 @@ test('Cancel works inside a large file, keeps the finding, and leaves it free to
   expect((await owner.confirm()).record).toMatchObject({ source: 'safety', itemsDeleted: 1 });
   expect(owner.findings).toEqual({});
 });
+
+test('an app is checked as an installer under any name', async () => {
+  const unsigned = { 'a.apk.1': { state: 'unsigned' }, 'c.bin': { state: 'unsigned' } };
+  const installers = { ...unsigned, 'library.aar': { state: 'unreadable' } };
+  const owner = await reviewed(inDownload(mapValues(installers, () => APK)), installers);
+  expect(owner.findings).toEqual(inDownload(mapValues(unsigned, () => 'medium unsigned')));
+});
+
+test('a program in a chat app’s older folder is seen, and an empty file is no finding', async () => {
+  const scan = 'Telegram/Telegram Documents/scan.pdf';
+  const owner = await reviewed({ [scan]: EXE, 'Documents/setup.exe': '' });
+  expect([owner.findings, owner.unchecked]).toEqual([{ [scan]: 'high realType program' }, {}]);
+});
+
+test.each([
+  ['marked as UTF-8', name => name],
+  ['in UTF-8 without the mark', name => Buffer.from(name)],
+])('names in a ZIP that are %s are seen as they were written', async (_, written) => {
+  const names = ['Factura año.pdf.exe', 'foto\u202egpj.scr'];
+  const owner = await reviewed({ 'Download/a.zip': zipOf(names.map(written)) });
+  expect(owner.state.safety.results.findings[0].evidence).toEqual([
+    { type: 'disguisedEntry', names },
+    { type: 'unsafeEntry', names },
+  ]);
+});
+
+test.each(['nextListing', 'readHeaders', 'readHashes'])(
+  'a second review that is cancelled at %s leaves the earlier findings and flags',
+  async call => {
+    let isCancelling = false;
+    const cancelling = (...request) => {
+      if (isCancelling) owner.store.dispatch(reviewCancelled());
+      return phone.storage[call](...request);
+    };
+    phone.writeBytes({ 'Download/a.exe': EXE, 'Download/b.rar': 'Rar!' });
+    const owner = await Owner.of(phone, { storage: { ...phone.storage, [call]: cancelling } });
+    const { findings } = (await owner.review()).state.safety.results;
+    isCancelling = true;
+    expect((await owner.review()).state.safety.results.findings).toEqual(findings);
+    expect([owner.state.fileIndex.flaggedIds.size, owner.unchecked]).toEqual([
+      1,
+      { otherArchive: 1 },
+    ]);
+  },
+);

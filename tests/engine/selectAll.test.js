@@ -64,17 +64,17 @@ test.each([
 });
 
 test.each([
-  ['Pictures/Wedding/a.jpg', 'Editor/temp/a.jpg', [], 'spareCopy original'],
-  ['Pictures/Wedding/a.jpg', 'Editor/TMP/x/a.jpg', [], 'spareCopy original'],
-  ['Pictures/a.jpg', 'Editor/x/a.jpg', ['Editor/.NoMedia'], 'spareCopy original'],
-  ['Pictures/x/y/a.jpg', 'DCIM/a.jpg', ['Pictures/x/.nomedia'], 'spareCopy inSet'],
-  ['DCIM/Trip/p.heic', 'DCIM/Copy/p.heic', ['DCIM/Trip/p.mov'], 'spareCopy inSet'],
-  ['DCIM/Trip/p.jpg', 'DCIM/Copy/p.jpg', ['DCIM/Trip/P.JPG.xmp'], 'spareCopy inSet'],
-  ['DCIM/Trip/p.jpg', 'DCIM/Copy/p.jpg', ['DCIM/Trip/p.jpg.meta.json'], 'spareCopy inSet'],
-  ['DCIM/Trip/p.jpg', 'DCIM/Copy/p.jpg', ['DCIM/Trip/p2.mov', 'DCIM/Copy/p.mov'], 'spareCopy'],
-  ['DCIM/x/a.jpg', 'DCIM/b.jpg', ['DCIM/x/.ttxfolder'], 'spareCopy synced'],
-  ['DCIM/x/a.jpg', 'DCIM/b.jpg', ['DCIM/x/.sync/ID'], 'spareCopy synced'],
-  ['SD/a.jpg', 'Download/a.jpg', [], 'spareCopy'],
+  ['Pictures/Wedding/a.jpg', 'Editor/temp/a.jpg', [], 'spareCopy original filed'],
+  ['Pictures/Wedding/a.jpg', 'Editor/TMP/x/a.jpg', [], 'spareCopy original filed'],
+  ['Pictures/a.jpg', 'Editor/x/a.jpg', ['Editor/.NoMedia'], 'spareCopy original filed'],
+  ['Pictures/x/y/a.jpg', 'DCIM/a.jpg', ['Pictures/x/.nomedia'], 'spareCopy inSet filed'],
+  ['DCIM/Trip/p.heic', 'DCIM/Trip/q.heic', ['DCIM/Trip/p.mov'], 'spareCopy inSet'],
+  ['DCIM/Trip/p.jpg', 'DCIM/Trip/q.jpg', ['DCIM/Trip/P.JPG.xmp'], 'spareCopy inSet'],
+  ['DCIM/Trip/p.jpg', 'DCIM/Trip/q.jpg', ['DCIM/Trip/p.jpg.meta.json'], 'spareCopy inSet'],
+  ['DCIM/Trip/p.jpg', 'DCIM/Trip/q.jpg', ['DCIM/Trip/p2.mov', 'DCIM/Copy/p.mov'], 'spareCopy'],
+  ['DCIM/x/a.jpg', 'DCIM/x/b.jpg', ['DCIM/x/.ttxfolder'], 'spareCopy synced'],
+  ['DCIM/x/a.jpg', 'DCIM/x/b.jpg', ['DCIM/x/.sync/ID'], 'spareCopy synced'],
+  ['SD/a.jpg', 'SD/Download/a.jpg', [], 'spareCopy'],
   ['Download/site/a.jpg', 'Movies/a.jpg', [], 'spareCopy inSet'],
 ])('%s, with the kept copy %s and beside %j, is a %s', async (spare, kept, others, row) => {
   phone.write(Object.fromEntries(others.map(path => [path, {}])));

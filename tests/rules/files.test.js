@@ -7,7 +7,7 @@ import { kindOf } from '../../src/hooks/fileIndex/rules/kinds';
 import { show, viewBy } from '../../src/hooks/fileIndex/rules/ListView';
 import { commonMimeType, isText, mimeTypeOf } from '../../src/hooks/fileIndex/rules/mimeTypes';
 import { visibleName } from '../../src/hooks/fileIndex/rules/names';
-import { search as searchIn } from '../../src/hooks/fileIndex/rules/search';
+import { search as searchIn, searchWords } from '../../src/hooks/fileIndex/rules/search';
 import { sortedByName } from '../../src/hooks/fileIndex/rules/sortedByName';
 import { atOnce, sorted, sortedByRank } from '../../src/hooks/fileIndex/rules/Work';
 import { breakdownOf } from '../../src/hooks/files/rules/Breakdown';
@@ -250,4 +250,8 @@ test('names that are sorted in runs come in the same order', () => {
     name: `Página ${(at * 7919) % 311} ${at % 2 ? 'a' : 'B'}${at}`,
   }));
   expect(atOnce(sortedByName(files, 64))).toEqual(atOnce(sortedByName(files)));
+});
+
+test('a word that is repeated is searched for once', () => {
+  expect(searchWords(`${'IMG '.repeat(5000)}img 2024`)).toEqual(['img', '2024']);
 });

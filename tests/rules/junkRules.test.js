@@ -17,13 +17,16 @@ async function rowsOf(files, settings = {}) {
 const LARGE = { sizeBytes: 100e6 };
 
 test.each([
-  ...['crdownload', 'PART', 'partial', 'Download', 'opdownload', 'tmp', '!ut', '!qB'].map(
-    extension => [`Download/a.${extension}`, {}, 'partialDownload'],
-  ),
+  ...['crdownload', 'PART', 'partial', 'Download', 'opdownload', '!ut', '!qB'].map(extension => [
+    `Download/a.${extension}`,
+    {},
+    'partialDownload',
+  ]),
   ['SD/DOWNLOADS/deep/a.part', {}, 'partialDownload inSet'],
   ['Download/deep/a.MKV.Part', {}, 'partialDownload'],
   ['Download/deep/set.001.part', {}, 'partialDownload inSet'],
-  ['Download/deep/a.tmp', {}, 'partialDownload inSet'],
+  ['Download/a.TMP', {}, 'partialDownload unsaved'],
+  ['Download/deep/a.tmp', {}, 'partialDownload inSet unsaved'],
   ['Download/deep/a.!qB', {}, 'partialDownload'],
   ['Download/deep/.pending-1-a', {}, 'partialDownload'],
   ['Documents/Download/a.part', {}, undefined],

@@ -98,7 +98,7 @@ test('the newer copy is marked keep and has no checkbox, until they are swapped'
 test('from the Dashboard, all that is safe goes in five taps, and the originals stay', async () => {
   const phone = phoneWith({
     ...PARTS,
-    'DCIM/v.mp4': copy(30),
+    'DCIM/Camera/v.mp4': copy(30),
     'Movies/v.mp4': copy(2),
     'DCIM/.trashed-1-old.jpg': {},
   });
@@ -108,7 +108,7 @@ test('from the Dashboard, all that is safe goes in five taps, and the originals 
   expectTexts('13 MB safe to clear', '1 selected');
   await tap('Select the 4 safe files');
   await deleteSelected();
-  expect(phone.paths()).toEqual(['DCIM/.trashed-1-old.jpg', 'DCIM/v.mp4']);
+  expect(phone.paths()).toEqual(['DCIM/.trashed-1-old.jpg', 'DCIM/Camera/v.mp4']);
   expect(JSON.parse(saved.get('settings')).keep).toBe('originals');
   await tap('Done');
   await tap(/^In Android’s bin/);
@@ -340,4 +340,79 @@ test('the total of a long list follows each tick', async () => {
   await tap('Select all');
   await tap(/^0\.part/, 'checkbox');
   expectTexts('299 selected', '299 kB');
+});
+
+test('Select the safe files adds to the ticks that were made by hand', async () => {
+  await scanned(phoneWith({ ...PARTS, 'Download/new.part': { ageDays: 0 } }));
+  await tap(/^Temporary downloads/);
+  await tap(/^new\.part/, 'checkbox');
+  await tap('Back');
+  await tap('Select the 3 safe files');
+  expectTexts('4 selected');
+});
+
+test('Keep originals ticks only rows of its page, and promises no copies where none is safe', async () => {
+  const B = { content: 'B' };
+  await scanned(
+    phoneWith({
+      'DCIM/Camera/a.jpg': copy(50),
+      'Pictures/Shared/a.jpg': copy(5),
+      'Download/b.pdf': copy(50, B),
+      'Download/b (1).pdf': copy(5, B),
+    }),
+  );
+  await tap(/^Duplicate images/);
+  await tap('Keep 1 original');
+  expectTexts('0 selected', 'This album would lose it', /^Someone could miss each of these/);
+  expect(button(/^Select all/)).toBeDisabled();
+  await tap(/^1 file in Pictures\/Shared is also in DCIM\/Camera/, 'checkbox');
+  expectTexts('1 selected');
+});
+
+test('a list with no safe row has its Select all disabled, and says why', async () => {
+  await scanned(phoneWith({ 'Download/draft.tmp': {} }));
+  await tap(/^Temporary downloads/);
+  expect(button('Select all')).toBeDisabled();
+  expectTexts(/^Someone could miss each of these/, 'May hold work that was never saved');
+});
+
+test('a choice by hand is marked on its group, and can be taken back', async () => {
+  await scanned(phoneWith({ 'Pictures/a.jpg': copy(50), 'Pictures/b.jpg': copy(5) }));
+  await tap(/^Duplicate images/);
+  await tap(/^1 extra copy within/);
+  await tap(/^Keep this one instead/);
+  expectTexts('You chose the kept copy');
+  await tap(/^Undo choice/);
+  expect(screen.queryByText('You chose the kept copy')).toBeNull();
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName(/^a\.jpg/);
+});
+
+test('"Which places?" shows what is ticked, and unticking a place unselects its files', async () => {
+  const old = { ageDays: 400 };
+  await scanned(phoneWith({ 'DCIM/a.jpg': old, 'DCIM/b.jpg': old, 'Download/c.pdf': old }));
+  await tap('Select all: Large or old');
+  await tap(/^Camera/, 'checkbox');
+  await tap('Select');
+  await tap('Select all: Large or old');
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Camera/);
+  await tap(/^Camera/, 'checkbox');
+  await tap(/^Downloads/, 'checkbox');
+  await tap('Apply');
+  await tap('Delete selected');
+  expectTexts('Delete 1 file (1 MB)?', 'c.pdf');
+});
+
+test('a group’s page says why Delete is off once access has gone', async () => {
+  const phone = phoneWith(PARTS);
+  await scanned(phone);
+  await tap(/^Temporary downloads/);
+  await phone.setAccess({ allFiles: false });
+  await returnToForeground();
+  expectTexts(/can’t be deleted/);
+});
+
+test('with media access only, Large or old claims nothing of what it cannot see', async () => {
+  await scanned(phoneWith({ 'a.jpg': {}, 'old.pdf': { ageDays: 400 } }, { allFiles: false }));
+  expectTexts('None among the media that the app can see');
+  expect(screen.getAllByText('None found')).toHaveLength(1);
 });

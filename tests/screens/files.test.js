@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   button,
+  changeAppState,
   expectTexts,
   openApp,
   phoneWith,
@@ -181,4 +182,68 @@ test('during a scan Files can be browsed, and says why nothing can be deleted', 
   expect(button('Delete')).toBeDisabled();
   await settle(9000);
   expect(button('Delete')).toBeEnabled();
+});
+
+test('keeping a folder from the viewer takes all of its files out of the selection', async () => {
+  await openFiles(phoneWith({ 'DCIM/Baby/a.jpg': {}, 'DCIM/Baby/b.jpg': {}, 'DCIM/c.jpg': {} }));
+  await tap(/^Images/);
+  await tap('Select all');
+  await tap('View a.jpg');
+  await tap('Keep');
+  await tap(/^Everything in DCIM\/Baby/, 'radio');
+  await tap('Add to Keep list');
+  await tap('Back');
+  await tap('Delete');
+  expectTexts('Delete 1 file (1 MB)?', 'c.jpg');
+});
+
+test('Select all says so when the Keep list leaves it nothing, and the sheet warns of a kept file', async () => {
+  await openFiles(phoneWith({ 'a.pdf': {} }));
+  await tap(/^Documents/);
+  await tap('Select all');
+  await tap('Keep');
+  await tap('Add to Keep list');
+  expect(button('Select all')).toBeDisabled();
+  expectTexts('All of these are on your Keep list.');
+  await hold(/^a\.pdf/);
+  await tap('Delete');
+  expectTexts('1 file is on your Keep list.');
+});
+
+test('a folder that is only partly selected loses files, and no subfolder', async () => {
+  const phone = phoneWith({ 'A/B/kept.pdf': {}, 'A/B/sub/x.txt': { ageDays: 20 } });
+  await openFiles(phone);
+  await tap(/^Documents/);
+  await hold(/^kept\.pdf/);
+  await tap('Keep');
+  await tap('Add to Keep list');
+  await tap('Back');
+  await tap('Folders by size');
+  await tap(/^A, /);
+  await hold(/^B, /);
+  await tap('Delete');
+  await tap('Delete permanently');
+  expect([phone.paths(), phone.folders()]).toEqual([['A/B/kept.pdf'], ['A', 'A/B', 'A/B/sub']]);
+});
+
+test('TalkBack can select a row by its long press action', async () => {
+  await openFiles(phoneWith({ 'a.pdf': {} }));
+  await tap(/^Documents/);
+  expect(button(/^a\.pdf/).props.accessibilityActions).toEqual([{ name: 'longpress' }]);
+  fireEvent(button(/^a\.pdf/), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
+  await settle();
+  expectTexts('1 selected');
+});
+
+test('a video buffers only a few seconds, and stays paused after a return to the app', async () => {
+  await openFiles(phoneWith({ 'Movies/a.mp4': {} }));
+  await tap(/^Videos/);
+  await tap(/^a\.mp4/);
+  const player = () => screen.UNSAFE_getByType('Video');
+  expect(player().props.source.bufferConfig.maxBufferMs).toBeLessThanOrEqual(5000);
+  fireEvent(player(), 'load');
+  expect(player().props.paused).toBe(false);
+  await changeAppState('background');
+  await returnToForeground();
+  expect(player().props.paused).toBe(true);
 });

@@ -22,6 +22,7 @@ test('a disguised PDF shows with its evidence; once kept it is not listed again,
   await tap('Show kept (1)', 'switch');
   await tap(/^High risk/);
   await tap('Undo Keep');
+  await tap('Show kept (0)', 'switch');
   expectTexts('1 file has warning signs');
 });
 
@@ -78,4 +79,22 @@ test('Files marks a flagged file, does not draw it, and asks before opening or s
   expect([phone.sharedFiles, phone.openedFiles]).toEqual([[], []]);
   await tap('Open anyway');
   expect(phone.openedFiles).toEqual(['Download/photo.jpg']);
+});
+
+test('Keep says that it covers the same content elsewhere, and the heading counts what Show kept shows', async () => {
+  await reviewed({ 'Download/a.sh': 'x', 'Download/b.sh': 'x', 'Download/c.sh': 'y' });
+  await tap(/^Medium risk, a\.sh/);
+  expectTexts('Keep also covers 1 other file with the same content.');
+  await tap('Keep');
+  expectTexts('1 file has warning signs');
+  await tap('Show kept (2)', 'switch');
+  expectTexts('2 files that you kept');
+  expect(screen.queryByText('1 file has warning signs')).toBeNull();
+});
+
+test('the files that were not checked can be listed', async () => {
+  await reviewed({ 'Download/a.pdf': '%PDF-', 'Download/b.rar': 'Rar!' });
+  await tap('1 file: archives other than ZIP');
+  expectTexts('Not checked by Safety', 'b.rar');
+  expect(screen.queryByText('a.pdf')).toBeNull();
 });

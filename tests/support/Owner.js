@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import { headlessServices } from '../../desktop/HeadlessApp';
@@ -153,7 +154,7 @@ export class Owner {
   }
 
   get unchecked() {
-    return pickBy(this.state.safety.results.unchecked);
+    return pickBy(mapValues(this.state.safety.results.unchecked, 'length'));
   }
 
   async scan() {
@@ -174,6 +175,10 @@ export class Owner {
   /** Presses the second button wherever there is one. */
   selectCautioned() {
     this.store.dispatch(review.selectCautioned(allSections(this.results.findings)));
+  }
+
+  keepOriginals() {
+    this.store.dispatch(review.keepOriginals(['duplicateImage', 'duplicateFile']));
   }
 
   keepInstead(path) {

@@ -72,6 +72,22 @@ export class RealPhone {
       .sort();
   }
 
+  /** Those of internal storage. */
+  folders() {
+    return fs
+      .readdirSync(this.roots[0], { recursive: true, withFileTypes: true })
+      .filter(entry => entry.isDirectory())
+      .map(entry => relative(this.roots[0], join(entry.parentPath, entry.name)))
+      .sort();
+  }
+
+  makeFolders(...paths) {
+    for (const path of paths) {
+      fs.mkdirSync(this.locate(path), { recursive: true });
+      this.#open(this.locate(path));
+    }
+  }
+
   /** Each file's bytes and date, by its path. */
   contents() {
     return Object.fromEntries(

@@ -104,13 +104,15 @@ export async function pressBack() {
   await settle();
 }
 
-export async function returnToForeground() {
+export async function changeAppState(state) {
   await act(async () => {
     for (const [event, listener] of AppState.addEventListener.mock.calls)
-      if (event === 'change') listener('active');
+      if (event === 'change') listener(state);
   });
   await settle();
 }
+
+export const returnToForeground = () => changeAppState('active');
 
 export async function scanned(phone, options) {
   const app = await openApp(phone, options);

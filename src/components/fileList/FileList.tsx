@@ -7,7 +7,6 @@ import type { Period, Span } from '../../hooks/fileIndex/rules/ListView';
 import type { FileListState } from '../../hooks/fileIndex/useFileList';
 import type { Format } from '../../hooks/language/useFormat';
 import type { Ticks } from '../../hooks/selection/useSelection';
-import { Button } from '../Button';
 import { checkedOf } from '../CheckMark';
 import { Hero } from '../Hero';
 import { layout } from '../layout';
@@ -21,14 +20,15 @@ import { FileRow, type FileCellProps } from './FileRow';
 import { FileTile } from './FileTile';
 import { ListControls } from './ListControls';
 import { SectionHeader } from './SectionHeader';
+import { SelectAll } from './SelectAll';
 
 interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting' | 'onOpen'> {
   list: FileListState<File>;
   ticks: Ticks;
   format: Format;
   isGrid: boolean;
-  /** Ticks as many of these as a bulk selection may, where that is fewer than `ticks.setMany` takes. Must be memoised. */
-  selectMany?(files: readonly File[]): void;
+  /** With it, a bulk selection takes only the files that pass. Must be memoised. */
+  isSafe?(file: File): boolean;
   /** Above the rows. It scrolls with them. */
   header?: ReactElement;
   emptyText: string;
@@ -36,7 +36,8 @@ interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting
 
 const TILE_WIDTH = 110;
 
-interface PeriodProps<File> extends Pick<Required<Props<File>>, 'ticks' | 'format' | 'selectMany'> {
+interface PeriodProps<File> extends Pick<Props<File>, 'ticks' | 'format'> {
+  selectMany(files: readonly File[]): void;
   period: Period<File>;
   span: Span;
 }
@@ -72,10 +73,19 @@ const Controls = memo(ListControls);
 /** The one list of files: rows or a picture grid, with its order, filters and bulk selection. */
 export function FileList<File extends IndexedFile>(props: Props<File>): ReactElement {
   const { t } = useTranslation();
-  const { list, ticks, format, present, isSelecting, onOpen, isGrid } = props;
+  const { list, ticks, format, present, isSelecting, onOpen, isGrid, isSafe } = props;
   const { shown, view } = list;
   const { span } = view;
-  const selectMany = props.selectMany ?? ticks.setMany;
+  const { setMany, isOnKeepList } = ticks;
+  const selectMany = useCallback(
+    (files: readonly File[]) => setMany(isSafe ? files.filter(isSafe) : files),
+    [setMany, isSafe],
+  );
+  const obstacle = useMemo(() => {
+    if (!shown || shown.files.length === 0) return null;
+    if (isSafe && !shown.files.some(isSafe)) return t('select.noneSafe');
+    return shown.files.every(isOnKeepList) ? t('select.allKept') : null;
+  }, [shown, isSafe, isOnKeepList, t]);
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const columns = isGrid ? Math.max(3, Math.floor(width / TILE_WIDTH)) : null;
   const entries = useCallback(() => (shown ? fileEntries(shown, columns) : []), [shown, columns]);
@@ -122,9 +132,8 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
             {list.isWorking ? t('list.sorting') : format.tally({ count: files.length, bytes })}
           </Note>
         </Live>
-        <Button
-          kind="text"
-          label={t('select.all')}
+        <SelectAll
+          obstacle={obstacle}
           disabled={files.length === 0 || list.isWorking}
           onPress={() => selectMany(files)}
         />

@@ -6,14 +6,12 @@ import { selectLockHolder } from '../fileIndex/lock';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { selectIndex } from '../fileIndex/useIndex';
 import type { AppThunk } from '../store/createStore';
-import { startFolderIdsOf } from './rules/BinEntry';
 
 const propose = (items: readonly PlanItem[]): AppThunk<boolean> =>
   proposeDeletion({
     origin: 'bin',
     items,
     mayBeOnlyCopy: () => true,
-    folderIds: startFolderIdsOf(items),
   });
 
 const itemsOf = (files: readonly IndexedFile[]): PlanItem[] =>

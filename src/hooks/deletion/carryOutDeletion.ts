@@ -63,9 +63,7 @@ function deleteInSteps(
       dispatch(deletionAdvanced({ checked: step.checked, bytes: run.bytes }));
       done = step.done;
     }
-    if (folderIds.length > 0 && run.handled.length > 0 && index.access.allFiles && !isStopping()) {
-      await storage.removeEmptyFolders(index.indexId, folderIds);
-    }
+    await storage.finishDeletion(folderIds);
   };
 }
 

@@ -15,6 +15,7 @@ export class Listing {
   readonly folders: Folder[];
   private readonly files: IndexedFile[];
   private readonly roomBytes: Map<number, number>;
+  private readonly datesAheadMs: Map<number, number>;
   private readonly unmeasured: IndexedFile[] = [];
   private readonly earlier: FileIndex | null;
 
@@ -26,6 +27,7 @@ export class Listing {
     this.earlier = known?.indexId === start.indexId ? known : null;
     this.folders = this.earlier?.folders.slice() ?? [];
     this.roomBytes = new Map(this.earlier?.roomBytes);
+    this.datesAheadMs = new Map(this.earlier?.datesAheadMs);
     this.files = this.earlier?.everListed.slice() ?? [];
   }
 
@@ -36,7 +38,10 @@ export class Listing {
       folders.push(parent ? childFolder(folders.length, parent, name) : this.rootAt(name));
     });
     this.addFiles(batch);
-    batch.goneIds.forEach(id => this.goneIds.add(id));
+    for (const id of batch.goneIds) {
+      this.goneIds.add(id);
+      this.datesAheadMs.delete(id);
+    }
   }
 
   /** The one loop that runs for every file of a listing, so it calls as little as it can. */
@@ -63,6 +68,7 @@ export class Listing {
         kind: kindOfNext(name, sizeBytes),
       };
       files.push(file);
+      if (dateMs > latestMs) this.datesAheadMs.set(file.id, dateMs);
       if (mayHoldDownloads && hasUnfinishedName(name)) unmeasured.push(file);
     }
   }
@@ -99,6 +105,7 @@ export class Listing {
       everListed: files,
       present,
       roomBytes: this.roomBytes,
+      datesAheadMs: this.datesAheadMs,
       status: wasCancelled ? 'cancelled' : isCutShort ? 'incomplete' : 'done',
       unreadable: end.unreadable,
       limits: end.limits,

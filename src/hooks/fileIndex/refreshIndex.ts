@@ -12,6 +12,7 @@ import {
 import { inSlices } from './inSlices';
 import { Listing } from './Listing';
 import { withLock } from './lock';
+import { knownDates } from './rules/Criteria';
 import type { FileIndex } from './rules/FileIndex';
 import { LISTING_RULES } from './rules/Folder';
 
@@ -21,10 +22,12 @@ export const PROGRESS_INTERVAL_MS = 100;
 export function listFiles(isCancelled = (): boolean => false): AppThunk<Promise<FileIndex>> {
   return async (dispatch, getState, { services: { storage, now } }) => {
     dispatch(listingAdvanced({ filesChecked: 0, folder: null }));
-    const start = await storage.refreshIndex(
-      getState().fileIndex.index?.indexId ?? null,
-      LISTING_RULES,
+    const known = getState().fileIndex.index;
+    const [, latestMs] = knownDates(now());
+    const nowDatedIds = [...(known?.datesAheadMs ?? [])].flatMap(([id, ms]) =>
+      ms <= latestMs ? id : [],
     );
+    const start = await storage.refreshIndex(known?.indexId ?? null, LISTING_RULES, nowDatedIds);
     const { indexId } = start;
     dispatch(accessRead(start.access));
     if (getState().fileIndex.index?.indexId !== indexId) dispatch(indexDropped(null));

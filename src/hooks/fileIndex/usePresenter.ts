@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../language/useFormat';
 import { useServices } from '../store/useStore';
+import { ownNameOf } from './rules/binPlace';
 import { absolutePathOf, type IndexedFile } from './rules/IndexedFile';
 import type { Kind } from './rules/kinds';
 import { visibleName } from './rules/names';
@@ -31,10 +32,13 @@ export function usePresenter(): (file: IndexedFile) => Presented {
   return useCallback(
     file => {
       const { kind, modifiedMs } = file;
-      const name = visibleName(file.name);
+      const name = visibleName(ownNameOf(file));
       const path = absolutePathOf(file);
       const isFlagged = flaggedIds.has(file.id);
-      const uri = isFlagged || path.includes('\uFFFD') ? null : storage.uriOf(path);
+      const uri =
+        isFlagged || path.includes('\uFFFD')
+          ? null
+          : storage.uriOf(path, `${file.sizeBytes}-${modifiedMs}`);
       const hasPicture = kind === 'image' || (kind === 'video' && storage.drawsVideoFrames);
       return {
         name,

@@ -7,7 +7,7 @@ export interface DayTotal {
   bytesFreed: number;
 }
 
-/** Calendar days in the phone's present time zone, today last. A day can have 23 or 25 hours. */
+/** Calendar days in local time, today last. A day can have 23 or 25 hours. */
 export function lastSevenDays(records: readonly CleanupRecord[], nowMs: number): DayTotal[] {
   const startOfDay = (daysAgo: number): number =>
     moment(nowMs).subtract(daysAgo, 'days').startOf('day').valueOf();

@@ -55,7 +55,7 @@ export function useHistoryClearing(): HistoryClearing {
   };
 }
 
-/** Follows midnight by itself, and a new time zone at the next reading of the device. */
+/** Follows midnight by itself, and a clock that was set at the next reading of the device. */
 export function useLastSevenDays(): DayTotal[] {
   const { now } = useServices();
   const records = useAppSelector(({ history }) => history.records);

@@ -36,6 +36,7 @@ export const quickResultsFound = createAction<ScanResults>('junk/quickResultsFou
 export const scanEnded = createAction<ScanResults>('junk/scanEnded');
 export const scanFailed = createAction<string>('junk/scanFailed');
 export const keptCopyChosen = createAction<JunkItem>('junk/keptCopyChosen');
+export const choiceTakenBack = createAction<JunkItem>('junk/choiceTakenBack');
 export const keepRuleApplied = createAction<KeepRule>('junk/keepRuleApplied');
 
 function scanReducer(scan: ScanState, action: UnknownAction): ScanState {
@@ -67,12 +68,13 @@ function resultsReducer(
   if (keepListChanged.match(action)) return withKeepList(results, action.payload);
   if (filesGone.match(action))
     return { ...results, findings: withoutFiles(results, action.payload.ids) };
-  if (keptCopyChosen.match(action)) {
+  if (keptCopyChosen.match(action) || choiceTakenBack.match(action)) {
     const { id, keptId, category } = action.payload;
-    const group = results.findings[category].find(({ kept }) => kept?.id === keptId);
+    const group = results.findings[category].find(({ kept }) => kept?.id === (keptId ?? id));
     const chosenIds = new Set(results.copyFacts.chosenIds);
     (group ? rowsOf(group) : []).forEach(copy => chosenIds.delete(copy.id));
-    return regrouped(results, { chosenIds: chosenIds.add(id) }, each => each === group);
+    if (keptCopyChosen.match(action)) chosenIds.add(id);
+    return regrouped(results, { chosenIds }, each => each === group);
   }
   return keepRuleApplied.match(action)
     ? regrouped(results, { rule: action.payload }, () => true)

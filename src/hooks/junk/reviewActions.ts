@@ -1,5 +1,4 @@
 import { proposeDeletion } from '../deletion/proposeDeletion';
-import { hasCaution } from '../deletion/rules/cautions';
 import { proposeKeeping } from '../kept/keepActions';
 import { isSelected } from '../selection/rules/Selection';
 import { tickMany } from '../selection/tickMany';
@@ -9,7 +8,7 @@ import type { AppThunk, RootState } from '../store/createStore';
 import { keepRuleApplied } from './junkSlice';
 import { isCautioned, isPlain } from './rules/bulkRules';
 import { allSections, itemsWhere, type Section } from './rules/Findings';
-import { isBySource, type JunkItem } from './rules/JunkItem';
+import type { Category, JunkItem } from './rules/JunkItem';
 
 export const selectAll = (sections: readonly Section[]): AppThunk<void> =>
   tickMany('clean', itemsWhere(sections, isPlain));
@@ -24,19 +23,16 @@ export function chooseKeepRule(keep: KeepRule): AppThunk<void> {
   };
 }
 
-/** Keeps the originals, and selects the copies that are safe then. A choice by hand stands. */
-export function keepOriginals(): AppThunk<void> {
+/** Keeps the originals, and selects the copies of these categories that are safe then. A choice by hand stands. */
+export function keepOriginals(categories: readonly Category[]): AppThunk<void> {
   return (dispatch, getState) => {
     dispatch(chooseKeepRule('originals'));
     const findings = getState().clean.results?.findings;
-    if (findings) dispatch(selectAll([...findings.duplicateImage, ...findings.duplicateFile]));
+    if (findings) dispatch(selectAll(categories.flatMap(category => findings[category])));
   };
 }
 
-/** A download or an installer can be fetched again, and an extra copy has its kept one. */
-function mayBeOnlyCopy({ category, cautions }: JunkItem): boolean {
-  return isBySource(category) || hasCaution(cautions, 'backup');
-}
+const mayBeOnlyCopy = (item: JunkItem): boolean => !isPlain(item) && item.keptId === null;
 
 /** Opens the confirm sheet. */
 export function deleteItems(items: readonly JunkItem[]): AppThunk<void> {

@@ -2,11 +2,10 @@ import { useCallback, useMemo } from 'react';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import { sumOf, type Tally } from '../fileIndex/rules/Tally';
 import { useFileList, type FileListState } from '../fileIndex/useFileList';
-import { selectionCleared } from '../selection/selectionReducer';
 import { useSelection } from '../selection/useSelection';
 import type { KeepRule } from '../settings/settingRules';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { keptCopyChosen } from './junkSlice';
+import { choiceTakenBack, keptCopyChosen } from './junkSlice';
 import * as review from './reviewActions';
 import { allSections, itemsWhere, type Section } from './rules/Findings';
 import type { Category, JunkItem } from './rules/JunkItem';
@@ -42,12 +41,11 @@ export function useSelectedTotal(sections: readonly Section[]): Tally {
 
 interface Review {
   selectAll(): void;
-  /** Selects the safe rows, and no others. */
-  selectSafeOnly(): void;
   selectCautioned(): void;
   chooseKeepRule(rule: KeepRule): void;
-  keepOriginals(): void;
+  keepOriginals(categories: readonly Category[]): void;
   keepInstead(item: JunkItem): void;
+  takeChoiceBack(keptCopy: JunkItem): void;
   deleteSelected(): void;
   keepSelected(): void;
 }
@@ -56,13 +54,10 @@ export function useReview(sections: readonly Section[] = []): Review {
   const dispatch = useAppDispatch();
   return {
     selectAll: () => dispatch(review.selectAll(sections)),
-    selectSafeOnly() {
-      dispatch(selectionCleared('clean'));
-      dispatch(review.selectAll(sections));
-    },
     selectCautioned: () => dispatch(review.selectCautioned(sections)),
     chooseKeepRule: rule => dispatch(review.chooseKeepRule(rule)),
-    keepOriginals: () => dispatch(review.keepOriginals()),
+    keepOriginals: categories => dispatch(review.keepOriginals(categories)),
+    takeChoiceBack: keptCopy => dispatch(choiceTakenBack(keptCopy)),
     keepInstead: item => dispatch(keptCopyChosen(item)),
     deleteSelected: () => dispatch(review.deleteSelected()),
     keepSelected: () => dispatch(review.keepSelected()),

@@ -6,7 +6,7 @@ import type { AppThunk } from '../store/createStore';
 import { keepSheetChanged } from './keepSheetSlice';
 import { entriesAdded, selectKeepList } from './keptSlice';
 import { entriesFor, keepChoicesOf, type KeepChoice } from './rules/KeepChoice';
-import { MAX_KEPT_ENTRIES } from './rules/KeepList';
+import { KeepList, MAX_KEPT_ENTRIES, type KeptEntry } from './rules/KeepList';
 
 /** Opens the Keep sheet. `folders` were selected whole. */
 export function proposeKeeping(
@@ -22,19 +22,29 @@ export function proposeKeeping(
   });
 }
 
-/** All or nothing: half a choice would look kept and not be. */
+/** All or nothing: half a choice would look kept and not be. Returns whether there was room. */
+export function addToKeepList(entries: KeptEntry[]): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const room = Math.max(MAX_KEPT_ENTRIES - getState().kept.entries.length, 0);
+    if (entries.length > room) {
+      dispatch(keepSheetChanged({ phase: 'tooMany', wanted: entries.length, room }));
+      return false;
+    }
+    dispatch(entriesAdded(entries));
+    // A folder's entry also covers files that were ticked before, elsewhere on the list.
+    const covered = getState().fileIndex.index?.present.files.filter(new KeepList(entries).has);
+    dispatch(ticksSet({ tab: 'files', files: covered ?? [], isTicked: false }));
+    return true;
+  };
+}
+
+/** Carries out the choice on the Keep sheet. */
 export function keep(choice: KeepChoice): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, savedData }) => {
     const sheet = getState().keepSheet;
     if (sheet.phase !== 'asking') return;
-    const list = selectKeepList(getState());
-    const entries = entriesFor(choice, list, services.now());
-    const room = Math.max(MAX_KEPT_ENTRIES - list.entries.length, 0);
-    if (entries.length > room) {
-      dispatch(keepSheetChanged({ phase: 'tooMany', wanted: entries.length, room }));
-      return;
-    }
-    dispatch(entriesAdded(entries));
+    const entries = entriesFor(choice, selectKeepList(getState()), services.now());
+    if (!dispatch(addToKeepList(entries))) return;
     dispatch(ticksSet({ tab: sheet.tab, files: sheet.selected, isTicked: false }));
     dispatch(keepSheetChanged({ phase: 'closed' }));
     await savedData.flush();

@@ -31,17 +31,14 @@ const schemas = {
   path: v.string(),
   isFolder: v.boolean(),
   keptAtMs: v.pipe(v.number(), v.minValue(0), v.maxValue(1e15)),
+  hash: v.string(),
 };
 
 /** Its volume and path are all that an entry needs to protect its files. */
 function readEntry(saved: unknown, onDamage: () => void): KeptEntry | null {
-  const {
-    volume,
-    path,
-    isFolder = false,
-    keptAtMs = 0,
-  } = soundFields(schemas, isFields(saved) ? saved : {}, onDamage);
-  return volume === undefined || path === undefined ? null : { volume, path, isFolder, keptAtMs };
+  const { volume, path, ...rest } = soundFields(schemas, isFields(saved) ? saved : {}, onDamage);
+  if (volume === undefined || path === undefined) return null;
+  return { volume, path, isFolder: false, keptAtMs: 0, ...rest };
 }
 
 export const keptFormat: SavedFormat<KeptState> = {

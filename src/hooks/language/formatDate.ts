@@ -14,14 +14,14 @@ const STYLES = {
 
 export type DateStyle = keyof typeof STYLES;
 
-// Each is a Java object on Android, so they are made once. That would also fix their time zone, hence UTC.
+// Each is a Java object on Android, so they are made once. They work in UTC, so that `Date` alone decides the time zone.
 const formatterFor = memoize(
   (locale: string, style: DateStyle) =>
     new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC' }),
   (locale, style) => `${locale} ${style}`,
 );
 
-/** In the phone's present time zone. */
+/** In the time zone of `Date`. On a phone that is the one in which the app started. */
 export function formatDate(ms: number, locale: string, style: DateStyle): string {
   return formatterFor(locale, style).format(ms - new Date(ms).getTimezoneOffset() * 60_000);
 }

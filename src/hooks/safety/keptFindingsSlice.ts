@@ -2,6 +2,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import partition from 'lodash/partition';
 import unionBy from 'lodash/unionBy';
 import * as v from 'valibot';
+import { entriesRemoved } from '../kept/keptSlice';
 import type { RootState } from '../store/createStore';
 import { soundEntries, type SavedFormat } from '../store/SavedFormat';
 import type { Finding } from './rules/Finding';
@@ -31,6 +32,11 @@ const slice = createSlice({
       entries: entries.filter(({ hash }) => hash !== payload),
     }),
   },
+  // Otherwise the next review would put the file on the Keep list again.
+  extraReducers: builder =>
+    builder.addCase(entriesRemoved, ({ entries }, { payload: removed }) => ({
+      entries: entries.filter(({ hash }) => !removed.some(entry => entry.hash === hash)),
+    })),
 });
 
 export const { findingKept, keepUndone } = slice.actions;

@@ -4,6 +4,8 @@ import { listFiles, PROGRESS_INTERVAL_MS } from '../fileIndex/refreshIndex';
 import { obtainAnyAccess } from '../permissions/permissionsSlice';
 import type { AppThunk } from '../store/createStore';
 import { messageOf } from '../store/messageOf';
+import { listAsKept } from './keepFinding';
+import { selectFindings } from './keptFindingsSlice';
 import { runReview, type ReviewProgress } from './runReview';
 import { reviewAdvanced, reviewEnded, reviewFailed, reviewStarted } from './safetySlice';
 
@@ -22,7 +24,10 @@ export function reviewFiles(): AppThunk<Promise<void>> {
         PROGRESS_INTERVAL_MS,
         { trailing: false },
       );
-      dispatch(reviewEnded(await runReview({ storage, index, isCancelled, onProgress })));
+      const earlier = getState().safety.results?.verdicts;
+      dispatch(reviewEnded(await runReview({ storage, index, earlier, isCancelled, onProgress })));
+      // Kept content can turn up under another name.
+      dispatch(listAsKept(selectFindings(getState()).kept));
     }
     try {
       if (await dispatch(obtainAnyAccess()))

@@ -3,15 +3,18 @@ import sumBy from 'lodash/sumBy';
 import type { InstallerFacts, OnBatch, StorageModule } from 'storage-module';
 import { inSlices } from '../fileIndex/inSlices';
 import { required, type FileIndex } from '../fileIndex/rules/FileIndex';
+import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { recordOf } from '../fileIndex/rules/Tally';
 import { eachOf, filtered, mapped, sorted, type Work } from '../fileIndex/rules/Work';
 import { fewAtOnce } from '../store/fewAtOnce';
 import { secondHeaderOffset } from './rules/content';
 import {
   highestRiskFirst,
+  isFinding,
   UNCHECKED_REASONS,
   type Finding,
   type UncheckedReason,
+  type Verdict,
 } from './rules/Finding';
 import {
   judge,
@@ -29,7 +32,9 @@ export interface ReviewResults extends Pick<
 > {
   /** With the findings, and without the files that are not checked. */
   filesChecked: number;
-  unchecked: Record<UncheckedReason, number>;
+  unchecked: Record<UncheckedReason, IndexedFile[]>;
+  /** By id, of every file in the review. */
+  verdicts: ReadonlyMap<number, Verdict>;
   bytesRead: number;
   /** However many have gone since. */
   foundCount: number;
@@ -46,6 +51,8 @@ export interface ReviewProgress {
 interface ReviewRequest {
   storage: StorageModule;
   index: FileIndex;
+  /** They stand for the files that a cancel keeps this review from reaching. */
+  earlier?: ReviewResults['verdicts'];
   isCancelled(): boolean;
   onProgress(progress: ReviewProgress): void;
 }
@@ -57,6 +64,7 @@ const INSTALLERS_AT_ONCE = 3;
 export async function runReview({
   storage,
   index,
+  earlier,
   isCancelled,
   onProgress,
 }: ReviewRequest): Promise<ReviewResults> {
@@ -115,31 +123,32 @@ export async function runReview({
     storage.readZips(indexId, ids, ZIP_QUERY, onBatch),
   );
   await read('installers', 'installer', needsSystem, askTheSystem);
-  const unchecked = recordOf(UNCHECKED_REASONS, () => 0);
-  function* findingsOf(some: readonly FileFacts[]): Work<Finding[]> {
-    const found: Finding[] = [];
-    yield* eachOf(some, facts => {
-      const verdict = judge(facts);
-      if (typeof verdict === 'string') unchecked[verdict]++;
-      else if (verdict) found.push(verdict);
-    });
-    return found;
-  }
-  const flagged = new Set(
-    (await sliced(findingsOf(all))).map(({ file }) => required(byId.get(file.id))),
-  );
   await read(
     'hashes',
     'hash',
-    facts => flagged.has(facts),
+    facts => isFinding(judge(facts)),
     (ids, onBatch) => storage.readHashes(indexId, ids, onBatch),
   );
-  const findings = await sliced(findingsOf([...flagged]));
+  const verdicts = new Map<number, Verdict>();
+  const unchecked = recordOf(UNCHECKED_REASONS, (): IndexedFile[] => []);
+  const findings: Finding[] = [];
+  await sliced(
+    eachOf(all, facts => {
+      const { file } = facts;
+      const [fresh, before] = [judge(facts), earlier?.get(file.id)];
+      const isCutShort = fresh === 'stopped' || (isFinding(fresh) && fresh.fileHash === null);
+      const verdict = isCutShort && before !== undefined && before !== 'stopped' ? before : fresh;
+      verdicts.set(file.id, verdict);
+      if (isFinding(verdict)) findings.push(verdict);
+      else if (verdict) unchecked[verdict].push(file);
+    }),
+  );
   return {
     ...pick(index, 'access', 'limits', 'unreadable', 'listedAtMs'),
     status: isCancelled() ? 'cancelled' : index.status,
-    filesChecked: all.length - sumBy(UNCHECKED_REASONS, reason => unchecked[reason]),
+    filesChecked: all.length - sumBy(UNCHECKED_REASONS, reason => unchecked[reason].length),
     unchecked,
+    verdicts,
     bytesRead,
     foundCount: findings.length,
     findings: await sliced(sorted(findings, highestRiskFirst)),

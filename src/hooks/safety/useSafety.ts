@@ -1,8 +1,9 @@
 import { deleteFiles } from '../deletion/deleteFiles';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { selectIndex } from '../fileIndex/useIndex';
-import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
-import { findingKept, keepUndone, selectFindings, type SortedFindings } from './keptFindingsSlice';
+import { useAppDispatch, useAppSelector } from '../store/useStore';
+import { keepFinding, undoKeep } from './keepFinding';
+import { selectFindings, type SortedFindings } from './keptFindingsSlice';
 import { reviewFiles } from './reviewFiles';
 import type { ReviewResults } from './runReview';
 import { reviewCancelled, type ReviewState } from './safetySlice';
@@ -48,10 +49,9 @@ interface Decisions {
 
 export function useDecisions(): Decisions {
   const dispatch = useAppDispatch();
-  const { now } = useServices();
   return {
-    keep: hash => dispatch(findingKept({ hash, keptAtMs: now() })),
-    undoKeep: hash => dispatch(keepUndone(hash)),
+    keep: hash => dispatch(keepFinding(hash)),
+    undoKeep: hash => dispatch(undoKeep(hash)),
     remove: file => dispatch(deleteFiles([file], [], 'safety')),
   };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import type { Tally } from '../fileIndex/rules/Tally';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
@@ -11,7 +11,7 @@ import {
   type Selection,
 } from './rules/Selection';
 import { selectionCleared, ticksSet, type Tab } from './selectionReducer';
-import { tickMany } from './tickMany';
+import { selectKeepListOf, tickMany } from './tickMany';
 
 export interface Ticks {
   selection: Selection;
@@ -21,10 +21,11 @@ export interface Ticks {
   set(files: readonly IndexedFile[], isTicked: boolean): void;
   /** A bulk selection, which the Keep list limits. */
   setMany(files: readonly IndexedFile[]): void;
+  isOnKeepList(file: IndexedFile): boolean;
   clear(): void;
 }
 
-/** The result is new whenever the ticks are. `set`, `setMany` and `clear` stay the same. */
+/** The result is new whenever the ticks are. A tick does not renew the functions that change them. */
 export function useSelection(tab: Tab): Ticks {
   const dispatch = useAppDispatch();
   // A page that is covered catches up when it shows again. Until then each tick would draw it for nothing.
@@ -34,15 +35,18 @@ export function useSelection(tab: Tab): Ticks {
     state => (isInView ? null : last.current) ?? state[tab].selection,
   );
   last.current = selection;
+  const clear = useCallback(() => {
+    dispatch(selectionCleared(tab));
+  }, [dispatch, tab]);
+  const keepList = useAppSelector(state => selectKeepListOf(state, tab));
   const changes = useMemo<Changes>(
     () => ({
+      isOnKeepList: keepList.has,
       set: (files, isTicked) => dispatch(ticksSet({ tab, files, isTicked })),
       setMany: files => dispatch(tickMany(tab, files)),
-      clear() {
-        dispatch(selectionCleared(tab));
-      },
+      clear,
     }),
-    [dispatch, tab],
+    [dispatch, tab, keepList, clear],
   );
   return useTicks(selection, changes);
 }
@@ -53,12 +57,17 @@ export function useOwnSelection(): Ticks {
   const changes = useMemo<Changes>(() => {
     const set: Ticks['set'] = (files, isTicked) =>
       setSelection(last => withTicks(last, files, isTicked));
-    return { set, setMany: files => set(files, true), clear: () => setSelection(NO_SELECTION) };
+    return {
+      set,
+      isOnKeepList: () => false,
+      setMany: files => set(files, true),
+      clear: () => setSelection(NO_SELECTION),
+    };
   }, []);
   return useTicks(selection, changes);
 }
 
-type Changes = Pick<Ticks, 'set' | 'setMany' | 'clear'>;
+type Changes = Pick<Ticks, 'set' | 'setMany' | 'isOnKeepList' | 'clear'>;
 
 function useTicks(selection: Selection, changes: Changes): Ticks {
   return useMemo(

@@ -67,6 +67,8 @@ export function flatFormat<Schemas extends v.ObjectEntries>(
 export interface Decoded<State> {
   state: State;
   isDamaged: boolean;
+  /** An earlier launch found damage, and the owner has not acknowledged it. */
+  wasDamaged: boolean;
 }
 
 /** Null for a value that a later release wrote. */
@@ -78,5 +80,5 @@ export function decode<State>(format: SavedFormat<State>, text: string): Decoded
   const fields = format.migrations.slice(version - 1).reduce((older, step) => step(older), stored);
   let isDamaged = !isFields(value);
   const state = format.read(fields, () => (isDamaged = true));
-  return { state, isDamaged };
+  return { state, isDamaged, wasDamaged: stored.wasDamaged === true };
 }

@@ -29,6 +29,8 @@ export class SavedValue<State extends object> {
   private damagedCopy: 'none' | 'toMake' | 'toRemove' = 'none';
   private storedText: string | null = null;
   private wantedText: string | null = null;
+  /** It is saved with the value that replaces the damaged one, so that closing the app does not hide the loss. */
+  private isDamageUnheard = false;
   private writes = Promise.resolve();
 
   constructor(
@@ -50,14 +52,24 @@ export class SavedValue<State extends object> {
     this.wantedText = null;
     this.storedText = stored?.text ?? null;
     if (stored?.isDamaged) this.damagedCopy = 'toMake';
-    this.report({ isUnread: !this.isWritable, wasDamaged: stored?.isDamaged === true });
+    this.isDamageUnheard = stored?.isDamaged === true || stored?.wasDamaged === true;
+    this.report({ isUnread: !this.isWritable, wasDamaged: this.isDamageUnheard });
     return stored?.state;
   }
 
   write(state: State): void {
     const version = versionOf(this.format);
-    this.wantedText = JSON.stringify({ version, ...state, _persist: undefined });
+    const wasDamaged = this.isDamageUnheard || undefined;
+    this.wantedText = JSON.stringify({ version, ...state, wasDamaged, _persist: undefined });
     this.flush();
+  }
+
+  /** The owner has heard of the damage. `state` is the present one. */
+  acknowledgeDamage(state: State): void {
+    if (!this.isDamageUnheard) return;
+    this.isDamageUnheard = false;
+    this.report({ wasDamaged: false });
+    this.write(state);
   }
 
   /** Writes the newest state, unless that has been done. A write that is slow counts as failed until it lands. */
@@ -77,6 +89,7 @@ export class SavedValue<State extends object> {
   discard(): void {
     this.isWritable = true;
     this.damagedCopy = 'toRemove';
+    this.isDamageUnheard = false;
     this.report({ isUnread: false, wasDamaged: false });
   }
 

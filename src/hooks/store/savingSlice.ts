@@ -21,11 +21,8 @@ const savingSlice = createSlice({
     ) {
       Object.assign(state[payload.key], payload.change);
     },
-    damageAcknowledged(state) {
-      for (const key of SAVED_KEYS) state[key].wasDamaged = false;
-    },
   },
 });
 
-export const { statusChanged, damageAcknowledged } = savingSlice.actions;
+export const { statusChanged } = savingSlice.actions;
 export const savingReducer = savingSlice.reducer;

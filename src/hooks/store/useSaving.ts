@@ -1,6 +1,7 @@
+import { acknowledgeDamage } from './acknowledgeDamage';
 import { retrySaving } from './retrySaving';
 import type { SavedStatus } from './SavedValue';
-import { damageAcknowledged, SAVED_KEYS } from './savingSlice';
+import { SAVED_KEYS } from './savingSlice';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 interface Saving extends SavedStatus {
@@ -18,6 +19,6 @@ export function useSaving(): Saving {
     wasDamaged: any('wasDamaged'),
     isUnsaved: any('isUnsaved'),
     onRetry: () => dispatch(retrySaving()),
-    onDismissDamage: () => dispatch(damageAcknowledged()),
+    onDismissDamage: () => dispatch(acknowledgeDamage()),
   };
 }

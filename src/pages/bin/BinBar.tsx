@@ -52,7 +52,7 @@ export function BinBar(): ReactElement | null {
       onClear={ticks.clear}
     >
       <Button
-        kind="text"
+        kind="dangerText"
         label={t('deletion.confirm')}
         disabled={lockHolder !== null}
         onPress={() => remove(selected())}

@@ -13,6 +13,7 @@ import type { Folder } from '../../hooks/fileIndex/rules/Folder';
 import { usePresenter } from '../../hooks/fileIndex/usePresenter';
 import { makeupOf } from '../../hooks/junk/rules/bulkRules';
 import type { Bundle } from '../../hooks/junk/rules/Bundle';
+import { useScan } from '../../hooks/junk/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
 
 interface Props {
@@ -31,6 +32,7 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
   const { ink } = useAppTheme().tints.caution;
   const { subject, items, bytes } = bundle;
   const { cautions } = useMemo(() => makeupOf([bundle]), [bundle]);
+  const chosenIds = useScan().results?.copyFacts.chosenIds;
   const [first] = items;
   const count = items.length;
   const total = format.tally({ count, bytes });
@@ -46,7 +48,11 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
     if (subject.type === 'leftovers')
       return [t(`leftover.${subject.reason}`), `${total} · ${folder}`];
     const text = subject.folder === subject.keptIn ? 'results.pairWithin' : 'results.pair';
-    return [t(text, { count, folder, other: nameOf(subject.keptIn) }), format.size(bytes)];
+    const hasChoice = items.some(({ keptId }) => chosenIds?.has(keptId ?? -1));
+    return [
+      t(text, { count, folder, other: nameOf(subject.keptIn) }),
+      [format.size(bytes), ...(hasChoice ? [t('keep.chosen')] : [])].join(' · '),
+    ];
   }
 
   const [title, detail] = describe();

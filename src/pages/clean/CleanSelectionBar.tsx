@@ -27,7 +27,7 @@ export function CleanSelectionBar(): ReactElement | null {
       size={format.size(bytes)}
       lockHolder={lockHolder}
       isDisabled={isAccessLost}
-      note={isBehind ? t('results.behind') : null}
+      note={isAccessLost ? t('results.accessLost') : isBehind ? t('results.behind') : null}
       onAction={deleteSelected}
       onClear={clear}
     >

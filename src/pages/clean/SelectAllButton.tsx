@@ -1,8 +1,9 @@
-import xor from 'lodash/xor';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { checkedOf, type Checked } from '../../components/CheckMark';
+import { SelectAll } from '../../components/fileList/SelectAll';
 import { layout } from '../../components/layout';
 import { LongList } from '../../components/LongList';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
@@ -10,7 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { Heading, Note } from '../../components/Typography';
 import { bundlesOf, type Bundle } from '../../hooks/junk/rules/Bundle';
 import type { Section } from '../../hooks/junk/rules/Findings';
-import { isBySource, type Category } from '../../hooks/junk/rules/JunkItem';
+import { isBySource, type Category, type JunkItem } from '../../hooks/junk/rules/JunkItem';
 import { useReview } from '../../hooks/junk/useReview';
 import { useSelection } from '../../hooks/selection/useSelection';
 import { BundleRow } from './BundleRow';
@@ -29,7 +30,10 @@ function SourcesSheet({
   const { t } = useTranslation();
   const ticks = useSelection('clean');
   const bundles = useMemo(() => bundlesOf(sections), [sections]);
-  const [wanted, setWanted] = useState<Bundle[]>([]);
+  // What was tapped on the sheet. Any other source stays as it is.
+  const [changes, setChanges] = useState<ReadonlyMap<Bundle, boolean>>(new Map());
+  const checkedFor = (bundle: Bundle): Checked =>
+    changes.get(bundle) ?? checkedOf(ticks.totalOf(bundle.items).count, bundle.items.length);
   const header = (
     <View style={layout.gutter}>
       <Heading variant="titleLarge">{t('select.whichSources')}</Heading>
@@ -38,7 +42,10 @@ function SourcesSheet({
   );
 
   function select(): void {
-    ticks.setMany(wanted.flatMap(bundle => bundle.items));
+    const itemsThatAre = (isTicked: boolean): JunkItem[] =>
+      bundles.flatMap(bundle => (changes.get(bundle) === isTicked ? bundle.items : []));
+    ticks.set(itemsThatAre(false), false);
+    ticks.setMany(itemsThatAre(true));
     onClose();
   }
 
@@ -51,8 +58,8 @@ function SourcesSheet({
         render={bundle => (
           <BundleRow
             bundle={bundle}
-            checked={wanted.includes(bundle)}
-            onCheck={() => setWanted(xor(wanted, [bundle]))}
+            checked={checkedFor(bundle)}
+            onCheck={() => setChanges(new Map(changes).set(bundle, checkedFor(bundle) !== true))}
           />
         )}
       />
@@ -60,8 +67,8 @@ function SourcesSheet({
         <ButtonRow>
           <Button kind="text" label={t('common.cancel')} onPress={onClose} style={layout.grow} />
           <Button
-            label={t('viewer.select')}
-            disabled={wanted.length === 0}
+            label={t([...changes.values()].includes(false) ? 'select.apply' : 'viewer.select')}
+            disabled={changes.size === 0}
             onPress={select}
             style={layout.grow}
           />
@@ -79,11 +86,9 @@ export function SelectAllButton({ category, sections, hasSafeRows }: Props): Rea
   const asks = isBySource(category);
   return (
     <>
-      <Button
-        kind="text"
-        label={t('select.all')}
+      <SelectAll
         subject={t(`category.${category}.title`)}
-        disabled={!asks && !hasSafeRows}
+        obstacle={asks || hasSafeRows ? null : t('select.noneSafe')}
         onPress={asks ? () => setIsAsking(true) : selectAll}
       />
       {isAsking && (

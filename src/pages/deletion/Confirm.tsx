@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { cautionIcons } from '../../components/cautionIcons';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
@@ -38,23 +38,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
   ];
 
   const binLeads = plan.bin === 'open' && onlyCopyCount > 0;
-  const remove = (
-    <Button
-      kind={binLeads ? 'dangerText' : 'danger'}
-      label={t('deletion.confirm')}
-      onPress={() => onConfirm('delete')}
-      style={layout.grow}
-    />
-  );
-  const toBin = plan.bin === 'open' && (
-    <Button
-      kind={binLeads ? 'filled' : 'text'}
-      icon="delete-restore"
-      label={t('bin.moveTo')}
-      onPress={() => onConfirm('bin')}
-      style={layout.grow}
-    />
-  );
+  const kept = cautions.find(({ caution }) => caution === 'kept');
   const header = (
     <>
       <View style={[layout.gutter, styles.lead]}>
@@ -72,7 +56,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
         )}
       </View>
       {cautions.length > 0 && (
-        <ChipRow>
+        <View style={styles.cautions}>
           {cautions.map(each => (
             <Chip
               key={each.caution}
@@ -83,7 +67,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
               onPress={() => setFocus(each === focus ? null : each)}
             />
           ))}
-        </ChipRow>
+        </View>
       )}
       {focus && (
         <Note style={layout.gutter}>
@@ -100,14 +84,42 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
         remarkOn={item => listCautions(item.cautions).map(short).join(', ')}
       />
       <Footer>
+        {kept && (
+          <Notice isCompact tone="caution" text={t('caution.kept.sheet', { count: kept.count })} />
+        )}
         <ButtonRow>
           <Button kind="text" label={t('common.cancel')} onPress={onCancel} style={layout.grow} />
-          {binLeads ? remove : toBin}
-          {binLeads ? toBin : remove}
+          <View style={styles.actions}>
+            {plan.origin !== 'bin' && (
+              <Button
+                kind={binLeads ? 'filled' : 'tonal'}
+                label={t('bin.moveTo')}
+                disabled={plan.bin !== 'open'}
+                onPress={() => onConfirm('bin')}
+                style={layout.grow}
+              />
+            )}
+            <Button
+              kind={binLeads ? 'dangerTonal' : 'danger'}
+              label={t('deletion.confirm')}
+              onPress={() => onConfirm('delete')}
+              style={layout.grow}
+            />
+          </View>
         </ButtonRow>
       </Footer>
     </>
   );
 }
 
-const styles = StyleSheet.create({ lead: { gap: space.sm } });
+const styles = StyleSheet.create({
+  // They wrap as a pair, and keep their order whichever of them leads.
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, flexGrow: 1, maxWidth: '100%' },
+  lead: { gap: space.sm },
+  cautions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+  },
+});

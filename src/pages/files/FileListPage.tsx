@@ -29,16 +29,15 @@ export function FileListPage({ scope, onBack, onShowViewer }: Props): ReactEleme
   const selection = useFilesSelection();
   const open = useOpenInViewer(list.shown?.files, onShowViewer);
   const category = 'category' in scope ? scope.category : null;
-  const title =
-    'app' in scope
-      ? t('apps.filesOf', { name: visibleName(scope.app.label) })
-      : 'source' in scope
-        ? format.source(scope.source)
-        : t(`category.${scope.category}.title`);
+  function titleOf(): string {
+    if ('app' in scope) return t('apps.filesOf', { name: visibleName(scope.app.label) });
+    if ('source' in scope) return format.source(scope.source);
+    return t('category' in scope ? `category.${scope.category}.title` : 'safety.uncheckedTitle');
+  }
   const isUnseen = category !== null && needsAllFiles(category) && !index?.access.allFiles;
   return (
     <ListScreen
-      title={title}
+      title={titleOf()}
       list={list}
       startsAs={category === 'all' ? 'search' : isPictorial(scope) ? 'grid' : 'rows'}
       onBack={onBack}

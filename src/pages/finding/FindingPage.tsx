@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -63,6 +64,9 @@ function Details({
   const { keep, undoKeep, remove } = useDecisions();
   const holder = useLockHolder();
   const { file, fileHash } = finding;
+  const othersCount = sumBy(useSafety().results?.findings, other =>
+    Number(other !== finding && fileHash !== null && other.fileHash === fileHash),
+  );
   const { name, size, date, place } = usePresenter()(file);
   function decide(): void {
     if (fileHash !== null) (isKept ? undoKeep : keep)(fileHash);
@@ -71,6 +75,11 @@ function Details({
   const footer = (
     <>
       {holder && holder !== 'deletion' && <Note variant="bodySmall">{t(`lock.${holder}`)}</Note>}
+      {othersCount > 0 && (
+        <Note variant="bodySmall">
+          {t(isKept ? 'safety.undoCoversMore' : 'safety.keepCoversMore', { count: othersCount })}
+        </Note>
+      )}
       <ButtonRow>
         <Button
           kind="tonal"

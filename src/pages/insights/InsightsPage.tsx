@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { useHoldTapsOn } from '../../components/TapGuard';
 import { useApps, useAppsOnDemand } from '../../hooks/apps/useApps';
@@ -44,22 +46,25 @@ export function InsightsPage({ part, onChangePart, onOpenFiles }: Props): ReactE
     setFilter({ search: '', isInactiveOnly: true });
     onChangePart('apps');
   }
+  // An edge-to-edge window does not make room for the keyboard by itself.
   return (
-    <Screen
-      isTab
-      title={t('insights.title')}
-      actions={<IconButton icon="refresh" label={t('dashboard.refresh')} onPress={refresh} />}
-    >
-      <Reader />
-      <PartTabs part={part} onChange={onChangePart} />
-      {part === 'apps' ? (
-        <AppsPart filter={filter} onFilter={setFilter} onOpenFiles={onOpenFiles} />
-      ) : (
-        <DevicePart
-          onShowInactive={showInactive}
-          onOpenLarge={() => onOpenFiles({ category: 'large' })}
-        />
-      )}
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Screen
+        isTab
+        title={t('insights.title')}
+        actions={<IconButton icon="refresh" label={t('dashboard.refresh')} onPress={refresh} />}
+      >
+        <Reader />
+        <PartTabs part={part} onChange={onChangePart} />
+        {part === 'apps' ? (
+          <AppsPart filter={filter} onFilter={setFilter} onOpenFiles={onOpenFiles} />
+        ) : (
+          <DevicePart
+            onShowInactive={showInactive}
+            onOpenLarge={() => onOpenFiles({ category: 'large' })}
+          />
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }

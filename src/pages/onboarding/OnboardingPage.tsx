@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Hero } from '../../components/Hero';
@@ -7,6 +8,7 @@ import { InfoRow } from '../../components/InfoRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TABS } from '../../components/tabs';
+import { space } from '../../components/theme';
 import { useLaunch } from '../../hooks/launch/useLaunch';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 
@@ -16,10 +18,15 @@ const PROMISES = [
   { key: 'access', icon: 'shield-key-outline' },
 ] as const;
 
+const LOW_SCREEN_DP = 480;
+
 export function OnboardingPage(): ReactElement {
   const { t } = useTranslation();
   const { finishOnboarding } = useLaunch();
   const { askForMedia, openSettings } = usePermissions();
+
+  // On its side, a phone has no room for three buttons above each other.
+  const isLow = useWindowDimensions().height < LOW_SCREEN_DP;
 
   // Finished first, because the app may be killed while the system's page is open.
   const finishAnd = (ask: () => void) => (): void => {
@@ -31,7 +38,7 @@ export function OnboardingPage(): ReactElement {
     <Screen>
       <ScrollBody
         footer={
-          <>
+          <View style={isLow ? styles.buttonsInLine : styles.buttons}>
             <Button
               label={t('permissions.grantAllFiles')}
               onPress={finishAnd(() => openSettings('allFiles'))}
@@ -46,7 +53,7 @@ export function OnboardingPage(): ReactElement {
               label={t('onboarding.continueLimited')}
               onPress={finishOnboarding}
             />
-          </>
+          </View>
         }
       >
         <Hero icon="broom" title={t('onboarding.title')} body={t('onboarding.body')} />
@@ -75,3 +82,13 @@ export function OnboardingPage(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: space.sm },
+  buttonsInLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+});

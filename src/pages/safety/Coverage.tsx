@@ -2,13 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { space } from '../../components/theme';
-import { Heading, Note } from '../../components/Typography';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { space, TOUCH_TARGET } from '../../components/theme';
+import { Touch } from '../../components/Touch';
+import { Heading, Line, Note } from '../../components/Typography';
+import type { Scope } from '../../hooks/files/rules/Scope';
 import type { ReviewResults } from '../../hooks/safety/runReview';
 import { useUncheckedLines } from '../../hooks/safety/useUncheckedLines';
 
+interface Props {
+  results: ReviewResults;
+  onOpenList(scope: Scope): void;
+}
+
 /** What a review checked, and what it did not. */
-export function Coverage({ results }: { results: ReviewResults }): ReactElement {
+export function Coverage({ results, onOpenList }: Props): ReactElement {
   const { t } = useTranslation();
   const lines = useUncheckedLines(results);
   return (
@@ -16,8 +25,19 @@ export function Coverage({ results }: { results: ReviewResults }): ReactElement 
       <Heading>{t('safety.checked')}</Heading>
       <Note>{t(results.access.allFiles ? 'safety.scope' : 'safety.scopeLimited')}</Note>
       <Heading>{t('safety.notChecked')}</Heading>
-      {lines.map(line => (
-        <Note key={line}>{line}</Note>
+      {lines.map(({ text, files }) => (
+        <Touch
+          key={text}
+          role="button"
+          label={text}
+          onPress={() => onOpenList({ unchecked: files.map(file => file.id) })}
+          style={[layout.row, styles.line]}
+        >
+          <Line variant="bodyMedium" style={layout.fill}>
+            {text}
+          </Line>
+          <Icon name="chevron-right" />
+        </Touch>
       ))}
       <Note>{t('safety.neverChecked')}</Note>
     </Card>
@@ -26,4 +46,5 @@ export function Coverage({ results }: { results: ReviewResults }): ReactElement 
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: space.lg, marginTop: space.md, gap: space.sm },
+  line: { minHeight: TOUCH_TARGET },
 });

@@ -16,6 +16,7 @@ import { radius, space, useAppTheme } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Heading, Line, Note } from '../../components/Typography';
 import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import type { Scope } from '../../hooks/files/rules/Scope';
 import { useFormat } from '../../hooks/language/useFormat';
 import type { Finding } from '../../hooks/safety/rules/Finding';
 import type { ReviewResults } from '../../hooks/safety/runReview';
@@ -24,9 +25,13 @@ import { useSaving } from '../../hooks/store/useSaving';
 import { AccessNotice } from './AccessNotice';
 import { Coverage } from './Coverage';
 
-interface Props {
+export interface SafetyLinks {
+  onOpenFinding(fileId: number): void;
+  onOpenList(scope: Scope): void;
+}
+
+interface Props extends SafetyLinks {
   results: ReviewResults;
-  onOpen(fileId: number): void;
 }
 
 function FindingRow({ finding, onPress }: { finding: Finding; onPress(): void }): ReactElement {
@@ -55,13 +60,13 @@ function FindingRow({ finding, onPress }: { finding: Finding; onPress(): void })
   );
 }
 
-export function FindingList({ results, onOpen }: Props): ReactElement {
+export function FindingList({ results, onOpenFinding, onOpenList }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { pending, kept, isBehind } = useSafety();
   const [showsKept, setShowsKept] = useState(false);
   const shown = showsKept ? kept : pending;
-  const notChecked = sumBy(Object.values(results.unchecked));
+  const notChecked = sumBy(Object.values(results.unchecked), 'length');
   const counts = compact([
     t('clean.filesChecked', { count: results.filesChecked }),
     notChecked > 0 && t('safety.notCheckedCount', { count: notChecked }),
@@ -79,7 +84,11 @@ export function FindingList({ results, onOpen }: Props): ReactElement {
     <View style={[layout.gutter, styles.header]}>
       <Live>
         <Heading variant="titleLarge">
-          {pending.length > 0 ? t('safety.count', { count: pending.length }) : t(noFindings)}
+          {showsKept
+            ? t('safety.keptCount', { count: kept.length })
+            : pending.length > 0
+              ? t('safety.count', { count: pending.length })
+              : t(noFindings)}
         </Heading>
         <Note>{counts.join(' · ')}</Note>
       </Live>
@@ -102,8 +111,10 @@ export function FindingList({ results, onOpen }: Props): ReactElement {
         entries={useCallback(() => shown, [shown])}
         firstCount={6}
         header={header}
-        footer={<Coverage results={results} />}
-        render={finding => <FindingRow finding={finding} onPress={() => onOpen(finding.file.id)} />}
+        footer={<Coverage results={results} onOpenList={onOpenList} />}
+        render={finding => (
+          <FindingRow finding={finding} onPress={() => onOpenFinding(finding.file.id)} />
+        )}
       />
     </>
   );

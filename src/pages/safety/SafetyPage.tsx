@@ -14,7 +14,7 @@ import { useListingProgress, useLockHolder } from '../../hooks/fileIndex/useInde
 import { useFormat } from '../../hooks/language/useFormat';
 import { useRunningReview, useSafety } from '../../hooks/safety/useSafety';
 import { AccessNotice } from './AccessNotice';
-import { FindingList } from './FindingList';
+import { FindingList, type SafetyLinks } from './FindingList';
 
 function Reviewing(): ReactElement | null {
   const { t } = useTranslation();
@@ -42,11 +42,7 @@ function Reviewing(): ReactElement | null {
   );
 }
 
-export function SafetyPage({
-  onOpenFinding,
-}: {
-  onOpenFinding(fileId: number): void;
-}): ReactElement {
+export function SafetyPage(links: SafetyLinks): ReactElement {
   const { t } = useTranslation();
   const { phase, results, failureCause, start } = useSafety();
   useHoldTapsOn(phase);
@@ -70,7 +66,7 @@ export function SafetyPage({
       ) : failureCause !== null ? (
         <Failed title={t('safety.failed')} cause={failureCause} action={review} />
       ) : results ? (
-        <FindingList results={results} onOpen={onOpenFinding} />
+        <FindingList results={results} {...links} />
       ) : (
         <ScrollBody footer={review}>
           <AccessNotice />

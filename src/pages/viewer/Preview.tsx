@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import Video from 'react-native-video';
 import { categoryLooks } from '../../components/categoryLooks';
 import { IconBadge } from '../../components/IconBadge';
 import { useAppTheme } from '../../components/theme';
 import { isMedia } from '../../hooks/fileIndex/rules/kinds';
 import { isText } from '../../hooks/fileIndex/rules/mimeTypes';
 import { NoPreview, type PreviewProps } from './NoPreview';
+import { Player } from './Player';
 import { TextPreview } from './TextPreview';
 
 /** One file's content, or why it cannot be shown. Mount it anew for each. */
@@ -44,14 +44,7 @@ export function Preview(props: PreviewProps): ReactElement {
           {...events}
         />
       ) : (
-        <Video
-          source={{ uri }}
-          controls
-          paused={status !== 'shown'}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-          {...events}
-        />
+        <Player uri={uri} {...events} />
       )}
       {file.kind === 'audio' && status === 'shown' && (
         <View style={styles.cover}>

@@ -87,6 +87,7 @@ function Viewer({ tab, file, onBack, onOpenKept }: Props & { file: IndexedFile }
           icon="chevron-left"
           label={t('viewer.previous')}
           disabled={!hasPrevious}
+          repeats
           onPress={() => move(-1)}
         />
         <IconButton
@@ -123,6 +124,7 @@ function Viewer({ tab, file, onBack, onOpenKept }: Props & { file: IndexedFile }
           icon="chevron-right"
           label={t('viewer.next')}
           disabled={!hasNext}
+          repeats
           onPress={() => move(1)}
         />
       </View>

@@ -32,7 +32,8 @@ export async function clean({ app, demo, t, system, check }) {
   await open('duplicateImage');
   await check('pairs', t.keep.originals);
   await app.tap(/^1 .*Pictures\/Edits/);
-  await check('copies', t.keep.hint);
+  await app.tap(t.row.keepInstead);
+  await check('copies', t.keep.takeBack);
   await app.tap(t.common.back);
   await app.tap(t.common.back);
   await open('leftover');

@@ -7,8 +7,7 @@ export async function wayBack({ app, page, t, system, check }) {
   await app.tap(t.kept.keep);
   await check('keep', t.kept.question);
   await app.tap(t.kept.add);
-  await app.tap(t.select.all);
-  await check('left-out', t.select.all);
+  await check('all-kept', t.select.allKept);
   await app.tap(t.common.back);
   await app.tap(new RegExp(`^${t.category.installer.title}`));
   await app.tap(t.select.all);

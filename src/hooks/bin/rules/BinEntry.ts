@@ -1,7 +1,5 @@
-import uniq from 'lodash/uniq';
 import { binPlaceOf } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
-import { secondLevelOf } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { withRoom } from '../../fileIndex/rules/unfinished';
 import { eachOf, mapped, type Work } from '../../fileIndex/rules/Work';
@@ -24,9 +22,4 @@ export function* binEntriesOf(index: FileIndex): Work<BinEntry[]> {
     entries.push({ id, name, folder, sizeBytes, kind, modifiedMs: place.binnedMs, file });
   });
   return entries;
-}
-
-/** The folders that their moves made, which can go once they are empty. */
-export function startFolderIdsOf(files: readonly IndexedFile[]): number[] {
-  return uniq(uniq(files.map(file => file.folder)).map(folder => secondLevelOf(folder).id));
 }

@@ -2,6 +2,7 @@ import type { Folder } from '../../fileIndex/rules/Folder';
 
 /** Reasons for "Select all" to leave a row out: a row has none only where a rule calls it safe. They are bit flags, as a scan can list a million rows. */
 export const CAUTION = {
+  kept: 1024,
   personal: 1,
   recent: 2,
   update: 4,
@@ -12,7 +13,8 @@ export const CAUTION = {
   location: 128,
   inSet: 256,
   restorable: 512,
-  kept: 1024,
+  filed: 2048,
+  unsaved: 4096,
 } as const;
 
 export type Caution = keyof typeof CAUTION;

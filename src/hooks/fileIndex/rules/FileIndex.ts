@@ -15,6 +15,8 @@ export interface FileIndex {
   readonly present: FileSet;
   /** By id: the room that an unfinished download takes, where that is less than its length. */
   readonly roomBytes: ReadonlyMap<number, number>;
+  /** By id: the dates that lay too far ahead when they were listed. It may have been the clock that was wrong. */
+  readonly datesAheadMs: ReadonlyMap<number, number>;
   /** Incomplete: a limit ended the listing. */
   readonly status: 'done' | 'cancelled' | 'incomplete';
   readonly unreadable: number;

@@ -1,5 +1,6 @@
 import { BIN_FOLDER } from 'storage-module';
 import type { Folder } from './Folder';
+import type { IndexedFile } from './IndexedFile';
 
 const IN_BIN = new RegExp(`^\\${BIN_FOLDER}/(\\d{1,15})(?:/|$)`, 'i');
 
@@ -13,4 +14,12 @@ export interface BinPlace {
 export function binPlaceOf({ path }: Pick<Folder, 'path'>): BinPlace | null {
   const match = path[0] === '.' ? IN_BIN.exec(path) : null;
   return match && { binnedMs: Number(match[1]), originalPath: path.slice(match[0].length) };
+}
+
+/** `Bin.kt` puts a `~` before a name that Android would let expire. */
+const SHIELD = /^~(?=~*\.(trashed|pending)-)/i;
+
+/** Its name, or for a binned file the one that it will come back under. */
+export function ownNameOf({ name, folder }: IndexedFile): string {
+  return name[0] === '~' && binPlaceOf(folder) ? name.replace(SHIELD, '') : name;
 }

@@ -32,10 +32,14 @@ const KIND_BY_EXTENSION = new Map(
 /** TypeScript uses the same two endings as transport streams. */
 const SMALLEST_STREAM_BYTES = 1_000_000;
 
+/** Chat apps add a number to an installer's name, so that a tap does not install it. */
+const NUMBERED_INSTALLER = /\.apk(\.\d{1,2})+$/i;
+
 /** In lower case and without the dot; empty if the name has none. */
 export function extensionOf(name: string): string {
   const dot = name.lastIndexOf('.');
-  return dot < 0 ? '' : name.slice(dot + 1).toLowerCase();
+  const extension = dot < 0 ? '' : name.slice(dot + 1).toLowerCase();
+  return extension.length <= 2 && NUMBERED_INSTALLER.test(name) ? 'apk' : extension;
 }
 
 export function kindOfExtension(extension: string): Kind {
@@ -52,8 +56,9 @@ export function kindOf(name: string, sizeBytes: number): Kind {
 export function kindsInTurn(): typeof kindOf {
   let [ending, kind]: [string, Kind] = ['', 'other'];
   return (name, sizeBytes) => {
-    // Those two can depend on the size.
-    if (kind !== 'other' && kind !== 'video' && name.endsWith(ending)) return kind;
+    // These three can depend on more than the ending.
+    const isSettled = kind !== 'other' && kind !== 'video' && kind !== 'installer';
+    if (isSettled && name.endsWith(ending)) return kind;
     ending = name.slice(name.lastIndexOf('.'));
     return (kind = kindOf(name, sizeBytes));
   };

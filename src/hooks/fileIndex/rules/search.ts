@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import type { IndexedFile } from './IndexedFile';
 import { folded } from './names';
 import type { Work } from './Work';
@@ -33,7 +34,7 @@ export function* prepareSearch(files: readonly IndexedFile[]): Work<Page[]> {
   return pages;
 }
 
-export const searchWords = (text: string): string[] => folded(text).trim().split(/\s+/);
+export const searchWords = (text: string): string[] => uniq(folded(text).trim().split(/\s+/));
 
 export const hasAll = (name: string, words: readonly string[]): boolean =>
   words.every(word => name.includes(word));

@@ -25,7 +25,9 @@ export function needsAllFiles(category: FileCategory | 'all'): boolean {
 export type Scope =
   | { category: FileCategory | 'all' }
   | { source: Source }
-  | { app: { packageName: string; label: string } };
+  | { app: { packageName: string; label: string } }
+  /** The ids of files that Safety could not check. */
+  | { unchecked: readonly number[] };
 
 export interface CutOffs {
   largeBytes: number;
@@ -53,6 +55,10 @@ export function crossTests({
 
 /** Hidden files and bins are in no scope but their own. */
 export function testOf(scope: Scope, cutOffs: CutOffs): Test {
+  if ('unchecked' in scope) {
+    const ids = new Set(scope.unchecked);
+    return file => ids.has(file.id);
+  }
   if ('source' in scope)
     return file => file.folder.source.key === scope.source.key && !isHidden(file);
   if ('app' in scope) {
@@ -73,7 +79,7 @@ export function testOf(scope: Scope, cutOffs: CutOffs): Test {
 /** Whether its files are best shown as pictures. */
 export function isPictorial(scope: Scope): boolean {
   if ('category' in scope) return scope.category === 'image' || scope.category === 'video';
-  if ('app' in scope) return false;
+  if (!('source' in scope)) return false;
   const { source } = scope;
   if (source.type === 'chat') return source.media === 'images' || source.media === 'videos';
   if (source.type === 'folder') return /^(pictures|movies)$/i.test(source.folder.path);
@@ -84,6 +90,7 @@ const subsets = new WeakMap<FileSet, Map<string, FileSet>>();
 
 /** Remembered for as long as `all` is in use. */
 export function* filesIn(all: FileSet, scope: Scope, cutOffs: CutOffs): Work<FileSet> {
+  if ('unchecked' in scope) return yield* all.where(testOf(scope, cutOffs));
   const known = subsets.get(all) ?? new Map<string, FileSet>();
   subsets.set(all, known);
   const name =

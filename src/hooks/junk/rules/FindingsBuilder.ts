@@ -13,6 +13,7 @@ import {
   asTrashed,
   mayBeCopy,
   prospectOf,
+  withRunningDownloads,
 } from './classify';
 import { duplicateGroup, newestFirst, type CopyFacts } from './duplicateGroups';
 import {
@@ -122,7 +123,8 @@ export class FindingsBuilder {
       for (const [key, rows] of this.rows[category]) {
         // A copy's row is in its group, and a kept copy must not be offered as large or old.
         const items = yield* filtered(rows, item => hasNoRow[item.id] === 0);
-        sections[category].push(...sectionOf(`${category} ${key}`, items));
+        const settled = category === 'tempDownload' ? withRunningDownloads(items) : items;
+        sections[category].push(...sectionOf(`${category} ${key}`, settled));
         yield;
       }
       sections[category] = yield* sorted(sections[category], largestSectionFirst);

@@ -21,6 +21,14 @@ function backupOrder({ name }: IndexedFile): string {
   return `${day} ${number.padStart(9, '0')}`;
 }
 
+const LARGEST_THUMBNAIL_BYTES = 2_000_000;
+const GALLERY_RECORD = /^\.(thumb|database_uuid$)/i;
+
+/** People and apps also hide real files in a thumbnail cache. */
+function isThumbnail({ kind, name, sizeBytes }: IndexedFile): boolean {
+  return kind === 'image' ? sizeBytes < LARGEST_THUMBNAIL_BYTES : GALLERY_RECORD.test(name);
+}
+
 /** The folder whose one row a leftover belongs to. */
 export function leftoverFolder({ folder, reason }: JunkItem): Folder {
   return reason === 'thumbnailCache' ? secondLevelOf(folder) : folder;
@@ -39,7 +47,7 @@ export class LeftoverFinder {
     const { folder, name, kind, modifiedMs } = file;
     const place = folder.isHidden || folder.area === 'appMedia' ? this.placeOf(folder) : null;
     if (place === 'thumbnails' && name.toLowerCase() !== '.nomedia')
-      return toItem(file, 'leftover', 'thumbnailCache', 0);
+      return toItem(file, 'leftover', 'thumbnailCache', isThumbnail(file) ? 0 : CAUTION.personal);
     if (place === 'statuses' && (kind === 'image' || kind === 'video')) {
       const hasExpired = modifiedMs !== null && modifiedMs < this.criteria.twoDaysAgoMs;
       return hasExpired ? toItem(file, 'leftover', 'viewedStatus', 0) : null;

@@ -6,6 +6,7 @@ import {
   withTicks,
   type Selection,
 } from '../../selection/rules/Selection';
+import { isPlain } from './bulkRules';
 import { duplicateGroup, type CopyFacts } from './duplicateGroups';
 import {
   allSections,
@@ -50,6 +51,14 @@ export function regrouped(
     ),
   );
   return { ...results, copyFacts, findings };
+}
+
+/** Whether keeping Originals would leave a safe copy in any of these groups. */
+export function hasSafeCopyWithOriginals(groups: readonly Section[], facts: CopyFacts): boolean {
+  const originals: CopyFacts = { ...facts, rule: 'originals' };
+  return groups.some(group =>
+    duplicateGroup(group.id, rowsOf(group), originals)[0]?.items.some(isPlain),
+  );
 }
 
 /** Takes the rows on the Keep list off offer. In a duplicate group, such a file becomes the kept copy. */

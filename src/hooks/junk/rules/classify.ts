@@ -1,15 +1,22 @@
 import type { InstallerVersions } from 'storage-module';
-import { CAUTION } from '../../deletion/rules/cautions';
+import { CAUTION, hasCaution } from '../../deletion/rules/cautions';
 import type { Criteria } from '../../fileIndex/rules/Criteria';
 import { isDownloadFolder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { kindOf } from '../../fileIndex/rules/kinds';
 import { isTrashedName } from '../../fileIndex/rules/names';
-import { hasUnfinishedName, isPendingName, isUnfinished } from '../../fileIndex/rules/unfinished';
+import {
+  finishedNameOf,
+  hasUnfinishedName,
+  isPendingName,
+  isTmpName,
+  isUnfinished,
+} from '../../fileIndex/rules/unfinished';
 import { toItem, type JunkItem } from './JunkItem';
 
 /** Names that only a downloader gives. `wheel.part`, `a.tmp` or an empty file may belong to a project. */
 const SURELY_PARTIAL =
-  /^\.pending-|\.(crdownload|opdownload|!ut|!qb)$|[^.]\.[a-z\d]*[a-z][a-z\d]*\.part$/i;
+  /^\.pending-|\.(crdownload|opdownload|!ut|!qb|ytdl)$|\.part-frag\d+(\.part)?$|[^.]\.[a-z\d]*[a-z][a-z\d]*\.part$/i;
 
 /** What a file can become, judged by its name, place and size alone. */
 export type Prospect = 'excluded' | 'trashed' | 'tempDownload' | 'installer' | 'other';
@@ -48,7 +55,31 @@ function recentCaution(file: IndexedFile, criteria: Criteria): number {
 export function asTempDownload(file: IndexedFile, criteria: Criteria): JunkItem {
   const reason = hasUnfinishedName(file.name) ? 'partialDownload' : 'emptyDownload';
   const inSet = isDownloadFolder(file.folder) || SURELY_PARTIAL.test(file.name) ? 0 : CAUTION.inSet;
-  return toItem(file, 'tempDownload', reason, inSet | recentCaution(file, criteria));
+  const unsaved = isTmpName(file.name) ? CAUTION.unsaved : 0;
+  // Without a usable date, nothing shows that the download has stopped.
+  const recent = file.modifiedMs === null ? CAUTION.recent : recentCaution(file, criteria);
+  return toItem(file, 'tempDownload', reason, inSet | unsaved | recent);
+}
+
+const downloadOf = ({ folder, name }: IndexedFile): string =>
+  folder.prefix + finishedNameOf(name).toLowerCase();
+
+/** A download that is still running needs all of its files, also the placeholder and the pieces that it wrote earlier. */
+export function withRunningDownloads(items: JunkItem[]): JunkItem[] {
+  const isRecent = (item: JunkItem): boolean => hasCaution(item.cautions, 'recent');
+  const running = new Set(items.filter(isRecent).map(downloadOf));
+  if (running.size === 0) return items;
+  return items.map(item =>
+    !isRecent(item) && running.has(downloadOf(item))
+      ? { ...item, cautions: item.cautions | CAUTION.recent }
+      : item,
+  );
+}
+
+/** Some apps add `.apk` to a document or a picture that they receive. */
+function mayBeMisnamed({ name, sizeBytes }: IndexedFile): boolean {
+  const kind = kindOf(name.replace(/\.[a-z]+[.\d]*$/i, ''), sizeBytes);
+  return kind !== 'other' && kind !== 'installer' && kind !== 'archive';
 }
 
 /** An installer that is neither old nor of an installed app can still be listed as large. */
@@ -62,7 +93,10 @@ export function asInstaller(
     const update = versions.versionCode > versions.installedVersionCode ? CAUTION.update : 0;
     return toItem(file, 'oldInstaller', 'appInstalled', backup | update);
   }
-  if (isOld(file, criteria)) return toItem(file, 'oldInstaller', 'oldInstaller', backup);
+  if (isOld(file, criteria)) {
+    const misnamed = !versions && mayBeMisnamed(file) ? CAUTION.personal : 0;
+    return toItem(file, 'oldInstaller', 'oldInstaller', backup | misnamed);
+  }
   const large = asLargeOrOld(file, criteria);
   return large && { ...large, cautions: large.cautions | backup };
 }

@@ -14,6 +14,8 @@ export interface KeptEntry {
   path: string;
   isFolder: boolean;
   keptAtMs: number;
+  /** For a file that was kept in Safety: the SHA-256 under which it was. */
+  hash?: string;
 }
 
 export function volumeNameOf({ isPrimary, root }: Volume): string {

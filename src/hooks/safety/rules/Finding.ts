@@ -59,6 +59,12 @@ export interface Finding {
   fileHash: string | null;
 }
 
+/** A finding, or why the file is not checked, or null for a file that was checked and shows no indicator. */
+export type Verdict = Finding | UncheckedReason | null;
+
+export const isFinding = (verdict: Verdict | undefined): verdict is Finding =>
+  typeof verdict === 'object' && verdict !== null;
+
 export const indicatorOf = ({ type }: Evidence): Indicator => INDICATOR_OF[type];
 
 const WEIGHTY: readonly Indicator[] = [

@@ -8,6 +8,8 @@ const UNSAFE = [...WINDOWS, 'ps1', 'jar', 'sh'];
 /** Saved pages and projects are full of these. Only one that was downloaded by itself is worth a warning. */
 const UNSAFE_IF_LOOSE = ['js', 'py'];
 const INSTALLERS = extensionsOf('installer');
+/** As patterns. The last is an installer to whose name a chat app has added a number. */
+const RUNNABLE = [...INSTALLERS, ...UNSAFE, 'apk(?:\\.\\d{1,2})+'];
 /** Source code shares two endings with video. */
 const HARMLESS_LOOKING = without(extensionsOf('document', 'image', 'video', 'audio'), 'ts', 'mts');
 
@@ -27,12 +29,14 @@ const BLANK =
   '[ \\t\\u00a0\\u1680\\u2000-\\u200f\\u202f\\u205f\\u2060\\u2800\\u3000\\u3164\\ufeff]';
 const OVERRIDES = '\\u202d\\u202e';
 const BLANKS = new RegExp(BLANK, 'g');
+/** What a browser or a sender puts between two endings without making a new word: blanks, dots, and a copy's number. */
+const PADDING = `(?:${BLANK}|\\.|\\(\\d{1,3}\\)|[-_]\\d{1,2})`;
 const endsIn = (endings: string[]): string => `\\.(?:${endings.join('|')})${BLANK}*$`;
 
 function disguisesOf(runnable: string[]): { doubleEnding: RegExp; override: RegExp } {
   return {
     doubleEnding: new RegExp(
-      `[^/]\\.(?:${HARMLESS_LOOKING.join('|')})${BLANK}*${endsIn(runnable)}`,
+      `[^/]\\.(?:${HARMLESS_LOOKING.join('|')})${PADDING}*${endsIn(runnable)}`,
       'i',
     ),
     override: new RegExp(`[${OVERRIDES}][^/${OVERRIDES}]*${endsIn(runnable)}`, 'i'),
@@ -40,8 +44,8 @@ function disguisesOf(runnable: string[]): { doubleEnding: RegExp; override: RegE
 }
 
 /** For a file's name, and for that of an entry in a ZIP. */
-export const DISGUISES = disguisesOf([...INSTALLERS, ...UNSAFE]);
-export const DISGUISES_IF_LOOSE = disguisesOf([...INSTALLERS, ...UNSAFE, ...UNSAFE_IF_LOOSE]);
+export const DISGUISES = disguisesOf(RUNNABLE);
+export const DISGUISES_IF_LOOSE = disguisesOf([...RUNNABLE, ...UNSAFE_IF_LOOSE]);
 export const WINDOWS_NAME = new RegExp(endsIn(WINDOWS), 'i');
 
 export function endingOf(name: string): string {

@@ -22,6 +22,7 @@ import {
   type Evidence,
   type Finding,
   type UncheckedReason,
+  type Verdict,
 } from './Finding';
 
 export const ZIP_QUERY = {
@@ -66,19 +67,18 @@ export function needsSecondHeader({ file, header }: FileFacts): boolean {
   return secondHeaderOffset(header ?? '', file.sizeBytes) !== null;
 }
 
-export function needsZip({ file, header }: FileFacts): boolean {
-  const ending = endingOf(file.name);
-  return (
-    contentOf(header ?? '', undefined) === 'zip' &&
-    (ending === 'zip' || ending === 'apk' || looksHarmless(ending))
-  );
+/** Under any name, a ZIP can be an app. */
+export function needsZip({ header }: FileFacts): boolean {
+  return contentOf(header ?? '', undefined) === 'zip';
 }
 
-/** Android may read an archive that the JDK does not. */
 export function needsSystem(facts: FileFacts): boolean {
   const { file, zip } = facts;
-  if (endingOf(file.name) !== 'apk' || !zip || zip.status === 'noZip') return false;
-  return zip.status !== 'read' || entriesOf(facts).manifest.length > 0;
+  if (!zip || zip.status === 'noZip') return false;
+  // Android may read an archive that the JDK does not.
+  return zip.status === 'read'
+    ? entriesOf(facts).manifest.length > 0
+    : endingOf(file.name) === 'apk';
 }
 
 const PAIRS = [
@@ -93,7 +93,8 @@ function* ofInstaller(facts: FileFacts): Generator<Evidence> {
     return;
   }
   if (!installer) return;
-  if (!installer.isReadable && !isSplitName(file.name)) yield { type: 'androidRefuses' };
+  const claimsToBeApp = endingOf(file.name) === 'apk' && !isSplitName(file.name);
+  if (!installer.isReadable && claimsToBeApp) yield { type: 'androidRefuses' };
   if (installer.isReadable && installer.signerCount === 0) yield { type: 'unsigned' };
   for (const [type, asked, components, guard] of PAIRS) {
     const has = (names: string[], name: string): boolean =>
@@ -117,7 +118,7 @@ function* evidenceOf(facts: FileFacts, content: Content): Generator<Evidence> {
   if (disguises.doubleEnding.test(name)) yield { type: 'doubleEnding', names: [ending] };
   if (disguises.override.test(name)) yield { type: 'override', names: [ending] };
   if (isMisnamed) yield { type: 'realType', content, names: [ending] };
-  if (ending === 'apk') yield* ofInstaller(facts);
+  if (ending === 'apk' || content === 'app') yield* ofInstaller(facts);
   if (isProgram) yield { type: 'program', content };
   else if (isUnsafe(ending, isLoose)) yield { type: 'unsafeEnding', names: [ending] };
   if (ending !== 'zip') return;
@@ -128,8 +129,8 @@ function* evidenceOf(facts: FileFacts, content: Content): Generator<Evidence> {
 
 function fileTypeOf(ending: string, content: Content): Finding['fileType'] {
   if (isOneOf(content, PROGRAMS)) return 'executable';
-  if (ending === 'zip') return 'archive';
   if (content === 'app' || kindOfExtension(ending) === 'installer') return 'apk';
+  if (ending === 'zip') return 'archive';
   return isScript(ending) ? 'script' : 'executable';
 }
 
@@ -151,9 +152,10 @@ function gapOf(facts: FileFacts): UncheckedReason | null {
   return kind === 'archive' && ending !== 'zip' ? 'otherArchive' : null;
 }
 
-/** A finding, or why the file is not checked, or null for a file that was checked and shows no indicator. */
-export function judge(facts: FileFacts): Finding | UncheckedReason | null {
+export function judge(facts: FileFacts): Verdict {
   const { file, header, secondHeader, zip, hash } = facts;
+  // An empty file can do nothing, whatever its name.
+  if (file.sizeBytes === 0) return null;
   if (header === undefined) return 'stopped';
   if (header === null || secondHeader === null || zip === null || hash === null)
     return 'cannotOpen';

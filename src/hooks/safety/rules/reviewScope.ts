@@ -6,11 +6,16 @@ import { isPendingName, isUnfinished } from '../../fileIndex/rules/unfinished';
 import { filtered, mapped, type Work } from '../../fileIndex/rules/Work';
 import { endingOf, isReviewedAnywhere } from './endings';
 
-const ARRIVALS = /^(bluetooth|documents)(\/|$)|^android\/media\/[^/]+\/.*(documents|files)/i;
+/** The last two are chat apps' folders: in `Android/media`, and in the top folders that they had before. */
+const ARRIVALS = [
+  /^(bluetooth|documents)(\/|$)/i,
+  /^android\/media\/[^/]+\/.*(documents|files)/i,
+  /^(?!android\/)[^/]+\/(media\/)?[^/]*(documents|files)/i,
+];
 
 /** Where files from other people arrive. */
 const isArrivalPlace = (folder: Folder): boolean =>
-  !folder.parent || folder.area === 'download' || ARRIVALS.test(folder.path);
+  !folder.parent || folder.area === 'download' || ARRIVALS.some(paths => paths.test(folder.path));
 
 export function* filesToReview({ folders, present }: FileIndex): Work<IndexedFile[]> {
   const isArrival = yield* mapped(folders, isArrivalPlace);

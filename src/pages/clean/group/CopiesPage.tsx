@@ -1,6 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { FileRow, RowLines } from '../../../components/fileList/FileRow';
 import { Hero } from '../../../components/Hero';
 import { Icon } from '../../../components/Icon';
@@ -13,10 +14,12 @@ import { space, useAppTheme } from '../../../components/theme';
 import { Thumbnail } from '../../../components/Thumbnail';
 import { Touch } from '../../../components/Touch';
 import { Line, Note } from '../../../components/Typography';
+import { visibleName } from '../../../hooks/fileIndex/rules/names';
 import { makeupOf } from '../../../hooks/junk/rules/bulkRules';
 import { rowsOf, type Section } from '../../../hooks/junk/rules/Findings';
 import type { JunkItem } from '../../../hooks/junk/rules/JunkItem';
 import { useReview, useSections } from '../../../hooks/junk/useReview';
+import { useScan } from '../../../hooks/junk/useScan';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { useOpenInViewer } from '../../../hooks/viewer/useViewer';
@@ -32,6 +35,35 @@ function* entriesOf(groups: readonly Section[]): Generator<Section | JunkItem> {
   }
 }
 
+function GroupHeading({ group: { items, bytes, kept } }: { group: Section }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { takeChoiceBack } = useReview();
+  const holdTaps = useHoldTaps();
+  const chosenIds = useScan().results?.copyFacts.chosenIds;
+  return (
+    <View style={styles.copies}>
+      <Note variant="labelLarge">
+        {t('results.copies', { count: items.length + 1, size: format.size(bytes) })}
+      </Note>
+      {kept && chosenIds?.has(kept.id) && (
+        <View style={layout.wrappingRow}>
+          <Note style={layout.shrink}>{t('keep.chosen')}</Note>
+          <Button
+            kind="text"
+            label={t('keep.takeBack')}
+            subject={visibleName(kept.name)}
+            onPress={() => {
+              holdTaps();
+              takeChoiceBack(kept);
+            }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
 /** The duplicate groups of a pair of folders. Each has its kept copy first, without a checkbox. */
 export function CopiesPage({
   category,
@@ -41,7 +73,6 @@ export function CopiesPage({
 }: SectionsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const format = useFormat();
   const present = useJunkPresenter();
   const ticks = useSelection('clean');
   const { keepInstead } = useReview();
@@ -56,11 +87,7 @@ export function CopiesPage({
 
   function render(entry: Section | JunkItem): ReactElement {
     if ('items' in entry) {
-      return (
-        <Note variant="labelLarge" style={styles.copies}>
-          {t('results.copies', { count: entry.items.length + 1, size: format.size(entry.bytes) })}
-        </Note>
-      );
+      return <GroupHeading group={entry} />;
     }
     const text = present(entry);
     if (entry.reason === 'keptCopy') {

@@ -92,7 +92,7 @@ export function GroupPage({ category, onBack, onOpenSections }: Props): ReactEle
       <View style={[layout.gutter, layout.tightStack]}>
         {thresholds && <Note>{t(`category.${category}.rule`, { ...thresholds })}</Note>}
         {isDuplicate(category) && <KeepRuleChoice />}
-        <KeepOriginalsButton originals={makeup.originals} />
+        <KeepOriginalsButton categories={useMemo(() => [category], [category])} />
       </View>
       <Cautions sections={sections} makeup={makeup} offersRest={!isBySource(category)} />
       <View style={[layout.wrappingRow, styles.total]}>

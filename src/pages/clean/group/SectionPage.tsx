@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileList } from '../../../components/fileList/FileList';
 import { ListScreen } from '../../../components/fileList/ListScreen';
@@ -40,11 +40,6 @@ export function SectionPage({
   const open = useOpenInViewer(list.shown?.files, onShowViewer);
   // A source is taken whole: its owner opened it, and no row of it is safe.
   const isSource = isBySource(category);
-  const { setMany } = ticks;
-  const selectMany = useCallback(
-    (files: readonly JunkItem[]) => setMany(isSource ? files : files.filter(isPlain)),
-    [setMany, isSource],
-  );
   const title =
     isSource && items[0] ? format.source(items[0].folder.source) : t(`category.${category}.title`);
   return (
@@ -52,7 +47,8 @@ export function SectionPage({
       {isGrid => (
         <>
           <FileList
-            {...{ list, ticks, format, present, isGrid, selectMany }}
+            {...{ list, ticks, format, present, isGrid }}
+            isSafe={isSource ? undefined : isPlain}
             isSelecting
             onOpen={open}
             header={<Cautions sections={sections} makeup={makeup} offersRest={!isSource} />}

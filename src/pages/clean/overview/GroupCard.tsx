@@ -33,13 +33,16 @@ interface Props {
 function emptyText(
   category: Category,
   { status, access, filesChecked, foundIn }: ScanResults,
-): 'unseen' | 'waiting' | 'stopped' | 'unread' | 'none' | 'noneLeft' {
+): 'unseen' | 'waiting' | 'stopped' | 'unread' | 'none' | 'noneSeen' | 'noneLeft' {
   if (foundIn.includes(category)) return 'noneLeft';
   if (!access.allFiles && (category === 'tempDownload' || category === 'oldInstaller'))
     return 'unseen';
   if (status === 'comparing') return needsComparison(category) ? 'waiting' : 'none';
   if (status !== 'done') return 'stopped';
-  return filesChecked === 0 ? 'unread' : 'none';
+  if (filesChecked === 0) return 'unread';
+  const sawAllOfIt =
+    access.allFiles || (category === 'duplicateImage' && access.media === 'granted');
+  return sawAllOfIt ? 'none' : 'noneSeen';
 }
 
 /** Of the largest rows of the largest sections. */

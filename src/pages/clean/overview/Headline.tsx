@@ -10,6 +10,7 @@ import { Heading, Note } from '../../../components/Typography';
 import { sumOf } from '../../../hooks/fileIndex/rules/Tally';
 import type { Makeup } from '../../../hooks/junk/rules/bulkRules';
 import type { Section } from '../../../hooks/junk/rules/Findings';
+import { CATEGORIES, isDuplicate } from '../../../hooks/junk/rules/JunkItem';
 import type { ScanResults } from '../../../hooks/junk/rules/ScanResults';
 import { useReview } from '../../../hooks/junk/useReview';
 import { useRunningScan } from '../../../hooks/junk/useScan';
@@ -21,6 +22,8 @@ interface Props {
   sections: readonly Section[];
   makeups: Makeup[];
 }
+
+const DUPLICATES = CATEGORIES.filter(isDuplicate);
 
 /** "Nothing to clean" is a claim about the whole phone. */
 function emptyVerdict(results: ScanResults): 'nothing' | 'nothingSeen' | 'nothingChecked' {
@@ -54,7 +57,7 @@ function Comparing(): ReactElement | null {
 export function Headline({ results, sections, makeups }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { selectSafeOnly } = useReview(sections);
+  const { selectAll } = useReview(sections);
   if (results.status === 'comparing') return <Comparing />;
   const checked = t('clean.filesChecked', { count: results.filesChecked });
   if (sections.length === 0) {
@@ -87,9 +90,9 @@ export function Headline({ results, sections, makeups }: Props): ReactElement {
         icon="check-all"
         label={safe.count === 0 ? t('select.noSafe') : t('select.safe', { count: safe.count })}
         disabled={safe.count === 0}
-        onPress={selectSafeOnly}
+        onPress={selectAll}
       />
-      <KeepOriginalsButton originals={originals} />
+      <KeepOriginalsButton categories={DUPLICATES} />
     </Card>
   );
 }

@@ -71,7 +71,7 @@ export function Overview({
   onOpenSource,
 }: CleanLinks & { results: ScanResults }): ReactElement {
   const { t } = useTranslation();
-  const { isOutdated, isAccessLost } = useScan();
+  const { isOutdated } = useScan();
   const { status } = results;
   const { groups, all } = useMemo(() => {
     const each = CATEGORIES.map(category => {
@@ -86,7 +86,6 @@ export function Overview({
   return (
     <>
       <ScrollBody>
-        {isAccessLost && <Notice tone="error" text={t('results.accessLost')} />}
         <Headline results={results} sections={all} makeups={groups.map(group => group.makeup)} />
         {isOutdated && <Notice tone="caution" text={t('results.outdated')} />}
         <IndexNotices {...results} status={status === 'comparing' ? 'done' : status} />

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../Button';
+import { space } from '../theme';
+import { Note } from '../Typography';
+
+interface Props {
+  /** Why it would take nothing. */
+  obstacle: string | null;
+  disabled?: boolean;
+  subject?: string;
+  onPress(): void;
+}
+
+/** For a wrapping row, in which the obstacle gets a line of its own. */
+export function SelectAll({ obstacle, disabled, ...button }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button
+        kind="text"
+        label={t('select.all')}
+        disabled={disabled || obstacle !== null}
+        {...button}
+      />
+      {obstacle !== null && (
+        <Note variant="bodySmall" style={styles.obstacle}>
+          {obstacle}
+        </Note>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ obstacle: { width: '100%', paddingBottom: space.sm } });

@@ -1,0 +1,36 @@
+import { addToKeepList } from '../kept/keepActions';
+import { entriesRemoved, selectKeepList } from '../kept/keptSlice';
+import { entriesFor } from '../kept/rules/KeepChoice';
+import type { AppThunk } from '../store/createStore';
+import { findingKept, keepUndone } from './keptFindingsSlice';
+import type { Finding } from './rules/Finding';
+
+/** Puts those on the Keep list that are not on it. Returns whether there was room. */
+export function listAsKept(findings: readonly Finding[]): AppThunk<boolean> {
+  return (dispatch, getState, { services }) => {
+    const list = selectKeepList(getState());
+    const entries = findings.flatMap(({ file, fileHash }) =>
+      entriesFor({ folders: [], files: [file] }, list, services.now()).map(entry => ({
+        ...entry,
+        hash: fileHash ?? undefined,
+      })),
+    );
+    return entries.length === 0 || dispatch(addToKeepList(entries));
+  };
+}
+
+/** Safety no longer lists this content, and Clean does not offer the files that have it. */
+export function keepFinding(hash: string): AppThunk<void> {
+  return (dispatch, getState, { services }) => {
+    const same = getState().safety.results?.findings.filter(({ fileHash }) => fileHash === hash);
+    if (dispatch(listAsKept(same ?? []))) dispatch(findingKept({ hash, keptAtMs: services.now() }));
+  };
+}
+
+/** An entry that the owner had made with the pin stays. */
+export function undoKeep(hash: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    dispatch(keepUndone(hash));
+    dispatch(entriesRemoved(getState().kept.entries.filter(entry => entry.hash === hash)));
+  };
+}

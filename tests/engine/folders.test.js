@@ -1,0 +1,57 @@
+import { withRealPhone } from '../support/withRealPhone';
+
+let phone;
+const scanned = withRealPhone(fresh => (phone = fresh));
+
+const outsideBin = () => phone.folders().filter(path => !path.startsWith('.StorageCleanerBin'));
+const insideBin = () => phone.folders().filter(path => path.startsWith('.StorageCleanerBin/'));
+
+/** Selects a folder whole in Files, and confirms. */
+function takeFolder(owner, path, action) {
+  const { id } = owner.index.folders.find(folder => folder.path === path);
+  const files = Object.keys(owner.files).filter(each => each.startsWith(`${path}/`));
+  return owner.deleteInFiles(files, [id], action);
+}
+
+describe.each(['Project', 'Documents/Project'])('%s, with a file and two empty folders,', path => {
+  let owner;
+  beforeEach(async () => {
+    phone.makeFolders(`${path}/Invoices/2026`, `${path}/.stfolder`);
+    owner = await scanned({ [`${path}/Notes/plan.txt`]: { sizeBytes: 9 } });
+  });
+
+  test('takes the visible one along to the bin, and comes back as it was', async () => {
+    const before = [phone.folders(), phone.contents()];
+    await takeFolder(owner, path, 'bin');
+    expect(outsideBin().slice(-2)).toEqual([path, `${path}/.stfolder`]);
+    await owner.restore();
+    expect([outsideBin(), phone.contents(), insideBin()]).toEqual([...before, []]);
+  });
+
+  test('loses only the folder that a permanent deletion emptied', async () => {
+    const before = phone.folders();
+    await takeFolder(owner, path);
+    expect(phone.folders()).toEqual(before.filter(each => each !== `${path}/Notes`));
+  });
+
+  test('leaves nothing in the bin once it is deleted there', async () => {
+    await takeFolder(owner, path, 'bin');
+    await owner.deleteFromBin();
+    expect([insideBin(), outsideBin().at(-1)]).toEqual([[], `${path}/.stfolder`]);
+  });
+});
+
+test('a hidden folder stays when its files go', async () => {
+  const owner = await scanned({ 'A/B/.stfolder/marker': {}, 'A/B/c/x': {} });
+  await takeFolder(owner, 'A/B');
+  expect(phone.folders()).toEqual(['A', 'A/B', 'A/B/.stfolder']);
+});
+
+test('a folder whose move is refused keeps its empty subfolders, and leaves nothing in the bin', async () => {
+  phone.makeFolders('A/B/empty');
+  const owner = await scanned({ 'A/B/c/x': {} });
+  const before = phone.folders();
+  phone.protect('A/B/c');
+  expect((await takeFolder(owner, 'A/B', 'bin')).failed).toEqual({ 'A/B/c/x': 'notMoved' });
+  expect(phone.folders()).toEqual(before);
+});
