@@ -363,7 +363,7 @@ test('Keep originals ticks only rows of its page, and promises no copies where n
   );
   await tap(/^Duplicate images/);
   await tap('Keep 1 original');
-  expectTexts('0 selected', 'This album would lose it', /^Someone could miss each of these/);
+  expectTexts('0 selected', 'This album would lose it', 'Each of these needs a look first.');
   expect(button(/^Select all/)).toBeDisabled();
   await tap(/^1 file in Pictures\/Shared is also in DCIM\/Camera/, 'checkbox');
   expectTexts('1 selected');
@@ -373,7 +373,7 @@ test('a list with no safe row has its Select all disabled, and says why', async 
   await scanned(phoneWith({ 'Download/draft.tmp': {} }));
   await tap(/^Temporary downloads/);
   expect(button('Select all')).toBeDisabled();
-  expectTexts(/^Someone could miss each of these/, 'May hold work that was never saved');
+  expectTexts('Each of these needs a look first.', 'May hold work that was never saved');
 });
 
 test('a choice by hand is marked on its group, and can be taken back', async () => {
