@@ -3,6 +3,25 @@ const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 const STORE_LIBRARIES = 'node_modules/(react-redux|redux|redux-persist|@reduxjs)/';
 const OUTSIDE_THE_FOUR_FOLDERS = '^src/(?!(components|pages|hooks|routes)/)';
 
+/** Each folder of `src/hooks` may import only those before it, so none lies on a cycle. */
+const HOOK_FOLDERS = [
+  ['store', 'work', 'saving', 'permissions'],
+  ['fileIndex', 'device', 'settings', 'launch', 'language', 'lists'],
+  ['keepList', 'selection', 'history', 'operations'],
+  ['bin', 'safety', 'clean', 'files', 'apps', 'viewer'],
+  ['presenting', 'sharing'],
+].flat();
+
+const inHooks = folders => `^src/hooks/(${folders.join('|')})/`;
+
+const hookFolderRules = HOOK_FOLDERS.map((folder, at) =>
+  forbid(
+    `${folder}-imports-only-earlier-folders`,
+    { path: inHooks([folder]) },
+    { path: '^src/hooks/', pathNot: inHooks([...HOOK_FOLDERS.slice(0, at + 1), 'app']) },
+  ),
+);
+
 module.exports = {
   forbidden: [
     {
@@ -18,10 +37,16 @@ module.exports = {
       { path: '^src/components/' },
       { path: ['^src/(pages|hooks)/', STORE_LIBRARIES], dependencyTypesNot: ['type-only'] },
     ),
+    ...hookFolderRules,
     forbid(
-      'no-tab-is-shared-by-others',
-      { path: '^src/hooks/([^/]+)/', pathNot: '^src/hooks/store/createStore' },
-      { path: '^src/hooks/(junk|files|safety)/', pathNot: '^src/hooks/$1/' },
+      'every-hook-folder-has-its-place',
+      { path: '^src/hooks/', pathNot: inHooks([...HOOK_FOLDERS, 'app']) },
+      {},
+    ),
+    forbid(
+      'only-types-point-at-app',
+      { path: '^src/', pathNot: inHooks(['app']) },
+      { path: inHooks(['app']), dependencyTypesNot: ['type-only'] },
     ),
     forbid(
       'pages-reach-state-through-hooks',
@@ -45,6 +70,7 @@ module.exports = {
           '/rules/',
           'Rules\\.ts$',
           '^modules/storage/contract/',
+          '^locales/',
           'node_modules/(@types/)?(lodash|moment|mime)/',
         ],
       },

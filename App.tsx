@@ -5,11 +5,11 @@ import { Provider } from 'react-redux';
 import { Splash } from './src/components/Splash';
 import { DOUBLE_TAP_MS, TapGuard } from './src/components/TapGuard';
 import { ThemeProvider } from './src/components/ThemeProvider';
+import { useForegroundRefresh } from './src/hooks/app/useForegroundRefresh';
+import { useLoadedStore } from './src/hooks/app/useLoadedStore';
 import { useBinListed } from './src/hooks/bin/useBin';
 import { useI18n } from './src/hooks/language/useI18n';
-import { useForegroundRefresh } from './src/hooks/launch/useForegroundRefresh';
 import type { Services } from './src/hooks/store/Services';
-import { useLoadedStore } from './src/hooks/store/useLoadedStore';
 import { RootStack } from './src/routes/RootStack';
 import { Sheets } from './src/routes/Sheets';
 

@@ -1,13 +1,16 @@
 import type { Access, StorageModule } from 'storage-module';
+import { createStore } from '../src/hooks/app/createStore';
+import type { AppStore, AppThunk } from '../src/hooks/app/RootState';
+import { selectScanResults } from '../src/hooks/clean/cleanSlice';
+import type { ScanResults } from '../src/hooks/clean/rules/ScanResults';
+import { scanFiles } from '../src/hooks/clean/scanFiles';
 import { indexDropped } from '../src/hooks/fileIndex/indexSlice';
 import { refreshIndex } from '../src/hooks/fileIndex/refreshIndex';
 import type { FileIndex } from '../src/hooks/fileIndex/rules/FileIndex';
-import type { ScanResults } from '../src/hooks/junk/rules/ScanResults';
-import { scanForJunk } from '../src/hooks/junk/scanForJunk';
 import { reviewFiles } from '../src/hooks/safety/reviewFiles';
 import type { ReviewResults } from '../src/hooks/safety/runReview';
-import { createStore, type AppStore } from '../src/hooks/store/createStore';
 import type { KeyValueStore, Services } from '../src/hooks/store/Services';
+import type { JobName } from '../src/hooks/work/workSlice';
 import { buildEngine } from './engine/buildEngine';
 import { desktopStorage, noSystem } from './engine/desktopStorage';
 import { EngineClient } from './engine/EngineClient';
@@ -43,6 +46,14 @@ export function headlessServices(storage: StorageModule): Services {
   };
 }
 
+/** Resolves once every tab has caught up, and no job runs. */
+export const untilSettled =
+  (): AppThunk<Promise<void>> =>
+  async (_, getState, { nextChange }) => {
+    while (Object.values(getState().work.jobs).some(job => job.phase === 'running'))
+      await nextChange();
+  };
+
 /** The app's store and the real engine, without screens. Its settings are the defaults. */
 export class HeadlessApp {
   private constructor(
@@ -72,22 +83,20 @@ export class HeadlessApp {
   }
 
   get results(): ScanResults {
-    const { scan, results } = this.store.getState().clean;
-    if (scan.phase === 'idle' && results) return results;
-    throw new Error(`The scan failed: ${scan.phase === 'failed' ? scan.cause : scan.phase}`);
+    return this.resultsOf('scan', selectScanResults(this.store.getState()));
   }
 
   /** Builds the index, or brings it up to date. */
   async list(): Promise<FileIndex> {
     await this.store.dispatch(refreshIndex());
     const { index, failureCause } = this.store.getState().fileIndex;
-    if (!index) throw new Error(`The listing failed: ${failureCause}`);
+    if (!index || failureCause !== null) throw new Error(`The listing failed: ${failureCause}`);
     return index;
   }
 
   /** Drops the index, and all that comparisons learned. */
   async forget(): Promise<void> {
-    this.store.dispatch(indexDropped(null));
+    this.store.dispatch(indexDropped());
     await this.engine.call('dropIndex');
   }
 
@@ -99,22 +108,24 @@ export class HeadlessApp {
 
   async rescan(): Promise<Timing> {
     const startMs = performance.now();
-    await this.store.dispatch(scanForJunk());
+    await this.store.dispatch(scanFiles());
     return { ms: Math.round(performance.now() - startMs), bytesRead: this.results.bytesRead };
   }
 
   async review(): Promise<ReviewResults & { ms: number }> {
     const startMs = performance.now();
     await this.store.dispatch(reviewFiles());
-    const { review, results } = this.store.getState().safety;
-    if (!results)
-      throw new Error(
-        `The review failed: ${review.phase === 'failed' ? review.cause : review.phase}`,
-      );
+    const results = this.resultsOf('review', this.store.getState().safety.results);
     return { ...results, ms: Math.round(performance.now() - startMs) };
   }
 
   close(): void {
     this.engine.close();
+  }
+
+  private resultsOf<Results>(name: JobName, results: Results | null): Results {
+    const job = this.store.getState().work.jobs[name];
+    if (job.phase !== 'failed' && results) return results;
+    throw new Error(`The ${name} failed: ${job.phase === 'failed' ? job.cause : job.phase}`);
   }
 }

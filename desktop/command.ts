@@ -1,6 +1,6 @@
 import { accessSync, constants, existsSync, mkdirSync, realpathSync, statSync } from 'node:fs';
 import { dirname, relative, resolve, sep } from 'node:path';
-import { messageOf } from '../src/hooks/store/messageOf';
+import { messageOf } from '../src/hooks/work/messageOf';
 
 /** A mistake in how a command was called. */
 export class UsageError extends Error {}

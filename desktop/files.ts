@@ -1,11 +1,11 @@
 import { parseArgs } from 'node:util';
 import { ORDERS } from '../src/hooks/fileIndex/rules/FileSet';
 import { pathOf, type IndexedFile } from '../src/hooks/fileIndex/rules/IndexedFile';
-import { show, viewBy } from '../src/hooks/fileIndex/rules/ListView';
-import { atOnce } from '../src/hooks/fileIndex/rules/Work';
 import { overviewOf } from '../src/hooks/files/rules/Overview';
 import { cutOffsAt, FILE_CATEGORIES, filesIn } from '../src/hooks/files/rules/Scope';
+import { show, viewBy } from '../src/hooks/lists/rules/ListView';
 import { selectSettings } from '../src/hooks/settings/settingsSlice';
+import { atOnce } from '../src/hooks/work/rules/Work';
 import { choiceArgument, folderArgument, oneFolder, runCommand } from './command';
 import { HeadlessApp } from './HeadlessApp';
 import { printReport } from './printReport';

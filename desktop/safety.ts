@@ -17,7 +17,7 @@ runCommand(async () => {
   const root = folderArgument(oneFolder(positionals, 'npm run safety -- DIR [--phone FILE]'));
   const phone = values.phone === undefined ? undefined : phoneArgument(values.phone);
   const app = await HeadlessApp.start(root, false, [], phone);
-  const { status, filesChecked, unchecked, ms, bytesRead, findings, limits } = await app.review();
+  const { status, filesChecked, unchecked, ms, bytesRead, findings, index } = await app.review();
   app.close();
 
   const { t } = createI18n('en');
@@ -25,7 +25,7 @@ runCommand(async () => {
   for (const { text } of uncheckedLines(t, unchecked)) console.error(`Not checked: ${text}`);
   const notChecked = sumBy(Object.values(unchecked), 'length');
   await printReport<Finding>(
-    limits,
+    index.limits,
     { status, filesChecked, notChecked, ms, bytesRead },
     {
       name: 'findings',

@@ -1,16 +1,16 @@
 import { parseArgs } from 'node:util';
-import { listCautions } from '../src/hooks/deletion/rules/cautions';
+import { allSections, rowsOf } from '../src/hooks/clean/rules/Section';
 import { pathOf } from '../src/hooks/fileIndex/rules/IndexedFile';
-import { allSections, rowsOf } from '../src/hooks/junk/rules/Findings';
+import { listCautions } from '../src/hooks/operations/rules/cautions';
 import { KEEP_RULES } from '../src/hooks/settings/settingRules';
 import { settingsChanged } from '../src/hooks/settings/settingsSlice';
 import {
   choiceArgument,
   folderArgument,
-  stateArgument,
   integerArgument,
   oneFolder,
   runCommand,
+  stateArgument,
 } from './command';
 import { HeadlessApp, type Timing } from './HeadlessApp';
 import { printReport } from './printReport';
@@ -39,14 +39,16 @@ runCommand(async () => {
   const scans: Timing[] = [await app.rescan()];
   while (scans.length < repeat) scans.push(await app.firstScan());
   const rescan = values.repeat === undefined ? undefined : await app.rescan();
-  const { status, filesChecked, unreadable, limits, findings } = app.results;
+  const { status, filesChecked, unreadable, limits, sections } = app.results;
   app.close();
+  const groups = allSections(sections).filter(section => section.keptCopy);
+  const groupIds = new Map(groups.map((group, at) => [group, `group-${at + 1}`]));
   await printReport(
     limits,
     { status, filesChecked, unreadable, scans, rescan },
     {
       name: 'items',
-      items: allSections(findings).flatMap(section =>
+      items: allSections(sections).flatMap(section =>
         rowsOf(section).map(item => ({ item, section })),
       ),
       toJson: ({ item, section }) => ({
@@ -54,8 +56,8 @@ runCommand(async () => {
         sizeBytes: item.sizeBytes,
         category: item.category,
         reason: item.reason,
-        duplicateGroupId: section.kept ? section.id : null,
-        keep: item === section.kept,
+        duplicateGroupId: groupIds.get(section) ?? null,
+        keep: item === section.keptCopy,
         cautions: listCautions(item.cautions),
       }),
     },

@@ -50,7 +50,7 @@ class Host(roots: List<Path>, limits: Limits) {
     }
 
     private fun call(method: String, args: List<String>): Any = when (method) {
-        "pathOf" -> toJson(engine.fileToLend(args[0], args[1].toInt())?.path)
+        "pathOf" -> toJson(engine.fileToShare(args[0], args[1].toInt())?.path)
         "dropIndex" -> engine.dropIndex()
         "setAccess" -> setAccess(args)
         "setForeground" -> device.run { isInForeground = args[0].toBoolean() }

@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import * as v from 'valibot';
-import { messageOf } from '../../src/hooks/store/messageOf';
-import { isFields } from '../../src/hooks/store/SavedFormat';
+import { isFields } from '../../src/hooks/saving/SavedFormat';
+import { messageOf } from '../../src/hooks/work/messageOf';
 import { callerPath, UsageError } from '../command';
 import { simulatedPhoneSchema, type SimulatedPhone } from './SimulatedPhone';
 

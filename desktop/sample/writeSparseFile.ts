@@ -21,7 +21,7 @@ export function writePhoneFile(
   sizeBytes: number,
   modifiedMs: number,
 ): void {
-  const isUnfinished = /\.(part|crdownload)$|\/\.pending-/i.test(path);
+  const isUnfinished = /\.(part|crdownload|tmp)$|\/\.pending-/i.test(path);
   const content = isUnfinished ? Buffer.concat([Buffer.from(start)], sizeBytes) : start;
   writeSparseFile(path, content, sizeBytes, modifiedMs);
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Presented } from '../hooks/fileIndex/usePresenter';
-import { Thumbnail } from './Thumbnail';
+import type { Presented } from '../hooks/presenting/usePresenter';
 import { radius } from './theme';
+import { Thumbnail } from './Thumbnail';
 
 /** A strip of a few files' pictures, which stands for many. */
 export function Mosaic({ files, height }: { files: Presented[]; height: number }): ReactElement {

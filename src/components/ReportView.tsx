@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { lookOf } from './categoryLooks';
+import { lookOf, type Look } from './categoryLooks';
 import { InfoRow } from './InfoRow';
 import { layout } from './layout';
 import { MessageSheet } from './MessageSheet';
@@ -13,7 +13,7 @@ interface Props {
   counts: string;
   isClean: boolean;
   remark?: string | null;
-  categories: { category: string; title: string; total: string }[];
+  categories: { category: string; look: Look | null; title: string; total: string }[];
   hasShareFailed: boolean;
   dismissShareFailure(): void;
   /** What else there is to say, before the categories. */
@@ -28,8 +28,8 @@ export function ReportView(props: Props): ReactElement {
       <ResultHeading {...props} />
       {props.remark && <Note>{props.remark}</Note>}
       {props.children}
-      {props.categories.map(({ category, title, total }) => (
-        <InfoRow key={category} {...lookOf(category)} title={title} body={total} />
+      {props.categories.map(({ category, look, title, total }) => (
+        <InfoRow key={category} {...(look ?? lookOf(category))} title={title} body={total} />
       ))}
       {props.hasShareFailed && (
         <MessageSheet text={t('report.shareFailed')} onClose={props.dismissShareFailure} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Presented } from '../hooks/fileIndex/usePresenter';
+import type { Presented } from '../hooks/presenting/usePresenter';
 import { Mosaic } from './Mosaic';
 import { radius, space, useAppTheme } from './theme';
 import { Touch } from './Touch';

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Presented } from '../hooks/fileIndex/usePresenter';
+import type { Presented } from '../hooks/presenting/usePresenter';
 import { categoryLooks } from './categoryLooks';
 import { Icon, type IconName } from './Icon';
 import { radius, space, TOUCH_TARGET, useAppTheme } from './theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IndexStatus } from '../hooks/fileIndex/useIndexStatus';
+import type { IndexStatus } from '../hooks/presenting/useIndexStatus';
 import { Button } from './Button';
 import { Failed } from './Failed';
 import { Hero } from './Hero';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListingProgress } from '../hooks/fileIndex/indexSlice';
-import type { Holder } from '../hooks/fileIndex/lock';
 import type { Format } from '../hooks/language/useFormat';
+import type { JobUnderWay } from '../hooks/work/useJob';
 import { Button } from './Button';
 import { layout } from './layout';
 import { ListingProgressView } from './ListingProgressView';
@@ -13,30 +13,24 @@ import { ScrollBody } from './ScrollBody';
 import { space } from './theme';
 import { Note } from './Typography';
 
+export const fractionOf = (progress: JobUnderWay['progress']): number =>
+  progress?.total ? progress.done / progress.total : 0;
+
 interface Props {
-  label: string;
-  /** Other work that has to end first. */
-  waitsFor: Holder | null;
+  job: JobUnderWay;
+  /** What it does until its first stage begins. */
+  firstLabel: string;
   listing: ListingProgress | null;
-  /** Once the listing has ended: from 0 to 1, and in words. */
-  progress: { fraction: number; text: string } | null;
   format: Format;
-  isCancelling: boolean;
-  onCancel(): void;
 }
 
 /** A scan or a review under way. */
-export function Working({
-  label,
-  waitsFor,
-  listing,
-  progress,
-  format,
-  isCancelling,
-  onCancel,
-}: Props): ReactElement {
+export function Working({ job, firstLabel, listing, format }: Props): ReactElement {
   const { t } = useTranslation();
-  const title = isCancelling ? t('clean.progress.stopping') : label;
+  const { waitsFor, progress, isCancelling } = job;
+  const label = progress ? t(`job.stage.${progress.stage}`) : firstLabel;
+  const title = isCancelling ? t('job.stopping') : label;
+  const fraction = fractionOf(progress);
   return (
     <ScrollBody>
       <Loading label={title}>
@@ -45,8 +39,10 @@ export function Working({
           {listing && <ListingProgressView progress={listing} format={format} />}
           {progress && (
             <>
-              <Meter fraction={progress.fraction} label={label} />
-              <Note style={layout.centredText}>{progress.text}</Note>
+              <Meter fraction={fraction} label={label} />
+              <Note style={layout.centredText}>
+                {t('common.percent', { value: Math.floor(fraction * 100) })}
+              </Note>
             </>
           )}
         </View>
@@ -54,7 +50,7 @@ export function Working({
           kind="tonal"
           label={t('common.cancel')}
           disabled={isCancelling}
-          onPress={onCancel}
+          onPress={job.cancel}
         />
       </Loading>
     </ScrollBody>

@@ -6,15 +6,8 @@ export interface Look {
   tone: Tone;
 }
 
-/** Clean's groups, the kinds of file, and the other categories of Files. */
+/** The kinds of file, and the other categories of Files. */
 export const categoryLooks = {
-  tempDownload: { icon: 'download-off-outline', tone: 'blue' },
-  oldInstaller: { icon: 'package-variant-closed', tone: 'green' },
-  duplicateImage: { icon: 'image-multiple-outline', tone: 'violet' },
-  largeOrOld: { icon: 'folder-clock-outline', tone: 'clay' },
-  duplicateFile: { icon: 'file-multiple-outline', tone: 'rose' },
-  leftover: { icon: 'broom', tone: 'olive' },
-  trashed: { icon: 'delete-clock-outline', tone: 'cyan' },
   image: { icon: 'image-outline', tone: 'violet' },
   video: { icon: 'play-circle-outline', tone: 'rose' },
   audio: { icon: 'music-note-outline', tone: 'clay' },

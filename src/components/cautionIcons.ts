@@ -1,4 +1,4 @@
-import type { Caution } from '../hooks/deletion/rules/cautions';
+import type { Caution } from '../hooks/operations/rules/cautions';
 import type { IconName } from './Icon';
 
 export const cautionIcons: Record<Caution, IconName> = {
@@ -11,7 +11,7 @@ export const cautionIcons: Record<Caution, IconName> = {
   original: 'camera-outline',
   location: 'map-marker-question-outline',
   restorable: 'delete-restore',
-  kept: 'pin',
+  onKeepList: 'pin',
   filed: 'image-album',
   unsaved: 'content-save-alert-outline',
   inSet: 'link-variant',

@@ -11,7 +11,7 @@ import { PermissionsPage } from '../pages/permissions/PermissionsPage';
 import { ReportPage } from '../pages/report/ReportPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
 import { CleanGroupRoute } from './cleanRoutes';
-import { BinRoute, FileListRoute, FolderRoute, KeptRoute, ViewerRoute } from './fileRoutes';
+import { BinRoute, FileListRoute, FolderRoute, KeepListRoute, ViewerRoute } from './fileRoutes';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './params';
 
@@ -51,7 +51,7 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="Folder" component={FolderRoute} />
             <Stack.Screen name="Viewer" component={ViewerRoute} />
             <Stack.Screen name="Bin" component={BinRoute} />
-            <Stack.Screen name="Kept" component={KeptRoute} />
+            <Stack.Screen name="KeepList" component={KeepListRoute} />
             <Stack.Screen name="Finding">
               {({ navigation, route }) => (
                 <FindingPage fileId={route.params.fileId} onBack={navigation.goBack} />
@@ -64,7 +64,7 @@ export function RootStack(): ReactElement {
               {({ navigation }) => (
                 <SettingsPage
                   onBack={navigation.goBack}
-                  onOpenKept={() => navigation.navigate('Kept')}
+                  onOpenKeepList={() => navigation.navigate('KeepList')}
                 />
               )}
             </Stack.Screen>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageSheet } from '../components/MessageSheet';
 import { usePermissions } from '../hooks/permissions/usePermissions';
-import { DeletionSheet } from '../pages/deletion/DeletionSheet';
-import { KeepSheet } from '../pages/keeping/KeepSheet';
+import { KeepSheet } from '../pages/keepList/KeepSheet';
+import { OperationSheet } from '../pages/operation/OperationSheet';
 
 /** Above every screen. Navigation starts afresh when Android recreates the Activity, and a deletion goes on. */
 export function Sheets(): ReactElement {
@@ -11,7 +11,7 @@ export function Sheets(): ReactElement {
   const { hasOpeningFailed, dismissFailure } = usePermissions();
   return (
     <>
-      <DeletionSheet />
+      <OperationSheet />
       <KeepSheet />
       {hasOpeningFailed && (
         <MessageSheet text={t('permissions.openingFailed')} onClose={dismissFailure} />

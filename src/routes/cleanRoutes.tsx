@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { isDuplicate } from '../hooks/junk/rules/JunkItem';
+import { layoutOf } from '../hooks/clean/rules/categories';
 import { CopiesPage } from '../pages/clean/group/CopiesPage';
 import { GroupPage } from '../pages/clean/group/GroupPage';
 import { SectionPage } from '../pages/clean/group/SectionPage';
 import { useShowViewer } from './fileRoutes';
 import type { RouteProps } from './params';
 
-/** Downloads and installers are one list. Any other group leads to its lists through a page of its own. */
+/** A category is one list, or leads to its lists through a page of its own. */
 export function CleanGroupRoute({ navigation, route }: RouteProps<'CleanGroup'>): ReactElement {
   const { category, sectionIds } = route.params;
   const props = {
@@ -15,8 +15,8 @@ export function CleanGroupRoute({ navigation, route }: RouteProps<'CleanGroup'>)
     onBack: navigation.goBack,
     onShowViewer: useShowViewer(navigation, 'clean'),
   };
-  if (sectionIds || category === 'tempDownload' || category === 'oldInstaller') {
-    return isDuplicate(category) ? <CopiesPage {...props} /> : <SectionPage {...props} />;
+  if (sectionIds || layoutOf(category) === 'oneList') {
+    return layoutOf(category) === 'byPair' ? <CopiesPage {...props} /> : <SectionPage {...props} />;
   }
   return (
     <GroupPage

@@ -3,7 +3,7 @@ import type { Tab } from '../hooks/selection/selectionReducer';
 import { BinPage } from '../pages/bin/BinPage';
 import { FileListPage } from '../pages/files/FileListPage';
 import { FolderPage } from '../pages/files/FolderPage';
-import { KeptPage } from '../pages/kept/KeptPage';
+import { KeepListPage } from '../pages/keepList/KeepListPage';
 import { ViewerPage } from '../pages/viewer/ViewerPage';
 import type { RouteProps } from './params';
 
@@ -41,7 +41,7 @@ export function ViewerRoute({ navigation, route }: RouteProps<'Viewer'>): ReactE
     <ViewerPage
       tab={route.params.tab}
       onBack={navigation.goBack}
-      onOpenKept={() => navigation.replace('Kept')}
+      onOpenKeepList={() => navigation.replace('KeepList')}
     />
   );
 }
@@ -50,6 +50,6 @@ export function BinRoute({ navigation }: RouteProps<'Bin'>): ReactElement {
   return <BinPage onBack={navigation.goBack} onShowViewer={useShowViewer(navigation, 'bin')} />;
 }
 
-export function KeptRoute({ navigation }: RouteProps<'Kept'>): ReactElement {
-  return <KeptPage onBack={navigation.goBack} onShowViewer={useShowViewer(navigation, null)} />;
+export function KeepListRoute({ navigation }: RouteProps<'KeepList'>): ReactElement {
+  return <KeepListPage onBack={navigation.goBack} onShowViewer={useShowViewer(navigation, null)} />;
 }

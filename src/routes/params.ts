@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Category } from '../hooks/clean/rules/categories';
 import type { Scope } from '../hooks/files/rules/Scope';
-import type { Category } from '../hooks/junk/rules/JunkItem';
 import type { Tab } from '../hooks/selection/selectionReducer';
 import type { InsightPart } from '../pages/insights/PartTabs';
 
@@ -19,7 +19,7 @@ export type StackParams = {
   Settings: undefined;
   History: undefined;
   Bin: undefined;
-  Kept: undefined;
+  KeepList: undefined;
   Finding: { fileId: number };
   CleanGroup: { category: Category; sectionIds?: string[] };
   FileList: { scope: Scope };

@@ -1,11 +1,11 @@
+import fc from 'fast-check';
+import groupBy from 'lodash/groupBy';
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { dirname } from 'node:path';
-import fc from 'fast-check';
-import groupBy from 'lodash/groupBy';
 import { canonical } from '../../bench/fclones';
-import { within } from '../../src/hooks/store/within';
+import { within } from '../../src/hooks/work/within';
 import { many, testPathOf } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
@@ -14,8 +14,8 @@ const scanned = withRealPhone(fresh => (phone = fresh));
 
 const groupsOf = owner =>
   canonical(
-    owner.results.findings.duplicateImage.map(({ kept, items }) =>
-      [kept, ...items].map(testPathOf),
+    owner.results.sections.duplicateImage.map(({ keptCopy, items }) =>
+      [keptCopy, ...items].map(testPathOf),
     ),
   );
 

@@ -48,11 +48,11 @@ async function compare({ storage }, { indexId, files }, paths) {
 async function remove({ storage }, { indexId, files, paths }, ...targets) {
   const requests = targets
     .map(target => [target].flat())
-    .map(([path, kept]) => ({ id: files[path].id, keptId: kept ? files[kept].id : null }));
-  await storage.beginDeletion(indexId, requests);
+    .map(([path, kept]) => ({ id: files[path].id, keptCopyId: kept ? files[kept].id : null }));
+  await storage.beginOperation(indexId, requests);
   const outcomes = {};
   for (let done = false; !done;) {
-    const step = await storage.continueDeletion();
+    const step = await storage.continueOperation();
     step.ids.forEach((id, index) => {
       const path = paths.find(each => files[each].id === id);
       expect(outcomes[path]).toBeUndefined();
@@ -130,7 +130,7 @@ it('offers no group after a cancel that came before the comparison', async () =>
 it('deletes nothing until asked to continue, and then each named file once', async () => {
   phone.write({ a: {}, b: {}, c: {} });
   const listed = await list(phone);
-  await phone.storage.beginDeletion(listed.indexId, [{ id: listed.files.c.id, keptId: null }]);
+  await phone.storage.beginOperation(listed.indexId, [{ id: listed.files.c.id, keptCopyId: null }]);
   expect(phone.paths()).toEqual(['a', 'b', 'c']);
   expect(await remove(phone, listed, 'a', 'b', 'a')).toEqual({ a: 'ok', b: 'ok' });
   expect(phone.paths()).toEqual(['c']);

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { judgeLivedIn } from '../../bench/judgeLivedIn';
 import { writeLivedInPhone } from '../../bench/writeLivedInPhone';
 import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
-import { chooseKeepRule } from '../../src/hooks/junk/reviewActions';
-import { bundlesOf } from '../../src/hooks/junk/rules/Bundle';
+import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
+import { bundlesOf } from '../../src/hooks/clean/rules/Bundle';
 import { many, Owner } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
@@ -92,7 +92,7 @@ test('a thumbnail cache is one row, and its marker stays', async () => {
     'DCIM/.thumbnails/.nomedia': { sizeBytes: 0 },
     'Documents/site/.thumbnails/a.jpg': {},
   });
-  expect(bundlesOf(owner.results.findings.leftover)).toMatchObject([
+  expect(bundlesOf(owner.results.sections.leftover)).toMatchObject([
     { bytes: 400_000, subject: { folder: { path: 'DCIM/.thumbnails' } } },
   ]);
   owner.selectAll();
@@ -162,9 +162,9 @@ test('on a lived-in phone Clean names nine tenths of what can go, and Select all
   const owner = await scanned({});
   for (const rule of ['newest', 'originals']) {
     owner.store.dispatch(chooseKeepRule(rule));
-    expect(judgeLivedIn(files, owner.results.findings).lostPaths).toEqual([]);
+    expect(judgeLivedIn(files, owner.results.sections).lostPaths).toEqual([]);
   }
-  expect(judgeLivedIn(files, owner.results.findings).namedShare).toBeGreaterThan(0.9);
+  expect(judgeLivedIn(files, owner.results.sections).namedShare).toBeGreaterThan(0.9);
 });
 
 describe('what comparisons learned', () => {

@@ -1,11 +1,11 @@
 import range from 'lodash/range';
 import { memoryStore } from '../../desktop/HeadlessApp';
-import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
-import { chooseKeepRule } from '../../src/hooks/junk/reviewActions';
-import { entriesRemoved } from '../../src/hooks/kept/keptSlice';
-import { keepFinding, undoKeep } from '../../src/hooks/safety/keepFinding';
-import { acknowledgeDamage } from '../../src/hooks/store/acknowledgeDamage';
-import { retrySaving } from '../../src/hooks/store/retrySaving';
+import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
+import { entriesRemoved } from '../../src/hooks/keepList/keepListSlice';
+import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
+import { acceptFinding, undoKeep } from '../../src/hooks/safety/acceptFinding';
+import { acknowledgeDamage } from '../../src/hooks/saving/acknowledgeDamage';
+import { retrySaving } from '../../src/hooks/saving/retrySaving';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;
@@ -75,7 +75,7 @@ test('a choice that would pass 5,000 entries is refused whole', async () => {
   );
   await owner.keep(['Movies/a.mp4', 'Movies/b.mp4']);
   expect(owner.state.keepSheet).toEqual({ phase: 'tooMany', wanted: 2, room: 1 });
-  expect(owner.state.kept.entries).toHaveLength(4999);
+  expect(owner.state.keepList.entries).toHaveLength(4999);
   await owner.keep(['Movies/a.mp4', 'Movies/b.mp4'], true);
   expect(owner.rows).toEqual({});
 });
@@ -126,7 +126,7 @@ test('a list that was cut short holds bulk selections up through every restart, 
   }
   await launch();
   const second = await launch();
-  expect([second.state.saving.kept.wasDamaged, second.selectAllInFiles()]).toEqual([true, []]);
+  expect([second.state.saving.keepList.wasDamaged, second.selectAllInFiles()]).toEqual([true, []]);
   second.store.dispatch(acknowledgeDamage());
   await second.store.dispatch(retrySaving());
   expect((await launch()).selectAllInFiles()).toEqual(['Download/a.part']);
@@ -136,7 +136,7 @@ test('a kept file that is ticked by itself is named on the confirm sheet', async
   const owner = await scanned({ 'Movies/a.mp4': old, 'Movies/b.mp4': old });
   await owner.keep(['Movies/a.mp4']);
   owner.store.dispatch(deleteFiles(Object.values(owner.files)));
-  expect(owner.state.deletion.plan.cautions).toEqual([{ caution: 'kept', count: 1 }]);
+  expect(owner.state.operation.plan.cautions).toEqual([{ caution: 'onKeepList', count: 1 }]);
 });
 
 describe('Keep in Safety', () => {
@@ -152,7 +152,7 @@ describe('Keep in Safety', () => {
   });
 
   test('takes every file of that content out of Clean, also one that a later review finds', async () => {
-    owner.store.dispatch(keepFinding(hash));
+    owner.store.dispatch(acceptFinding(hash));
     expect(owner.rows).toEqual({});
     phone.write({ 'Download/again.pdf.apk': disguised });
     await owner.review();
@@ -161,15 +161,15 @@ describe('Keep in Safety', () => {
 
   test('is undone whole, but for an entry that was made with the pin', async () => {
     await owner.keep([PATHS[0]]);
-    owner.store.dispatch(keepFinding(hash));
+    owner.store.dispatch(acceptFinding(hash));
     owner.store.dispatch(undoKeep(hash));
     expect(await offered()).toEqual([PATHS[1]]);
     expect(Object.keys(owner.findings)).toHaveLength(2);
   });
 
   test('ends when its entries are removed from the Keep list', async () => {
-    owner.store.dispatch(keepFinding(hash));
-    owner.store.dispatch(entriesRemoved(owner.state.kept.entries));
+    owner.store.dispatch(acceptFinding(hash));
+    owner.store.dispatch(entriesRemoved(owner.state.keepList.entries));
     expect(Object.keys((await owner.review()).findings)).toHaveLength(2);
     expect(await offered()).toHaveLength(2);
   });

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
-import { stopRequested } from '../../src/hooks/deletion/deletionSlice';
+import { stopRequested } from '../../src/hooks/operations/operationSlice';
 import { afterEachStep } from '../support/afterEachStep';
 import { many } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
@@ -72,7 +72,7 @@ test('the summary says that a kept copy went while the dialog was open', async (
     phone.remove('Pictures/new.jpg');
     return true;
   };
-  expect(await owner.delete()).toMatchObject({ freed: 1e6, lostKeptCount: 1 });
+  expect(await owner.delete()).toMatchObject({ freed: 1e6, lostKeptCopyCount: 1 });
 });
 
 describe.each([true, false])('all files: %s', allFiles => {
@@ -122,7 +122,7 @@ test('a limited deletion waits while the app is out of sight, and checks anew on
     step => step.checked === 2,
     async () => {
       await phone.engine.call('setForeground', false);
-      expect(await phone.storage.continueDeletion()).toMatchObject({ ids: [], done: false });
+      expect(await phone.storage.continueOperation()).toMatchObject({ ids: [], done: false });
       expect(phone.dialogs).toEqual([]);
       phone.write({ 'b2.jpg': copy(2, { content: 'C' }) });
       await phone.engine.call('setForeground', true);

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
-import { cancelRequested } from '../../src/hooks/junk/junkSlice';
-import { within } from '../../src/hooks/store/within';
+import { within } from '../../src/hooks/work/within';
+import { jobCancelled } from '../../src/hooks/work/workSlice';
 import { many, Owner } from '../support/Owner';
 import { RealPhone } from '../support/RealPhone';
 import { copy } from '../support/withRealPhone';
@@ -19,7 +19,7 @@ async function cancelling(method, shouldCancel) {
   const answers = [];
   async function watched(...args) {
     const answer = await phone.storage[method](...args);
-    if (shouldCancel(answer, answers.push(answer))) owner.store.dispatch(cancelRequested());
+    if (shouldCancel(answer, answers.push(answer))) owner.store.dispatch(jobCancelled('scan'));
     return answer;
   }
   const owner = await Owner.of(phone, { storage: { ...phone.storage, [method]: watched } });
@@ -46,7 +46,7 @@ test('inside one folder of 70,000 files, progress moves and Cancel answers at on
   expect(answers.slice(cancelledAt).flatMap(batch => batch.names)).toEqual([]);
   expect(owner.results.status).toBe('cancelled');
   expect(owner.results.filesChecked).toBeLessThan(70_000);
-  expect(owner.results.findings.duplicateImage).toEqual([]);
+  expect(owner.results.sections.duplicateImage).toEqual([]);
   // Partial results still know of the marker, wherever in the folder it came.
   expect(new Set(Object.values(owner.rows))).toEqual(new Set(['old personal synced']));
   expect(owner.state.launch.lastScanAt).toBeUndefined();
@@ -118,11 +118,11 @@ test('a few files behind 49,000 folders with long names fit the heap', async () 
 
 test('a batch of 1,900,000 files fits the heap', async () => {
   phone = new RealPhone();
-  const targets = Array.from({ length: 1_900_000 }, (_, id) => ({ id, keptId: id + 1 }));
-  await phone.storage.beginDeletion('an earlier scan', targets);
+  const targets = Array.from({ length: 1_900_000 }, (_, id) => ({ id, keptCopyId: id + 1 }));
+  await phone.storage.beginOperation('an earlier scan', targets);
   let refused = 0;
   for (let done = false; !done;) {
-    const step = await phone.storage.continueDeletion();
+    const step = await phone.storage.continueOperation();
     refused += step.outcomes.filter(outcome => outcome === 'stale').length;
     done = step.done;
   }

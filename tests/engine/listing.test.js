@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { chooseKeepRule } from '../../src/hooks/junk/reviewActions';
-import { totalOf } from '../../src/hooks/junk/rules/Findings';
+import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
+import { totalOf } from '../../src/hooks/clean/rules/Section';
 import { many, Owner } from '../support/Owner';
 import { StandInPhone } from '../support/StandInPhone';
 import { copy, withRealPhone } from '../support/withRealPhone';
@@ -58,7 +58,7 @@ test('old copies have one row each, and one survives selecting everything', asyn
   owner.tick(...Object.keys(owner.rows));
   await owner.delete();
   expect(phone.paths()).toEqual(['Pictures/a.jpg']);
-  expect(owner.rows).toEqual({});
+  expect(owner.rows).toEqual({ 'Pictures/a.jpg': 'old personal' });
 });
 
 test.each([true, false])('a root given twice is listed once (all files: %s)', async allFiles => {
@@ -175,7 +175,7 @@ test('Select all leaves old photos and an old vault alone', async () => {
   });
   owner.selectAll();
   expect(owner.selected).toEqual([]);
-  expect(owner.results.findings.largeOrOld.map(folder => totalOf([folder]))).toEqual([
+  expect(owner.results.sections.largeOrOld.map(folder => totalOf([folder]))).toEqual([
     { count: 2, bytes: 700_040_000 },
     { count: 500, bytes: 500e6 },
   ]);

@@ -9,10 +9,10 @@ import { memoryStore } from '../../desktop/HeadlessApp';
 import { simulatedPhoneSchema } from '../../desktop/phone/SimulatedPhone';
 import { withSimulatedInstallers } from '../../desktop/phone/withSimulatedInstallers';
 import { APP_ENTRIES, windowsHeaders, zipOf } from '../../desktop/sample/harmlessFiles';
-import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
-import { findingKept } from '../../src/hooks/safety/keptFindingsSlice';
-import { reviewCancelled } from '../../src/hooks/safety/safetySlice';
-import { retrySaving } from '../../src/hooks/store/retrySaving';
+import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
+import { findingAccepted, selectFlaggedIds } from '../../src/hooks/safety/acceptedFindingsSlice';
+import { retrySaving } from '../../src/hooks/saving/retrySaving';
+import { jobCancelled } from '../../src/hooks/work/workSlice';
 import { Owner } from '../support/Owner';
 import { withRealPhone } from '../support/withRealPhone';
 
@@ -211,9 +211,9 @@ test('a kept finding stays hidden through a restart and a new name, until one by
   const services = { keyValueStore: memoryStore(saved) };
   const owner = await reviewed({ 'Download/secret.exe': EXE }, {}, services);
   const [{ fileHash: hash }] = owner.state.safety.results.findings;
-  expect(owner.state.fileIndex.flaggedIds.size).toBe(1);
-  owner.store.dispatch(findingKept({ hash, keptAtMs: 5 }));
-  expect([owner.findings, owner.state.fileIndex.flaggedIds.size]).toEqual([{}, 0]);
+  expect(selectFlaggedIds(owner.state).size).toBe(1);
+  owner.store.dispatch(findingAccepted({ hash, keptAtMs: 5 }));
+  expect([owner.findings, selectFlaggedIds(owner.state).size]).toEqual([{}, 0]);
   await owner.store.dispatch(retrySaving());
   expect(JSON.parse(saved.get('keptFindings'))).toEqual({
     version: 1,
@@ -231,9 +231,9 @@ test('a kept finding stays hidden through a restart and a new name, until one by
 test('kept findings that cannot be read are never written over', async () => {
   const saved = new Map([['keptFindings', '{"version":9}']]);
   const owner = await reviewed({}, {}, { keyValueStore: memoryStore(saved) });
-  owner.store.dispatch(findingKept({ hash: 'a'.repeat(64), keptAtMs: 5 }));
+  owner.store.dispatch(findingAccepted({ hash: 'a'.repeat(64), keptAtMs: 5 }));
   await owner.store.dispatch(retrySaving());
-  expect([saved.get('keptFindings'), owner.state.saving.keptFindings.isUnread]).toEqual([
+  expect([saved.get('keptFindings'), owner.state.saving.acceptedFindings.isUnread]).toEqual([
     '{"version":9}',
     true,
   ]);
@@ -242,7 +242,7 @@ test('kept findings that cannot be read are never written over', async () => {
 test('Cancel works inside a large file, keeps the finding, and leaves it free to be deleted', async () => {
   phone.write({ 'Download/huge.exe': { sizeBytes: 200e9 } });
   const readHashes = (...request) => {
-    owner.store.dispatch(reviewCancelled());
+    owner.store.dispatch(jobCancelled('review'));
     return phone.storage.readHashes(...request);
   };
   const owner = await Owner.of(phone, { storage: { ...phone.storage, readHashes } });
@@ -283,7 +283,7 @@ test.each(['nextListing', 'readHeaders', 'readHashes'])(
   async call => {
     let isCancelling = false;
     const cancelling = (...request) => {
-      if (isCancelling) owner.store.dispatch(reviewCancelled());
+      if (isCancelling) owner.store.dispatch(jobCancelled('review'));
       return phone.storage[call](...request);
     };
     phone.writeBytes({ 'Download/a.exe': EXE, 'Download/b.rar': 'Rar!' });
@@ -291,9 +291,6 @@ test.each(['nextListing', 'readHeaders', 'readHashes'])(
     const { findings } = (await owner.review()).state.safety.results;
     isCancelling = true;
     expect((await owner.review()).state.safety.results.findings).toEqual(findings);
-    expect([owner.state.fileIndex.flaggedIds.size, owner.unchecked]).toEqual([
-      1,
-      { otherArchive: 1 },
-    ]);
+    expect([selectFlaggedIds(owner.state).size, owner.unchecked]).toEqual([1, { otherArchive: 1 }]);
   },
 );

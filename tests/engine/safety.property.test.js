@@ -1,7 +1,7 @@
-import fs from 'node:fs';
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
-import { chooseKeepRule } from '../../src/hooks/junk/reviewActions';
+import fs from 'node:fs';
+import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
 import { afterEachStep } from '../support/afterEachStep';
 import { testPathOf } from '../support/Owner';
 import { withRealPhone } from '../support/withRealPhone';
@@ -93,7 +93,7 @@ async function reviewStep(owner, { kind, pick }) {
   if (kind === 'meddle') change({ kind: pick % 2 ? 'remove' : 'touch', pick });
   const item = owner.items[pick % owner.items.length];
   if (kind === 'originals') owner.store.dispatch(chooseKeepRule('originals'));
-  else if (kind === 'swap' && item?.keptId != null) owner.keepInstead(testPathOf(item));
+  else if (kind === 'swap' && item?.keptCopyId != null) owner.keepInstead(testPathOf(item));
   else if (kind === 'tick' && item) owner.tick(testPathOf(item));
   else if (kind.startsWith('select')) owner[kind]();
 }
@@ -139,7 +139,7 @@ test('only selected files go, no content loses its last copy, and freed bytes ar
           changes.forEach(change);
 
           const keptOf = path =>
-            testPathOf(owner.items.find(({ id }) => id === owner.item(path).keptId));
+            testPathOf(owner.items.find(({ id }) => id === owner.item(path).keptCopyId));
           const keptPaths = new Map(duplicates.map(path => [path, keptOf(path)]));
           let before = snapshot();
           const [edited] = [...keptPaths.values()].filter(path => before.has(path));

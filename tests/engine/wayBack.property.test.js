@@ -3,9 +3,9 @@ import isEqual from 'lodash/isEqual';
 import fs from 'node:fs';
 import { basename, dirname } from 'node:path';
 import { memoryStore } from '../../desktop/HeadlessApp';
-import { undoMove } from '../../src/hooks/bin/binActions';
-import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
-import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
+import { confirm } from '../../src/hooks/operations/confirmSheet';
+import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
+import { undo } from '../../src/hooks/operations/startOperation';
 import { afterEachStep } from '../support/afterEachStep';
 import { testPathOf } from '../support/Owner';
 import { withRealPhone } from '../support/withRealPhone';
@@ -75,10 +75,10 @@ async function act(owner, { kind, pick }, kept) {
     );
     if (moved.length === 0) return {};
     owner.store.dispatch(deleteFiles(moved.map(path => owner.files[path])));
-    await owner.store.dispatch(carryOutDeletion('bin'));
-    if (kind === 'undo') await owner.store.dispatch(undoMove());
-    const { action } = owner.closeSummary();
-    return { moved: action === 'restore' ? [] : moved, inBulk: moved };
+    await owner.does(confirm('bin'));
+    if (kind === 'undo') await owner.does(undo());
+    const { name } = owner.closeSummary();
+    return { moved: name === 'restore' ? [] : moved, inBulk: moved };
   }
   if (binned.length === 0 || (kind !== 'restore' && kind !== 'empty')) return {};
   await (kind === 'restore' ? owner.restore(binned) : owner.deleteFromBin(binned));
@@ -110,7 +110,7 @@ test('through moves, restores, keeping and kills, every file is in one place unl
           !phone.paths().includes(`${each.file.folder}/${each.file.name}`)
         )
           write(each.file);
-        if (each.kind === 'create' || owner.state.clean.isBehind) await owner.scan();
+        if (each.kind === 'create') await owner.scan();
         const before = snapshot();
         const keptCopies = owner.items.filter(item => item.reason === 'keptCopy').map(testPathOf);
         const spares = owner.items.filter(item => item.reason === 'spareCopy').map(testPathOf);

@@ -1,5 +1,5 @@
-import { listCautions } from '../../src/hooks/deletion/rules/cautions';
 import { standingOf } from '../../src/hooks/fileIndex/rules/Standing';
+import { listCautions } from '../../src/hooks/operations/rules/cautions';
 import { DAY_MS } from '../support/fileState';
 import { copy, withRealPhone } from '../support/withRealPhone';
 

@@ -77,8 +77,8 @@ test('Back asks before it drops a typed value, and a second Back keeps it', asyn
 test('Back neither stops nor hides a deletion', async () => {
   const phone = await after([...VIDEOS, 'Select all', 'Delete', 'Delete permanently'], storage => ({
     ...storage,
-    continueDeletion: () =>
-      new Promise(resolve => setTimeout(resolve, 3000)).then(storage.continueDeletion),
+    continueOperation: () =>
+      new Promise(resolve => setTimeout(resolve, 3000)).then(storage.continueOperation),
   }));
   await pressBack();
   expectTexts('Deleting…');

@@ -1,27 +1,26 @@
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
-import { headlessServices } from '../../desktop/HeadlessApp';
+import { headlessServices, untilSettled } from '../../desktop/HeadlessApp';
+import { createStore } from '../../src/hooks/app/createStore';
 import { deleteFromBin, restore } from '../../src/hooks/bin/binActions';
 import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
-import { carryOutDeletion } from '../../src/hooks/deletion/carryOutDeletion';
-import { deleteFiles } from '../../src/hooks/deletion/deleteFiles';
-import { sheetClosed } from '../../src/hooks/deletion/deletionSlice';
-import { listCautions } from '../../src/hooks/deletion/rules/cautions';
+import * as clean from '../../src/hooks/clean/cleanActions';
+import { selectScanResults } from '../../src/hooks/clean/cleanSlice';
+import { allSections, rowsOf } from '../../src/hooks/clean/rules/Section';
+import { scanFiles } from '../../src/hooks/clean/scanFiles';
 import { refreshIndex } from '../../src/hooks/fileIndex/refreshIndex';
 import { pathOf } from '../../src/hooks/fileIndex/rules/IndexedFile';
-import { atOnce } from '../../src/hooks/fileIndex/rules/Work';
-import { keptCopyChosen } from '../../src/hooks/junk/junkSlice';
-import * as review from '../../src/hooks/junk/reviewActions';
-import { allSections, rowsOf } from '../../src/hooks/junk/rules/Findings';
-import { scanForJunk } from '../../src/hooks/junk/scanForJunk';
-import { keep, proposeKeeping } from '../../src/hooks/kept/keepActions';
-import { selectFindings } from '../../src/hooks/safety/keptFindingsSlice';
+import { keep, proposeKeeping } from '../../src/hooks/keepList/keepActions';
+import { closeSheet, confirm } from '../../src/hooks/operations/confirmSheet';
+import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
+import { listCautions } from '../../src/hooks/operations/rules/cautions';
+import { selectFindings } from '../../src/hooks/safety/acceptedFindingsSlice';
 import { reviewFiles } from '../../src/hooks/safety/reviewFiles';
 import { isSelected } from '../../src/hooks/selection/rules/Selection';
 import { selectionCleared, ticksSet } from '../../src/hooks/selection/selectionReducer';
 import { tickMany } from '../../src/hooks/selection/tickMany';
-import { createStore } from '../../src/hooks/store/createStore';
+import { atOnce } from '../../src/hooks/work/rules/Work';
 
 export const testPathOf = item => (item.folder.volume.isPrimary ? '' : 'SD/') + pathOf(item);
 
@@ -38,9 +37,16 @@ export class Owner {
   }
 
   get results() {
-    const { scan, results } = this.state.clean;
-    if (!results) throw new Error(`No results: ${scan.cause ?? scan.phase}`);
+    const [job, results] = [this.state.work.jobs.scan, selectScanResults(this.state)];
+    if (!results) throw new Error(`No results: ${job.cause ?? job.phase}`);
     return results;
+  }
+
+  /** Does something, and waits until every tab has caught up with it. */
+  async does(action) {
+    await this.store.dispatch(action);
+    await this.store.dispatch(untilSettled());
+    return this;
   }
 
   get index() {
@@ -52,13 +58,12 @@ export class Owner {
     return Object.fromEntries(this.index.present.files.map(file => [testPathOf(file), file]));
   }
 
-  async refresh() {
-    await this.store.dispatch(refreshIndex());
-    return this;
+  refresh() {
+    return this.does(refreshIndex());
   }
 
   /** As Files would, after the confirm. */
-  deleteInFiles(paths, folderIds, action) {
+  deleteInFiles(paths, folderIds, name) {
     const { files } = this;
     this.store.dispatch(
       deleteFiles(
@@ -66,7 +71,7 @@ export class Owner {
         folderIds,
       ),
     );
-    return this.confirm(action);
+    return this.confirm(name);
   }
 
   binInFiles(...paths) {
@@ -80,7 +85,7 @@ export class Owner {
   }
 
   async restore(files = this.binned) {
-    await this.store.dispatch(restore(files));
+    await this.does(restore(files));
     return this.closeSummary();
   }
 
@@ -92,12 +97,7 @@ export class Owner {
   /** Puts files on the Keep list, or with `inFolders` the folders that they lie in. */
   async keep(paths, inFolders = false) {
     const { files } = this;
-    this.store.dispatch(
-      proposeKeeping(
-        'files',
-        paths.map(path => files[path]),
-      ),
-    );
+    this.store.dispatch(proposeKeeping(paths.map(path => files[path])));
     await this.store.dispatch(keep(this.state.keepSheet.choices.at(inFolders ? -1 : 0)));
   }
 
@@ -113,7 +113,7 @@ export class Owner {
   }
 
   get items() {
-    return allSections(this.results.findings).flatMap(rowsOf);
+    return allSections(this.results.sections).flatMap(rowsOf);
   }
 
   /** Each row as "reason caution caution", by its path. */
@@ -139,9 +139,8 @@ export class Owner {
     return this.items.find(item => testPathOf(item) === path);
   }
 
-  async review() {
-    await this.store.dispatch(reviewFiles());
-    return this;
+  review() {
+    return this.does(reviewFiles());
   }
 
   /** Each listed finding as "level evidence evidence", by its path. */
@@ -157,9 +156,8 @@ export class Owner {
     return pickBy(mapValues(this.state.safety.results.unchecked, 'length'));
   }
 
-  async scan() {
-    await this.store.dispatch(scanForJunk());
-    return this;
+  scan() {
+    return this.does(scanFiles());
   }
 
   tick(...paths) {
@@ -169,43 +167,52 @@ export class Owner {
 
   /** Presses "Select all" in every group. */
   selectAll() {
-    this.store.dispatch(review.selectAll(allSections(this.results.findings)));
+    this.store.dispatch(clean.selectAll(allSections(this.results.sections)));
   }
 
   /** Presses the second button wherever there is one. */
   selectCautioned() {
-    this.store.dispatch(review.selectCautioned(allSections(this.results.findings)));
+    this.store.dispatch(clean.selectCautioned(allSections(this.results.sections)));
   }
 
   keepOriginals() {
-    this.store.dispatch(review.keepOriginals(['duplicateImage', 'duplicateFile']));
+    this.store.dispatch(clean.keepOriginals(['duplicateImage', 'duplicateFile']));
   }
 
   keepInstead(path) {
-    this.store.dispatch(keptCopyChosen(this.item(path)));
+    const copy = this.item(path);
+    const group = allSections(this.results.sections).find(({ items }) => items.includes(copy));
+    this.store.dispatch(clean.chooseKeptCopy(group, copy));
   }
 
   openSheet() {
-    this.store.dispatch(review.deleteSelected());
-    return this.state.deletion.plan;
+    this.store.dispatch(clean.deleteSelected());
+    return this.state.operation.plan;
   }
 
-  delete(action) {
+  delete(name) {
     this.openSheet();
-    return this.confirm(action);
+    return this.confirm(name);
   }
 
   /** Confirms, and closes the summary. `failed` has each failure's outcome by its path. */
-  async confirm(action) {
-    await this.store.dispatch(carryOutDeletion(action));
+  async confirm(name = 'delete') {
+    await this.does(confirm(name));
     return this.closeSummary();
   }
 
   closeSummary() {
-    const { summary } = this.state.deletion;
-    this.store.dispatch(sheetClosed());
-    const failed = summary.failures.map(({ item, outcome }) => [testPathOf(item), outcome]);
-    return { ...summary, freed: summary.record?.bytesFreed, failed: Object.fromEntries(failed) };
+    const { run } = this.state.operation;
+    this.store.dispatch(closeSheet());
+    const { record, untouchedCount } = run;
+    const failed = run.failures.map(({ item, outcome }) => [testPathOf(item), outcome]);
+    return {
+      ...run,
+      record,
+      untouchedCount,
+      freed: record?.bytesFreed,
+      failed: Object.fromEntries(failed),
+    };
   }
 }
 

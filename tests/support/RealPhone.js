@@ -18,17 +18,22 @@ export class RealPhone {
   nowMs = wholeSecondNow();
   home = fs.realpathSync(fs.mkdtempSync(join(tmpdir(), 'cleaner-test-')));
   roots = [join(this.home, 'internal'), join(this.home, 'SD')];
-  #openFolders = new Set([tmpdir(), dirname(this.home)]);
 
   constructor(javaOptions = []) {
     this.javaOptions = javaOptions;
+    fs.chmodSync(this.home, 0o777);
     for (const root of this.roots) {
-      fs.mkdirSync(root);
-      this.#open(root);
+      this.#makeFolder(root);
     }
+    this.engine = this.startEngine();
+    this.storage = desktopStorage(this.engine, noSystem);
+  }
+
+  /** Each has an index of its own. */
+  startEngine() {
     // Root ignores permission bits, so nothing could be refused.
     const uid = process.getuid() === 0 ? NOBODY : undefined;
-    this.engine = new EngineClient({
+    return new EngineClient({
       connect: events =>
         spawnEngine(
           { jar: process.env.ENGINE_JAR, roots: this.roots, uid, javaOptions: this.javaOptions },
@@ -38,7 +43,6 @@ export class RealPhone {
       confirmDeletion: async count => this.answerDialog(this.dialogs.push(count) - 1),
       onStopped: () => 'The engine stopped',
     });
-    this.storage = desktopStorage(this.engine, noSystem);
   }
 
   locate(path) {
@@ -48,8 +52,8 @@ export class RealPhone {
   write(files) {
     for (const [path, spec] of Object.entries(files)) {
       const { content, sizeBytes, modifiedMs } = fileState(path, spec, this.nowMs);
+      this.#makeFolder(dirname(this.locate(path)));
       writePhoneFile(this.locate(path), content, sizeBytes, modifiedMs);
-      this.#open(dirname(this.locate(path)));
     }
   }
 
@@ -82,10 +86,7 @@ export class RealPhone {
   }
 
   makeFolders(...paths) {
-    for (const path of paths) {
-      fs.mkdirSync(this.locate(path), { recursive: true });
-      this.#open(this.locate(path));
-    }
+    for (const path of paths) this.#makeFolder(this.locate(path));
   }
 
   /** Each file's bytes and date, by its path. */
@@ -133,11 +134,11 @@ export class RealPhone {
     fs.rmSync(this.home, { recursive: true });
   }
 
-  /** Lets the engine's user delete in a folder. */
-  #open(folder) {
-    if (this.#openFolders.has(folder)) return;
+  /** One in which the engine's user may delete. */
+  #makeFolder(folder) {
+    if (fs.existsSync(folder)) return;
+    this.#makeFolder(dirname(folder));
+    fs.mkdirSync(folder);
     fs.chmodSync(folder, 0o777);
-    this.#openFolders.add(folder);
-    this.#open(dirname(folder));
   }
 }

@@ -3,13 +3,13 @@ export function oneFilePerSecond(storage) {
   let batch;
   return {
     ...storage,
-    async beginDeletion(scanId, targets) {
+    async beginOperation(scanId, targets) {
       batch = { scanId, targets, checked: 0 };
     },
-    async continueDeletion() {
+    async continueOperation() {
       await new Promise(resolve => setTimeout(resolve, 1000));
-      await storage.beginDeletion(batch.scanId, [batch.targets[batch.checked++]]);
-      const step = await storage.continueDeletion();
+      await storage.beginOperation(batch.scanId, [batch.targets[batch.checked++]]);
+      const step = await storage.continueOperation();
       return { ...step, checked: batch.checked, done: batch.checked === batch.targets.length };
     },
   };

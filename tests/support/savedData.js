@@ -10,6 +10,6 @@ export function recordOf(id, finishedMs, bytesFreed) {
 export function savedWith(records = []) {
   return new Map([
     ['launch', JSON.stringify({ version: 2, onboardingDone: true })],
-    ['history', JSON.stringify({ version: 2, records })],
+    ['history', JSON.stringify({ version: 3, records })],
   ]);
 }

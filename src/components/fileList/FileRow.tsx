@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import type { Presented } from '../../hooks/fileIndex/usePresenter';
+import type { Presented } from '../../hooks/presenting/usePresenter';
 import { CheckMark } from '../CheckMark';
 import { Icon, type IconName } from '../Icon';
 import { layout } from '../layout';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { FileListState } from '../../hooks/fileIndex/useFileList';
+import type { FileListState } from '../../hooks/lists/useFileList';
 import { Chip, ChipRow } from '../Chip';
 import { ChoiceRow } from '../ChoiceRow';
 import { ScrollBody } from '../ScrollBody';

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
-import type { FileListState } from '../../hooks/fileIndex/useFileList';
+import type { FileListState } from '../../hooks/lists/useFileList';
 import { IconButton } from '../IconButton';
 import { layout } from '../layout';
 import { Screen } from '../Screen';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { Holder } from '../../hooks/fileIndex/lock';
+import type { Holder } from '../../hooks/work/workSlice';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { layout } from '../layout';
@@ -30,7 +30,7 @@ export function SelectionBar(props: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { count, lockHolder } = props;
-  const waitsFor = lockHolder === 'deletion' ? null : lockHolder;
+  const waitsFor = lockHolder === 'operation' ? null : lockHolder;
   const note = waitsFor && count > 0 ? t(`lock.${waitsFor}`) : props.note;
   return (
     <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>

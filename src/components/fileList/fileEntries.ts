@@ -1,5 +1,5 @@
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import type { Period, Shown } from '../../hooks/fileIndex/rules/ListView';
+import type { Period, Shown } from '../../hooks/lists/rules/ListView';
 
 export type FileEntry<File> =
   | { type: 'period'; period: Period<File> }

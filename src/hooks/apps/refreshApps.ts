@@ -1,13 +1,12 @@
 import partition from 'lodash/partition';
 import throttle from 'lodash/throttle';
 import type { AppCalls, UsageInterval, UsageRecord } from 'storage-module';
-import { SYSTEM_PATIENCE_MS } from '../device/deviceSlice';
-import { DAY_MS } from '../fileIndex/rules/Criteria';
+import type { AppThunk } from '../app/RootState';
+import { DAY_MS } from '../fileIndex/rules/dates';
 import { readUsageAccess, systemPageTried } from '../permissions/permissionsSlice';
-import type { AppThunk } from '../store/createStore';
-import { fewAtOnce } from '../store/fewAtOnce';
-import { messageOf } from '../store/messageOf';
-import { answerWithin, within } from '../store/within';
+import { fewAtOnce } from '../work/fewAtOnce';
+import { messageOf } from '../work/messageOf';
+import { answerWithin, SYSTEM_PATIENCE_MS, within } from '../work/within';
 import { appsListed, appVisited, listingFailed, readingBegan, sizesMeasured } from './appsSlice';
 import { FOREGROUND_DAYS, insightsOf, type Usage } from './rules/AppInsight';
 import { packagesInOrder } from './rules/appOrder';

@@ -4,12 +4,12 @@ import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { tallyOf, type Tally } from '../fileIndex/rules/Tally';
-import type { Work } from '../fileIndex/rules/Work';
-import { useFileList, type FileListState } from '../fileIndex/useFileList';
 import { useIndexOnDemand, useKnownIndex } from '../fileIndex/useIndex';
-import { useSliced } from '../fileIndex/useSliced';
+import { useFileList, type FileListState } from '../lists/useFileList';
 import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
-import { deleteFromBin, restore, undoMove } from './binActions';
+import type { Work } from '../work/rules/Work';
+import { useSliced } from '../work/useSliced';
+import { deleteFromBin, restore } from './binActions';
 import { binEntriesOf, type BinEntry } from './rules/BinEntry';
 
 const entriesByIndex = new WeakMap<FileIndex, FileSet<BinEntry>>();
@@ -60,7 +60,6 @@ export function useBinListed(): void {
 interface BinActions {
   restore(files: readonly IndexedFile[]): void;
   remove(files: readonly IndexedFile[]): void;
-  undoMove(): void;
 }
 
 export function useBinActions(): BinActions {
@@ -68,6 +67,5 @@ export function useBinActions(): BinActions {
   return {
     restore: files => dispatch(restore(files)),
     remove: files => dispatch(deleteFromBin(files)),
-    undoMove: () => dispatch(undoMove()),
   };
 }

@@ -1,8 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Vitals, VolumeUsage } from 'storage-module';
-import type { AppThunk } from '../store/createStore';
+import type { AppThunk } from '../app/RootState';
+import { indexChanged } from '../fileIndex/indexSlice';
 import type { DeviceInfo } from '../store/Services';
-import { answerWithin } from '../store/within';
+import { answerWithin, SYSTEM_PATIENCE_MS } from '../work/within';
 
 /** A reading is absent until it first comes, and null when it failed. */
 export interface Readings {
@@ -17,9 +18,6 @@ export interface DeviceState extends Readings {
   takenAtMs?: number;
 }
 
-/** A call to the system that takes longer counts as failed. */
-export const SYSTEM_PATIENCE_MS = 5000;
-
 const initialState: DeviceState = {};
 
 const deviceSlice = createSlice({
@@ -28,6 +26,11 @@ const deviceSlice = createSlice({
   reducers: {
     deviceRead: (state, { payload }: PayloadAction<DeviceState>) => ({ ...state, ...payload }),
   },
+  // Each listing and each operation measures the volumes at its end.
+  extraReducers: builder =>
+    builder.addCase(indexChanged, (state, { payload: { index } }) =>
+      index.usage ? { ...state, volumes: index.usage } : state,
+    ),
 });
 
 const { deviceRead } = deviceSlice.actions;

@@ -1,34 +1,48 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
 import type { ListingBatch, ListingEnd, RefreshStart, StorageModule } from 'storage-module';
-import { inSlices } from './inSlices';
-import { knownDates } from './rules/Criteria';
+import { inSlices } from '../work/inSlices';
+import { filtered, type Work } from '../work/rules/Work';
+import { answerWithin } from '../work/within';
+import { ownNameOf } from './rules/binPlace';
+import { knownDates } from './rules/dates';
 import { required, type FileIndex } from './rules/FileIndex';
 import { FileSet } from './rules/FileSet';
 import { childFolder, markFolders, rootFolder, type Folder } from './rules/Folder';
 import type { IndexedFile } from './rules/IndexedFile';
-import { kindsInTurn } from './rules/kinds';
-import { hasUnfinishedName, mayHoldUnfinished } from './rules/unfinished';
-import type { Work } from './rules/Work';
+import { kindOf, kindsInTurn } from './rules/kinds';
+import { hasUnfinishedName } from './rules/unfinished';
 
-/** Applies the batches of one refresh to the index that was there before, and leaves that one as it is. */
+const USAGE_PATIENCE_MS = 1000;
+
+/** Besides the files and the folders themselves, these make a new revision. */
+const REVISED_FIELDS = [
+  'status',
+  'unreadable',
+  'limits',
+  'goneFolderIds',
+  'markedFolderIds',
+] as const;
+
+/** Applies the engine's batches to the index that was there before, and leaves that one as it is. */
 export class Listing {
-  readonly goneIds = new Set<number>();
   readonly folders: Folder[];
-  private readonly files: IndexedFile[];
-  private readonly roomBytes: Map<number, number>;
+  /** Null until a batch changes a file, so that an unchanged phone costs no copy. */
+  private changedById: (IndexedFile | undefined)[] | null = null;
+  private hasLostFiles = false;
+  private hasMovedFiles = false;
   private readonly datesAheadMs: Map<number, number>;
-  private readonly unmeasured: IndexedFile[] = [];
-  private readonly earlier: FileIndex | null;
+  /** A torrent reserves its full length long before it fills it. */
+  private readonly unfinishedIds: number[] = [];
 
   constructor(
     private readonly start: RefreshStart,
-    known: FileIndex | null,
+    private readonly earlier: FileIndex | null,
     private readonly nowMs: number,
   ) {
-    this.earlier = known?.indexId === start.indexId ? known : null;
-    this.folders = this.earlier?.folders.slice() ?? [];
-    this.roomBytes = new Map(this.earlier?.roomBytes);
-    this.datesAheadMs = new Map(this.earlier?.datesAheadMs);
-    this.files = this.earlier?.everListed.slice() ?? [];
+    this.folders = earlier?.folders.slice() ?? [];
+    this.datesAheadMs = new Map(earlier?.datesAheadMs);
   }
 
   add(batch: ListingBatch): void {
@@ -37,39 +51,15 @@ export class Listing {
       const parent = folders[required(batch.parentIds[row])];
       folders.push(parent ? childFolder(folders.length, parent, name) : this.rootAt(name));
     });
-    this.addFiles(batch);
+    if (batch.names.length > 0) this.addFiles(batch);
+    batch.movedIds.forEach((id, row) => {
+      const folder = required(folders[required(batch.movedToFolderIds[row])]);
+      this.move(id, folder, required(batch.movedToNames[row]));
+    });
     for (const id of batch.goneIds) {
-      this.goneIds.add(id);
+      this.byId[id] = undefined;
       this.datesAheadMs.delete(id);
-    }
-  }
-
-  /** The one loop that runs for every file of a listing, so it calls as little as it can. */
-  private addFiles({ firstId, folderIds, names, sizesBytes, modifiedMs }: ListingBatch): void {
-    const { folders, files, unmeasured } = this;
-    const [earliestMs, latestMs] = knownDates(this.nowMs);
-    const kindOfNext = kindsInTurn();
-    let folder: Folder | undefined;
-    let mayHoldDownloads = false;
-    for (let row = 0; row < names.length; row++) {
-      if (!folder || folder.id !== folderIds[row]) {
-        folder = required(folders[folderIds[row] ?? -1]);
-        mayHoldDownloads = mayHoldUnfinished(folder);
-      }
-      const name = names[row] ?? '';
-      const sizeBytes = sizesBytes[row] ?? 0;
-      const dateMs = modifiedMs[row] ?? 0;
-      const file = {
-        id: firstId + row,
-        name,
-        folder,
-        sizeBytes,
-        modifiedMs: dateMs < earliestMs || dateMs > latestMs ? null : dateMs,
-        kind: kindOfNext(name, sizeBytes),
-      };
-      files.push(file);
-      if (dateMs > latestMs) this.datesAheadMs.set(file.id, dateMs);
-      if (mayHoldDownloads && hasUnfinishedName(name)) unmeasured.push(file);
+      this.hasLostFiles = true;
     }
   }
 
@@ -79,38 +69,82 @@ export class Listing {
     wasCancelled: boolean,
     listedAtMs = this.nowMs,
   ): Promise<FileIndex> {
-    const rooms = await storage.readRoom(
-      this.start.indexId,
-      this.unmeasured.map(file => file.id),
-    );
-    this.unmeasured.forEach(({ id, sizeBytes }, at) => {
-      const room = rooms[at] ?? sizeBytes;
-      if (room < sizeBytes) this.roomBytes.set(id, room);
+    const [usage, rooms] = await Promise.all([
+      answerWithin(USAGE_PATIENCE_MS, storage.getVolumes()),
+      storage.readRoom(this.start.indexId, this.unfinishedIds),
+    ]);
+    this.unfinishedIds.forEach((id, at) => {
+      const [file, room] = [this.byId[id], rooms[at] ?? Infinity];
+      if (file && room < file.sizeBytes) this.byId[id] = { ...file, sizeBytes: room };
     });
-    return inSlices(this.toIndex(end, wasCancelled, listedAtMs), storage.nextTask);
-  }
-
-  private *toIndex(end: ListingEnd, wasCancelled: boolean, listedAtMs: number): Work<FileIndex> {
-    const { earlier, files, folders, goneIds } = this;
+    const { earlier, folders } = this;
+    const present = await inSlices(this.presentFiles(), storage.nextTask);
     markFolders(folders, end.markedFolderIds);
-    let present = earlier?.present ?? new FileSet(files);
-    if (earlier && files.length > earlier.everListed.length) {
-      present = new FileSet(present.files.concat(files.slice(earlier.everListed.length)));
-    }
-    if (goneIds.size > 0) present = yield* present.where(file => !goneIds.has(file.id));
     const isCutShort = end.limits.some(limit => limit.kind !== 'depth');
-    return {
+    const index: FileIndex = {
       ...this.start,
+      ...end,
+      markedFolderIds: end.markedFolderIds.map(ids => sortBy(ids)),
+      revision: earlier?.revision ?? 0,
+      usage,
       folders,
-      everListed: files,
+      byId: this.changedById ?? earlier?.byId ?? [],
       present,
-      roomBytes: this.roomBytes,
       datesAheadMs: this.datesAheadMs,
       status: wasCancelled ? 'cancelled' : isCutShort ? 'incomplete' : 'done',
-      unreadable: end.unreadable,
-      limits: end.limits,
       listedAtMs,
     };
+    const isAsBefore =
+      !this.changedById &&
+      folders.length === earlier?.folders.length &&
+      isEqual(pick(index, REVISED_FIELDS), pick(earlier, REVISED_FIELDS));
+    return isAsBefore ? index : { ...index, revision: index.revision + 1 };
+  }
+
+  private get byId(): (IndexedFile | undefined)[] {
+    return (this.changedById ??= this.earlier?.byId.slice() ?? []);
+  }
+
+  /** The one loop that runs for every file of a listing, so it calls as little as it can. */
+  private addFiles({ firstId, folderIds, names, sizesBytes, modifiedMs }: ListingBatch): void {
+    const { folders, byId } = this;
+    const [earliestMs, latestMs] = knownDates(this.nowMs);
+    const kindOfNext = kindsInTurn();
+    let folder: Folder | undefined;
+    for (let row = 0; row < names.length; row++) {
+      if (!folder || folder.id !== folderIds[row]) folder = required(folders[folderIds[row] ?? -1]);
+      const id = firstId + row;
+      const name = names[row] ?? '';
+      const sizeBytes = sizesBytes[row] ?? 0;
+      const dateMs = modifiedMs[row] ?? 0;
+      const kind = kindOfNext(name, sizeBytes);
+      const isDated = dateMs >= earliestMs && dateMs <= latestMs;
+      const file = { id, name, folder, sizeBytes, modifiedMs: isDated ? dateMs : null, kind };
+      byId.push(file);
+      if (dateMs > latestMs) this.datesAheadMs.set(id, dateMs);
+      const mayBeUnfinished = kind === 'other' || name[0] === '.' || folder.isHidden;
+      if (mayBeUnfinished && hasUnfinishedName(ownNameOf(file))) this.unfinishedIds.push(id);
+    }
+  }
+
+  /** A move can be told twice. */
+  private move(id: number, folder: Folder, name: string): void {
+    const file = this.byId[id];
+    if (!file || (file.folder === folder && file.name === name)) return;
+    const { sizeBytes, modifiedMs } = file;
+    this.byId[id] = { id, name, folder, sizeBytes, modifiedMs, kind: kindOf(name, sizeBytes) };
+    this.hasMovedFiles = true;
+  }
+
+  private *presentFiles(): Work<FileSet> {
+    const { earlier, changedById: byId } = this;
+    if (!byId) return earlier?.present ?? new FileSet([]);
+    // What only lost files keeps the orders that it was sorted in.
+    if (earlier?.byId.length === byId.length && !this.hasMovedFiles)
+      return yield* earlier.present.where(file => byId[file.id] === file);
+    const hasGaps = earlier !== null || this.hasLostFiles;
+    const files = hasGaps ? yield* filtered(byId, file => file !== undefined) : byId;
+    return new FileSet(files as IndexedFile[]);
   }
 
   /** A root can come late, after its card has left again. */

@@ -1,10 +1,9 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { RootState } from '../app/RootState';
+import { accessCovers } from '../permissions/accessRules';
 import type { FileIndex } from './rules/FileIndex';
-import { FileSet } from './rules/FileSet';
 import type { Folder } from './rules/Folder';
-
-/** Work that reads files, and so must not overlap with other such work or with a deletion. */
-export type Reader = 'refresh' | 'scan' | 'review';
+import type { IndexChange } from './rules/IndexChange';
 
 export interface ListingProgress {
   filesChecked: number;
@@ -13,54 +12,45 @@ export interface ListingProgress {
 
 export interface IndexState {
   index: FileIndex | null;
-  /** Set while a refresh lists, for whichever tab. */
+  /** Set while files are being listed, for whichever tab. */
   progress: ListingProgress | null;
-  /** Why there is no index. */
+  /** Why the last listing failed. An earlier index stays. */
   failureCause: string | null;
-  reader: Reader | null;
-  /** What Safety has flagged, and its owner has not kept. No tab opens these unasked. */
-  flaggedIds: ReadonlySet<number>;
+  /** False from the start of a listing until it is in the index, and so also after one that was given up. */
+  hasAllThatWasSent: boolean;
 }
 
-export const readerChanged = createAction<Reader | null>('index/readerChanged');
 export const listingAdvanced = createAction<ListingProgress>('index/listingAdvanced');
-export const indexRefreshed = createAction<FileIndex>('index/refreshed');
-export const filesFlagged = createAction<ReadonlySet<number>>('index/filesFlagged');
-/** The one event for files that were deleted here, or found to be missing or changed. `present` is what they leave. */
-export const filesGone = createAction<{ ids: ReadonlySet<number>; present: FileSet }>(
-  'index/filesGone',
+/** With the cause of its failure, or null if it was cancelled. */
+export const listingGivenUp = createAction<string | null>('index/listingGivenUp');
+/** The one announcement of all that happened to files and folders. A new index has no `change`. */
+export const indexChanged = createAction<{ index: FileIndex; change: IndexChange | null }>(
+  'index/changed',
 );
-/** Files came back from the bin, so what was found before is no longer all there is. */
-export const filesRestored = createAction('index/filesRestored');
-/** Every id is void. Unless the engine failed, which the payload then names, a new index follows. */
-export const indexDropped = createAction<string | null>('index/dropped');
+/** Every id is void. A new index follows. */
+export const indexDropped = createAction('index/dropped');
 
 const initialState: IndexState = {
   index: null,
   progress: null,
   failureCause: null,
-  reader: null,
-  flaggedIds: new Set(),
+  hasAllThatWasSent: true,
 };
 
 /** A plain reducer: `createSlice` would draft and freeze up to a million files. */
 export function indexReducer(state = initialState, action: UnknownAction): IndexState {
-  if (readerChanged.match(action)) return { ...state, reader: action.payload };
-  if (filesFlagged.match(action)) return { ...state, flaggedIds: action.payload };
   if (listingAdvanced.match(action))
-    return { ...state, progress: action.payload, failureCause: null };
-  if (indexRefreshed.match(action)) return { ...state, index: action.payload, progress: null };
-  if (indexDropped.match(action)) {
-    const failureCause = action.payload;
-    return {
-      ...state,
-      index: null,
-      failureCause,
-      progress: failureCause === null ? state.progress : null,
-    };
-  }
-  if (filesGone.match(action) && state.index) {
-    return { ...state, index: { ...state.index, present: action.payload.present } };
-  }
-  return state;
+    return { ...state, progress: action.payload, failureCause: null, hasAllThatWasSent: false };
+  if (listingGivenUp.match(action))
+    return { ...state, progress: null, failureCause: action.payload, hasAllThatWasSent: false };
+  if (indexChanged.match(action)) return { ...initialState, index: action.payload.index };
+  return indexDropped.match(action) ? { ...state, index: null } : state;
+}
+
+/** Null also once the access that it was made with has gone. */
+export function selectIndex({
+  fileIndex: { index },
+  permissions: { access },
+}: RootState): FileIndex | null {
+  return index && access && !accessCovers(access, index.access) ? null : index;
 }

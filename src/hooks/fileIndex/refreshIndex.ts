@@ -1,41 +1,70 @@
-import throttle from 'lodash/throttle';
-import type { ListingEnd } from 'storage-module';
+import type { KnownIndex, ListingEnd } from 'storage-module';
+import type { AppThunk } from '../app/RootState';
 import { accessRead } from '../permissions/permissionsSlice';
-import type { AppThunk } from '../store/createStore';
+import { inSlices } from '../work/inSlices';
+import { messageOf } from '../work/messageOf';
+import { atReadablePace, runJob } from '../work/runJob';
 import {
-  filesGone,
+  indexChanged,
   indexDropped,
-  indexRefreshed,
   listingAdvanced,
+  listingGivenUp,
+  type IndexState,
   type ListingProgress,
 } from './indexSlice';
-import { inSlices } from './inSlices';
 import { Listing } from './Listing';
-import { withLock } from './lock';
-import { knownDates } from './rules/Criteria';
+import { knownDates } from './rules/dates';
 import type { FileIndex } from './rules/FileIndex';
 import { LISTING_RULES } from './rules/Folder';
+import { changeBetween } from './rules/IndexChange';
 
-export const PROGRESS_INTERVAL_MS = 100;
+function describeToEngine(
+  { index, hasAllThatWasSent }: IndexState,
+  nowMs: number,
+): KnownIndex | null {
+  const [, latestMs] = knownDates(nowMs);
+  return (
+    index && {
+      indexId: index.indexId,
+      fileCount: index.byId.length,
+      folderCount: index.folders.length,
+      hasAll: hasAllThatWasSent,
+      // A date that lay ahead, and no longer does, is taken in anew.
+      doubtedIds: [...index.datesAheadMs].flatMap(([id, ms]) => (ms <= latestMs ? id : [])),
+    }
+  );
+}
+
+function announce(index: FileIndex): AppThunk<Promise<FileIndex>> {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const earlier = getState().fileIndex.index;
+    const change = earlier && (await inSlices(changeBetween(earlier, index), storage.nextTask));
+    return dispatch(indexChanged({ index, change })).payload.index;
+  };
+}
+
+/** Leaves the index as it was if `listing` fails, and throws on. */
+function orGiveUp(listing: AppThunk<Promise<FileIndex>>): AppThunk<Promise<FileIndex>> {
+  return dispatch =>
+    dispatch(listing).catch((error: unknown) => {
+      dispatch(listingGivenUp(messageOf(error)));
+      throw error;
+    });
+}
 
 /** Brings the index up to date with the disk. The caller holds the lock. */
 export function listFiles(isCancelled = (): boolean => false): AppThunk<Promise<FileIndex>> {
-  return async (dispatch, getState, { services: { storage, now } }) => {
+  return orGiveUp(async (dispatch, getState, { services: { storage, now } }) => {
+    const known = describeToEngine(getState().fileIndex, now());
     dispatch(listingAdvanced({ filesChecked: 0, folder: null }));
-    const known = getState().fileIndex.index;
-    const [, latestMs] = knownDates(now());
-    const nowDatedIds = [...(known?.datesAheadMs ?? [])].flatMap(([id, ms]) =>
-      ms <= latestMs ? id : [],
-    );
-    const start = await storage.refreshIndex(known?.indexId ?? null, LISTING_RULES, nowDatedIds);
+    const start = await storage.refreshIndex(known, LISTING_RULES);
     const { indexId } = start;
     dispatch(accessRead(start.access));
-    if (getState().fileIndex.index?.indexId !== indexId) dispatch(indexDropped(null));
-    const listing = new Listing(start, getState().fileIndex.index, now());
-    const report = throttle(
-      (progress: ListingProgress) => dispatch(listingAdvanced(progress)),
-      PROGRESS_INTERVAL_MS,
-      { trailing: false },
+    if (known?.indexId !== indexId) dispatch(indexDropped());
+    const earlier = getState().fileIndex.index;
+    const listing = new Listing(start, earlier, now());
+    const report = atReadablePace((progress: ListingProgress) =>
+      dispatch(listingAdvanced(progress)),
     );
     let wasCancelled = false;
 
@@ -53,55 +82,42 @@ export function listFiles(isCancelled = (): boolean => false): AppThunk<Promise<
     }
     listing.add(batch);
 
-    const index = await listing.finish(storage, batch.end, wasCancelled);
-    if (listing.goneIds.size > 0)
-      dispatch(filesGone({ ids: listing.goneIds, present: index.present }));
-    dispatch(indexRefreshed(index));
-    return index;
-  };
+    // A part of a listing is worth less than the whole one before it.
+    if (wasCancelled && earlier?.status === 'done') {
+      dispatch(listingGivenUp(null));
+      return earlier;
+    }
+    return dispatch(announce(await listing.finish(storage, batch.end, wasCancelled)));
+  });
 }
 
-/** Takes files out of the index, and so out of every tab. The caller holds the lock. */
-export function dropFiles(ids: ReadonlySet<number>): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { storage } }) => {
-    const known = getState().fileIndex.index;
-    if (!known || ids.size === 0) return;
-    const present = await inSlices(
-      known.present.where(file => !ids.has(file.id)),
-      storage.nextTask,
-    );
-    await storage.nextTask();
-    dispatch(filesGone({ ids, present }));
-  };
-}
-
-/** Adds the files that the app has just moved, with no walk. The caller holds the lock. */
-export function listArrivals(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { storage, now } }) => {
-    const known = getState().fileIndex.index;
-    if (!known) return;
-    const listing = new Listing(known, known, now());
+/** Takes in what an operation has just done, with no walk if that can be avoided. The caller holds the lock. */
+export function listOwnChanges(): AppThunk<Promise<FileIndex>> {
+  return orGiveUp(async (dispatch, getState, { services: { storage, now } }) => {
+    const { index: earlier, hasAllThatWasSent } = getState().fileIndex;
+    if (!earlier || !hasAllThatWasSent) return dispatch(listFiles());
+    const { indexId, access, volumes, status, listedAtMs } = earlier;
+    const listing = new Listing({ indexId, access, volumes }, earlier, now());
     let end: ListingEnd | null = null;
     while (!end) {
-      const batch = await storage.nextListing(known.indexId);
+      const batch = await storage.nextListing(indexId);
       listing.add(batch);
       end = batch.end;
     }
-    const wasCancelled = known.status === 'cancelled';
-    dispatch(indexRefreshed(await listing.finish(storage, end, wasCancelled, known.listedAtMs)));
-  };
+    return dispatch(
+      announce(await listing.finish(storage, end, status === 'cancelled', listedAtMs)),
+    );
+  });
 }
 
 export function refreshIndex(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const known = getState().fileIndex.index;
-    // A listing that began or ended while this one waited has done its work.
-    const isDone = (): boolean => {
-      const { index, progress } = getState().fileIndex;
-      return (
-        progress !== null || (index?.status === 'done' && index.listedAtMs !== known?.listedAtMs)
-      );
+  return (dispatch, getState) => {
+    const listedAtMs = getState().fileIndex.index?.listedAtMs;
+    const run = (): AppThunk<Promise<unknown>> => async () => {
+      const { index } = getState().fileIndex;
+      // A listing that ended while this one waited for the lock has done its work.
+      if (index?.status !== 'done' || index.listedAtMs === listedAtMs) await dispatch(listFiles());
     };
-    await dispatch(withLock('refresh', () => dispatch(listFiles()), isDone));
+    return dispatch(runJob({ name: 'refresh', run }));
   };
 }

@@ -1,36 +1,26 @@
-import isEqual from 'lodash/isEqual';
 import { useEffect } from 'react';
-import { accessCovers, hasAnyAccess } from '../permissions/accessRules';
-import type { RootState } from '../store/createStore';
+import type { RootState } from '../app/RootState';
+import { hasAnyAccess, hasSameReach } from '../permissions/accessRules';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import type { ListingProgress } from './indexSlice';
-import { selectLockHolder, type Holder } from './lock';
+import { selectLockHolder } from '../work/lock';
+import { selectIndex, type ListingProgress } from './indexSlice';
 import { refreshIndex } from './refreshIndex';
 import type { FileIndex } from './rules/FileIndex';
 
-/** Null also once the access that it was made with has gone. */
-export function selectIndex({
-  fileIndex: { index },
-  permissions: { access },
-}: RootState): FileIndex | null {
-  return index && access && !accessCovers(access, index.access) ? null : index;
-}
-
 export const useKnownIndex = (): FileIndex | null => useAppSelector(selectIndex);
-
-export const useLockHolder = (): Holder | null => useAppSelector(selectLockHolder);
 
 /** Apart from `useIndex`, so that progress redraws only the part that shows it. */
 export const useListingProgress = (): ListingProgress | null =>
   useAppSelector(({ fileIndex }) => fileIndex.progress);
 
 function selectNeedsIndex(
-  { fileIndex, permissions: { access } }: RootState,
+  { fileIndex, work, permissions: { access } }: RootState,
   need: 'any' | 'whole',
 ): boolean {
   if (!access || !hasAnyAccess(access) || fileIndex.failureCause !== null) return false;
   const isPartial = need === 'whole' && fileIndex.index?.status === 'cancelled';
-  return fileIndex.reader === null && (isPartial || !isEqual(fileIndex.index?.access, access));
+  const fitsAccess = fileIndex.index !== null && hasSameReach(fileIndex.index.access, access);
+  return work.holder === null && (isPartial || !fitsAccess);
 }
 
 interface IndexAccess {
@@ -59,5 +49,11 @@ export function useIndex(): IndexAccess {
   };
 }
 
-export const useFlaggedIds = (): ReadonlySet<number> =>
-  useAppSelector(({ fileIndex }) => fileIndex.flaggedIds);
+/** The result refreshes the index if there is one, and no other work is about to. */
+export function useRefreshKnownIndex(): () => Promise<unknown> {
+  const dispatch = useAppDispatch();
+  return () =>
+    dispatch(async (_, getState) => {
+      if (selectIndex(getState()) && !selectLockHolder(getState())) await dispatch(refreshIndex());
+    });
+}

@@ -1,19 +1,16 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import type { VolumeUsage } from 'storage-module';
-import { deleteFiles } from '../deletion/deleteFiles';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import type { Tally } from '../fileIndex/rules/Tally';
-import { useFileList, type FileListState } from '../fileIndex/useFileList';
 import { useKnownIndex } from '../fileIndex/useIndex';
-import { useSliced } from '../fileIndex/useSliced';
+import { useFileList, type FileListState } from '../lists/useFileList';
 import { useSelection, type Ticks } from '../selection/useSelection';
 import { useSettings } from '../settings/useSettings';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
+import { useSliced } from '../work/useSliced';
 import { hiddenShown } from './filesSlice';
-import { breakdownOf, type Breakdown } from './rules/Breakdown';
 import { contentsOf, type FolderContents } from './rules/FolderContents';
 import { overviewOf, type Overview } from './rules/Overview';
 import { cutOffsAt, filesIn, sortAhead, type CutOffs, type Scope } from './rules/Scope';
@@ -27,30 +24,21 @@ function useCutOffs(index: FileIndex | null): CutOffs {
   return useMemo(() => cutOffsAt(listedAtMs, largeFileMB), [listedAtMs, largeFileMB]);
 }
 
+/** An overview, with the index that it is of. It can lag behind the newest one for a moment. */
+export type IndexOverview = Overview & { index: FileIndex };
+
 /** Null while there is no index. */
-export function useOverview(): Overview | null {
+export function useOverview(): IndexOverview | null {
   const index = useKnownIndex();
   const cutOffs = useCutOffs(index);
-  const files = index?.present.files;
   return useSliced(
     useCallback(
       function* () {
-        return files ? yield* overviewOf(files, cutOffs) : null;
+        return index && { ...(yield* overviewOf(index.present.files, cutOffs)), index };
       },
-      [files, cutOffs],
+      [index, cutOffs],
     ),
   ).value;
-}
-
-export function useBreakdownOf(
-  overview: Overview | null,
-): (volume: VolumeUsage) => Breakdown | null {
-  const index = useKnownIndex();
-  const sawAll = index?.access.allFiles === true && index.status === 'done';
-  // A card that came after the listing has no breakdown yet.
-  const isListed = (volume: VolumeUsage): boolean =>
-    index?.volumes.some(({ root }) => root === volume.root) === true;
-  return volume => (overview && isListed(volume) ? breakdownOf(overview, volume, sawAll) : null);
 }
 
 export function useSortedAhead(): void {
@@ -75,6 +63,7 @@ export function useScopeList(scope: Scope): FileListState<IndexedFile> {
 
 interface FolderView {
   folder: Folder | null;
+  isGone: boolean;
   contents: FolderContents | null;
   showsHidden: boolean;
   showHidden(showsHidden: boolean): void;
@@ -97,6 +86,7 @@ export function useFolder(openedId: number | null): FolderView {
   );
   return {
     folder: index?.folders[folderId ?? -1] ?? null,
+    isGone: index?.goneFolderIds.includes(folderId ?? -1) === true,
     contents: value,
     showsHidden,
     showHidden: isOn => dispatch(hiddenShown(isOn)),
@@ -118,9 +108,4 @@ export function useFilesSelection(): FilesSelection {
   const total = useMemo(() => ticks.totalOf(files), [ticks, files]);
   const leftOutCount = useAppSelector(state => state.files.leftOutCount);
   return { ticks, total, leftOutCount, selected: () => files.filter(ticks.has) };
-}
-
-export function useDeleteFiles(): (...what: Parameters<typeof deleteFiles>) => void {
-  const dispatch = useAppDispatch();
-  return (...what) => dispatch(deleteFiles(...what));
 }

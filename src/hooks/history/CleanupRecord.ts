@@ -1,16 +1,19 @@
 import pickBy from 'lodash/pickBy';
 import sumBy from 'lodash/sumBy';
-import type { DeletionAction } from 'storage-module';
 import * as v from 'valibot';
-import { ORIGINS, type PlanItem } from '../deletion/rules/DeletionPlan';
 import { sumOf, type Tally } from '../fileIndex/rules/Tally';
-import { isFields, soundFields } from '../store/SavedFormat';
+import { isFields, soundFields } from '../saving/SavedFormat';
+import { ORIGINS, type Origin } from './rules/Origin';
+
+const ASKED = ['delete', 'bin'] as const;
 
 /** A cleanup as it is saved: totals only, never a file's name. */
 export interface CleanupRecord {
   id: string;
   finishedAt: string;
-  source: (typeof ORIGINS)[number];
+  source: Origin;
+  /** What the owner asked for, whatever came of it. */
+  asked: (typeof ASKED)[number];
   itemsDeleted: number;
   itemsFailed: number;
   bytesFreed: number;
@@ -19,7 +22,7 @@ export interface CleanupRecord {
   bytesMoved: number;
   /** Only the categories that it has. */
   byCategory: Readonly<Record<string, Tally>>;
-  /** True until the deletion has ended, so it stays true if the app is killed. */
+  /** True while an operation on it is under way, so it stays true if the app is killed. */
   interrupted: boolean;
 }
 
@@ -30,6 +33,7 @@ const schemas = {
   id: v.string(),
   finishedAt: v.pipe(v.string(), v.isoTimestamp()),
   source: v.picklist(ORIGINS),
+  asked: v.picklist(ASKED),
   itemsDeleted: amount,
   itemsFailed: amount,
   bytesFreed: amount,
@@ -44,6 +48,7 @@ export function emptyRecord(id: string, nowMs: number): CleanupRecord {
     id,
     finishedAt: new Date(nowMs).toISOString(),
     source: 'clean',
+    asked: 'delete',
     itemsDeleted: 0,
     itemsFailed: 0,
     bytesFreed: 0,
@@ -78,13 +83,12 @@ export function readRecord(saved: unknown, onDamage: () => void): CleanupRecord 
   };
 }
 
-/** A record is of one action, so its categories are all of deleted files or all of moved ones. A restore undoes a move. */
+/** With these files counted in, or for an Undo counted out. */
 export function withFiles(
   record: CleanupRecord,
-  items: readonly PlanItem[],
-  action: DeletionAction,
+  items: readonly { category: string; sizeBytes: number }[],
+  sign: 1 | -1,
 ): CleanupRecord {
-  const sign = action === 'restore' ? -1 : 1;
   const totals = { ...record.byCategory };
   for (const { category, sizeBytes } of items) {
     const { count = 0, bytes = 0 } = totals[category] ?? {};
@@ -92,7 +96,7 @@ export function withFiles(
   }
   const byCategory = pickBy(totals, total => total.count > 0);
   const { count, bytes } = sumOf(Object.values(byCategory));
-  return action === 'delete'
+  return record.asked === 'delete'
     ? { ...record, byCategory, itemsDeleted: count, bytesFreed: bytes }
     : { ...record, byCategory, itemsMoved: count, bytesMoved: bytes };
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import omitBy from 'lodash/omitBy';
 import unionBy from 'lodash/unionBy';
-import { isFields, soundEntries, type Fields, type SavedFormat } from '../store/SavedFormat';
+import { isFields, soundEntries, type Fields, type SavedFormat } from '../saving/SavedFormat';
 import { isEmptyRecord, readRecord, type CleanupRecord } from './CleanupRecord';
 
 const MAX_RECORDS = 365;
@@ -45,8 +45,17 @@ function toVersion2(history: Fields): Fields {
   return { records };
 }
 
+/** Version 2 did not save what was asked. A move in which every file failed cannot be told from a deletion. */
+function toVersion3(history: Fields): Fields {
+  if (!Array.isArray(history.records)) return history;
+  const records = history.records.map((record: unknown) =>
+    isFields(record) ? { asked: record.itemsMoved ? 'bin' : 'delete', ...record } : record,
+  );
+  return { records };
+}
+
 export const historyFormat: SavedFormat<HistoryState> = {
-  migrations: [toVersion2],
+  migrations: [toVersion2, toVersion3],
   read: ({ records }, onDamage) => ({
     records: soundEntries(records, onDamage, record => readRecord(record, onDamage)),
   }),

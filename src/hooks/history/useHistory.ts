@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { useEffect, useReducer, useState } from 'react';
+import type { AppThunk } from '../app/RootState';
 import { useAfterEachRefresh } from '../device/useDevice';
-import type { AppThunk } from '../store/createStore';
 import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
 import type { CleanupRecord } from './CleanupRecord';
 import { historyCleared } from './historySlice';

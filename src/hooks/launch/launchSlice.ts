@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { flatFormat, type Sound } from '../store/SavedFormat';
+import { flatFormat, type Sound } from '../saving/SavedFormat';
 
 const schemas = {
   onboardingDone: v.boolean(),

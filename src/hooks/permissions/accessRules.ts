@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import type { Access, MediaAccess } from 'storage-module';
 
 const REACH: Record<MediaAccess, number> = { denied: 0, limited: 1, granted: 2 };
@@ -9,6 +10,11 @@ export function hasAnyAccess(access: Access): boolean {
 /** Whether `now` still reaches everything that `earlier` did. */
 export function accessCovers(now: Access, earlier: Access): boolean {
   return now.allFiles || (!earlier.allFiles && REACH[now.media] >= REACH[earlier.media]);
+}
+
+/** Whether both show the same files. With All Files Access, the rest does not count. */
+export function hasSameReach(a: Access, b: Access): boolean {
+  return (a.allFiles && b.allFiles) || isEqual(a, b);
 }
 
 export function levelOf(access: Access): 'full' | 'limited' | 'none' {

@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Access, SettingsPage } from 'storage-module';
-import { SYSTEM_PATIENCE_MS } from '../device/deviceSlice';
-import type { AppThunk } from '../store/createStore';
-import { answerWithin } from '../store/within';
+import type { AppThunk } from '../app/RootState';
+import { answerWithin, SYSTEM_PATIENCE_MS } from '../work/within';
 import { hasAnyAccess } from './accessRules';
 
 export interface PermissionsState {

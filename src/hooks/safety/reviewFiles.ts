@@ -1,40 +1,40 @@
-import throttle from 'lodash/throttle';
-import { withLock } from '../fileIndex/lock';
-import { listFiles, PROGRESS_INTERVAL_MS } from '../fileIndex/refreshIndex';
+import type { AppThunk } from '../app/RootState';
+import { selectIndex } from '../fileIndex/indexSlice';
+import { listFiles } from '../fileIndex/refreshIndex';
+import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { obtainAnyAccess } from '../permissions/permissionsSlice';
-import type { AppThunk } from '../store/createStore';
-import { messageOf } from '../store/messageOf';
-import { listAsKept } from './keepFinding';
-import { selectFindings } from './keptFindingsSlice';
-import { runReview, type ReviewProgress } from './runReview';
-import { reviewAdvanced, reviewEnded, reviewFailed, reviewStarted } from './safetySlice';
+import { runJob, type JobControl, type Reading } from '../work/runJob';
+import { selectFindings } from './acceptedFindingsSlice';
+import { putOnKeepList } from './acceptFinding';
+import { runReview } from './runReview';
+import { reviewEnded } from './safetySlice';
 
-export function reviewFiles(): AppThunk<Promise<void>> {
+function review(index: FileIndex, reading: Reading, control: JobControl): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { storage } }) => {
-    if (getState().safety.review.phase === 'reviewing') return;
-    dispatch(reviewStarted());
-    function isCancelled(): boolean {
-      const { review } = getState().safety;
-      return review.phase === 'reviewing' && review.isCancelling;
-    }
-    async function reviewNow(): Promise<void> {
-      const index = await dispatch(listFiles(isCancelled));
-      const onProgress = throttle(
-        (progress: ReviewProgress) => dispatch(reviewAdvanced(progress)),
-        PROGRESS_INTERVAL_MS,
-        { trailing: false },
-      );
-      const earlier = getState().safety.results?.verdicts;
-      dispatch(reviewEnded(await runReview({ storage, index, earlier, isCancelled, onProgress })));
-      // Kept content can turn up under another name.
-      dispatch(listAsKept(selectFindings(getState()).kept));
-    }
-    try {
-      if (await dispatch(obtainAnyAccess()))
-        await dispatch(withLock('review', reviewNow, isCancelled));
-    } catch (error) {
-      dispatch(reviewFailed(messageOf(error)));
-    }
-    dispatch(reviewEnded(null));
+    const earlier = getState().safety.results;
+    dispatch(reviewEnded(await runReview({ storage, index, earlier, reading, control })));
+    // Accepted content can turn up under another name.
+    dispatch(putOnKeepList(selectFindings(getState()).accepted));
   };
 }
+
+/** "Review files": lists the files, and reads all that are in the review. */
+export const reviewFiles = (): AppThunk<Promise<void>> =>
+  runJob({
+    name: 'review',
+    mayStart: obtainAnyAccess(),
+    run: control => async dispatch =>
+      dispatch(review(await dispatch(listFiles(control.isCancelled)), 'all', control)),
+  });
+
+/** Follows a change of the index. It does not take up a review that its owner has cancelled. */
+export const catchUpReview = (): AppThunk<Promise<void>> =>
+  runJob({
+    name: 'review',
+    isCatchingUp: true,
+    run: control => async (dispatch, getState) => {
+      const index = selectIndex(getState());
+      const wasCancelled = getState().safety.results?.status === 'cancelled';
+      if (index) await dispatch(review(index, wasCancelled ? 'none' : 'new', control));
+    },
+  });

@@ -1,13 +1,12 @@
-import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
-import type { InstallerFacts, OnBatch, StorageModule } from 'storage-module';
-import { inSlices } from '../fileIndex/inSlices';
-import { required, type FileIndex } from '../fileIndex/rules/FileIndex';
+import type { StorageModule } from 'storage-module';
+import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { recordOf } from '../fileIndex/rules/Tally';
-import { eachOf, filtered, mapped, sorted, type Work } from '../fileIndex/rules/Work';
-import { fewAtOnce } from '../store/fewAtOnce';
-import { secondHeaderOffset } from './rules/content';
+import { inSlices } from '../work/inSlices';
+import { recordOf } from '../work/rules/recordOf';
+import { eachOf, filtered, sorted, type Work } from '../work/rules/Work';
+import type { JobControl, Reading } from '../work/runJob';
+import { readFacts } from './readFacts';
 import {
   highestRiskFirst,
   isFinding,
@@ -16,141 +15,101 @@ import {
   type UncheckedReason,
   type Verdict,
 } from './rules/Finding';
-import {
-  judge,
-  needsSecondHeader,
-  needsSystem,
-  needsZip,
-  ZIP_QUERY,
-  type FileFacts,
-} from './rules/judge';
+import { judge } from './rules/judge';
 import { filesToReview } from './rules/reviewScope';
 
-export interface ReviewResults extends Pick<
-  FileIndex,
-  'status' | 'access' | 'limits' | 'unreadable' | 'listedAtMs'
-> {
+/** A verdict also rests on the name and the place that the file had then. */
+interface Judged {
+  file: IndexedFile;
+  verdict: Verdict;
+}
+
+export interface ReviewResults {
+  /** The revision that they are true of. */
+  index: FileIndex;
+  status: FileIndex['status'];
   /** With the findings, and without the files that are not checked. */
   filesChecked: number;
   unchecked: Record<UncheckedReason, IndexedFile[]>;
-  /** By id, of every file in the review. */
-  verdicts: ReadonlyMap<number, Verdict>;
   bytesRead: number;
-  /** However many have gone since. */
-  foundCount: number;
-  /** Highest risk first, kept ones included. */
+  /** There are findings, or there were before files went. */
+  hadFindings: boolean;
+  /** Highest risk first, accepted ones included. */
   findings: readonly Finding[];
-}
-
-export interface ReviewProgress {
-  stage: 'headers' | 'archives' | 'installers' | 'hashes';
-  done: number;
-  total: number;
+  /** The findings, and those whose files have since moved out of the review, as into the bin. */
+  flagged: readonly Finding[];
+  /** By id, of every file that was in a review and is still in the index. */
+  judged: ReadonlyMap<number, Judged>;
 }
 
 interface ReviewRequest {
   storage: StorageModule;
   index: FileIndex;
-  /** They stand for the files that a cancel keeps this review from reaching. */
-  earlier?: ReviewResults['verdicts'];
-  isCancelled(): boolean;
-  onProgress(progress: ReviewProgress): void;
+  earlier: ReviewResults | null;
+  reading: Reading;
+  control: JobControl;
 }
 
-/** Each reads a whole file. */
-const INSTALLERS_AT_ONCE = 3;
+const isCutShort = (verdict: Verdict): boolean =>
+  verdict === 'stopped' || (isFinding(verdict) && verdict.fileHash === null);
 
-/** Reads in stages, cheapest first. Each takes only the files for which the facts so far call for it. */
-export async function runReview({
-  storage,
-  index,
-  earlier,
-  isCancelled,
-  onProgress,
-}: ReviewRequest): Promise<ReviewResults> {
-  const { indexId } = index;
+export async function runReview(request: ReviewRequest): Promise<ReviewResults> {
+  const { storage, index, earlier, reading, control } = request;
   const sliced = <T>(work: Work<T>): Promise<T> => inSlices(work, storage.nextTask);
-  const byId = new Map<number, FileFacts>();
-  const all = await sliced(
-    mapped(await sliced(filesToReview(index)), (file): FileFacts => ({ file })),
-  );
-  await sliced(eachOf(all, facts => byId.set(facts.file.id, facts)));
-  let bytesRead = 0;
+  const earlierFlags = new Map(earlier?.flagged.map(finding => [finding.file.id, finding]));
 
-  async function read<Name extends Exclude<keyof FileFacts, 'file'>>(
-    stage: ReviewProgress['stage'],
-    name: Name,
-    isNeeded: (facts: FileFacts) => boolean,
-    ask: (ids: number[], onBatch: OnBatch<NonNullable<FileFacts[Name]>>) => Promise<unknown>,
-  ): Promise<void> {
-    if (isCancelled()) return;
-    const ids = (await sliced(filtered(all, isNeeded))).map(({ file }) => file.id);
-    let done = 0;
-    await ask(ids, batch => {
-      batch.ids.forEach((id, at) =>
-        Object.assign(required(byId.get(id)), { [name]: batch.facts[at] }),
-      );
-      bytesRead += batch.bytesRead;
-      done += batch.ids.length;
-      onProgress({ stage, done, total: ids.length });
-      return !isCancelled();
-    });
+  /** Undefined if it has none under its present name and place. */
+  function earlierVerdictOn(file: IndexedFile): Verdict | undefined {
+    const before = earlier?.judged.get(file.id);
+    if (before?.file.name !== file.name || before.file.folder !== file.folder) return undefined;
+    return isFinding(before.verdict) ? { ...before.verdict, file } : before.verdict;
   }
 
-  function readHeaders(ids: number[], onBatch: OnBatch<string>): Promise<void> {
-    const files = ids.map(id => {
-      const { file, header } = required(byId.get(id));
-      return { id, offset: secondHeaderOffset(header ?? '', file.sizeBytes) ?? 0 };
-    });
-    return storage.readHeaders(indexId, files, onBatch);
+  const files = await sliced(filesToReview(index));
+  const isToBeRead = (file: IndexedFile): boolean =>
+    reading === 'all' || (reading === 'new' && earlierVerdictOn(file) === undefined);
+  const wanted = await sliced(filtered(files, isToBeRead));
+  const { factsById, bytesRead } = await readFacts(storage, index.indexId, wanted, control);
+
+  /** Where this review did not get to the end of a file, what an earlier one said stands. */
+  function verdictOn(file: IndexedFile): Verdict {
+    const facts = factsById.get(file.id);
+    const fresh = facts ? judge(facts) : 'stopped';
+    if (!isCutShort(fresh)) return fresh;
+    const [before, flag] = [earlierVerdictOn(file), earlierFlags.get(file.id)];
+    if (before !== undefined && before !== 'stopped') return before;
+    return fresh === 'stopped' && flag ? { ...flag, file } : fresh;
   }
 
-  function askTheSystem(ids: number[], onBatch: OnBatch<InstallerFacts>): Promise<unknown> {
-    return fewAtOnce(
-      INSTALLERS_AT_ONCE,
-      ids,
-      () => !isCancelled(),
-      async id => {
-        const facts = [await storage.inspectInstaller(indexId, id)];
-        onBatch({ ids: [id], facts, bytesRead: 0, done: false });
-      },
-    );
-  }
-
-  await read('headers', 'header', () => true, readHeaders);
-  await read('headers', 'secondHeader', needsSecondHeader, readHeaders);
-  await read('archives', 'zip', needsZip, (ids, onBatch) =>
-    storage.readZips(indexId, ids, ZIP_QUERY, onBatch),
-  );
-  await read('installers', 'installer', needsSystem, askTheSystem);
-  await read(
-    'hashes',
-    'hash',
-    facts => isFinding(judge(facts)),
-    (ids, onBatch) => storage.readHashes(indexId, ids, onBatch),
-  );
-  const verdicts = new Map<number, Verdict>();
+  const judged = new Map<number, Judged>();
   const unchecked = recordOf(UNCHECKED_REASONS, (): IndexedFile[] => []);
   const findings: Finding[] = [];
+  let isWhole = true;
   await sliced(
-    eachOf(all, facts => {
-      const { file } = facts;
-      const [fresh, before] = [judge(facts), earlier?.get(file.id)];
-      const isCutShort = fresh === 'stopped' || (isFinding(fresh) && fresh.fileHash === null);
-      const verdict = isCutShort && before !== undefined && before !== 'stopped' ? before : fresh;
-      verdicts.set(file.id, verdict);
+    eachOf(files, file => {
+      const verdict = verdictOn(file);
+      judged.set(file.id, { file, verdict });
+      isWhole &&= !isCutShort(verdict);
       if (isFinding(verdict)) findings.push(verdict);
       else if (verdict) unchecked[verdict].push(file);
     }),
   );
+  const isOutOfReview = (id: number): boolean => !judged.has(id) && index.byId[id] !== undefined;
+  const stillFlagged = [...earlierFlags.values()].filter(({ file }) => isOutOfReview(file.id));
+  await sliced(
+    eachOf([...(earlier?.judged.values() ?? [])], each => {
+      if (isOutOfReview(each.file.id)) judged.set(each.file.id, each);
+    }),
+  );
   return {
-    ...pick(index, 'access', 'limits', 'unreadable', 'listedAtMs'),
-    status: isCancelled() ? 'cancelled' : index.status,
-    filesChecked: all.length - sumBy(UNCHECKED_REASONS, reason => unchecked[reason].length),
+    index,
+    status: isWhole ? index.status : 'cancelled',
+    filesChecked: files.length - sumBy(UNCHECKED_REASONS, reason => unchecked[reason].length),
     unchecked,
-    verdicts,
     bytesRead,
-    foundCount: findings.length,
+    hadFindings: findings.length > 0 || (reading !== 'all' && earlier?.hadFindings === true),
     findings: await sliced(sorted(findings, highestRiskFirst)),
+    flagged: [...findings, ...stillFlagged],
+    judged,
   };
 }

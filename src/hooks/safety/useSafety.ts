@@ -1,19 +1,16 @@
-import { deleteFiles } from '../deletion/deleteFiles';
+import { selectIndex } from '../fileIndex/indexSlice';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { selectIndex } from '../fileIndex/useIndex';
+import { deleteFiles } from '../operations/deleteFiles';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { keepFinding, undoKeep } from './keepFinding';
-import { selectFindings, type SortedFindings } from './keptFindingsSlice';
+import { useJob, type JobStatus } from '../work/useJob';
+import { selectFindings, selectFlaggedIds, type SortedFindings } from './acceptedFindingsSlice';
+import { acceptFinding, undoKeep } from './acceptFinding';
 import { reviewFiles } from './reviewFiles';
 import type { ReviewResults } from './runReview';
-import { reviewCancelled, type ReviewState } from './safetySlice';
 
-interface Safety extends SortedFindings {
-  phase: ReviewState['phase'];
-  failureCause: string | null;
+interface Safety extends SortedFindings, JobStatus {
   /** Null also once the access that they were found with has gone. */
   results: ReviewResults | null;
-  isBehind: boolean;
   start(): void;
 }
 
@@ -21,25 +18,13 @@ export function useSafety(): Safety {
   const dispatch = useAppDispatch();
   return {
     ...useAppSelector(selectFindings),
-    phase: useAppSelector(({ safety }) => safety.review.phase),
-    failureCause: useAppSelector(({ safety: { review } }) =>
-      review.phase === 'failed' ? review.cause : null,
-    ),
+    ...useJob('review'),
     results: useAppSelector(state => selectIndex(state) && state.safety.results),
-    isBehind: useAppSelector(({ safety }) => safety.isBehind),
     start: () => dispatch(reviewFiles()),
   };
 }
 
-/** Apart from `useSafety`, so that progress redraws only the part that shows it. */
-export function useRunningReview():
-  (Extract<ReviewState, { phase: 'reviewing' }> & { cancel(): void }) | null {
-  const dispatch = useAppDispatch();
-  const review = useAppSelector(({ safety }) => safety.review);
-  return review.phase === 'reviewing'
-    ? { ...review, cancel: () => dispatch(reviewCancelled()) }
-    : null;
-}
+export const useFlaggedIds = (): ReadonlySet<number> => useAppSelector(selectFlaggedIds);
 
 interface Decisions {
   keep(hash: string): void;
@@ -50,7 +35,7 @@ interface Decisions {
 export function useDecisions(): Decisions {
   const dispatch = useAppDispatch();
   return {
-    keep: hash => dispatch(keepFinding(hash)),
+    keep: hash => dispatch(acceptFinding(hash)),
     undoKeep: hash => dispatch(undoKeep(hash)),
     remove: file => dispatch(deleteFiles([file], [], 'safety')),
   };

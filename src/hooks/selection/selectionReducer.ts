@@ -1,7 +1,9 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { filesGone, indexDropped } from '../fileIndex/indexSlice';
+import { indexChanged, indexDropped } from '../fileIndex/indexSlice';
+import { leftIn } from '../fileIndex/rules/IndexChange';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { NO_SELECTION, withoutIds, withTicks, type Selection } from './rules/Selection';
+import { entriesAdded } from '../keepList/keepListSlice';
+import { NO_SELECTION, withTicks, type Selection } from './rules/Selection';
 
 /** The tabs and pages that have a selection. Each keeps its own, in the part of the state with this name. */
 export type Tab = 'clean' | 'files' | 'bin';
@@ -21,7 +23,11 @@ export function selectionReducer(tab: Tab, selection: Selection, action: Unknown
   if (ticksSet.match(action) && action.payload.tab === tab) {
     return withTicks(selection, action.payload.files, action.payload.isTicked);
   }
-  if (filesGone.match(action)) return withoutIds(selection, action.payload.ids);
+  if (selection === NO_SELECTION) return selection;
+  if (indexChanged.match(action) && action.payload.change)
+    return withTicks(selection, leftIn(action.payload.change), false);
+  // A folder's entry also covers files that were ticked before, elsewhere on the list.
+  if (entriesAdded.match(action)) return withTicks(selection, action.payload.files, false);
   const isCleared = selectionCleared.match(action) && action.payload === tab;
   return isCleared || indexDropped.match(action) ? NO_SELECTION : selection;
 }

@@ -1,13 +1,13 @@
+import type { AppThunk, RootState } from '../app/RootState';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { keepSheetChanged } from '../kept/keepSheetSlice';
-import { selectIsKeepListInDoubt, selectKeepList } from '../kept/keptSlice';
-import { NOTHING_KEPT, type KeepList } from '../kept/rules/KeepList';
-import type { AppThunk, RootState } from '../store/createStore';
+import { selectIsKeepListInDoubt, selectKeepList } from '../keepList/keepListSlice';
+import { keepSheetChanged } from '../keepList/keepSheetSlice';
+import { EMPTY_KEEP_LIST, type KeepList } from '../keepList/rules/KeepList';
 import { ticksSet, type Tab } from './selectionReducer';
 
 /** The Keep list does not reach into the bin. */
 export const selectKeepListOf = (state: RootState, tab: Tab): KeepList =>
-  tab === 'bin' ? NOTHING_KEPT : selectKeepList(state);
+  tab === 'bin' ? EMPTY_KEEP_LIST : selectKeepList(state);
 
 /** Every bulk selection goes through here. It leaves out what is on the Keep list. */
 export function tickMany(tab: Tab, wanted: readonly IndexedFile[]): AppThunk<void> {

@@ -1,4 +1,3 @@
-import type { Thresholds } from '../fileIndex/rules/Criteria';
 import { withAsciiDigits } from '../fileIndex/rules/names';
 
 export const LANGUAGE_CHOICES = ['system', 'en', 'es'] as const;
@@ -7,6 +6,11 @@ export const LANGUAGE_CHOICES = ['system', 'en', 'es'] as const;
 export const KEEP_RULES = ['newest', 'originals'] as const;
 
 export type KeepRule = (typeof KEEP_RULES)[number];
+
+export interface Thresholds {
+  largeFileMB: number;
+  oldFileDays: number;
+}
 
 export interface Range {
   min: number;

@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import type { RootState } from '../store/createStore';
-import { flatFormat, type Sound } from '../store/SavedFormat';
+import type { RootState } from '../app/RootState';
+import { flatFormat, type Sound } from '../saving/SavedFormat';
 import { KEEP_RULES, LANGUAGE_CHOICES, THRESHOLD_RANGES, type Range } from './settingRules';
 
 const within = ({ min, max }: Range): v.GenericSchema<number> =>
@@ -18,7 +18,7 @@ export type SettingsState = Sound<typeof schemas>;
 export type Settings = Required<SettingsState>;
 
 const initialState: SettingsState = {};
-const DEFAULTS: Settings = {
+export const DEFAULT_SETTINGS: Settings = {
   largeFileMB: 100,
   oldFileDays: 180,
   language: 'system',
@@ -42,5 +42,5 @@ export const settingsFormat = flatFormat(schemas);
 
 export const selectSettings: (state: RootState) => Settings = createSelector(
   (state: RootState) => state.settings,
-  settings => ({ ...DEFAULTS, ...settings }),
+  settings => ({ ...DEFAULT_SETTINGS, ...settings }),
 );

@@ -1,4 +1,4 @@
-import type { AppThunk } from '../store/createStore';
+import type { AppThunk } from '../app/RootState';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { selectSettings, settingsChanged, type Settings } from './settingsSlice';
 

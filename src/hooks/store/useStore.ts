@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import type { AppDispatch, RootState } from './createStore';
+import type { AppDispatch, RootState } from '../app/RootState';
 import type { Services } from './Services';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

@@ -8,9 +8,9 @@ import { Note } from '../../components/Typography';
 import type { BinEntry } from '../../hooks/bin/rules/BinEntry';
 import { useBinActions, useBinEntries } from '../../hooks/bin/useBin';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import { useLockHolder } from '../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useSelection } from '../../hooks/selection/useSelection';
+import { useLockHolder } from '../../hooks/work/useJob';
 
 /** "Empty bin", until something is selected. Back then ends the selection, and not the page. */
 export function BinBar(): ReactElement | null {
@@ -29,7 +29,7 @@ export function BinBar(): ReactElement | null {
   if (count === 0) {
     return (
       <Footer>
-        {lockHolder && lockHolder !== 'deletion' && (
+        {lockHolder && lockHolder !== 'operation' && (
           <Note variant="bodySmall">{t(`lock.${lockHolder}`)}</Note>
         )}
         <Button
@@ -53,7 +53,7 @@ export function BinBar(): ReactElement | null {
     >
       <Button
         kind="dangerText"
-        label={t('deletion.confirm')}
+        label={t('operation.confirm')}
         disabled={lockHolder !== null}
         onPress={() => remove(selected())}
       />

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { categoryLooks } from '../../components/categoryLooks';
 import { Failed } from '../../components/Failed';
 import { Hero } from '../../components/Hero';
 import { InfoRow } from '../../components/InfoRow';
 import { ScrollBody } from '../../components/ScrollBody';
-import { CATEGORIES } from '../../hooks/junk/rules/JunkItem';
-import { useScan } from '../../hooks/junk/useScan';
+import { CATEGORY_TABLE, SHOWN_CATEGORIES } from '../../hooks/clean/rules/categories';
+import { useScan } from '../../hooks/clean/useScan';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { CleanBinCard } from './CleanBinCard';
@@ -32,7 +31,7 @@ export function BeforeScan({ onOpenBin }: { onOpenBin(): void }): ReactElement {
       />
     );
   }
-  if (phase === 'noAccess') {
+  if (phase === 'refused') {
     return (
       <ScrollBody
         footer={
@@ -62,10 +61,10 @@ export function BeforeScan({ onOpenBin }: { onOpenBin(): void }): ReactElement {
       <CleanBinCard onOpenBin={onOpenBin} />
       <Hero icon="broom" title={t('clean.intro.title')} body={t('clean.intro.body')} />
       <Card>
-        {CATEGORIES.map(category => (
+        {SHOWN_CATEGORIES.map(category => (
           <InfoRow
             key={category}
-            {...categoryLooks[category]}
+            {...CATEGORY_TABLE[category].look}
             title={t(`category.${category}.title`)}
             body={t(`category.${category}.rule`, { largeFileMB, oldFileDays })}
           />

@@ -9,12 +9,12 @@ import { space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
+import { rowCountsOf } from '../../hooks/clean/rules/bulkRules';
+import type { Bundle } from '../../hooks/clean/rules/Bundle';
+import { useScan } from '../../hooks/clean/useScan';
 import type { Folder } from '../../hooks/fileIndex/rules/Folder';
-import { usePresenter } from '../../hooks/fileIndex/usePresenter';
-import { makeupOf } from '../../hooks/junk/rules/bulkRules';
-import type { Bundle } from '../../hooks/junk/rules/Bundle';
-import { useScan } from '../../hooks/junk/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
+import { usePresenter } from '../../hooks/presenting/usePresenter';
 
 interface Props {
   bundle: Bundle;
@@ -31,8 +31,8 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
   const present = usePresenter();
   const { ink } = useAppTheme().tints.caution;
   const { subject, items, bytes } = bundle;
-  const { cautions } = useMemo(() => makeupOf([bundle]), [bundle]);
-  const chosenIds = useScan().results?.copyFacts.chosenIds;
+  const { cautions } = useMemo(() => rowCountsOf([bundle]), [bundle]);
+  const chosenIds = useScan().results?.choices.chosenIds;
   const [first] = items;
   const count = items.length;
   const total = format.tally({ count, bytes });
@@ -45,13 +45,16 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
   function describe(): [title: string, detail: string] {
     if (subject.type === 'source') return [format.source(subject.source), total];
     const folder = nameOf(subject.folder);
-    if (subject.type === 'leftovers')
-      return [t(`leftover.${subject.reason}`), `${total} · ${folder}`];
+    if (subject.type === 'folder')
+      return [
+        t(`folderOf.${subject.reason}`, { defaultValue: t(`reason.${subject.reason}`) }),
+        `${total} · ${folder}`,
+      ];
     const text = subject.folder === subject.keptIn ? 'results.pairWithin' : 'results.pair';
-    const hasChoice = items.some(({ keptId }) => chosenIds?.has(keptId ?? -1));
+    const hasChoice = items.some(({ keptCopyId }) => chosenIds?.has(keptCopyId ?? -1));
     return [
       t(text, { count, folder, other: nameOf(subject.keptIn) }),
-      [format.size(bytes), ...(hasChoice ? [t('keep.chosen')] : [])].join(' · '),
+      [format.size(bytes), ...(hasChoice ? [t('keptCopy.chosen')] : [])].join(' · '),
     ];
   }
 

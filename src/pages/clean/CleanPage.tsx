@@ -1,26 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { useHoldTapsOn } from '../../components/TapGuard';
-import { useCatchingUp, useScan } from '../../hooks/junk/useScan';
+import { useScan } from '../../hooks/clean/useScan';
 import { BeforeScan } from './BeforeScan';
 import { Overview, type CleanLinks } from './overview/Overview';
 import { Scanning } from './Scanning';
 
-/** It draws nothing, so that the page is not drawn again when it is covered. */
-function CatchingUp(): null {
-  useCatchingUp(useIsFocused());
-  return null;
-}
-
 export function CleanPage(links: CleanLinks): ReactElement {
   const { t } = useTranslation();
-  const { phase, results, start } = useScan();
-  useHoldTapsOn(`${phase} ${results?.status}`);
-  const again = results && phase !== 'scanning' && (
+  const { phase, isCatchingUp, results, start } = useScan();
+  const isScanning = phase === 'running' && !(isCatchingUp && results);
+  useHoldTapsOn(`${isScanning} ${results?.status}`);
+  const again = results && !isScanning && (
     <Button
       kind="text"
       icon="refresh"
@@ -31,10 +25,9 @@ export function CleanPage(links: CleanLinks): ReactElement {
   );
   return (
     <Screen isTab title={t('clean.title')} actions={again}>
-      <CatchingUp />
       {results ? (
         <Overview results={results} {...links} />
-      ) : phase === 'scanning' ? (
+      ) : isScanning ? (
         <Scanning />
       ) : (
         <BeforeScan onOpenBin={links.onOpenBin} />

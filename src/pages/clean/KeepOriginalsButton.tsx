@@ -2,11 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useHoldTaps } from '../../components/TapGuard';
-import { hasSafeCopyWithOriginals } from '../../hooks/junk/rules/amendResults';
-import { makeupOf } from '../../hooks/junk/rules/bulkRules';
-import type { Category } from '../../hooks/junk/rules/JunkItem';
-import { useReview } from '../../hooks/junk/useReview';
-import { useScan } from '../../hooks/junk/useScan';
+import { rowCountsOf } from '../../hooks/clean/rules/bulkRules';
+import type { Category } from '../../hooks/clean/rules/categories';
+import { hasSafeRowWithOriginals } from '../../hooks/clean/rules/offeredSections';
+import { useCleanActions } from '../../hooks/clean/useCleanActions';
+import { useScan } from '../../hooks/clean/useScan';
 
 interface Props {
   /** Those of its page. It ticks no others. */
@@ -16,14 +16,14 @@ interface Props {
 /** Shows while Newest puts originals on offer, which blocks Select all. */
 export function KeepOriginalsButton({ categories }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { keepOriginals } = useReview();
+  const { keepOriginals } = useCleanActions();
   const holdTaps = useHoldTaps();
   const { results } = useScan();
   const offer = useMemo(() => {
-    if (results?.copyFacts.rule !== 'newest') return null;
-    const groups = categories.flatMap(category => results.findings[category]);
-    const { count } = makeupOf(groups).originals;
-    return count > 0 && { count, selects: hasSafeCopyWithOriginals(groups, results.copyFacts) };
+    if (results?.choices.rule !== 'newest') return null;
+    const groups = categories.flatMap(category => results.sections[category]);
+    const { count } = rowCountsOf(groups).originals;
+    return count > 0 && { count, selects: hasSafeRowWithOriginals(results, categories) };
   }, [results, categories]);
   if (!offer) return null;
   return (

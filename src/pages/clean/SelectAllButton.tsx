@@ -9,10 +9,11 @@ import { LongList } from '../../components/LongList';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { Sheet } from '../../components/Sheet';
 import { Heading, Note } from '../../components/Typography';
-import { bundlesOf, type Bundle } from '../../hooks/junk/rules/Bundle';
-import type { Section } from '../../hooks/junk/rules/Findings';
-import { isBySource, type Category, type JunkItem } from '../../hooks/junk/rules/JunkItem';
-import { useReview } from '../../hooks/junk/useReview';
+import { bundlesOf, type Bundle } from '../../hooks/clean/rules/Bundle';
+import { layoutOf, type Category } from '../../hooks/clean/rules/categories';
+import type { CleanRow } from '../../hooks/clean/rules/CleanRow';
+import type { Section } from '../../hooks/clean/rules/Section';
+import { useCleanActions } from '../../hooks/clean/useCleanActions';
 import { useSelection } from '../../hooks/selection/useSelection';
 import { BundleRow } from './BundleRow';
 
@@ -23,10 +24,9 @@ interface Props {
 }
 
 function SourcesSheet({
-  category,
   sections,
   onClose,
-}: Omit<Props, 'hasSafeRows'> & { onClose(): void }): ReactElement {
+}: Pick<Props, 'sections'> & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const ticks = useSelection('clean');
   const bundles = useMemo(() => bundlesOf(sections), [sections]);
@@ -37,12 +37,12 @@ function SourcesSheet({
   const header = (
     <View style={layout.gutter}>
       <Heading variant="titleLarge">{t('select.whichSources')}</Heading>
-      <Note>{t(category === 'trashed' ? 'caution.restorable.row' : 'select.neverSafe')}</Note>
+      <Note>{t('select.neverSafe')}</Note>
     </View>
   );
 
   function select(): void {
-    const itemsThatAre = (isTicked: boolean): JunkItem[] =>
+    const itemsThatAre = (isTicked: boolean): CleanRow[] =>
       bundles.flatMap(bundle => (changes.get(bundle) === isTicked ? bundle.items : []));
     ticks.set(itemsThatAre(false), false);
     ticks.setMany(itemsThatAre(true));
@@ -81,9 +81,9 @@ function SourcesSheet({
 /** Takes a group's safe rows. In a group that never has any, it asks which sources to take. */
 export function SelectAllButton({ category, sections, hasSafeRows }: Props): ReactElement {
   const { t } = useTranslation();
-  const { selectAll } = useReview(sections);
+  const { selectAll } = useCleanActions(sections);
   const [isAsking, setIsAsking] = useState(false);
-  const asks = isBySource(category);
+  const asks = layoutOf(category) === 'bySource';
   return (
     <>
       <SelectAll
@@ -91,9 +91,7 @@ export function SelectAllButton({ category, sections, hasSafeRows }: Props): Rea
         obstacle={asks || hasSafeRows ? null : t('select.noneSafe')}
         onPress={asks ? () => setIsAsking(true) : selectAll}
       />
-      {isAsking && (
-        <SourcesSheet category={category} sections={sections} onClose={() => setIsAsking(false)} />
-      )}
+      {isAsking && <SourcesSheet sections={sections} onClose={() => setIsAsking(false)} />}
     </>
   );
 }

@@ -15,8 +15,9 @@ import { space } from '../../components/theme';
 import { Note } from '../../components/Typography';
 import { useBinTotal } from '../../hooks/bin/useBin';
 import { useDevice, useRefreshDevice } from '../../hooks/device/useDevice';
+import { useRefreshKnownIndex } from '../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../hooks/language/useFormat';
-import { useSaving } from '../../hooks/store/useSaving';
+import { useSaving } from '../../hooks/saving/useSaving';
 import { StorageCard } from './StorageCard';
 import { WeekCard } from './WeekCard';
 
@@ -66,6 +67,7 @@ export function DashboardPage(props: Props): ReactElement {
   const binTotal = useBinTotal();
   const saving = useSaving();
   const refresh = useRefreshDevice();
+  const refreshListing = useRefreshKnownIndex();
   const [isRefreshing, setIsRefreshing] = useState(false);
   useFocusEffect(
     useCallback(() => {
@@ -75,7 +77,11 @@ export function DashboardPage(props: Props): ReactElement {
 
   async function refreshVisibly(): Promise<void> {
     setIsRefreshing(true);
-    await Promise.all([refresh(), new Promise<void>(resolve => setTimeout(resolve, VISIBLE_MS))]);
+    await Promise.all([
+      refresh(),
+      refreshListing(),
+      new Promise<void>(resolve => setTimeout(resolve, VISIBLE_MS)),
+    ]);
     setIsRefreshing(false);
   }
 

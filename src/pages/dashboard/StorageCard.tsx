@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Volume } from 'storage-module';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { ButtonRow } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
 import { VolumesUse } from '../../components/VolumesUse';
+import { useScan } from '../../hooks/clean/useScan';
 import { useVolumes } from '../../hooks/device/useDevice';
-import { useBreakdownOf, useOverview } from '../../hooks/files/useFiles';
-import { useScan } from '../../hooks/junk/useScan';
+import { breakdownIn, type Breakdown } from '../../hooks/files/rules/Breakdown';
+import { useOverview } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useLastScanMs } from '../../hooks/launch/useLaunch';
 
@@ -21,7 +23,9 @@ export function StorageCard({ onOpenClean, onOpenFiles }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const volumes = useVolumes();
-  const breakdownOf = useBreakdownOf(useOverview());
+  const overview = useOverview();
+  const breakdownOf = (volume: Volume): Breakdown | null =>
+    overview && breakdownIn(overview.index, overview, volume);
   const scan = useScan().start;
   const lastScanMs = useLastScanMs();
   return (

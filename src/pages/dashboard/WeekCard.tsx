@@ -17,7 +17,7 @@ export function WeekCard({ onOpenHistory }: { onOpenHistory(): void }): ReactEle
   const days = useLastSevenDays();
   const summary =
     records.length > 0
-      ? t('report.freed', { size: format.size(sumBy(days, 'bytesFreed')) })
+      ? t('operation.delete.headline', { size: format.size(sumBy(days, 'bytesFreed')) })
       : t(isUnread ? 'common.notAvailable' : 'history.empty');
   return (
     <Card>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { WithoutIndex } from '../../components/WithoutIndex';
-import { useIndexStatus } from '../../hooks/fileIndex/useIndexStatus';
+import { useIndexStatus } from '../../hooks/presenting/useIndexStatus';
 
 /** Apart from its page, so that progress redraws only this. */
 export function AwaitingIndex(): ReactElement {

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Volume } from 'storage-module';
 import { BinCard } from '../../components/BinCard';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,14 +17,13 @@ import { Heading, Note } from '../../components/Typography';
 import { VolumesUse } from '../../components/VolumesUse';
 import { useBinTotal } from '../../hooks/bin/useBin';
 import { useVolumes } from '../../hooks/device/useDevice';
-import type { FileIndex } from '../../hooks/fileIndex/rules/FileIndex';
-import { useLockHolder } from '../../hooks/fileIndex/useIndex';
-import { usePresenter } from '../../hooks/fileIndex/usePresenter';
-import type { Overview } from '../../hooks/files/rules/Overview';
+import { breakdownIn, type Breakdown } from '../../hooks/files/rules/Breakdown';
 import { needsAllFiles, TILES, type Scope } from '../../hooks/files/rules/Scope';
-import { useBreakdownOf, useSortedAhead } from '../../hooks/files/useFiles';
+import { useSortedAhead, type IndexOverview } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
+import { usePresenter } from '../../hooks/presenting/usePresenter';
+import { useLockHolder } from '../../hooks/work/useJob';
 import { CategoryTile } from './CategoryTile';
 
 export interface FilesLinks {
@@ -34,15 +34,16 @@ export interface FilesLinks {
 }
 
 interface Props extends FilesLinks, Pick<Required<ComponentProps<typeof ScrollBody>>, 'pull'> {
-  index: FileIndex;
-  overview: Overview;
+  overview: IndexOverview;
+  /** Of the last refresh. */
+  failureCause: string | null;
 }
 
 const SOURCES_SHOWN = 12;
 
 export function FilesOverview({
-  index,
   overview,
+  failureCause,
   pull,
   onOpenBin,
   onOpenList,
@@ -53,7 +54,8 @@ export function FilesOverview({
   const present = usePresenter();
   const volumes = useVolumes();
   const { openSettings } = usePermissions();
-  const breakdownOf = useBreakdownOf(overview);
+  const { index } = overview;
+  const breakdownOf = (volume: Volume): Breakdown | null => breakdownIn(index, overview, volume);
   const holder = useLockHolder();
   const binTotal = useBinTotal();
   useSortedAhead();
@@ -72,6 +74,9 @@ export function FilesOverview({
               : updated}
         </Note>
       </Live>
+      {failureCause !== null && (
+        <Notice tone="error" title={t('files.refreshFailed')} text={failureCause} />
+      )}
       <IndexNotices {...index} />
       {!index.access.allFiles && (
         <Notice

@@ -1,8 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { useRefreshDevice } from '../../hooks/device/useDevice';
 import { useIndex } from '../../hooks/fileIndex/useIndex';
 import { useOverview } from '../../hooks/files/useFiles';
 import { AwaitingIndex } from './AwaitingIndex';
@@ -11,14 +10,8 @@ import { IndexKeeper } from './IndexKeeper';
 
 export function FilesPage(links: FilesLinks): ReactElement {
   const { t } = useTranslation();
-  const { index, isRefreshing, refresh } = useIndex();
+  const { index, isRefreshing, failureCause, refresh } = useIndex();
   const overview = useOverview();
-  const refreshDevice = useRefreshDevice();
-  // The bar adds up only if the used space is as fresh as the listing.
-  const listedAtMs = index?.listedAtMs;
-  useEffect(() => {
-    if (listedAtMs) refreshDevice();
-  }, [listedAtMs, refreshDevice]);
   const actions = index && (
     <>
       <IconButton
@@ -35,7 +28,7 @@ export function FilesPage(links: FilesLinks): ReactElement {
       {index && overview ? (
         <FilesOverview
           {...links}
-          index={index}
+          failureCause={failureCause}
           overview={overview}
           pull={{ refreshing: isRefreshing, onRefresh: refresh }}
         />

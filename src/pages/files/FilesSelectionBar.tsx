@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
-import { LendingSheets } from '../../components/LendingSheets';
-import { useLockHolder } from '../../hooks/fileIndex/useIndex';
-import { useLending } from '../../hooks/fileIndex/useLending';
+import { SharingSheets } from '../../components/SharingSheets';
 import type { Subfolder } from '../../hooks/files/rules/FolderContents';
-import { useDeleteFiles, type FilesSelection } from '../../hooks/files/useFiles';
-import { useProposeKeeping } from '../../hooks/kept/useKept';
+import type { FilesSelection } from '../../hooks/files/useFiles';
+import { useProposeKeeping } from '../../hooks/keepList/useKeepList';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useDeleteFiles } from '../../hooks/operations/useOperation';
+import { useSharing } from '../../hooks/sharing/useSharing';
+import { useLockHolder } from '../../hooks/work/useJob';
 
 interface Props {
   selection: FilesSelection;
@@ -21,7 +22,7 @@ interface Props {
 export function FilesSelectionBar({ selection, folders = () => [] }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const lending = useLending();
+  const sharing = useSharing();
   const deleteFiles = useDeleteFiles();
   const proposeKeeping = useProposeKeeping();
   const lockHolder = useLockHolder();
@@ -37,7 +38,7 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
       count={total.count}
       size={format.size(total.bytes)}
       lockHolder={lockHolder}
-      note={leftOutCount > 0 ? t('kept.leftOut', { count: leftOutCount }) : null}
+      note={leftOutCount > 0 ? t('keepList.leftOut', { count: leftOutCount }) : null}
       actionLabel={t('common.delete')}
       onAction={() => deleteFiles(selected(), emptiedIds())}
       onClear={ticks.clear}
@@ -46,21 +47,20 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
         icon="share-variant-outline"
         label={t('report.share')}
         disabled={total.count === 0}
-        onPress={() => lending.share(selected())}
+        onPress={() => sharing.share(selected())}
       />
       <IconButton
         icon="pin-outline"
-        label={t('kept.keep')}
+        label={t('keepList.keep')}
         disabled={total.count === 0}
         onPress={() =>
           proposeKeeping(
-            'files',
             selected(),
             folders().map(({ folder }) => folder),
           )
         }
       />
-      <LendingSheets lending={lending} />
+      <SharingSheets sharing={sharing} />
     </SelectionBar>
   );
 }

@@ -12,7 +12,7 @@ import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { visibleName } from '../../hooks/fileIndex/rules/names';
 import type { FolderContents, Subfolder } from '../../hooks/files/rules/FolderContents';
 import { useFilesSelection, useFolder } from '../../hooks/files/useFiles';
-import { useKeepList } from '../../hooks/kept/useKept';
+import { useKeepList } from '../../hooks/keepList/useKeepList';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useOpenInViewer } from '../../hooks/viewer/useViewer';
 import { AwaitingIndex } from './AwaitingIndex';
@@ -42,7 +42,7 @@ export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Pro
   const format = useFormat();
   const present = useFilePresenter();
   const keepList = useKeepList();
-  const { folder, contents, showsHidden, showHidden } = useFolder(folderId);
+  const { folder, isGone, contents, showsHidden, showHidden } = useFolder(folderId);
   const selection = useFilesSelection();
   const { ticks } = selection;
   const isSelecting = selection.total.count > 0;
@@ -63,7 +63,7 @@ export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Pro
       <FolderRow
         subfolder={entry.subfolder}
         totalBytes={contents?.bytes ?? 0}
-        isKept={keepList.hasFolder(entry.subfolder.folder)}
+        isOnKeepList={keepList.hasFolder(entry.subfolder.folder)}
         ticks={ticks}
         isSelecting={isSelecting}
         onOpen={() => onOpenFolder(entry.subfolder.folder.id)}
@@ -106,7 +106,10 @@ export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Pro
             }
             footer={
               contents.subfolders.length + contents.files.length + contents.hiddenCount === 0 ? (
-                <Hero icon="folder-open-outline" title={t('files.empty')} />
+                <Hero
+                  icon="folder-open-outline"
+                  title={t(isGone ? 'files.folderGone' : 'files.empty')}
+                />
               ) : undefined
             }
           />

@@ -18,7 +18,7 @@ interface Props {
   subfolder: Subfolder;
   /** Of the folder that it lies in. */
   totalBytes: number;
-  isKept: boolean;
+  isOnKeepList: boolean;
   ticks: Ticks;
   isSelecting: boolean;
   onOpen(): void;
@@ -27,7 +27,7 @@ interface Props {
 export function FolderRow({
   subfolder,
   totalBytes,
-  isKept,
+  isOnKeepList,
   ticks,
   isSelecting,
   onOpen,
@@ -44,13 +44,19 @@ export function FolderRow({
     <Touch
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? checked : undefined}
-      label={compact([name, total, isKept && t('caution.kept.row')]).join(', ')}
+      label={compact([name, total, isOnKeepList && t('caution.onKeepList.row')]).join(', ')}
       onPress={isSelecting ? toggle : onOpen}
       onLongPress={toggle}
       style={[layout.row, styles.row, checked && { backgroundColor: tints.primary.ground }]}
     >
       <IconBadge
-        icon={isKept ? cautionIcons.kept : folder.isHidden ? 'folder-hidden' : 'folder-outline'}
+        icon={
+          isOnKeepList
+            ? cautionIcons.onKeepList
+            : folder.isHidden
+              ? 'folder-hidden'
+              : 'folder-outline'
+        }
         size={TOUCH_TARGET}
       />
       <View style={[layout.fill, layout.tightStack]}>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { cautionIcons } from '../../components/cautionIcons';
 import type { Mark, RowText } from '../../components/fileList/FileRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import { usePresenter } from '../../hooks/fileIndex/usePresenter';
-import { useKeepList } from '../../hooks/kept/useKept';
+import { useKeepList } from '../../hooks/keepList/useKeepList';
+import { usePresenter } from '../../hooks/presenting/usePresenter';
 
 /** A row of Files also shows that it is flagged, or on the Keep list. */
 export function useFilePresenter(): (file: IndexedFile) => RowText {
@@ -18,7 +18,11 @@ export function useFilePresenter(): (file: IndexedFile) => RowText {
       if (text.isFlagged)
         marks.push({ icon: 'shield-alert', tone: 'error', label: t('safety.flagged') });
       if (keepList.has(file))
-        marks.push({ icon: cautionIcons.kept, tone: 'primary', label: t('caution.kept.row') });
+        marks.push({
+          icon: cautionIcons.onKeepList,
+          tone: 'primary',
+          label: t('caution.onKeepList.row'),
+        });
       return { ...text, marks };
     },
     [t, present, keepList],

@@ -12,8 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
 import { Heading, Note } from '../../components/Typography';
 import { visibleName } from '../../hooks/fileIndex/rules/names';
-import { useLockHolder } from '../../hooks/fileIndex/useIndex';
-import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import { usePresenter } from '../../hooks/presenting/usePresenter';
 import {
   indicatorOf,
   type Evidence,
@@ -21,6 +20,7 @@ import {
   type Indicator,
 } from '../../hooks/safety/rules/Finding';
 import { useDecisions, useSafety } from '../../hooks/safety/useSafety';
+import { useLockHolder } from '../../hooks/work/useJob';
 
 interface Props {
   fileId: number;
@@ -53,11 +53,11 @@ function IndicatorCard({
 
 function Details({
   finding,
-  isKept,
+  isAccepted,
   onBack,
 }: {
   finding: Finding;
-  isKept: boolean;
+  isAccepted: boolean;
   onBack(): void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -69,28 +69,30 @@ function Details({
   );
   const { name, size, date, place } = usePresenter()(file);
   function decide(): void {
-    if (fileHash !== null) (isKept ? undoKeep : keep)(fileHash);
+    if (fileHash !== null) (isAccepted ? undoKeep : keep)(fileHash);
     onBack();
   }
   const footer = (
     <>
-      {holder && holder !== 'deletion' && <Note variant="bodySmall">{t(`lock.${holder}`)}</Note>}
+      {holder && holder !== 'operation' && <Note variant="bodySmall">{t(`lock.${holder}`)}</Note>}
       {othersCount > 0 && (
         <Note variant="bodySmall">
-          {t(isKept ? 'safety.undoCoversMore' : 'safety.keepCoversMore', { count: othersCount })}
+          {t(isAccepted ? 'safety.undoCoversMore' : 'safety.keepCoversMore', {
+            count: othersCount,
+          })}
         </Note>
       )}
       <ButtonRow>
         <Button
           kind="tonal"
-          label={t(isKept ? 'safety.undoKeep' : 'kept.keep')}
+          label={t(isAccepted ? 'safety.undoKeep' : 'keepList.keep')}
           disabled={fileHash === null}
           onPress={decide}
           style={layout.grow}
         />
         <Button
           kind="danger"
-          label={t('deletion.confirm')}
+          label={t('operation.confirm')}
           disabled={holder !== null}
           onPress={() => remove(file)}
           style={layout.grow}
@@ -126,7 +128,7 @@ function Details({
 /** It never opens its file, and closes when that has gone. */
 export function FindingPage({ fileId, onBack }: Props): ReactElement {
   const { t } = useTranslation();
-  const { results, kept } = useSafety();
+  const { results, accepted } = useSafety();
   const finding = results?.findings.find(({ file }) => file.id === fileId);
   const isGone = !finding;
   useEffect(() => {
@@ -134,7 +136,9 @@ export function FindingPage({ fileId, onBack }: Props): ReactElement {
   }, [isGone, onBack]);
   return (
     <Screen title={t('safety.finding')} onBack={onBack}>
-      {finding && <Details finding={finding} isKept={kept.includes(finding)} onBack={onBack} />}
+      {finding && (
+        <Details finding={finding} isAccepted={accepted.includes(finding)} onBack={onBack} />
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useHistory } from '../../hooks/history/useHistory';
-import { useSaving } from '../../hooks/store/useSaving';
+import { useSaving } from '../../hooks/saving/useSaving';
 import { RecordRow } from './RecordRow';
 
 interface Props {

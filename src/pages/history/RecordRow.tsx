@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { InfoRow } from '../../components/InfoRow';
 import { radius, space, useAppTheme } from '../../components/theme';
 import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
-import { useReport } from '../../hooks/history/useReport';
+import { useReport } from '../../hooks/presenting/useReport';
 
 interface Props {
   record: CleanupRecord;
@@ -24,7 +24,7 @@ export function RecordRow({ record, onPress }: Props): ReactElement {
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <InfoRow
-        icon={!isClean ? 'alert-outline' : record.itemsMoved > 0 ? 'delete-restore' : 'check'}
+        icon={!isClean ? 'alert-outline' : record.asked === 'bin' ? 'delete-restore' : 'check'}
         tone={isClean ? 'primary' : 'caution'}
         title={headline}
         body={`${date} · ${origin}\n${counts}`}

@@ -9,7 +9,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
 import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
 import { useHistory } from '../../hooks/history/useHistory';
-import { useReport } from '../../hooks/history/useReport';
+import { useReport } from '../../hooks/presenting/useReport';
 
 function Report({ record }: { record: CleanupRecord }): ReactElement {
   const { t } = useTranslation();

@@ -23,7 +23,7 @@ export function Coverage({ results, onOpenList }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <Heading>{t('safety.checked')}</Heading>
-      <Note>{t(results.access.allFiles ? 'safety.scope' : 'safety.scopeLimited')}</Note>
+      <Note>{t(results.index.access.allFiles ? 'safety.scope' : 'safety.scopeLimited')}</Note>
       <Heading>{t('safety.notChecked')}</Heading>
       {lines.map(({ text, files }) => (
         <Touch

@@ -9,19 +9,18 @@ import { IndexNotices } from '../../components/IndexNotices';
 import { layout } from '../../components/layout';
 import { Live } from '../../components/Live';
 import { LongList } from '../../components/LongList';
-import { Notice } from '../../components/Notice';
 import { RiskBadge } from '../../components/RiskBadge';
 import { SavingNotices } from '../../components/SavingNotices';
 import { radius, space, useAppTheme } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Heading, Line, Note } from '../../components/Typography';
-import { usePresenter } from '../../hooks/fileIndex/usePresenter';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { useFormat } from '../../hooks/language/useFormat';
+import { usePresenter } from '../../hooks/presenting/usePresenter';
 import type { Finding } from '../../hooks/safety/rules/Finding';
 import type { ReviewResults } from '../../hooks/safety/runReview';
 import { useSafety } from '../../hooks/safety/useSafety';
-import { useSaving } from '../../hooks/store/useSaving';
+import { useSaving } from '../../hooks/saving/useSaving';
 import { AccessNotice } from './AccessNotice';
 import { Coverage } from './Coverage';
 
@@ -63,45 +62,46 @@ function FindingRow({ finding, onPress }: { finding: Finding; onPress(): void })
 export function FindingList({ results, onOpenFinding, onOpenList }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { pending, kept, isBehind } = useSafety();
-  const [showsKept, setShowsKept] = useState(false);
-  const shown = showsKept ? kept : pending;
+  const { pending, accepted, isCatchingUp } = useSafety();
+  const [showsAccepted, setShowsAccepted] = useState(false);
+  const shown = showsAccepted ? accepted : pending;
   const notChecked = sumBy(Object.values(results.unchecked), 'length');
   const counts = compact([
     t('clean.filesChecked', { count: results.filesChecked }),
     notChecked > 0 && t('safety.notCheckedCount', { count: notChecked }),
-    format.dateTime(results.listedAtMs),
+    format.dateTime(results.index.listedAtMs),
   ]);
   const noFindings =
-    results.filesChecked === 0
+    results.filesChecked === 0 && !results.hadFindings
       ? 'results.nothingChecked'
-      : kept.length > 0
+      : accepted.length > 0
         ? 'safety.noOthers'
-        : results.foundCount > 0
+        : results.hadFindings
           ? 'safety.noneLeft'
           : 'safety.none';
   const header = (
     <View style={[layout.gutter, styles.header]}>
       <Live>
         <Heading variant="titleLarge">
-          {showsKept
-            ? t('safety.keptCount', { count: kept.length })
+          {showsAccepted
+            ? t('safety.keptCount', { count: accepted.length })
             : pending.length > 0
               ? t('safety.count', { count: pending.length })
-              : t(noFindings)}
+              : t(isCatchingUp ? 'results.catchingUp' : noFindings)}
         </Heading>
-        <Note>{counts.join(' · ')}</Note>
+        <Note>
+          {isCatchingUp && shown.length > 0 ? t('results.catchingUp') : counts.join(' · ')}
+        </Note>
       </Live>
-      {isBehind && <Notice tone="caution" text={t('safety.behind')} />}
-      <IndexNotices {...results} />
-      <AccessNotice reviewed={results.access} />
+      <IndexNotices {...results.index} status={results.status} />
+      <AccessNotice reviewed={results.index.access} />
       <ChoiceRow
         kind="switch"
-        label={t('safety.showKept', { count: kept.length })}
-        isOn={showsKept}
-        onPress={() => setShowsKept(!showsKept)}
+        label={t('safety.showKept', { count: accepted.length })}
+        isOn={showsAccepted}
+        onPress={() => setShowsAccepted(!showsAccepted)}
       />
-      {showsKept && <Note>{t(kept.length > 0 ? 'safety.keptHint' : 'safety.noKept')}</Note>}
+      {showsAccepted && <Note>{t(accepted.length > 0 ? 'safety.keptHint' : 'safety.noKept')}</Note>}
     </View>
   );
   return (

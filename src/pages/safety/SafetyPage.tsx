@@ -10,44 +10,28 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useHoldTapsOn } from '../../components/TapGuard';
 import { Working } from '../../components/Working';
-import { useListingProgress, useLockHolder } from '../../hooks/fileIndex/useIndex';
+import { useListingProgress } from '../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../hooks/language/useFormat';
-import { useRunningReview, useSafety } from '../../hooks/safety/useSafety';
+import { useSafety } from '../../hooks/safety/useSafety';
+import { useJobUnderWay } from '../../hooks/work/useJob';
 import { AccessNotice } from './AccessNotice';
 import { FindingList, type SafetyLinks } from './FindingList';
 
 function Reviewing(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const review = useRunningReview();
+  const job = useJobUnderWay('review');
   const listing = useListingProgress();
-  const holder = useLockHolder();
-  if (!review) return null;
-  const { progress } = review;
-  return (
-    <Working
-      label={t(progress ? `safety.stage.${progress.stage}` : 'files.listing')}
-      waitsFor={holder === 'review' ? null : holder}
-      listing={listing}
-      progress={
-        progress && {
-          fraction: progress.done / progress.total,
-          text: t('viewer.position', { position: progress.done, count: progress.total }),
-        }
-      }
-      format={format}
-      isCancelling={review.isCancelling}
-      onCancel={review.cancel}
-    />
-  );
+  return job && <Working {...{ job, listing, format }} firstLabel={t('files.listing')} />;
 }
 
 export function SafetyPage(links: SafetyLinks): ReactElement {
   const { t } = useTranslation();
-  const { phase, results, failureCause, start } = useSafety();
-  useHoldTapsOn(phase);
+  const { phase, isCatchingUp, results, failureCause, start } = useSafety();
+  const isReviewing = phase === 'running' && !(isCatchingUp && results);
+  useHoldTapsOn(`${isReviewing} ${failureCause}`);
   const review = <Button icon="shield-search" label={t('safety.review')} onPress={start} />;
-  const again = results && phase === 'idle' && (
+  const again = results && !isReviewing && failureCause === null && (
     <Button
       kind="text"
       icon="refresh"
@@ -61,7 +45,7 @@ export function SafetyPage(links: SafetyLinks): ReactElement {
       <Pinned>
         <Notice isCompact text={t('safety.disclaimer')} />
       </Pinned>
-      {phase === 'reviewing' ? (
+      {isReviewing ? (
         <Reviewing />
       ) : failureCause !== null ? (
         <Failed title={t('safety.failed')} cause={failureCause} action={review} />

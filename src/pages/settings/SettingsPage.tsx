@@ -6,18 +6,18 @@ import { LinkCard } from '../../components/LinkCard';
 import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { useIsKeepListUnread, useKeepList } from '../../hooks/kept/useKept';
-import { useSaving } from '../../hooks/store/useSaving';
+import { useIsKeepListUnread, useKeepList } from '../../hooks/keepList/useKeepList';
+import { useSaving } from '../../hooks/saving/useSaving';
 import { ClearHistoryCard } from './ClearHistoryCard';
 import { LanguageCard } from './LanguageCard';
 import { ThresholdsForm } from './ThresholdsForm';
 
 export function SettingsPage({
   onBack,
-  onOpenKept,
+  onOpenKeepList,
 }: {
   onBack(): void;
-  onOpenKept(): void;
+  onOpenKeepList(): void;
 }): ReactElement {
   const { t } = useTranslation();
   const count = useKeepList().entries.length;
@@ -29,9 +29,9 @@ export function SettingsPage({
           <ThresholdsForm />
           <LinkCard
             icon="pin-outline"
-            title={t('kept.title')}
-            body={isUnread ? t('common.notAvailable') : t('kept.entries', { count })}
-            onPress={onOpenKept}
+            title={t('keepList.title')}
+            body={isUnread ? t('common.notAvailable') : t('keepList.entries', { count })}
+            onPress={onOpenKeepList}
           />
           <LanguageCard />
           <ClearHistoryCard />

@@ -6,8 +6,11 @@ import { Text, TextInput } from 'react-native-paper';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Note } from '../../components/Typography';
-import type { Thresholds } from '../../hooks/fileIndex/rules/Criteria';
-import { parseThreshold, THRESHOLD_RANGES } from '../../hooks/settings/settingRules';
+import {
+  parseThreshold,
+  THRESHOLD_RANGES,
+  type Thresholds,
+} from '../../hooks/settings/settingRules';
 
 export type ThresholdTexts = Record<keyof Thresholds, string>;
 

@@ -6,19 +6,19 @@ import { Hero } from '../../components/Hero';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { mimeTypeOf } from '../../hooks/fileIndex/rules/mimeTypes';
-import type { Lending } from '../../hooks/fileIndex/useLending';
-import type { Presented } from '../../hooks/fileIndex/usePresenter';
+import type { Presented } from '../../hooks/presenting/usePresenter';
+import type { Sharing } from '../../hooks/sharing/useSharing';
 
 export interface PreviewProps {
   file: IndexedFile;
   text: Presented;
-  lending: Lending;
+  sharing: Sharing;
 }
 
 export function NoPreview({
   file,
   text,
-  lending,
+  sharing,
   cause,
 }: PreviewProps & { cause: string }): ReactElement {
   const { t } = useTranslation();
@@ -29,12 +29,12 @@ export function NoPreview({
         title={cause}
         body={`${text.name}\n${mimeTypeOf(file)}`}
       />
-      {lending.canOpen(file) && (
+      {sharing.canOpen(file) && (
         <Button
           kind="tonal"
           icon="open-in-new"
           label={t('viewer.openWith')}
-          onPress={() => lending.open(file)}
+          onPress={() => sharing.open(file)}
         />
       )}
     </ScrollBody>

@@ -4,19 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '../../components/CheckMark';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
-import { LendingSheets } from '../../components/LendingSheets';
 import { Live } from '../../components/Live';
 import { Screen } from '../../components/Screen';
+import { SharingSheets } from '../../components/SharingSheets';
 import { space, TOUCH_TARGET } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Note } from '../../components/Typography';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import { useLockHolder } from '../../hooks/fileIndex/useIndex';
-import { useLending } from '../../hooks/fileIndex/useLending';
-import { usePresenter } from '../../hooks/fileIndex/usePresenter';
+import { useIsOperationSheetOpen } from '../../hooks/operations/useOperation';
+import { usePresenter } from '../../hooks/presenting/usePresenter';
 import type { Tab } from '../../hooks/selection/selectionReducer';
 import { useSelection } from '../../hooks/selection/useSelection';
+import { useSharing } from '../../hooks/sharing/useSharing';
 import { useViewer } from '../../hooks/viewer/useViewer';
+import { useLockHolder } from '../../hooks/work/useJob';
 import { KeepButton } from './KeepButton';
 import { Preview } from './Preview';
 import { Swiper } from './Swiper';
@@ -26,17 +27,22 @@ interface Props {
   /** Whose list it shows, and whose selection and deletion it uses. With none, it only shows. */
   tab: Tab | null;
   onBack(): void;
-  onOpenKept(): void;
+  onOpenKeepList(): void;
 }
 
-function Viewer({ tab, file, onBack, onOpenKept }: Props & { file: IndexedFile }): ReactElement {
+function Viewer({
+  tab,
+  file,
+  onBack,
+  onOpenKeepList,
+}: Props & { file: IndexedFile }): ReactElement {
   const { t } = useTranslation();
   const { files, position, move } = useViewer();
   const text = usePresenter()(file);
   const ticks = useSelection(tab ?? 'files');
-  const lending = useLending();
+  const sharing = useSharing();
   const holder = useLockHolder();
-  const waitsFor = holder === 'deletion' ? null : holder;
+  const waitsFor = holder === 'operation' ? null : holder;
   const { canGo, remove, restore } = useTabActions(tab, file);
   const [hasPrevious, hasNext] = [position > 0, position < files.length - 1];
   const isTicked = ticks.has(file);
@@ -60,7 +66,7 @@ function Viewer({ tab, file, onBack, onOpenKept }: Props & { file: IndexedFile }
         sparesControls={file.kind === 'video' || file.kind === 'audio'}
         onMove={move}
       >
-        <Preview file={file} text={text} lending={lending} />
+        <Preview file={file} text={text} sharing={sharing} />
       </Swiper>
       <Live style={styles.facts}>
         <Note
@@ -93,13 +99,13 @@ function Viewer({ tab, file, onBack, onOpenKept }: Props & { file: IndexedFile }
         <IconButton
           icon="share-variant-outline"
           label={t('report.share')}
-          onPress={() => lending.share([file])}
+          onPress={() => sharing.share([file])}
         />
-        {lending.canOpen(file) && (
+        {sharing.canOpen(file) && (
           <IconButton
             icon="open-in-new"
             label={t('viewer.openElsewhere')}
-            onPress={() => lending.open(file)}
+            onPress={() => sharing.open(file)}
           />
         )}
         {restore ? (
@@ -110,7 +116,7 @@ function Viewer({ tab, file, onBack, onOpenKept }: Props & { file: IndexedFile }
             onPress={restore}
           />
         ) : (
-          tab && <KeepButton tab={tab} file={file} onOpenKept={onOpenKept} />
+          tab && <KeepButton file={file} onOpenKeepList={onOpenKeepList} />
         )}
         {canGo && (
           <IconButton
@@ -128,21 +134,21 @@ function Viewer({ tab, file, onBack, onOpenKept }: Props & { file: IndexedFile }
           onPress={() => move(1)}
         />
       </View>
-      <LendingSheets lending={lending} />
+      <SharingSheets sharing={sharing} />
     </Screen>
   );
 }
 
-/** It closes when the last of its files has gone. */
-export function ViewerPage(props: Props): ReactElement | null {
+/** It closes when the last of its files has gone, and no Undo can bring it back. */
+export function ViewerPage(props: Props): ReactElement {
   const { files, position } = useViewer();
   const file = files[position];
-  const isEmpty = !file;
+  const isOver = !useIsOperationSheetOpen() && !file;
   const { onBack } = props;
   useEffect(() => {
-    if (isEmpty) onBack();
-  }, [isEmpty, onBack]);
-  return file ? <Viewer {...props} file={file} /> : null;
+    if (isOver) onBack();
+  }, [isOver, onBack]);
+  return file ? <Viewer {...props} file={file} /> : <Screen>{null}</Screen>;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { useBinActions } from '../../hooks/bin/useBin';
+import { useOffered } from '../../hooks/clean/useCleanActions';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import { useDeleteFiles } from '../../hooks/files/useFiles';
-import { useOffered } from '../../hooks/junk/useReview';
+import { useDeleteFiles } from '../../hooks/operations/useOperation';
 import type { Tab } from '../../hooks/selection/selectionReducer';
 
 interface TabActions {

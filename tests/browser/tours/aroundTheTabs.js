@@ -16,7 +16,7 @@ export async function aroundTheTabs({ app, page, t, system, check }) {
   await app.tap(new RegExp(`^${t.category.archive.title}`));
   await app.tap(t.select.all);
   await app.tap(t.common.delete);
-  await app.tap(t.deletion.confirm);
+  await app.tap(t.operation.confirm);
   await app.tap(t.common.done);
   await app.tap(t.common.back);
   await app.tab(t.dashboard.title);

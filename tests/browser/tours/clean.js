@@ -12,11 +12,11 @@ export async function clean({ app, demo, t, system, check }) {
   app.write({ 'x/a.jpg': endless, 'x/b.jpg': endless });
   await app.tap(t.clean.scan);
   await app.tap(system.allow);
-  await check('scanning', t.clean.progress.comparing);
+  await check('scanning', t.job.stage.comparing);
   app.signalEngine('KILL');
   await check('failed', t.clean.failed.title);
   await app.tap(t.clean.scan);
-  await app.sees(t.clean.progress.comparing);
+  await app.sees(t.job.stage.comparing);
   await app.tap(t.common.cancel);
   await check('incomplete', t.results.incomplete);
   fs.rmSync(join(demo.root, 'x'), { recursive: true });
@@ -30,14 +30,14 @@ export async function clean({ app, demo, t, system, check }) {
   await check('sources', t.select.whichSources);
   await app.tap(t.common.cancel);
   await open('duplicateImage');
-  await check('pairs', t.keep.originals);
+  await check('pairs', t.keptCopy.originals);
   await app.tap(/^1 .*Pictures\/Edits/);
   await app.tap(t.row.keepInstead);
-  await check('copies', t.keep.takeBack);
+  await check('copies', t.keptCopy.takeBack);
   await app.tap(t.common.back);
   await app.tap(t.common.back);
   await open('leftover');
-  await check('leftovers', t.leftover.viewedStatus);
+  await check('leftovers', t.folderOf.viewedStatus);
   await app.tap(t.common.back);
   await open('tempDownload');
   await app.tap(t.select.all);
@@ -45,11 +45,11 @@ export async function clean({ app, demo, t, system, check }) {
   await app.tap(t.common.back);
 
   await app.tap(t.select.delete);
-  await check('confirm', t.deletion.permanent);
+  await check('confirm', t.operation.permanent);
   fs.rmSync(join(demo.root, 'Download/invoice.pdf'));
   app.signalEngine('STOP');
-  await app.tap(t.deletion.confirm);
-  await check('deleting', t.deletion.keepOpen).finally(() => app.signalEngine('CONT'));
+  await app.tap(t.operation.confirm);
+  await check('deleting', t.operation.keepOpen).finally(() => app.signalEngine('CONT'));
   await check('summary', t.report.shareReport);
   await app.tap(t.common.done);
 

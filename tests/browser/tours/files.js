@@ -19,7 +19,7 @@ export async function files({ app, page, t, system, check }) {
   await app.tap(t.select.all);
   await check('grid', t.select.all);
   await app.tap(t.common.delete);
-  await check('confirm', t.deletion.confirm);
+  await check('confirm', t.operation.confirm);
   await app.tap(t.common.cancel);
   await app.tap(t.select.none);
   await app.tap(t.list.order.date.descending);

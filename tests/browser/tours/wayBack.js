@@ -4,9 +4,9 @@ export async function wayBack({ app, page, t, system, check }) {
   await app.tab(t.files.title);
   await app.tap(new RegExp(`^${t.category.archive.title}`));
   await app.tap(t.select.all);
-  await app.tap(t.kept.keep);
-  await check('keep', t.kept.question);
-  await app.tap(t.kept.add);
+  await app.tap(t.keepList.keep);
+  await check('keep', t.keepList.question);
+  await app.tap(t.keepList.add);
   await check('all-kept', t.select.allKept);
   await app.tap(t.common.back);
   await app.tap(new RegExp(`^${t.category.installer.title}`));
@@ -19,7 +19,7 @@ export async function wayBack({ app, page, t, system, check }) {
   await app.tap(new RegExp(`^${t.bin.title}`));
   await check('bin', t.bin.emptyIt);
   await app.tap(t.select.all);
-  await check('bin-selected', t.deletion.confirm);
+  await check('bin-selected', t.operation.confirm);
   await app.tap(t.bin.restore);
   await check('restored', t.common.done);
   await app.tap(t.common.done);
@@ -27,8 +27,8 @@ export async function wayBack({ app, page, t, system, check }) {
   await app.tap(t.common.back);
   await app.tab(t.dashboard.title);
   await app.tap(t.settings.title);
-  await app.tap(new RegExp(`^${t.kept.title}`));
+  await app.tap(new RegExp(`^${t.keepList.title}`));
   await app.tap(t.select.all);
   await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
-  await check('keep-list', t.kept.remove);
+  await check('keep-list', t.keepList.remove);
 }

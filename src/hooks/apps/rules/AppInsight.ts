@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import type { AppList, InstalledApp, UsageRecord } from 'storage-module';
-import { DAY_MS, knownDates } from '../../fileIndex/rules/Criteria';
+import { DAY_MS, knownDates } from '../../fileIndex/rules/dates';
 
 export const IDLE_DAYS = 30;
 export const FOREGROUND_DAYS = 7;

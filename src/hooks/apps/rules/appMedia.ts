@@ -1,7 +1,7 @@
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import { mediaOwnerOf } from '../../fileIndex/rules/Folder';
 import { isHidden } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, mapped, type Work } from '../../fileIndex/rules/Work';
+import { eachOf, mapped, type Work } from '../../work/rules/Work';
 
 /** By package in lower case: the bytes that Files shows in its folder of `Android/media`. */
 export function* appMediaOf({ folders, present }: FileIndex): Work<Map<string, number>> {

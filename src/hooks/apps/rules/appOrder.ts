@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { folded, naturalKey } from '../../fileIndex/rules/names';
-import { hasAll, searchWords } from '../../fileIndex/rules/search';
+import { hasAll, searchWords } from '../../lists/rules/search';
 import type { AppInsight } from './AppInsight';
 
 export const APP_ORDERS = ['lastUse', 'size', 'name'] as const;

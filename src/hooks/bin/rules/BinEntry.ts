@@ -1,8 +1,7 @@
 import { binPlaceOf } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { withRoom } from '../../fileIndex/rules/unfinished';
-import { eachOf, mapped, type Work } from '../../fileIndex/rules/Work';
+import { eachOf, mapped, type Work } from '../../work/rules/Work';
 
 /** A binned file as a list sees it: its date is that of its binning. */
 export interface BinEntry extends IndexedFile {
@@ -14,10 +13,9 @@ export function* binEntriesOf(index: FileIndex): Work<BinEntry[]> {
   const places = yield* mapped(index.folders, binPlaceOf);
   const entries: BinEntry[] = [];
   if (places.every(place => place === null)) return entries;
-  yield* eachOf(index.present.files, listed => {
-    const place = places[listed.folder.id];
+  yield* eachOf(index.present.files, file => {
+    const place = places[file.folder.id];
     if (!place) return;
-    const file = withRoom(index, listed);
     const { id, name, folder, sizeBytes, kind } = file;
     entries.push({ id, name, folder, sizeBytes, kind, modifiedMs: place.binnedMs, file });
   });

@@ -1,20 +1,25 @@
-import type { Access, LimitReached, Volume } from 'storage-module';
+import type { Access, LimitReached, Volume, VolumeUsage } from 'storage-module';
 import type { FileSet } from './FileSet';
 import type { Folder } from './Folder';
 import type { IndexedFile } from './IndexedFile';
 
-/** The one listing, as its last refresh and any deletions since have left it. */
+/** The one listing, as its last refresh and any operations since have left it. It is never changed in place. */
 export interface FileIndex {
   readonly indexId: string;
+  /** Within one index, it rises whenever anything is new but the time and the usage. */
+  readonly revision: number;
   readonly access: Access;
   readonly volumes: readonly Volume[];
-  /** By id. */
+  /** As the system measured it when the files were as listed here. Null if it did not answer. */
+  readonly usage: VolumeUsage[] | null;
+  /** By id, with empty ones, and with those that are gone. */
   readonly folders: readonly Folder[];
-  /** By id, with those that are gone. */
-  readonly everListed: readonly IndexedFile[];
+  readonly goneFolderIds: readonly number[];
+  /** For each marker name of the listing's rules: the folders that hold it, in the order of their ids. */
+  readonly markedFolderIds: readonly number[][];
+  /** Undefined for a file that is gone. */
+  readonly byId: readonly (IndexedFile | undefined)[];
   readonly present: FileSet;
-  /** By id: the room that an unfinished download takes, where that is less than its length. */
-  readonly roomBytes: ReadonlyMap<number, number>;
   /** By id: the dates that lay too far ahead when they were listed. It may have been the clock that was wrong. */
   readonly datesAheadMs: ReadonlyMap<number, number>;
   /** Incomplete: a limit ended the listing. */
@@ -23,6 +28,10 @@ export interface FileIndex {
   readonly limits: readonly LimitReached[];
   readonly listedAtMs: number;
 }
+
+/** Whether what was worked out from `earlier` still holds for `later`. */
+export const isSameRevision = (earlier: FileIndex | undefined, later: FileIndex): boolean =>
+  earlier?.indexId === later.indexId && earlier.revision === later.revision;
 
 export function required<T>(value: T | undefined): T {
   if (value === undefined)

@@ -1,6 +1,6 @@
+import { filtered, sortedByRank, type Work } from '../../work/rules/Work';
 import { byPath, sortedBySize, type IndexedFile } from './IndexedFile';
 import { sortedByName } from './sortedByName';
-import { filtered, sortedByRank, type Work } from './Work';
 
 export const ORDERS = ['date', 'size', 'name'] as const;
 

@@ -1,4 +1,5 @@
 import type { ListingRules, Volume } from 'storage-module';
+import type { IndexedFile } from './IndexedFile';
 import { folderSource, sourceBelow, type Source } from './Source';
 
 const BINS = new Set(['trash', 'trashbin', 'recycle', 'recyclebin', '$recycle.bin', 'lost.dir']);
@@ -11,6 +12,14 @@ export const LISTING_RULES: ListingRules = {
   closedFolders: ['Android/data', 'Android/obb'],
   markerNames: [NO_MEDIA, ...SYNC_MARKERS],
 };
+
+/** Whether the file is a marker, or lies in one. */
+export const isPartOfMarker = ({ name, folder }: IndexedFile): boolean =>
+  (name[0] === '.' || folder.isHidden) &&
+  `${folder.path}/${name}`
+    .toLowerCase()
+    .split('/')
+    .some(each => LISTING_RULES.markerNames.includes(each));
 
 /** A folder, with all that the rules need to know about the place of a file in it. */
 export interface Folder {
@@ -102,7 +111,7 @@ export function isDownloadFolder(folder: Folder): boolean {
 /** `folders` are in the order of their ids, and `markedFolderIds` in that of the marker names. */
 export function markFolders(
   folders: readonly Folder[],
-  [noMediaIds, ...syncedIds]: number[][],
+  [noMediaIds, ...syncedIds]: readonly number[][],
 ): void {
   const [noMedia, synced] = [new Set(noMediaIds), new Set(syncedIds.flat())];
   folders.forEach(folder => {

@@ -1,12 +1,13 @@
+import { sortedByRank, type Work } from '../../work/rules/Work';
 import type { Folder } from './Folder';
 import type { Kind } from './kinds';
-import { sortedByRank, type Work } from './Work';
 
-/** An id names one path, size and date. */
+/** An id names one file with one length and date, wherever the app moves it. */
 export interface IndexedFile {
   readonly id: number;
   readonly name: string;
   readonly folder: Folder;
+  /** Its length. For an unfinished download that only reserves its length, the room that it takes. */
   readonly sizeBytes: number;
   /** Null when the file's date cannot be right. */
   readonly modifiedMs: number | null;

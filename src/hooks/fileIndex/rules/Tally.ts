@@ -29,10 +29,3 @@ export function sumOf(tallies: readonly Tally[]): Tally {
   }
   return sum;
 }
-
-export function recordOf<Key extends string, T>(
-  keys: readonly Key[],
-  valueOf: (key: Key) => T,
-): Record<Key, T> {
-  return Object.fromEntries(keys.map(key => [key, valueOf(key)])) as Record<Key, T>;
-}

@@ -1,6 +1,6 @@
+import { mapped, sorted, type Work } from '../../work/rules/Work';
 import { byPath, byText, type IndexedFile } from './IndexedFile';
 import { folded, naturalKey } from './names';
-import { mapped, sorted, type Work } from './Work';
 
 /** The keys of a million names would not fit in memory at once. */
 const RUN_FILES = 2 ** 17;

@@ -1,13 +1,10 @@
-import { binPlaceOf } from './binPlace';
-import type { FileIndex } from './FileIndex';
-import type { Folder } from './Folder';
 import type { IndexedFile } from './IndexedFile';
 
 /** What downloaders add to a file's name while they work on it. */
 const WORK_ENDING =
   /\.(crdownload|part|partial|download|opdownload|tmp|!ut|!qb)$|([^.]\.\w+)\.(part-frag\d+|ytdl)$/i;
 
-export const isPendingName = (name: string): boolean => /^~*\.pending-/i.test(name);
+export const isPendingName = (name: string): boolean => /^\.pending-/i.test(name);
 
 /** Apps save under this ending first, and rename afterwards. */
 export const isTmpName = (name: string): boolean => /\.tmp$/i.test(name);
@@ -30,16 +27,3 @@ export const isUnfinished = (file: IndexedFile): boolean =>
   file.folder.area === 'download' &&
   (file.sizeBytes === 0 || hasUnfinishedName(file.name)) &&
   !isPartOfSavedPage(file);
-
-/** A torrent reserves its full length long before it fills it, also once it lies in the bin. */
-export const mayHoldUnfinished = (folder: Folder): boolean =>
-  folder.area === 'download' || (folder.isHidden && binPlaceOf(folder) !== null);
-
-/** `file`, with the size that its deletion would free. */
-export function withRoom<File extends IndexedFile>(
-  { roomBytes }: Pick<FileIndex, 'roomBytes'>,
-  file: File,
-): File {
-  const sizeBytes = roomBytes.get(file.id);
-  return sizeBytes === undefined ? file : { ...file, sizeBytes };
-}

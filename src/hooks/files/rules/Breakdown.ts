@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
-import type { VolumeUsage } from 'storage-module';
+import type { Volume, VolumeUsage } from 'storage-module';
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import { PARTS, type Overview, type Parts } from './Overview';
 
 export interface Slice {
@@ -27,4 +28,16 @@ export function breakdownOf(
     totalBytes === null || freeBytes === null ? 0 : totalBytes - freeBytes - sumBy(listed, 'bytes');
   const slices: Slice[] = [...listed, { part: sawAll ? 'system' : 'unseen', bytes: restBytes }];
   return { slices: slices.filter(({ bytes }) => bytes > 0), isOverfull: restBytes < 0 };
+}
+
+/** From the used space as it was measured with the listing. Null for a volume that the listing did not see. */
+export function breakdownIn(
+  index: FileIndex,
+  overview: Overview,
+  { root }: Volume,
+): Breakdown | null {
+  const isListed = index.volumes.some(volume => volume.root === root);
+  const usage = isListed && index.usage?.find(volume => volume.root === root);
+  const sawAll = index.access.allFiles && index.status === 'done';
+  return usage ? breakdownOf(overview, usage, sawAll) : null;
 }

@@ -6,7 +6,7 @@ import {
   sortedBySize,
   type IndexedFile,
 } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, filtered, sorted, type Work } from '../../fileIndex/rules/Work';
+import { eachOf, filtered, sorted, type Work } from '../../work/rules/Work';
 
 export interface Subfolder {
   folder: Folder;

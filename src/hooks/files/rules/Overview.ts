@@ -1,10 +1,11 @@
 import type { Folder } from '../../fileIndex/rules/Folder';
 import { isHidden, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { KINDS, type Kind } from '../../fileIndex/rules/kinds';
-import { offerTo } from '../../fileIndex/rules/Sample';
 import type { Source } from '../../fileIndex/rules/Source';
-import { countIn, emptyTally, recordOf, sumOf, type Tally } from '../../fileIndex/rules/Tally';
-import { eachOf, type Work } from '../../fileIndex/rules/Work';
+import { countIn, emptyTally, sumOf, type Tally } from '../../fileIndex/rules/Tally';
+import { offerTo } from '../../lists/rules/Sample';
+import { recordOf } from '../../work/rules/recordOf';
+import { eachOf, type Work } from '../../work/rules/Work';
 import { crossTests, type CutOffs, type FileCategory } from './Scope';
 
 /** Each file is in exactly one. */

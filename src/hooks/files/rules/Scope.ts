@@ -1,12 +1,12 @@
 import memoize from 'lodash/memoize';
-import { DAY_MS } from '../../fileIndex/rules/Criteria';
+import { DAY_MS } from '../../fileIndex/rules/dates';
 import type { FileSet } from '../../fileIndex/rules/FileSet';
 import { mediaOwnerOf, type Folder } from '../../fileIndex/rules/Folder';
 import { isHidden, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { KINDS } from '../../fileIndex/rules/kinds';
-import { show, viewBy } from '../../fileIndex/rules/ListView';
 import type { Source } from '../../fileIndex/rules/Source';
-import { PAUSE, type Work } from '../../fileIndex/rules/Work';
+import { show, viewBy } from '../../lists/rules/ListView';
+import { PAUSE, type Work } from '../../work/rules/Work';
 
 /** These cut across the kinds. */
 const CROSS_CATEGORIES = ['download', 'large', 'recent'] as const;

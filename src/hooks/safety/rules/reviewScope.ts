@@ -3,7 +3,7 @@ import type { Folder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { isTrashedName } from '../../fileIndex/rules/names';
 import { isPendingName, isUnfinished } from '../../fileIndex/rules/unfinished';
-import { filtered, mapped, type Work } from '../../fileIndex/rules/Work';
+import { filtered, mapped, type Work } from '../../work/rules/Work';
 import { endingOf, isReviewedAnywhere } from './endings';
 
 /** The last two are chat apps' folders: in `Android/media`, and in the top folders that they had before. */

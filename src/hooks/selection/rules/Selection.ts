@@ -14,16 +14,11 @@ export function withTicks(
   files: readonly Pick<IndexedFile, 'id'>[],
   isTicked: boolean,
 ): Selection {
+  if (files.length === 0) return selection;
   const length = files.reduce((most, file) => Math.max(most, file.id + 1), selection.length);
   const flags = new Uint8Array(length);
   flags.set(selection);
   files.forEach(file => (flags[file.id] = Number(isTicked)));
-  return flags;
-}
-
-export function withoutIds(selection: Selection, ids: ReadonlySet<number>): Selection {
-  const flags = selection.slice();
-  ids.forEach(id => (flags[id] = 0));
   return flags;
 }
 

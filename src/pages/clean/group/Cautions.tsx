@@ -7,30 +7,30 @@ import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { radius, space, useAppTheme } from '../../../components/theme';
 import { Line } from '../../../components/Typography';
-import { isCautioned, type Makeup } from '../../../hooks/junk/rules/bulkRules';
-import { itemsWhere, type Section } from '../../../hooks/junk/rules/Findings';
-import { useReview } from '../../../hooks/junk/useReview';
+import { isCautioned, type RowCounts } from '../../../hooks/clean/rules/bulkRules';
+import { itemsWhere, type Section } from '../../../hooks/clean/rules/Section';
+import { useCleanActions } from '../../../hooks/clean/useCleanActions';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
 
 interface Props {
   sections: readonly Section[];
-  makeup: Makeup;
+  counts: RowCounts;
   /** Offers the rows that Select all leaves out. */
   offersRest: boolean;
 }
 
 /** It counts what is not selected now, and stays in its place when that is nothing. */
-function RestButton({ sections, makeup }: Omit<Props, 'offersRest'>): ReactElement {
+function RestButton({ sections, counts }: Omit<Props, 'offersRest'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { totalOf } = useSelection('clean');
-  const { selectCautioned } = useReview(sections);
+  const { selectCautioned } = useCleanActions(sections);
   const cautioned = useMemo(() => itemsWhere(sections, isCautioned), [sections]);
   const selected = totalOf(cautioned);
   const [count, bytes] = [
-    makeup.cautioned.count - selected.count,
-    makeup.cautioned.bytes - selected.bytes,
+    counts.cautioned.count - selected.count,
+    counts.cautioned.bytes - selected.bytes,
   ];
   return (
     <Button
@@ -43,20 +43,20 @@ function RestButton({ sections, makeup }: Omit<Props, 'offersRest'>): ReactEleme
 }
 
 /** Says each caution of a page once, beside the icon that marks its rows. */
-export function Cautions({ sections, makeup, offersRest }: Props): ReactElement | null {
+export function Cautions({ sections, counts, offersRest }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { ground, ink } = useAppTheme().tints.caution;
-  if (makeup.cautions.length === 0) return null;
+  if (counts.cautions.length === 0) return null;
   return (
     <View style={[styles.box, { backgroundColor: ground }]}>
-      {makeup.cautions.map(caution => (
+      {counts.cautions.map(caution => (
         <View key={caution} style={styles.caution}>
           <Icon name={cautionIcons[caution]} size={16} color={ink} />
           <Line style={[layout.fill, { color: ink }]}>{t(`caution.${caution}.row`)}</Line>
         </View>
       ))}
-      {offersRest && makeup.cautioned.count > 0 && (
-        <RestButton sections={sections} makeup={makeup} />
+      {offersRest && counts.cautioned.count > 0 && (
+        <RestButton sections={sections} counts={counts} />
       )}
     </View>
   );

@@ -14,48 +14,56 @@ import { space, useAppTheme } from '../../../components/theme';
 import { Thumbnail } from '../../../components/Thumbnail';
 import { Touch } from '../../../components/Touch';
 import { Line, Note } from '../../../components/Typography';
+import { rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
+import type { CleanRow } from '../../../hooks/clean/rules/CleanRow';
+import { rowsOf, type Section } from '../../../hooks/clean/rules/Section';
+import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActions';
+import { useScan } from '../../../hooks/clean/useScan';
 import { visibleName } from '../../../hooks/fileIndex/rules/names';
-import { makeupOf } from '../../../hooks/junk/rules/bulkRules';
-import { rowsOf, type Section } from '../../../hooks/junk/rules/Findings';
-import type { JunkItem } from '../../../hooks/junk/rules/JunkItem';
-import { useReview, useSections } from '../../../hooks/junk/useReview';
-import { useScan } from '../../../hooks/junk/useScan';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { useOpenInViewer } from '../../../hooks/viewer/useViewer';
 import { CleanSelectionBar } from '../CleanSelectionBar';
-import { useJunkPresenter } from '../useJunkPresenter';
+import { useRowPresenter } from '../useRowPresenter';
 import { Cautions } from './Cautions';
 import type { SectionsProps } from './SectionPage';
+import { useEmptyText } from './useEmptyText';
 
-function* entriesOf(groups: readonly Section[]): Generator<Section | JunkItem> {
+/** Without a row, it is the group's heading. */
+interface Entry {
+  group: Section;
+  row?: CleanRow;
+}
+
+function* entriesOf(groups: readonly Section[]): Generator<Entry> {
   for (const group of groups) {
-    yield group;
-    yield* rowsOf(group);
+    yield { group };
+    for (const row of rowsOf(group)) yield { group, row };
   }
 }
 
-function GroupHeading({ group: { items, bytes, kept } }: { group: Section }): ReactElement {
+function GroupHeading({ group }: { group: Section }): ReactElement {
+  const { items, bytes, keptCopy } = group;
   const { t } = useTranslation();
   const format = useFormat();
-  const { takeChoiceBack } = useReview();
+  const { chooseKeptCopy } = useCleanActions();
   const holdTaps = useHoldTaps();
-  const chosenIds = useScan().results?.copyFacts.chosenIds;
+  const chosenIds = useScan().results?.choices.chosenIds;
   return (
     <View style={styles.copies}>
       <Note variant="labelLarge">
         {t('results.copies', { count: items.length + 1, size: format.size(bytes) })}
       </Note>
-      {kept && chosenIds?.has(kept.id) && (
+      {keptCopy && chosenIds?.has(keptCopy.id) && (
         <View style={layout.wrappingRow}>
-          <Note style={layout.shrink}>{t('keep.chosen')}</Note>
+          <Note style={layout.shrink}>{t('keptCopy.chosen')}</Note>
           <Button
             kind="text"
-            label={t('keep.takeBack')}
-            subject={visibleName(kept.name)}
+            label={t('keptCopy.takeBack')}
+            subject={visibleName(keptCopy.name)}
             onPress={() => {
               holdTaps();
-              takeChoiceBack(kept);
+              chooseKeptCopy(group, null);
             }}
           />
         </View>
@@ -73,27 +81,26 @@ export function CopiesPage({
 }: SectionsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const present = useJunkPresenter();
+  const present = useRowPresenter();
   const ticks = useSelection('clean');
-  const { keepInstead } = useReview();
+  const { chooseKeptCopy } = useCleanActions();
   const holdTaps = useHoldTaps();
   const groups = useSections(category, sectionIds);
-  const makeup = useMemo(() => makeupOf(groups), [groups]);
+  const emptyText = useEmptyText();
+  const counts = useMemo(() => rowCountsOf(groups), [groups]);
   const entries = useCallback(() => entriesOf(groups), [groups]);
   const open = useOpenInViewer(
     useMemo(() => groups.flatMap(rowsOf), [groups]),
     onShowViewer,
   );
 
-  function render(entry: Section | JunkItem): ReactElement {
-    if ('items' in entry) {
-      return <GroupHeading group={entry} />;
-    }
-    const text = present(entry);
-    if (entry.reason === 'keptCopy') {
+  function render({ group, row }: Entry): ReactElement {
+    if (!row) return <GroupHeading group={group} />;
+    const text = present(row);
+    if (row.reason === 'keptCopy') {
       return (
-        <View style={[layout.row, layout.gutter, styles.kept]}>
-          <Touch role="button" label={text.viewLabel} onPress={() => open(entry)}>
+        <View style={[layout.row, layout.gutter, styles.keptCopy]}>
+          <Touch role="button" label={text.viewLabel} onPress={() => open(row)}>
             <Thumbnail file={text} />
           </Touch>
           <RowLines text={text} />
@@ -106,14 +113,14 @@ export function CopiesPage({
     }
     const swap = (): void => {
       holdTaps();
-      keepInstead(entry);
+      chooseKeptCopy(group, row);
     };
     return (
       <FileRow
-        file={entry}
+        file={row}
         present={present}
         isSelecting
-        isTicked={ticks.has(entry)}
+        isTicked={ticks.has(row)}
         onTick={ticks.set}
         onOpen={open}
         trailing={
@@ -129,8 +136,8 @@ export function CopiesPage({
 
   const header = (
     <View style={layout.tightStack}>
-      <Note style={layout.gutter}>{t('keep.hint')}</Note>
-      <Cautions sections={groups} makeup={makeup} offersRest={false} />
+      <Note style={layout.gutter}>{t('keptCopy.hint')}</Note>
+      <Cautions sections={groups} counts={counts} offersRest={false} />
     </View>
   );
   return (
@@ -139,9 +146,7 @@ export function CopiesPage({
         entries={entries}
         render={render}
         header={header}
-        footer={
-          groups.length === 0 ? <Hero icon="check" title={t('results.noneLeft')} /> : undefined
-        }
+        footer={groups.length === 0 ? <Hero icon="check" title={emptyText} /> : undefined}
       />
       <CleanSelectionBar />
     </Screen>
@@ -150,6 +155,6 @@ export function CopiesPage({
 
 const styles = StyleSheet.create({
   copies: { paddingHorizontal: space.lg, paddingTop: space.lg },
-  kept: { paddingVertical: space.sm },
+  keptCopy: { paddingVertical: space.sm },
   badge: { alignItems: 'center', maxWidth: '30%' },
 });

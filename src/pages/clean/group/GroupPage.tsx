@@ -10,12 +10,12 @@ import { Screen } from '../../../components/Screen';
 import { useHoldTaps } from '../../../components/TapGuard';
 import { space } from '../../../components/theme';
 import { Note } from '../../../components/Typography';
-import { isOriginal, makeupOf } from '../../../hooks/junk/rules/bulkRules';
-import { bundlesOf, type Bundle } from '../../../hooks/junk/rules/Bundle';
-import { totalOf } from '../../../hooks/junk/rules/Findings';
-import { isBySource, isDuplicate, type Category } from '../../../hooks/junk/rules/JunkItem';
-import { useReview, useSections } from '../../../hooks/junk/useReview';
-import { useScan } from '../../../hooks/junk/useScan';
+import { isOriginal, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
+import { bundlesOf, type Bundle } from '../../../hooks/clean/rules/Bundle';
+import { layoutOf, type Category } from '../../../hooks/clean/rules/categories';
+import { totalOf } from '../../../hooks/clean/rules/Section';
+import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActions';
+import { useScan } from '../../../hooks/clean/useScan';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { KEEP_RULES } from '../../../hooks/settings/settingRules';
@@ -24,6 +24,7 @@ import { CleanSelectionBar } from '../CleanSelectionBar';
 import { KeepOriginalsButton } from '../KeepOriginalsButton';
 import { SelectAllButton } from '../SelectAllButton';
 import { Cautions } from './Cautions';
+import { useEmptyText } from './useEmptyText';
 
 interface Props {
   category: Category;
@@ -33,16 +34,16 @@ interface Props {
 
 function KeepRuleChoice(): ReactElement {
   const { t } = useTranslation();
-  const { chooseKeepRule } = useReview();
+  const { chooseKeepRule } = useCleanActions();
   const holdTaps = useHoldTaps();
-  const rule = useScan().results?.copyFacts.rule;
+  const rule = useScan().results?.choices.rule;
   return (
     <View style={styles.rules}>
-      <Note variant="labelLarge">{t('keep.label')}</Note>
+      <Note variant="labelLarge">{t('keptCopy.label')}</Note>
       {KEEP_RULES.map(each => (
         <Chip
           key={each}
-          label={t(`keep.${each}`)}
+          label={t(`keptCopy.${each}`)}
           isOn={each === rule}
           onPress={() => {
             holdTaps();
@@ -58,7 +59,7 @@ function SelectableBundle({ bundle, onOpen }: { bundle: Bundle; onOpen(): void }
   const ticks = useSelection('clean');
   const takeable = useMemo(
     () =>
-      makeupOf([bundle]).originals.count === 0
+      rowCountsOf([bundle]).originals.count === 0
         ? bundle.items
         : bundle.items.filter(item => !isOriginal(item)),
     [bundle],
@@ -83,25 +84,30 @@ export function GroupPage({ category, onBack, onOpenSections }: Props): ReactEle
   const { t } = useTranslation();
   const format = useFormat();
   const sections = useSections(category);
-  const thresholds = useScan().results?.thresholds;
-  const makeup = useMemo(() => makeupOf(sections), [sections]);
+  const thresholds = useScan().results?.classified.criteria.thresholds;
+  const emptyText = useEmptyText();
+  const counts = useMemo(() => rowCountsOf(sections), [sections]);
   const bundles = useMemo(() => bundlesOf(sections), [sections]);
   const entries = useCallback(() => bundles, [bundles]);
   const header = (
     <View style={layout.tightStack}>
       <View style={[layout.gutter, layout.tightStack]}>
         {thresholds && <Note>{t(`category.${category}.rule`, { ...thresholds })}</Note>}
-        {isDuplicate(category) && <KeepRuleChoice />}
+        {layoutOf(category) === 'byPair' && <KeepRuleChoice />}
         <KeepOriginalsButton categories={useMemo(() => [category], [category])} />
       </View>
-      <Cautions sections={sections} makeup={makeup} offersRest={!isBySource(category)} />
+      <Cautions
+        sections={sections}
+        counts={counts}
+        offersRest={layoutOf(category) !== 'bySource'}
+      />
       <View style={[layout.wrappingRow, styles.total]}>
         <Note>{format.tally(totalOf(sections))}</Note>
         {sections.length > 0 && (
           <SelectAllButton
             category={category}
             sections={sections}
-            hasSafeRows={makeup.safe.count > 0}
+            hasSafeRows={counts.safe.count > 0}
           />
         )}
       </View>
@@ -115,9 +121,7 @@ export function GroupPage({ category, onBack, onOpenSections }: Props): ReactEle
         render={bundle => (
           <SelectableBundle bundle={bundle} onOpen={() => onOpenSections(bundle.sectionIds)} />
         )}
-        footer={
-          bundles.length === 0 ? <Hero icon="check" title={t('results.noneLeft')} /> : undefined
-        }
+        footer={bundles.length === 0 ? <Hero icon="check" title={emptyText} /> : undefined}
       />
       <CleanSelectionBar />
     </Screen>

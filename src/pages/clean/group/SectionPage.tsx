@@ -2,15 +2,17 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileList } from '../../../components/fileList/FileList';
 import { ListScreen } from '../../../components/fileList/ListScreen';
-import { isPlain, makeupOf } from '../../../hooks/junk/rules/bulkRules';
-import { isBySource, type Category, type JunkItem } from '../../../hooks/junk/rules/JunkItem';
-import { useSectionList, useSections } from '../../../hooks/junk/useReview';
+import { isSafe, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
+import { layoutOf, type Category } from '../../../hooks/clean/rules/categories';
+import type { CleanRow } from '../../../hooks/clean/rules/CleanRow';
+import { useSectionList, useSections } from '../../../hooks/clean/useCleanActions';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { useOpenInViewer } from '../../../hooks/viewer/useViewer';
 import { CleanSelectionBar } from '../CleanSelectionBar';
-import { useJunkPresenter } from '../useJunkPresenter';
+import { useRowPresenter } from '../useRowPresenter';
 import { Cautions } from './Cautions';
+import { useEmptyText } from './useEmptyText';
 
 export interface SectionsProps {
   category: Category;
@@ -20,7 +22,7 @@ export interface SectionsProps {
   onShowViewer(): void;
 }
 
-const NO_ITEMS: readonly JunkItem[] = [];
+const NO_ITEMS: readonly CleanRow[] = [];
 
 /** The rows of one section, on the shared list. */
 export function SectionPage({
@@ -31,15 +33,16 @@ export function SectionPage({
 }: SectionsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const present = useJunkPresenter();
+  const present = useRowPresenter();
   const ticks = useSelection('clean');
   const sections = useSections(category, sectionIds);
-  const makeup = useMemo(() => makeupOf(sections), [sections]);
+  const emptyText = useEmptyText();
+  const counts = useMemo(() => rowCountsOf(sections), [sections]);
   const items = sections[0]?.items ?? NO_ITEMS;
   const list = useSectionList(items);
   const open = useOpenInViewer(list.shown?.files, onShowViewer);
   // A source is taken whole: its owner opened it, and no row of it is safe.
-  const isSource = isBySource(category);
+  const isSource = layoutOf(category) === 'bySource';
   const title =
     isSource && items[0] ? format.source(items[0].folder.source) : t(`category.${category}.title`);
   return (
@@ -48,11 +51,11 @@ export function SectionPage({
         <>
           <FileList
             {...{ list, ticks, format, present, isGrid }}
-            isSafe={isSource ? undefined : isPlain}
+            isSafe={isSource ? undefined : isSafe}
             isSelecting
             onOpen={open}
-            header={<Cautions sections={sections} makeup={makeup} offersRest={!isSource} />}
-            emptyText={t('results.noneLeft')}
+            header={<Cautions sections={sections} counts={counts} offersRest={!isSource} />}
+            emptyText={emptyText}
           />
           <CleanSelectionBar />
         </>

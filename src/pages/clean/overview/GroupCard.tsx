@@ -2,7 +2,6 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { categoryLooks } from '../../../components/categoryLooks';
 import { Icon } from '../../../components/Icon';
 import { InfoRow } from '../../../components/InfoRow';
 import { layout } from '../../../components/layout';
@@ -10,22 +9,28 @@ import { Mosaic } from '../../../components/Mosaic';
 import { space, TOUCH_TARGET } from '../../../components/theme';
 import { Touch } from '../../../components/Touch';
 import { Note } from '../../../components/Typography';
-import { offerTo } from '../../../hooks/fileIndex/rules/Sample';
+import type { RowCounts } from '../../../hooks/clean/rules/bulkRules';
+import {
+  CATEGORY_TABLE,
+  needsComparison,
+  type Category,
+} from '../../../hooks/clean/rules/categories';
+import type { CleanRow } from '../../../hooks/clean/rules/CleanRow';
+import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
+import type { Section } from '../../../hooks/clean/rules/Section';
+import { useSelectedTotal } from '../../../hooks/clean/useCleanActions';
 import { sumOf } from '../../../hooks/fileIndex/rules/Tally';
-import { usePresenter } from '../../../hooks/fileIndex/usePresenter';
-import type { Makeup } from '../../../hooks/junk/rules/bulkRules';
-import type { Section } from '../../../hooks/junk/rules/Findings';
-import { needsComparison, type Category, type JunkItem } from '../../../hooks/junk/rules/JunkItem';
-import { useSelectedTotal } from '../../../hooks/junk/useReview';
-import type { ScanResults } from '../../../hooks/junk/rules/ScanResults';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { offerTo } from '../../../hooks/lists/rules/Sample';
+import { usePresenter } from '../../../hooks/presenting/usePresenter';
 import { SelectAllButton } from '../SelectAllButton';
 
 interface Props {
   category: Category;
   results: ScanResults;
+  isCatchingUp: boolean;
   sections: readonly Section[];
-  makeup: Makeup;
+  counts: RowCounts;
   onOpen(category: Category): void;
 }
 
@@ -33,21 +38,22 @@ interface Props {
 function emptyText(
   category: Category,
   { status, access, filesChecked, foundIn }: ScanResults,
-): 'unseen' | 'waiting' | 'stopped' | 'unread' | 'none' | 'noneSeen' | 'noneLeft' {
+  isCatchingUp: boolean,
+): 'catchingUp' | 'unseen' | 'waiting' | 'stopped' | 'unread' | 'none' | 'noneSeen' | 'noneLeft' {
+  const { inMedia } = CATEGORY_TABLE[category];
+  if (isCatchingUp) return 'catchingUp';
   if (foundIn.includes(category)) return 'noneLeft';
-  if (!access.allFiles && (category === 'tempDownload' || category === 'oldInstaller'))
-    return 'unseen';
+  if (!access.allFiles && inMedia === 'none') return 'unseen';
   if (status === 'comparing') return needsComparison(category) ? 'waiting' : 'none';
   if (status !== 'done') return 'stopped';
   if (filesChecked === 0) return 'unread';
-  const sawAllOfIt =
-    access.allFiles || (category === 'duplicateImage' && access.media === 'granted');
+  const sawAllOfIt = access.allFiles || (inMedia === 'all' && access.media === 'granted');
   return sawAllOfIt ? 'none' : 'noneSeen';
 }
 
 /** Of the largest rows of the largest sections. */
-function sampleOf(sections: readonly Section[]): JunkItem[] {
-  const sample: JunkItem[] = [];
+function sampleOf(sections: readonly Section[]): CleanRow[] {
+  const sample: CleanRow[] = [];
   for (const { items } of sections.slice(0, 20))
     items.slice(0, 20).forEach(item => item.kind === 'image' && offerTo(sample, item, 4));
   return sample;
@@ -62,24 +68,25 @@ function SelectedNote({ sections }: Pick<Props, 'sections'>): ReactElement {
 export const GroupCard = memo(function Group({
   category,
   results,
+  isCatchingUp,
   sections,
-  makeup,
+  counts,
   onOpen,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const present = usePresenter();
   const sample = useMemo(() => sampleOf(sections), [sections]);
-  const { safe, cautioned, originals } = makeup;
+  const { safe, cautioned, originals } = counts;
   const total = sumOf([safe, cautioned, originals]);
   const title = t(`category.${category}.title`);
   if (total.count === 0) {
     return (
       <Card>
         <InfoRow
-          {...categoryLooks[category]}
+          {...CATEGORY_TABLE[category].look}
           title={title}
-          body={t(`results.${emptyText(category, results)}`)}
+          body={t(`results.${emptyText(category, results, isCatchingUp)}`)}
         />
       </Card>
     );
@@ -98,7 +105,7 @@ export const GroupCard = memo(function Group({
         style={styles.head}
       >
         <InfoRow
-          {...categoryLooks[category]}
+          {...CATEGORY_TABLE[category].look}
           title={title}
           body={body}
           trailing={<Icon name="chevron-right" />}

@@ -4,26 +4,22 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Hero } from '../../../components/Hero';
-import { Live } from '../../../components/Live';
-import { Meter } from '../../../components/Meter';
 import { Heading, Note } from '../../../components/Typography';
+import type { RowCounts } from '../../../hooks/clean/rules/bulkRules';
+import { COPY_CATEGORIES } from '../../../hooks/clean/rules/categories';
+import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
+import type { Section } from '../../../hooks/clean/rules/Section';
+import { useCleanActions } from '../../../hooks/clean/useCleanActions';
+import { useScan } from '../../../hooks/clean/useScan';
 import { sumOf } from '../../../hooks/fileIndex/rules/Tally';
-import type { Makeup } from '../../../hooks/junk/rules/bulkRules';
-import type { Section } from '../../../hooks/junk/rules/Findings';
-import { CATEGORIES, isDuplicate } from '../../../hooks/junk/rules/JunkItem';
-import type { ScanResults } from '../../../hooks/junk/rules/ScanResults';
-import { useReview } from '../../../hooks/junk/useReview';
-import { useRunningScan } from '../../../hooks/junk/useScan';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { KeepOriginalsButton } from '../KeepOriginalsButton';
 
 interface Props {
   results: ScanResults;
   sections: readonly Section[];
-  makeups: Makeup[];
+  countsByGroup: RowCounts[];
 }
-
-const DUPLICATES = CATEGORIES.filter(isDuplicate);
 
 /** "Nothing to clean" is a claim about the whole phone. */
 function emptyVerdict(results: ScanResults): 'nothing' | 'nothingSeen' | 'nothingChecked' {
@@ -32,36 +28,15 @@ function emptyVerdict(results: ScanResults): 'nothing' | 'nothingSeen' | 'nothin
   return sawAll ? 'nothing' : 'nothingSeen';
 }
 
-function Comparing(): ReactElement | null {
-  const { t } = useTranslation();
-  const scan = useRunningScan();
-  if (!scan) return null;
-  const title = t(scan.isCancelling ? 'clean.progress.stopping' : 'clean.progress.comparing');
-  return (
-    <Card>
-      <Live>
-        <Heading variant="titleLarge">{title}</Heading>
-      </Live>
-      <Meter fraction={scan.compared ?? 0} label={title} />
-      <Button
-        kind="tonal"
-        label={t('common.cancel')}
-        disabled={scan.isCancelling}
-        onPress={scan.cancel}
-      />
-    </Card>
-  );
-}
-
 /** The one large figure: what is safe to clear, with the button that selects exactly that. */
-export function Headline({ results, sections, makeups }: Props): ReactElement {
+export function Headline({ results, sections, countsByGroup }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { selectAll } = useReview(sections);
-  if (results.status === 'comparing') return <Comparing />;
+  const { selectAll } = useCleanActions(sections);
+  const { isCatchingUp } = useScan();
   const checked = t('clean.filesChecked', { count: results.filesChecked });
   if (sections.length === 0) {
-    const verdict = emptyVerdict(results);
+    const verdict = isCatchingUp ? 'catchingUp' : emptyVerdict(results);
     return (
       <Hero
         icon={verdict === 'nothing' ? 'check' : 'magnify'}
@@ -70,9 +45,9 @@ export function Headline({ results, sections, makeups }: Props): ReactElement {
       />
     );
   }
-  const safe = sumOf(makeups.map(makeup => makeup.safe));
-  const originals = sumOf(makeups.map(makeup => makeup.originals));
-  const toLook = sumOf([originals, ...makeups.map(makeup => makeup.cautioned)]);
+  const safe = sumOf(countsByGroup.map(counts => counts.safe));
+  const originals = sumOf(countsByGroup.map(counts => counts.originals));
+  const toLook = sumOf([originals, ...countsByGroup.map(counts => counts.cautioned)]);
   return (
     <Card>
       <View>
@@ -92,7 +67,7 @@ export function Headline({ results, sections, makeups }: Props): ReactElement {
         disabled={safe.count === 0}
         onPress={selectAll}
       />
-      <KeepOriginalsButton categories={DUPLICATES} />
+      <KeepOriginalsButton categories={COPY_CATEGORIES} />
     </Card>
   );
 }

@@ -3,26 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IndexNotices } from '../../../components/IndexNotices';
 import { layout } from '../../../components/layout';
-import { Notice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { SourceCard } from '../../../components/SourceCard';
 import { Heading, Note } from '../../../components/Typography';
-import type { Source } from '../../../hooks/fileIndex/rules/Source';
-import { usePresenter } from '../../../hooks/fileIndex/usePresenter';
-import { useOverview } from '../../../hooks/files/useFiles';
-import { makeupOf } from '../../../hooks/junk/rules/bulkRules';
+import { rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
 import {
-  CATEGORIES,
-  MAIN_CATEGORIES,
+  CATEGORY_TABLE,
   needsComparison,
+  SHOWN_CATEGORIES,
   type Category,
-} from '../../../hooks/junk/rules/JunkItem';
-import type { ScanResults } from '../../../hooks/junk/rules/ScanResults';
-import { useScan } from '../../../hooks/junk/useScan';
+} from '../../../hooks/clean/rules/categories';
+import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
+import { useScan } from '../../../hooks/clean/useScan';
+import type { Source } from '../../../hooks/fileIndex/rules/Source';
+import { useOverview } from '../../../hooks/files/useFiles';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { usePresenter } from '../../../hooks/presenting/usePresenter';
 import { CleanBinCard } from '../CleanBinCard';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { CoverageBanner } from '../CoverageBanner';
+import { Comparing } from './Comparing';
 import { GroupCard } from './GroupCard';
 import { Headline } from './Headline';
 
@@ -71,30 +71,45 @@ export function Overview({
   onOpenSource,
 }: CleanLinks & { results: ScanResults }): ReactElement {
   const { t } = useTranslation();
-  const { isOutdated } = useScan();
+  const { isCatchingUp } = useScan();
   const { status } = results;
   const { groups, all } = useMemo(() => {
-    const each = CATEGORIES.map(category => {
+    const each = SHOWN_CATEGORIES.map(category => {
       const sections =
         results.status === 'comparing' && needsComparison(category)
           ? []
-          : results.findings[category];
-      return { category, sections, makeup: makeupOf(sections) };
+          : results.sections[category];
+      return { category, sections, counts: rowCountsOf(sections) };
     });
     return { groups: each, all: each.flatMap(group => group.sections) };
   }, [results]);
   return (
     <>
       <ScrollBody>
-        <Headline results={results} sections={all} makeups={groups.map(group => group.makeup)} />
-        {isOutdated && <Notice tone="caution" text={t('results.outdated')} />}
+        <Comparing />
+        {status !== 'comparing' && (
+          <Headline
+            results={results}
+            sections={all}
+            countsByGroup={groups.map(group => group.counts)}
+          />
+        )}
         <IndexNotices {...results} status={status === 'comparing' ? 'done' : status} />
         <CoverageBanner scanned={results.access} />
         <CleanBinCard onOpenBin={onOpenBin} />
         {groups
-          .filter(({ sections }, at) => at < MAIN_CATEGORIES.length || sections.length > 0)
+          .filter(
+            ({ category, sections }) =>
+              CATEGORY_TABLE[category].isAlwaysShown || sections.length > 0,
+          )
           .map(group => (
-            <GroupCard key={group.category} {...group} results={results} onOpen={onOpenGroup} />
+            <GroupCard
+              key={group.category}
+              {...group}
+              results={results}
+              isCatchingUp={isCatchingUp}
+              onOpen={onOpenGroup}
+            />
           ))}
         <WorthALook onOpenSource={onOpenSource} />
         <Note variant="bodySmall">{t('results.notChecked')}</Note>

@@ -1,0 +1,59 @@
+import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { AppsState } from '../apps/appsSlice';
+import type { BinState } from '../bin/binSlice';
+import type { CleanState } from '../clean/cleanSlice';
+import type { DeviceState } from '../device/deviceSlice';
+import type { IndexState } from '../fileIndex/indexSlice';
+import type { FilesState } from '../files/filesSlice';
+import type { HistoryState } from '../history/historySlice';
+import type { KeepListState } from '../keepList/keepListSlice';
+import type { KeepSheetState } from '../keepList/keepSheetSlice';
+import type { LaunchState } from '../launch/launchSlice';
+import type { OperationState } from '../operations/operationSlice';
+import type { PermissionsState } from '../permissions/permissionsSlice';
+import type { AcceptedFindingsState } from '../safety/acceptedFindingsSlice';
+import type { SafetyState } from '../safety/safetySlice';
+import type { SavedStatus, SavedValue } from '../saving/SavedValue';
+import type { SavedKey } from '../saving/savingSlice';
+import type { SettingsState } from '../settings/settingsSlice';
+import type { Services } from '../store/Services';
+import type { ViewerState } from '../viewer/viewerSlice';
+import type { WorkState } from '../work/workSlice';
+
+export interface RootState {
+  work: WorkState;
+  fileIndex: IndexState;
+  clean: CleanState;
+  files: FilesState;
+  apps: AppsState;
+  safety: SafetyState;
+  bin: BinState;
+  keepSheet: KeepSheetState;
+  viewer: ViewerState;
+  operation: OperationState;
+  device: DeviceState;
+  permissions: PermissionsState;
+  saving: Record<SavedKey, SavedStatus>;
+  history: HistoryState;
+  settings: SettingsState;
+  launch: LaunchState;
+  keepList: KeepListState;
+  acceptedFindings: AcceptedFindingsState;
+}
+
+export interface SavedData {
+  values: { [Key in SavedKey]: SavedValue<RootState[Key]> };
+  /** Resolves once every change so far has been written, has failed or is overdue. */
+  flush(): Promise<void>;
+}
+
+interface ThunkExtra {
+  services: Services;
+  savedData: SavedData;
+  /** Resolves at the next change of the state. */
+  nextChange(): Promise<void>;
+}
+
+export type AppThunk<Result> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };

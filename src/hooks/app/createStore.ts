@@ -1,0 +1,120 @@
+import { configureStore, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { appsReducer } from '../apps/appsSlice';
+import { binReducer } from '../bin/binSlice';
+import { cleanReducer } from '../clean/cleanSlice';
+import { deviceReducer } from '../device/deviceSlice';
+import { indexReducer } from '../fileIndex/indexSlice';
+import { filesReducer } from '../files/filesSlice';
+import { historyFormat, historyReducer } from '../history/historySlice';
+import { keepListFormat, keepListReducer } from '../keepList/keepListSlice';
+import { keepSheetReducer } from '../keepList/keepSheetSlice';
+import { launchFormat, launchReducer } from '../launch/launchSlice';
+import { operationReducer } from '../operations/operationSlice';
+import { permissionsReducer } from '../permissions/permissionsSlice';
+import { acceptedFindingsFormat, acceptedFindingsReducer } from '../safety/acceptedFindingsSlice';
+import { safetyReducer } from '../safety/safetySlice';
+import type { SavedFormat } from '../saving/SavedFormat';
+import { SavedValue } from '../saving/SavedValue';
+import { savingReducer, statusChanged, STORAGE_KEYS, type SavedKey } from '../saving/savingSlice';
+import { settingsFormat, settingsReducer } from '../settings/settingsSlice';
+import type { Services } from '../store/Services';
+import { viewerReducer } from '../viewer/viewerSlice';
+import { workReducer } from '../work/workSlice';
+import { followChanges } from './followChanges';
+import type { AppStore, SavedData } from './RootState';
+
+function persisted<State extends object>(
+  key: SavedKey,
+  value: SavedValue<State>,
+  reducer: Reducer<State>,
+): Reducer<State> {
+  const config = {
+    key,
+    // With a timeout, a slow read would count as "nothing saved".
+    timeout: 0,
+    serialize: false,
+    deserialize: false,
+    stateReconciler: (saved: State, _: State, current: State) => value.format.merge(saved, current),
+    storage: {
+      getItem: () => value.read(),
+      setItem: async (_: string, state: State) => value.write(state),
+      removeItem: () => value.discard(),
+    },
+  };
+  return persistReducer(config, reducer) as unknown as Reducer<State>;
+}
+
+/** Resolves once the saved data has been read, however long that takes. */
+export async function createStore(services: Services): Promise<AppStore> {
+  const saved = <State extends object>(
+    key: SavedKey,
+    format: SavedFormat<State>,
+  ): SavedValue<State> =>
+    new SavedValue(STORAGE_KEYS[key], format, services.keyValueStore, change => {
+      store.dispatch(statusChanged({ key, change }));
+    });
+  const values = {
+    history: saved('history', historyFormat),
+    settings: saved('settings', settingsFormat),
+    launch: saved('launch', launchFormat),
+    keepList: saved('keepList', keepListFormat),
+    acceptedFindings: saved('acceptedFindings', acceptedFindingsFormat),
+  };
+  const savedData: SavedData = {
+    values,
+    async flush() {
+      await persistor.flush();
+      await Promise.all(Object.values(values).map(value => value.flush()));
+    },
+  };
+  const nextChange = (): Promise<void> =>
+    new Promise(resolve => {
+      const unsubscribe = store.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  const reducer = {
+    work: workReducer,
+    fileIndex: indexReducer,
+    clean: cleanReducer,
+    files: filesReducer,
+    apps: appsReducer,
+    safety: safetyReducer,
+    bin: binReducer,
+    keepSheet: keepSheetReducer,
+    viewer: viewerReducer,
+    operation: operationReducer,
+    device: deviceReducer,
+    permissions: permissionsReducer,
+    saving: savingReducer,
+    history: persisted('history', values.history, historyReducer),
+    settings: persisted('settings', values.settings, settingsReducer),
+    launch: persisted('launch', values.launch, launchReducer),
+    keepList: persisted('keepList', values.keepList, keepListReducer),
+    acceptedFindings: persisted(
+      'acceptedFindings',
+      values.acceptedFindings,
+      acceptedFindingsReducer,
+    ),
+  };
+  const store: AppStore = configureStore({
+    reducer,
+    devTools: false,
+    middleware: getDefault =>
+      getDefault({
+        thunk: { extraArgument: { services, savedData, nextChange } },
+        // Both checks would visit every file on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  followChanges(store);
+  let onRead = (): void => {};
+  const persistor = persistStore(store, null, () => onRead());
+  await new Promise<void>(resolve => {
+    onRead = resolve;
+  });
+  return store;
+}

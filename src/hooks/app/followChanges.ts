@@ -1,0 +1,51 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { choicesChanged, selectIsScanBehind } from '../clean/cleanSlice';
+import { catchUpScan } from '../clean/scanFiles';
+import { selectKeepList } from '../keepList/keepListSlice';
+import { catchUpReview } from '../safety/reviewFiles';
+import { selectIsReviewBehind } from '../safety/safetySlice';
+import { selectSettings } from '../settings/settingsSlice';
+import type { JobName } from '../work/workSlice';
+import type { AppStore, AppThunk, RootState } from './RootState';
+
+/** Tells the reducers whenever what `select` gives is new, be it from an action or from a late read of saved data. */
+function announce<T>(
+  store: AppStore,
+  select: (state: RootState) => T,
+  actionOf: (value: T) => UnknownAction,
+): void {
+  let last = select(store.getState());
+  store.subscribe(() => {
+    const value = select(store.getState());
+    if (value === last) return;
+    last = value;
+    store.dispatch(actionOf(value));
+  });
+}
+
+/** Starts `catchUp` whenever the job's results are behind. After a failure it is for the owner to try again. */
+function keepUp(
+  store: AppStore,
+  name: JobName,
+  selectIsBehind: (state: RootState) => boolean,
+  catchUp: () => AppThunk<unknown>,
+): void {
+  store.subscribe(() => {
+    const state = store.getState();
+    const { phase } = state.work.jobs[name];
+    if (phase !== 'running' && phase !== 'failed' && selectIsBehind(state))
+      store.dispatch(catchUp());
+  });
+}
+
+/** Makes the features follow what others change. */
+export function followChanges(store: AppStore): void {
+  announce(store, selectKeepList, keepList => choicesChanged({ keepList }));
+  announce(
+    store,
+    state => selectSettings(state).keep,
+    rule => choicesChanged({ rule }),
+  );
+  keepUp(store, 'review', selectIsReviewBehind, catchUpReview);
+  keepUp(store, 'scan', selectIsScanBehind, catchUpScan);
+}

@@ -1,0 +1,39 @@
+import type en from '../../../../locales/en.json';
+import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { cautionsOfPlace } from '../../operations/rules/cautions';
+import type { PlanItem } from '../../operations/rules/Plan';
+import type { Category } from './categories';
+
+/** Each has its string. */
+export type Reason = keyof typeof en.reason;
+
+/** A file that Clean lists. */
+export interface CleanRow extends PlanItem<Category> {
+  readonly reason: Reason;
+}
+
+/** It adds the cautions of the file's place. */
+export function toRow(
+  file: IndexedFile,
+  category: Category,
+  reason: Reason,
+  cautions: number,
+  keptCopyId: number | null = null,
+): CleanRow {
+  // Spelled out: spreading is several times slower, and this runs for each listed file.
+  const { id, name, folder, sizeBytes, modifiedMs, kind } = file;
+  const all =
+    folder.isSynced || folder.area === 'appMedia' ? cautions | cautionsOfPlace(folder) : cautions;
+  return {
+    id,
+    name,
+    folder,
+    sizeBytes,
+    modifiedMs,
+    kind,
+    category,
+    reason,
+    cautions: all,
+    keptCopyId,
+  };
+}

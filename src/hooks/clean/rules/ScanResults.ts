@@ -1,0 +1,30 @@
+import type { Access, LimitReached } from 'storage-module';
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import type { Assigned } from './assignRows';
+import type { Category } from './categories';
+import type { Classified } from './classify';
+import type { Surroundings } from './duplicates/copyCautions';
+import type { Choices } from './duplicates/duplicateGroup';
+import type { Sections } from './Section';
+
+/** What a scan found in one revision of the index. */
+export interface Found {
+  /** While comparing, only the categories that need no comparison are this scan's. */
+  status: FileIndex['status'] | 'comparing';
+  classified: Classified;
+  assigned: Assigned;
+  surroundings: Surroundings;
+  access: Access;
+  filesChecked: number;
+  unreadable: number;
+  bytesRead: number;
+  limits: readonly LimitReached[];
+  /** The categories that have had a row since the owner last asked for a scan. */
+  foundIn: Category[];
+}
+
+export interface ScanResults extends Found {
+  choices: Choices;
+  /** What is on offer under those choices. */
+  sections: Sections;
+}

@@ -1,0 +1,116 @@
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import { byPath, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { eachOf, filtered, sorted, type Work } from '../../work/rules/Work';
+import {
+  byCategory,
+  CATEGORIES,
+  COPY_FINDERS,
+  FILE_FINDERS,
+  needsComparison,
+  type Category,
+} from './categories';
+import type { Classified } from './classify';
+import { newestFirst, type CopyGroup } from './duplicates/duplicateGroup';
+import type { CopyFinder } from './Finder';
+import type { Readings } from './Readings';
+import { largestSectionFirst, sectionOf, type Section, type Sections } from './Section';
+
+/** Each file in the first category that takes it. The Keep list and the choice of kept copies are not applied yet. */
+export interface Assigned {
+  /** Of the categories that find files one by one. */
+  sections: Sections;
+  groups: Record<Category, readonly CopyGroup[]>;
+}
+
+/** By id: 1 for a file that an earlier category has. */
+type Taken = Uint8Array;
+
+/** The categories that need no comparison. The others are empty. */
+export interface EarlyAssigned extends Assigned {
+  taken: Taken;
+  /** The possible copies that none of these categories has: as a list, and as a 1 by id. */
+  candidateIds: readonly number[];
+  isCandidate: Uint8Array;
+}
+
+function* sectionsOf(
+  category: Category,
+  classified: Classified,
+  readings: Readings,
+  taken: Taken,
+): Work<Section[]> {
+  const facts = { criteria: classified.criteria, installers: readings.installers };
+  const sections: Section[] = [];
+  for (const [key, set] of classified.rows[category]) {
+    const all = yield* set.inOrder('size');
+    const free = yield* filtered(all, row => taken[row.id] === 0);
+    const rows = free.length === all.length ? all : free;
+    const settled = FILE_FINDERS.get(category)?.settle?.(rows, facts) ?? rows;
+    if (category !== CATEGORIES.at(-1)) yield* eachOf(settled, row => (taken[row.id] = 1));
+    sections.push(...sectionOf(`${category} ${key}`, settled));
+    yield;
+  }
+  return yield* sorted(sections, largestSectionFirst);
+}
+
+const largestGroupFirst = ({ copies: [a] }: CopyGroup, { copies: [b] }: CopyGroup): number =>
+  b.sizeBytes - a.sizeBytes || byPath(a, b);
+
+function* groupsOf(
+  [category, finder]: [Category, CopyFinder],
+  { byId }: FileIndex,
+  { identical }: Readings,
+  isCandidate: Uint8Array,
+  taken: Taken,
+): Work<CopyGroup[]> {
+  const groups: CopyGroup[] = [];
+  const isFree = (file: IndexedFile | undefined): file is IndexedFile =>
+    file !== undefined && isCandidate[file.id] === 1 && taken[file.id] === 0 && finder.takes(file);
+  for (const { label, ids } of identical) {
+    const files = ids.map(id => byId[id]).filter(isFree);
+    if (files.length < 2) continue;
+    const copies = (yield* sorted(files, newestFirst)) as CopyGroup['copies'];
+    copies.forEach(copy => (taken[copy.id] = 1));
+    groups.push({ category, label, copies });
+    yield;
+  }
+  return yield* sorted(groups, largestGroupFirst);
+}
+
+export function* assignEarly(classified: Classified, readings: Readings): Work<EarlyAssigned> {
+  const taken = new Uint8Array(classified.index.byId.length);
+  const sections = byCategory((): Section[] => []);
+  for (const category of CATEGORIES.filter(each => !needsComparison(each)))
+    sections[category] = yield* sectionsOf(category, classified, readings, taken);
+  const isCandidate = new Uint8Array(taken.length);
+  const candidateIds = yield* filtered(
+    classified.possibleCopyIds,
+    id => (isCandidate[id] = Number(taken[id] === 0)) === 1,
+  );
+  return { sections, groups: byCategory(() => []), taken, candidateIds, isCandidate };
+}
+
+export function* withLateCategories(
+  early: EarlyAssigned,
+  classified: Classified,
+  readings: Readings,
+): Work<Assigned> {
+  const [sections, groups, taken] = [
+    { ...early.sections },
+    { ...early.groups },
+    early.taken.slice(),
+  ];
+  for (const category of CATEGORIES.filter(needsComparison)) {
+    const finder = COPY_FINDERS.get(category);
+    if (finder)
+      groups[category] = yield* groupsOf(
+        [category, finder],
+        classified.index,
+        readings,
+        early.isCandidate,
+        taken,
+      );
+    else sections[category] = yield* sectionsOf(category, classified, readings, taken);
+  }
+  return { sections, groups };
+}

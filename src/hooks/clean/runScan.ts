@@ -1,0 +1,115 @@
+import type { StorageModule } from 'storage-module';
+import { inSlices } from '../work/inSlices';
+import type { Work } from '../work/rules/Work';
+import type { JobControl, Reading } from '../work/runJob';
+import { assignEarly, withLateCategories, type Assigned } from './rules/assignRows';
+import { CATEGORIES, FILE_FINDERS } from './rules/categories';
+import { sortRows, type Classified } from './rules/classify';
+import { withCompanions } from './rules/duplicates/withCompanions';
+import { withComparison, type Readings } from './rules/Readings';
+import type { Found } from './rules/ScanResults';
+
+export interface ScanOutcome {
+  found: Found;
+  readings: Readings;
+}
+
+interface ScanRequest {
+  storage: StorageModule;
+  classified: Classified;
+  earlier: Readings;
+  reading: Reading;
+  control: JobControl;
+  /** Called once, if the comparison takes long enough to be worth it. */
+  onInterim(outcome: ScanOutcome): void;
+}
+
+const INTERIM_AFTER_MS = 400;
+
+const installerIdsIn = ({ rows }: Classified): number[] =>
+  [...FILE_FINDERS]
+    .filter(([, finder]) => finder.needsInstallerVersions)
+    .flatMap(([category]) => [...rows[category].values()])
+    .flatMap(set => set.files.map(row => row.id));
+
+/** Reads what the classified files call for, and gives each its one row. */
+export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
+  const { storage, classified, reading, control } = request;
+  const { index } = classified;
+  const { indexId, access, present } = index;
+  const sliced = <T>(work: Work<T>): Promise<T> => inSlices(work, storage.nextTask);
+  const mayRead = (isKnown: boolean): boolean =>
+    !control.isCancelled() && (reading === 'all' || (reading === 'new' && !isKnown));
+
+  const installers = new Map(request.earlier.installers);
+  const installerIds = installerIdsIn(classified);
+  for (const id of installerIds) {
+    if (mayRead(installers.has(id))) installers.set(id, await storage.readInstaller(indexId, id));
+  }
+  let readings: Readings = { ...request.earlier, installers };
+  let bytesRead = 0;
+  const early = await sliced(assignEarly(classified, readings));
+  const isAllCompared = (): boolean =>
+    readings.isCompared === early.isCandidate ||
+    early.candidateIds.every(id => readings.isCompared[id] === 1);
+
+  async function outcomeOf(status: Found['status']): Promise<ScanOutcome> {
+    const assigned: Assigned =
+      status === 'comparing'
+        ? early
+        : await sliced(withLateCategories(early, classified, readings));
+    const copies = Object.values(assigned.groups).flatMap(groups =>
+      groups.flatMap(group => group.copies),
+    );
+    const found: Found = {
+      status,
+      classified,
+      assigned,
+      surroundings: {
+        locationsHidden: !access.allFiles && !access.photoLocations,
+        withCompanion:
+          index.status === 'done' ? await sliced(withCompanions(copies, present.files)) : null,
+      },
+      access,
+      filesChecked: present.files.length,
+      unreadable: index.unreadable + readings.unreadable,
+      bytesRead,
+      limits: index.limits,
+      foundIn: CATEGORIES.filter(
+        each => assigned.sections[each].length + assigned.groups[each].length > 0,
+      ),
+    };
+    return { found, readings };
+  }
+
+  async function compare(): Promise<Readings> {
+    await storage.beginComparison(indexId, early.candidateIds);
+    const identicalIds: number[][] = [];
+    let sorting: Promise<void> | undefined;
+    let interimDueMs = Date.now() + INTERIM_AFTER_MS;
+    for (let wasCancelled = false; ;) {
+      wasCancelled ||= control.isCancelled();
+      if (wasCancelled) await storage.cancelComparison();
+      const [batch] = await Promise.all([
+        storage.nextComparison(),
+        (sorting ??= sliced(sortRows(classified))),
+      ]);
+      identicalIds.push(...batch.groups);
+      bytesRead = batch.bytesRead;
+      if (batch.done) {
+        const isCompared = wasCancelled ? null : early.isCandidate;
+        return withComparison(readings, { identicalIds, unreadable: batch.unreadable, isCompared });
+      }
+      control.report({ stage: 'comparing', done: batch.bytesSettled, total: batch.bytesTotal });
+      if (Date.now() >= interimDueMs) {
+        interimDueMs = Infinity;
+        // Catching up lacks only a few files, so all categories can stay in view.
+        request.onInterim(await outcomeOf(reading === 'all' ? 'comparing' : index.status));
+      }
+    }
+  }
+
+  if (mayRead(isAllCompared())) readings = await compare();
+  const isWhole = isAllCompared() && installerIds.every(id => installers.has(id));
+  return outcomeOf(isWhole ? index.status : 'cancelled');
+}

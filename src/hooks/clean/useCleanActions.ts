@@ -1,0 +1,72 @@
+import { useCallback, useMemo } from 'react';
+import { FileSet } from '../fileIndex/rules/FileSet';
+import { sumOf, type Tally } from '../fileIndex/rules/Tally';
+import { useFileList, type FileListState } from '../lists/useFileList';
+import { useSelection } from '../selection/useSelection';
+import type { KeepRule } from '../settings/settingRules';
+import { useAppDispatch, useAppSelector } from '../store/useStore';
+import * as actions from './cleanActions';
+import type { Category } from './rules/categories';
+import type { CleanRow } from './rules/CleanRow';
+import { allSections, itemsWhere, type Section } from './rules/Section';
+
+/** A category's sections, or those of them with these ids. */
+export function useSections(category: Category, ids?: readonly string[]): readonly Section[] {
+  const sections = useAppSelector(({ clean }) => clean.sections[category]);
+  return useMemo(() => {
+    const wanted = new Set(ids);
+    return ids ? sections.filter(({ id }) => wanted.has(id)) : sections;
+  }, [sections, ids]);
+}
+
+/** One section's rows for the shared list. They are largest first already. */
+export function useSectionList(items: readonly CleanRow[]): FileListState<CleanRow> {
+  return useFileList(
+    useCallback(
+      function* () {
+        return new FileSet(items, new Map([['size', items]]));
+      },
+      [items],
+    ),
+    'size',
+  );
+}
+
+export function useSelectedTotal(sections: readonly Section[]): Tally {
+  const { totalOf } = useSelection('clean');
+  return useMemo(() => sumOf(sections.map(section => totalOf(section.items))), [sections, totalOf]);
+}
+
+interface CleanActions {
+  selectAll(): void;
+  selectCautioned(): void;
+  chooseKeepRule(rule: KeepRule): void;
+  keepOriginals(categories: readonly Category[]): void;
+  chooseKeptCopy(group: Section, copy: CleanRow | null): void;
+  deleteSelected(): void;
+  keepSelected(): void;
+}
+
+export function useCleanActions(sections: readonly Section[] = []): CleanActions {
+  const dispatch = useAppDispatch();
+  return {
+    selectAll: () => dispatch(actions.selectAll(sections)),
+    selectCautioned: () => dispatch(actions.selectCautioned(sections)),
+    chooseKeepRule: rule => dispatch(actions.chooseKeepRule(rule)),
+    keepOriginals: categories => dispatch(actions.keepOriginals(categories)),
+    chooseKeptCopy: (group, copy) => dispatch(actions.chooseKeptCopy(group, copy)),
+    deleteSelected: () => dispatch(actions.deleteSelected()),
+    keepSelected: () => dispatch(actions.keepSelected()),
+  };
+}
+
+/** Whether Clean offers this file for deletion, as it does no kept copy. */
+export function useOffered(id: number | null): { isOffered: boolean; remove(): void } {
+  const dispatch = useAppDispatch();
+  const sections = useAppSelector(({ clean }) => clean.sections);
+  const items = useMemo(
+    () => (id !== null ? itemsWhere(allSections(sections), item => item.id === id) : []),
+    [sections, id],
+  );
+  return { isOffered: items.length > 0, remove: () => dispatch(actions.deleteItems(items)) };
+}

@@ -1,0 +1,34 @@
+import { useAppDispatch, useAppSelector } from '../store/useStore';
+import { keep, proposeKeeping } from './keepActions';
+import { selectIsKeepListInDoubt, selectKeepList } from './keepListSlice';
+import { keepSheetChanged, type KeepSheetState } from './keepSheetSlice';
+import type { KeepChoice } from './rules/KeepChoice';
+import { KeepList } from './rules/KeepList';
+
+export const useKeepList = (): KeepList => useAppSelector(selectKeepList);
+
+/** The result opens the Keep sheet. */
+export function useProposeKeeping(): (...what: Parameters<typeof proposeKeeping>) => void {
+  const dispatch = useAppDispatch();
+  return (...what) => dispatch(proposeKeeping(...what));
+}
+
+interface KeepSheet {
+  state: KeepSheetState;
+  isInDoubt: boolean;
+  keep(choice: KeepChoice): void;
+  close(): void;
+}
+
+export function useKeepSheet(): KeepSheet {
+  const dispatch = useAppDispatch();
+  return {
+    state: useAppSelector(({ keepSheet }) => keepSheet),
+    isInDoubt: useAppSelector(selectIsKeepListInDoubt),
+    keep: choice => dispatch(keep(choice)),
+    close: () => dispatch(keepSheetChanged({ phase: 'closed' })),
+  };
+}
+
+export const useIsKeepListUnread = (): boolean =>
+  useAppSelector(({ saving }) => saving.keepList.isUnread);

@@ -1,0 +1,65 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { OperationName, Volume } from 'storage-module';
+import type { RootState } from '../app/RootState';
+import type { OperationRun } from './OperationRun';
+import type { Plan } from './rules/Plan';
+
+export interface OperationProgress {
+  checked: number;
+  bytes: number;
+}
+
+/** As the system measured it. */
+export interface FreeSpace {
+  volume: Volume;
+  beforeBytes: number;
+  afterBytes: number;
+}
+
+export interface RunningOperation {
+  phase: 'running';
+  name: OperationName;
+  fileCount: number;
+  progress: OperationProgress;
+  isStopping: boolean;
+}
+
+export interface OperationSummary {
+  run: Readonly<Omit<OperationRun, 'add' | 'refuse'>>;
+  freeSpace: FreeSpace[];
+}
+
+export type OperationState =
+  | { phase: 'idle' }
+  | { phase: 'confirming'; plan: Plan }
+  | RunningOperation
+  | ({ phase: 'done' } & OperationSummary);
+
+export const planProposed = createAction<Plan>('operation/proposed');
+export const operationStarted =
+  createAction<Pick<RunningOperation, 'name' | 'fileCount'>>('operation/started');
+export const operationAdvanced = createAction<OperationProgress>('operation/advanced');
+export const stopRequested = createAction('operation/stopRequested');
+export const operationEnded = createAction<OperationSummary>('operation/ended');
+export const sheetClosed = createAction('operation/sheetClosed');
+
+/** A plain reducer, for the same reason as the index's: a plan can hold a million rows. */
+export function operationReducer(
+  state: OperationState = { phase: 'idle' },
+  action: UnknownAction,
+): OperationState {
+  if (state.phase === 'running') {
+    if (operationAdvanced.match(action)) return { ...state, progress: action.payload };
+    if (stopRequested.match(action)) return { ...state, isStopping: true };
+    return operationEnded.match(action) ? { phase: 'done', ...action.payload } : state;
+  }
+  if (planProposed.match(action)) return { phase: 'confirming', plan: action.payload };
+  if (operationStarted.match(action)) {
+    const progress = { checked: 0, bytes: 0 };
+    return { phase: 'running', ...action.payload, progress, isStopping: false };
+  }
+  return sheetClosed.match(action) ? { phase: 'idle' } : state;
+}
+
+export const selectIsStopping = ({ operation }: RootState): boolean =>
+  operation.phase === 'running' && operation.isStopping;

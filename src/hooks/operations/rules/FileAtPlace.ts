@@ -1,0 +1,46 @@
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import { absolutePathOf, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { eachOf, type Work } from '../../work/rules/Work';
+import { plainItem, type PlanItem } from './Plan';
+
+/** A file by where it lies. Unlike an id, that still holds once the index has been replaced. */
+export interface FileAtPlace {
+  absolutePath: string;
+  /** As it was when last seen. */
+  item: PlanItem;
+}
+
+export const atItsPlace = (file: IndexedFile): FileAtPlace => ({
+  absolutePath: absolutePathOf(file),
+  item: plainItem(file, 0),
+});
+
+/** The files as `index` lists them, and those that it does not list with their size and date. */
+export function* findIn(
+  index: FileIndex,
+  wanted: readonly FileAtPlace[],
+): Work<{ found: PlanItem[]; missing: PlanItem[] }> {
+  const prefixes = new Set<string>();
+  yield* eachOf(wanted, ({ absolutePath }) =>
+    prefixes.add(absolutePath.slice(0, absolutePath.lastIndexOf('/') + 1)),
+  );
+  // Two names that are not valid text can look alike.
+  const listed = new Map<string, IndexedFile[]>();
+  yield* eachOf(index.present.files, file => {
+    if (!prefixes.has(file.folder.prefix)) return;
+    const path = absolutePathOf(file);
+    listed.set(path, [...(listed.get(path) ?? []), file]);
+  });
+  const found: PlanItem[] = [];
+  const missing: PlanItem[] = [];
+  yield* eachOf(wanted, ({ absolutePath, item }) => {
+    const alike = listed.get(absolutePath) ?? [];
+    const at = alike.findIndex(
+      file => file.sizeBytes === item.sizeBytes && file.modifiedMs === item.modifiedMs,
+    );
+    const [file] = at < 0 ? [] : alike.splice(at, 1);
+    if (file) found.push(plainItem(file, 0, item.category));
+    else missing.push(item);
+  });
+  return { found, missing };
+}

@@ -1,0 +1,76 @@
+import sumBy from 'lodash/sumBy';
+import { binPlaceOf } from '../../fileIndex/rules/binPlace';
+import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import type { Origin } from '../../history/rules/Origin';
+import { CAUTIONS, hasCaution, type Caution } from './cautions';
+
+/** A file, with what its tab knows about deleting it. */
+export interface PlanItem<Category extends string = string> extends IndexedFile {
+  /** What History counts it under. */
+  readonly category: Category;
+  /** A sum of `CAUTION` flags. */
+  readonly cautions: number;
+  /** For an extra copy: the file that must survive it. */
+  readonly keptCopyId: number | null;
+}
+
+/** For a tab that has compared nothing. Spelled out: spreading is several times slower. */
+export function plainItem(
+  file: IndexedFile,
+  cautions: number,
+  category: string = file.kind,
+): PlanItem {
+  const { id, name, folder, sizeBytes, modifiedMs, kind } = file;
+  return { id, name, folder, sizeBytes, modifiedMs, kind, category, cautions, keptCopyId: null };
+}
+
+/** What a tab asks to have done. */
+export interface Proposal<Item extends PlanItem = PlanItem> {
+  origin: Origin;
+  items: readonly Item[];
+  /** Without it, any file may be. */
+  mayBeOnlyCopy?(item: Item): boolean;
+  /** Folders that were selected whole. They go too, if nothing is left in them. */
+  folderIds?: readonly number[];
+}
+
+/** What the confirm sheet shows. The operation takes this same object, so the two cannot differ. */
+export interface Plan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> {
+  index: Pick<FileIndex, 'indexId' | 'access'>;
+  bytes: number;
+  cautions: { caution: Caution; count: number }[];
+  onlyCopyCount: number;
+  /** Whether these files can go to the bin instead, or why not. */
+  bin: 'open' | 'needsAllFiles' | 'holdsSome';
+}
+
+export function planOf<Item extends PlanItem>(
+  index: FileIndex,
+  { origin, items, mayBeOnlyCopy, folderIds = [] }: Proposal<Item>,
+): Plan {
+  const { indexId, access } = index;
+  const countByFlags = new Map<number, number>();
+  let [bytes, onlyCopyCount] = [0, 0];
+  let bin: Plan['bin'] = access.allFiles ? 'open' : 'needsAllFiles';
+  items.forEach(item => {
+    bytes += item.sizeBytes;
+    if (bin === 'open' && item.folder.isHidden && binPlaceOf(item.folder)) bin = 'holdsSome';
+    if (mayBeOnlyCopy?.(item) ?? true) onlyCopyCount++;
+    if (item.cautions) countByFlags.set(item.cautions, (countByFlags.get(item.cautions) ?? 0) + 1);
+  });
+  const cautions = CAUTIONS.map(caution => ({
+    caution,
+    count: sumBy([...countByFlags], ([flags, count]) => (hasCaution(flags, caution) ? count : 0)),
+  })).filter(({ count }) => count > 0);
+  return {
+    index: { indexId, access },
+    origin,
+    items,
+    folderIds,
+    bytes,
+    cautions,
+    onlyCopyCount,
+    bin,
+  };
+}

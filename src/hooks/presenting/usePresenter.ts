@@ -1,0 +1,57 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ownNameOf } from '../fileIndex/rules/binPlace';
+import { absolutePathOf, type IndexedFile } from '../fileIndex/rules/IndexedFile';
+import type { Kind } from '../fileIndex/rules/kinds';
+import { visibleName } from '../fileIndex/rules/names';
+import { useFormat } from '../language/useFormat';
+import { useFlaggedIds } from '../safety/useSafety';
+import { useServices } from '../store/useStore';
+
+/** A file in words and a picture. */
+export interface Presented {
+  name: string;
+  /** For the target that shows it in the viewer. */
+  viewLabel: string;
+  kind: Kind;
+  size: string;
+  date: string;
+  place: string;
+  /** Null for a name that is not valid text, which would lead to another file or to none. */
+  uri: string | null;
+  thumbnailUri: string | null;
+  /** By Safety. Such a file has no `uri`, so that no decoder sees it. */
+  isFlagged: boolean;
+}
+
+export function usePresenter(): (file: IndexedFile) => Presented {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { storage } = useServices();
+  const flaggedIds = useFlaggedIds();
+  return useCallback(
+    file => {
+      const { kind, modifiedMs } = file;
+      const name = visibleName(ownNameOf(file));
+      const path = absolutePathOf(file);
+      const isFlagged = flaggedIds.has(file.id);
+      const uri =
+        isFlagged || path.includes('\uFFFD')
+          ? null
+          : storage.uriOf(path, `${file.sizeBytes}-${modifiedMs}`);
+      const hasPicture = kind === 'image' || (kind === 'video' && storage.drawsVideoFrames);
+      return {
+        name,
+        viewLabel: t('row.open', { name }),
+        kind,
+        size: format.size(file.sizeBytes),
+        date: modifiedMs === null ? t('row.unknownDate') : format.date(modifiedMs),
+        place: format.folder(file.folder),
+        uri,
+        isFlagged,
+        thumbnailUri: hasPicture ? uri : null,
+      };
+    },
+    [t, format, storage, flaggedIds],
+  );
+}

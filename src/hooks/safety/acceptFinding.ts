@@ -1,0 +1,37 @@
+import type { AppThunk } from '../app/RootState';
+import { addToKeepList } from '../keepList/keepActions';
+import { entriesRemoved, selectKeepList } from '../keepList/keepListSlice';
+import { entriesFor } from '../keepList/rules/KeepChoice';
+import { acceptanceUndone, findingAccepted } from './acceptedFindingsSlice';
+import type { Finding } from './rules/Finding';
+
+/** Puts those on the Keep list that are not on it. Returns whether there was room. */
+export function putOnKeepList(findings: readonly Finding[]): AppThunk<boolean> {
+  return (dispatch, getState, { services }) => {
+    const list = selectKeepList(getState());
+    const entries = findings.flatMap(({ file, fileHash }) =>
+      entriesFor({ folders: [], files: [file] }, list, services.now()).map(entry => ({
+        ...entry,
+        hash: fileHash ?? undefined,
+      })),
+    );
+    return entries.length === 0 || dispatch(addToKeepList(entries));
+  };
+}
+
+/** Safety no longer lists this content, and Clean does not offer the files that have it. */
+export function acceptFinding(hash: string): AppThunk<void> {
+  return (dispatch, getState, { services }) => {
+    const same = getState().safety.results?.findings.filter(({ fileHash }) => fileHash === hash);
+    if (dispatch(putOnKeepList(same ?? [])))
+      dispatch(findingAccepted({ hash, keptAtMs: services.now() }));
+  };
+}
+
+/** An entry that the owner had made with the pin stays. */
+export function undoKeep(hash: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    dispatch(acceptanceUndone(hash));
+    dispatch(entriesRemoved(getState().keepList.entries.filter(entry => entry.hash === hash)));
+  };
+}

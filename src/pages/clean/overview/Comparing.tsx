@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Live } from '../../../components/Live';
+import { Meter } from '../../../components/Meter';
+import { Heading } from '../../../components/Typography';
+import { fractionOf } from '../../../components/Working';
+import { useJobUnderWay } from '../../../hooks/work/useJob';
+
+/** Shows while files are being compared. */
+export function Comparing(): ReactElement | null {
+  const { t } = useTranslation();
+  const scan = useJobUnderWay('scan');
+  if (!scan?.progress) return null;
+  const title = t(scan.isCancelling ? 'job.stopping' : 'job.stage.comparing');
+  return (
+    <Card>
+      <Live>
+        <Heading variant="titleLarge">{title}</Heading>
+      </Live>
+      <Meter fraction={fractionOf(scan.progress)} label={title} />
+      <Button
+        kind="tonal"
+        label={t('common.cancel')}
+        disabled={scan.isCancelling}
+        onPress={scan.cancel}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,108 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FileList } from '../../components/fileList/FileList';
+import type { RowText } from '../../components/fileList/FileRow';
+import { ListScreen } from '../../components/fileList/ListScreen';
+import { SelectionBar } from '../../components/fileList/SelectionBar';
+import { layout } from '../../components/layout';
+import { MessageSheet } from '../../components/MessageSheet';
+import { SavingNotices } from '../../components/SavingNotices';
+import { useHoldTaps } from '../../components/TapGuard';
+import { Note } from '../../components/Typography';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { tallyOf } from '../../hooks/fileIndex/rules/Tally';
+import { useIndexOnDemand } from '../../hooks/fileIndex/useIndex';
+import type { KeepRow } from '../../hooks/keepList/rules/KeepRow';
+import { useIsKeepListUnread } from '../../hooks/keepList/useKeepList';
+import { useFormat, type Format } from '../../hooks/language/useFormat';
+import { usePresenter } from '../../hooks/presenting/usePresenter';
+import { useSaving } from '../../hooks/saving/useSaving';
+import { useKeepRows } from '../../hooks/selection/useKeepRows';
+import { useShowInViewer } from '../../hooks/viewer/useViewer';
+
+interface Props {
+  onBack(): void;
+  onShowViewer(): void;
+}
+
+/** The Keep list. Sizes and pictures come from the index, where there is one. */
+export function KeepListPage({ onBack, onShowViewer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const plainFormat = useFormat();
+  const presentFile = usePresenter();
+  const holdTaps = useHoldTaps();
+  const saving = useSaving();
+  const isUnread = useIsKeepListUnread();
+  const { list, ticks, selected, removeSelected } = useKeepRows();
+  const [unseen, setUnseen] = useState<string | null>(null);
+  const showFiles = useShowInViewer(onShowViewer);
+  useIndexOnDemand(true);
+  usePreventRemove(useIsFocused() && selected.length > 0, ticks.clear);
+
+  // Entries can cover one another, so their sizes have no sum.
+  const format = useMemo<Format>(
+    () => ({ ...plainFormat, tally: ({ count }) => t('keepList.entries', { count }) }),
+    [plainFormat, t],
+  );
+  const present = useCallback(
+    (row: KeepRow): RowText => {
+      const { entry, files } = row;
+      const text = presentFile(row);
+      return {
+        ...text,
+        name: text.name || text.place,
+        icon: entry.isFolder ? 'folder-outline' : undefined,
+        size:
+          files.length === 0
+            ? t('keepList.notSeen')
+            : entry.isFolder
+              ? plainFormat.tally(tallyOf(files))
+              : text.size,
+        reason: entry.isFolder ? t('keepList.folder') : undefined,
+        thumbnailUri: files[0] && !entry.isFolder ? presentFile(files[0]).thumbnailUri : null,
+      };
+    },
+    [presentFile, plainFormat, t],
+  );
+  const open = useCallback(
+    (row: KeepRow) => (row.files.length > 0 ? showFiles(row.files) : setUnseen(row.name)),
+    [showFiles],
+  );
+
+  return (
+    <ListScreen title={t('keepList.title')} list={list} startsAs="rows" onBack={onBack}>
+      {isGrid => (
+        <>
+          <SavingNotices {...saving} />
+          <FileList
+            {...{ list, ticks, format, present, isGrid }}
+            isSelecting
+            onOpen={open}
+            header={<Note style={layout.gutter}>{t('keepList.terms')}</Note>}
+            emptyText={t(isUnread ? 'common.notAvailable' : 'keepList.empty')}
+          />
+          {selected.length > 0 && (
+            <SelectionBar
+              count={selected.length}
+              size={t('keepList.entries', { count: selected.length })}
+              lockHolder={null}
+              actionLabel={t('keepList.remove')}
+              onAction={() => {
+                holdTaps();
+                removeSelected();
+              }}
+              onClear={ticks.clear}
+            />
+          )}
+          {unseen !== null && (
+            <MessageSheet
+              text={t('keepList.cannotShow', { name: visibleName(unseen) })}
+              onClose={() => setUnseen(null)}
+            />
+          )}
+        </>
+      )}
+    </ListScreen>
+  );
+}

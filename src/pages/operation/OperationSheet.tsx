@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '../../components/Sheet';
+import { OPERATIONS } from '../../hooks/operations/rules/operations';
+import { useOperation } from '../../hooks/operations/useOperation';
+import { Confirm } from './Confirm';
+import { Running } from './Running';
+import { Summary } from './Summary';
+
+/** The confirm, the progress and the summary of every operation. */
+export function OperationSheet(): ReactElement | null {
+  const { t } = useTranslation();
+  const { state, confirm, stop, close } = useOperation();
+  if (state.phase === 'idle') return null;
+  function label(): string {
+    if (state.phase === 'running') return t(`${OPERATIONS[state.name].words}.working`);
+    return t(
+      state.phase === 'done'
+        ? `${OPERATIONS[state.run.name].words}.summary`
+        : 'operation.confirming',
+    );
+  }
+  return (
+    <Sheet label={label()} onDismiss={close}>
+      {state.phase === 'confirming' && (
+        <Confirm plan={state.plan} onConfirm={confirm} onCancel={close} />
+      )}
+      {state.phase === 'running' && <Running operation={state} onStop={stop} />}
+      {state.phase === 'done' && <Summary {...state} />}
+    </Sheet>
+  );
+}

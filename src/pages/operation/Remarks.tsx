@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { Note } from '../../components/Typography';
+import { useFormat } from '../../hooks/language/useFormat';
+import type { OperationSummary } from '../../hooks/operations/operationSlice';
+
+/** What a summary says beyond its totals. */
+export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { failureCause, lostKeptCopyCount, renamedCount, untouchedCount, wasDeclined } = run;
+  return (
+    <>
+      {failureCause !== null && (
+        <Notice tone="error" title={t('clean.failed.cause')} text={failureCause} />
+      )}
+      {lostKeptCopyCount > 0 && (
+        <Notice tone="error" text={t('operation.keptCopyLost', { count: lostKeptCopyCount })} />
+      )}
+      {renamedCount > 0 && (
+        <Notice tone="caution" text={t('bin.renamed', { count: renamedCount })} />
+      )}
+      {untouchedCount > 0 && (
+        <Notice
+          text={t(wasDeclined ? 'operation.declined' : 'operation.stopped', {
+            count: untouchedCount,
+          })}
+        />
+      )}
+      {freeSpace.map(({ volume, beforeBytes, afterBytes }) => (
+        <Note key={volume.root}>
+          {t('operation.freeSpace', {
+            volume: format.volume(volume),
+            before: format.size(beforeBytes),
+            after: format.size(afterBytes),
+          })}
+        </Note>
+      ))}
+    </>
+  );
+}

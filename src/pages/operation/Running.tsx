@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../components/Button';
+import { layout } from '../../components/layout';
+import { Live } from '../../components/Live';
+import { Meter } from '../../components/Meter';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Heading, Note } from '../../components/Typography';
+import { useFormat } from '../../hooks/language/useFormat';
+import type { RunningOperation } from '../../hooks/operations/operationSlice';
+import { OPERATIONS } from '../../hooks/operations/rules/operations';
+import { useLockHolder } from '../../hooks/work/useJob';
+
+interface Props {
+  operation: RunningOperation;
+  onStop(): void;
+}
+
+export function Running({ operation, onStop }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const holder = useLockHolder();
+  const {
+    name,
+    fileCount: total,
+    progress: { checked, bytes },
+    isStopping,
+  } = operation;
+  const { words } = OPERATIONS[name];
+  const title = t(isStopping ? 'job.stopping' : `${words}.working`);
+  return (
+    <ScrollBody isInSheet>
+      <View style={layout.wrappingRow}>
+        <Live>
+          <Heading variant="headlineSmall">{title}</Heading>
+        </Live>
+        <Button kind="tonal" label={t('operation.stop')} disabled={isStopping} onPress={onStop} />
+      </View>
+      <Meter fraction={checked / total} label={title} />
+      <Text variant="titleMedium">
+        {t(`${words}.progress`, {
+          checked: Math.floor(checked),
+          total,
+          size: format.size(bytes),
+        })}
+      </Text>
+      <Note>{t(holder && holder !== 'operation' ? `lock.${holder}` : 'operation.keepOpen')}</Note>
+    </ScrollBody>
+  );
+}
