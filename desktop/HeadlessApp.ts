@@ -1,7 +1,6 @@
 import type { Access, StorageModule } from 'storage-module';
 import { createStore } from '../src/hooks/app/createStore';
 import type { AppStore, AppThunk } from '../src/hooks/app/RootState';
-import { selectScanResults } from '../src/hooks/clean/cleanSlice';
 import type { ScanResults } from '../src/hooks/clean/rules/ScanResults';
 import { scanFiles } from '../src/hooks/clean/scanFiles';
 import { indexDropped } from '../src/hooks/fileIndex/indexSlice';
@@ -83,7 +82,7 @@ export class HeadlessApp {
   }
 
   get results(): ScanResults {
-    return this.resultsOf('scan', selectScanResults(this.store.getState()));
+    return this.resultsOf('scan', this.store.getState().clean.results);
   }
 
   /** Builds the index, or brings it up to date. */

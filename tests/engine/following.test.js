@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { memoryStore } from '../../desktop/HeadlessApp';
 import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
+import { selectAll } from '../../src/hooks/clean/cleanActions';
 import { changeBetween } from '../../src/hooks/fileIndex/rules/IndexChange';
 import { overviewOf } from '../../src/hooks/files/rules/Overview';
 import { cutOffsAt } from '../../src/hooks/files/rules/Scope';
@@ -69,7 +70,10 @@ test('the index announces what is gone, came, changed and moved, for files and f
 });
 
 test.each([
-  ['Clean', owner => (owner.selectAll(), owner.delete())],
+  [
+    'Clean',
+    owner => owner.does(selectAll(owner.results.sections.duplicateFile)).then(() => owner.delete()),
+  ],
   ['Files', owner => owner.deleteInFiles(['Download/film (1).mp4'])],
 ])('once an extra copy is deleted in %s, the survivor is in Large or old', async (_, remove) => {
   const owner = await scanned(FILMS);

@@ -6,7 +6,6 @@ import { createStore } from '../../src/hooks/app/createStore';
 import { deleteFromBin, restore } from '../../src/hooks/bin/binActions';
 import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
 import * as clean from '../../src/hooks/clean/cleanActions';
-import { selectScanResults } from '../../src/hooks/clean/cleanSlice';
 import { allSections, rowsOf } from '../../src/hooks/clean/rules/Section';
 import { scanFiles } from '../../src/hooks/clean/scanFiles';
 import { refreshIndex } from '../../src/hooks/fileIndex/refreshIndex';
@@ -37,7 +36,7 @@ export class Owner {
   }
 
   get results() {
-    const [job, results] = [this.state.work.jobs.scan, selectScanResults(this.state)];
+    const [job, results] = [this.state.work.jobs.scan, this.state.clean.results];
     if (!results) throw new Error(`No results: ${job.cause ?? job.phase}`);
     return results;
   }

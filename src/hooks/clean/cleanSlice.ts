@@ -1,4 +1,4 @@
-import { createAction, createSelector, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { RootState } from '../app/RootState';
 import { indexDropped, selectIndex } from '../fileIndex/indexSlice';
 import { isSameRevision } from '../fileIndex/rules/FileIndex';
@@ -6,33 +6,36 @@ import { EMPTY_KEEP_LIST } from '../keepList/rules/KeepList';
 import { isSelected, NO_SELECTION, type Selection } from '../selection/rules/Selection';
 import { selectionReducer } from '../selection/selectionReducer';
 import { DEFAULT_SETTINGS, selectSettings } from '../settings/settingsSlice';
+import { atOnce } from '../work/rules/Work';
 import { byCategory, needsComparison } from './rules/categories';
 import { hasThresholds } from './rules/Criteria';
 import type { Choices } from './rules/duplicates/duplicateGroup';
-import { offeredSections } from './rules/offeredSections';
+import { withOffer } from './rules/offer';
 import { NOTHING_READ, type Readings } from './rules/Readings';
-import type { Found, ScanResults } from './rules/ScanResults';
+import type { ScanResults } from './rules/ScanResults';
 import { sectionOf, type Sections } from './rules/Section';
 import { ticksThatStand } from './rules/ticksThatStand';
 
 export interface CleanState {
-  found: Found | null;
+  results: ScanResults | null;
   readings: Readings;
   choices: Choices;
-  /** What is on offer. While a scan has yet to replace them, the rows that are ticked. */
+  /** Those of the results. Where a scan has yet to replace them, the rows that are ticked. */
   sections: Sections;
   selection: Selection;
   /** From the first scan on, the results follow the index, also into a new one. */
   followsIndex: boolean;
 }
 
-export const rowsFound = createAction<{ found: Found; readings: Readings }>('clean/rowsFound');
+export const rowsFound = createAction<{ results: ScanResults; readings: Readings }>(
+  'clean/rowsFound',
+);
 /** All rows are about to be made anew. Two sets of them for a million files would not fit in memory. */
 export const rowsReleased = createAction('clean/rowsReleased');
 export const choicesChanged = createAction<Partial<Choices>>('clean/choicesChanged');
 
 const initialState: CleanState = {
-  found: null,
+  results: null,
   readings: NOTHING_READ,
   choices: { rule: DEFAULT_SETTINGS.keep, chosenIds: new Set(), keepList: EMPTY_KEEP_LIST },
   sections: byCategory(() => []),
@@ -52,46 +55,48 @@ function onlyTicked({ sections, selection }: CleanState): Sections {
   );
 }
 
-/** Works the offer out anew from what was found, and from the choices. */
-function withOffer(state: CleanState): CleanState {
-  const { found, choices, sections: before } = state;
-  if (!found) return state;
-  const offered = offeredSections(found, choices);
+/** The offer is worked out anew if it was made under other choices. */
+function withResults(state: CleanState, given: ScanResults | null): CleanState {
+  if (!given) return state;
+  const { choices, sections: before } = state;
+  const results = given.choices === choices ? given : atOnce(withOffer(given, choices));
   // The ticked rows of the categories that are still to come stay, out of sight, so that their ticks can.
   const sections = byCategory(
     category =>
-      (found.status === 'comparing' && needsComparison(category) ? before : offered)[category],
+      (results.status === 'comparing' && needsComparison(category) ? before : results.sections)[
+        category
+      ],
   );
-  return { ...state, sections, selection: ticksThatStand(state.selection, before, sections) };
+  return {
+    ...state,
+    results,
+    sections,
+    selection: ticksThatStand(state.selection, before, sections),
+  };
 }
 
 /** A plain reducer: `createSlice` would draft and freeze up to a million rows. */
 export function cleanReducer(state = initialState, action: UnknownAction): CleanState {
   const { choices, followsIndex } = state;
-  if (rowsFound.match(action))
-    return withOffer({ ...state, ...action.payload, followsIndex: true });
+  if (rowsFound.match(action)) {
+    const { results, readings } = action.payload;
+    return withResults({ ...state, readings, followsIndex: true }, results);
+  }
   if (choicesChanged.match(action))
-    return withOffer({ ...state, choices: { ...choices, ...action.payload } });
-  if (rowsReleased.match(action)) return { ...state, found: null, sections: onlyTicked(state) };
+    return withResults({ ...state, choices: { ...choices, ...action.payload } }, state.results);
+  if (rowsReleased.match(action)) return { ...state, results: null, sections: onlyTicked(state) };
   if (indexDropped.match(action))
     return { ...initialState, choices: { ...choices, chosenIds: new Set() }, followsIndex };
   const selection = selectionReducer('clean', state.selection, action);
   return selection === state.selection ? state : { ...state, selection };
 }
 
-export const selectScanResults: (state: RootState) => ScanResults | null = createSelector(
-  (state: RootState) => state.clean.found,
-  (state: RootState) => state.clean.choices,
-  (state: RootState) => state.clean.sections,
-  (found, choices, sections) => found && { ...found, choices, sections },
-);
-
 export function selectIsScanBehind(state: RootState): boolean {
-  const [index, { found, followsIndex }] = [selectIndex(state), state.clean];
+  const [index, { results, followsIndex }] = [selectIndex(state), state.clean];
   if (!followsIndex || !index) return false;
   return (
-    !found ||
-    !isSameRevision(found.classified.index, index) ||
-    !hasThresholds(found.classified.criteria, selectSettings(state))
+    !results ||
+    !isSameRevision(results.classified.index, index) ||
+    !hasThresholds(results.classified.criteria, selectSettings(state))
   );
 }

@@ -6,6 +6,7 @@ import { assignEarly, withLateCategories, type Assigned } from './rules/assignRo
 import { CATEGORIES, FILE_FINDERS } from './rules/categories';
 import { sortRows, type Classified } from './rules/classify';
 import { withCompanions } from './rules/duplicates/withCompanions';
+import { areAllMarkedIn, idsMarkedIn } from './rules/marks';
 import { withComparison, type Readings } from './rules/Readings';
 import type { Found } from './rules/ScanResults';
 
@@ -21,7 +22,7 @@ interface ScanRequest {
   reading: Reading;
   control: JobControl;
   /** Called once, if the comparison takes long enough to be worth it. */
-  onInterim(outcome: ScanOutcome): void;
+  onInterim(outcome: ScanOutcome): Promise<void>;
 }
 
 const INTERIM_AFTER_MS = 400;
@@ -49,9 +50,7 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
   let readings: Readings = { ...request.earlier, installers };
   let bytesRead = 0;
   const early = await sliced(assignEarly(classified, readings));
-  const isAllCompared = (): boolean =>
-    readings.isCompared === early.isCandidate ||
-    early.candidateIds.every(id => readings.isCompared[id] === 1);
+  const isAllCompared = (): boolean => areAllMarkedIn(early.isCandidate, readings.isCompared);
 
   async function outcomeOf(status: Found['status']): Promise<ScanOutcome> {
     const assigned: Assigned =
@@ -83,7 +82,7 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
   }
 
   async function compare(): Promise<Readings> {
-    await storage.beginComparison(indexId, early.candidateIds);
+    await storage.beginComparison(indexId, idsMarkedIn(early.isCandidate));
     const identicalIds: number[][] = [];
     let sorting: Promise<void> | undefined;
     let interimDueMs = Date.now() + INTERIM_AFTER_MS;
@@ -104,7 +103,7 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
       if (Date.now() >= interimDueMs) {
         interimDueMs = Infinity;
         // Catching up lacks only a few files, so all categories can stay in view.
-        request.onInterim(await outcomeOf(reading === 'all' ? 'comparing' : index.status));
+        await request.onInterim(await outcomeOf(reading === 'all' ? 'comparing' : index.status));
       }
     }
   }

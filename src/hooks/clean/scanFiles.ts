@@ -12,6 +12,7 @@ import { runJob, type JobControl, type Reading } from '../work/runJob';
 import { rowsFound, rowsReleased } from './cleanSlice';
 import { classify, sortRows, type Classified } from './rules/classify';
 import { criteriaAt, hasThresholds, type Criteria } from './rules/Criteria';
+import { withOffer } from './rules/offer';
 import { runScan, type ScanOutcome } from './runScan';
 
 function scan(
@@ -20,23 +21,21 @@ function scan(
   control: JobControl,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { storage } }) => {
-    const foundBefore = getState().clean.found?.foundIn;
-    const publish = ({ found, readings }: ScanOutcome): unknown =>
-      dispatch(
-        rowsFound({ found: { ...found, foundIn: union(found.foundIn, foundBefore) }, readings }),
+    const foundBefore = getState().clean.results?.foundIn;
+    async function publish({ found, readings }: ScanOutcome): Promise<void> {
+      const foundIn = union(found.foundIn, foundBefore);
+      const results = await inSlices(
+        withOffer({ ...found, foundIn }, getState().clean.choices),
+        storage.nextTask,
       );
+      // Drawing the results is a long task by itself.
+      await storage.nextTask();
+      dispatch(rowsFound({ results, readings }));
+    }
     const earlier = getState().clean.readings;
-    const outcome = await runScan({
-      storage,
-      classified,
-      earlier,
-      reading,
-      control,
-      onInterim: publish,
-    });
-    // Drawing the results is a long task by itself.
-    await storage.nextTask();
-    publish(outcome);
+    await publish(
+      await runScan({ storage, classified, earlier, reading, control, onInterim: publish }),
+    );
   };
 }
 
@@ -81,12 +80,12 @@ export const catchUpScan = (): AppThunk<Promise<void>> =>
       async (dispatch, getState, { services: { storage, now } }) => {
         const [index, settings] = [selectIndex(getState()), selectSettings(getState())];
         if (!index) return;
-        const reading = getState().clean.found?.status === 'cancelled' ? 'none' : 'new';
-        const known = getState().clean.found?.classified.criteria;
+        const reading = getState().clean.results?.status === 'cancelled' ? 'none' : 'new';
+        const known = getState().clean.results?.classified.criteria;
         const criteria =
           known && hasThresholds(known, settings) ? known : criteriaAt(now(), settings);
         if (criteria !== known) dispatch(rowsReleased());
-        const work = classify(index, criteria, getState().clean.found?.classified ?? null);
+        const work = classify(index, criteria, getState().clean.results?.classified ?? null);
         await dispatch(scan(await inSlices(work, storage.nextTask), reading, control));
       },
   });

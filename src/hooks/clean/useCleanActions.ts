@@ -19,6 +19,11 @@ export function useSections(category: Category, ids?: readonly string[]): readon
   }, [sections, ids]);
 }
 
+export function useAllSections(): readonly Section[] {
+  const sections = useAppSelector(({ clean }) => clean.sections);
+  return useMemo(() => allSections(sections), [sections]);
+}
+
 /** One section's rows for the shared list. They are largest first already. */
 export function useSectionList(items: readonly CleanRow[]): FileListState<CleanRow> {
   return useFileList(

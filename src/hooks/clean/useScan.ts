@@ -2,7 +2,6 @@ import type { RootState } from '../app/RootState';
 import { accessCovers, hasAnyAccess } from '../permissions/accessRules';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { useJob, type JobStatus } from '../work/useJob';
-import { selectScanResults } from './cleanSlice';
 import type { ScanResults } from './rules/ScanResults';
 import { scanFiles } from './scanFiles';
 
@@ -13,14 +12,14 @@ interface Scan extends JobStatus {
   start(): void;
 }
 
-function selectIsAccessLost({ clean: { found }, permissions: { access } }: RootState): boolean {
-  return found !== null && access !== null && !accessCovers(access, found.access);
+function selectIsAccessLost({ clean: { results }, permissions: { access } }: RootState): boolean {
+  return results !== null && access !== null && !accessCovers(access, results.access);
 }
 
 export function useScan(): Scan {
   const dispatch = useAppDispatch();
   const job = useJob('scan');
-  const results = useAppSelector(selectScanResults);
+  const results = useAppSelector(({ clean }) => clean.results);
   const hasAccess = useAppSelector(
     ({ permissions: { access } }) => access !== null && hasAnyAccess(access),
   );

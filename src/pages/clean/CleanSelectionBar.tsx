@@ -1,9 +1,12 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
-import { allSections } from '../../hooks/clean/rules/Section';
-import { useCleanActions, useSelectedTotal } from '../../hooks/clean/useCleanActions';
+import {
+  useAllSections,
+  useCleanActions,
+  useSelectedTotal,
+} from '../../hooks/clean/useCleanActions';
 import { useScan } from '../../hooks/clean/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useSelection } from '../../hooks/selection/useSelection';
@@ -13,8 +16,8 @@ import { useLockHolder } from '../../hooks/work/useJob';
 export function CleanSelectionBar(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { results, isAccessLost, isCatchingUp } = useScan();
-  const sections = useMemo(() => (results ? allSections(results.sections) : []), [results]);
+  const { isAccessLost, isCatchingUp } = useScan();
+  const sections = useAllSections();
   const { count, bytes } = useSelectedTotal(sections);
   const { deleteSelected, keepSelected } = useCleanActions();
   const { clear } = useSelection('clean');

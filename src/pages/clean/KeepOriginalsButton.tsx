@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { useHoldTaps } from '../../components/TapGuard';
 import { rowCountsOf } from '../../hooks/clean/rules/bulkRules';
 import type { Category } from '../../hooks/clean/rules/categories';
-import { hasSafeRowWithOriginals } from '../../hooks/clean/rules/offeredSections';
+import { hasSafeCopyWithOriginals } from '../../hooks/clean/rules/offer';
 import { useCleanActions } from '../../hooks/clean/useCleanActions';
 import { useScan } from '../../hooks/clean/useScan';
 
@@ -23,7 +23,7 @@ export function KeepOriginalsButton({ categories }: Props): ReactElement | null 
     if (results?.choices.rule !== 'newest') return null;
     const groups = categories.flatMap(category => results.sections[category]);
     const { count } = rowCountsOf(groups).originals;
-    return count > 0 && { count, selects: hasSafeRowWithOriginals(results, categories) };
+    return count > 0 && { count, selects: hasSafeCopyWithOriginals(results, categories) };
   }, [results, categories]);
   if (!offer) return null;
   return (

@@ -12,6 +12,7 @@ import {
 import type { Classified } from './classify';
 import { newestFirst, type CopyGroup } from './duplicates/duplicateGroup';
 import type { CopyFinder } from './Finder';
+import { idsMarkedIn } from './marks';
 import type { Readings } from './Readings';
 import { largestSectionFirst, sectionOf, type Section, type Sections } from './Section';
 
@@ -28,8 +29,7 @@ type Taken = Uint8Array;
 /** The categories that need no comparison. The others are empty. */
 export interface EarlyAssigned extends Assigned {
   taken: Taken;
-  /** The possible copies that none of these categories has: as a list, and as a 1 by id. */
-  candidateIds: readonly number[];
+  /** By id: 1 for the possible copies that none of these categories has. */
   isCandidate: Uint8Array;
 }
 
@@ -42,7 +42,7 @@ function* sectionsOf(
   const facts = { criteria: classified.criteria, installers: readings.installers };
   const sections: Section[] = [];
   for (const [key, set] of classified.rows[category]) {
-    const all = yield* set.inOrder('size');
+    const all = yield* set.onlyInOrder('size');
     const free = yield* filtered(all, row => taken[row.id] === 0);
     const rows = free.length === all.length ? all : free;
     const settled = FILE_FINDERS.get(category)?.settle?.(rows, facts) ?? rows;
@@ -82,12 +82,9 @@ export function* assignEarly(classified: Classified, readings: Readings): Work<E
   const sections = byCategory((): Section[] => []);
   for (const category of CATEGORIES.filter(each => !needsComparison(each)))
     sections[category] = yield* sectionsOf(category, classified, readings, taken);
-  const isCandidate = new Uint8Array(taken.length);
-  const candidateIds = yield* filtered(
-    classified.possibleCopyIds,
-    id => (isCandidate[id] = Number(taken[id] === 0)) === 1,
-  );
-  return { sections, groups: byCategory(() => []), taken, candidateIds, isCandidate };
+  const isCandidate = classified.isPossibleCopy.slice();
+  for (const id of idsMarkedIn(taken)) isCandidate[id] = 0;
+  return { sections, groups: byCategory(() => []), taken, isCandidate };
 }
 
 export function* withLateCategories(

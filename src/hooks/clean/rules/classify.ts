@@ -3,7 +3,7 @@ import { FileSet } from '../../fileIndex/rules/FileSet';
 import type { Folder } from '../../fileIndex/rules/Folder';
 import { arrivedIn, changeBetween, leftIn } from '../../fileIndex/rules/IndexChange';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, filtered, type Work } from '../../work/rules/Work';
+import { eachOf, type Work } from '../../work/rules/Work';
 import { byCategory, COPY_FINDERS, FILE_FINDERS, layoutOf, type Category } from './categories';
 import type { CleanRow } from './CleanRow';
 import type { Criteria } from './Criteria';
@@ -15,8 +15,8 @@ export interface Classified {
   criteria: Criteria;
   /** By the key of their section. */
   rows: Record<Category, ReadonlyMap<string, FileSet<CleanRow>>>;
-  /** The files that a finder of copies takes. */
-  possibleCopyIds: readonly number[];
+  /** By id: 1 for the files that a finder of copies takes. */
+  isPossibleCopy: Uint8Array;
 }
 
 export const sectionFolderOf = (row: CleanRow): Folder =>
@@ -28,14 +28,13 @@ function sectionKeyOf(row: CleanRow): string {
   return layout === 'byFolder' ? sectionFolderOf(row).prefix : '';
 }
 
-interface FreshRows {
-  rows: Record<Category, Map<string, CleanRow[]>>;
-  possibleCopyIds: number[];
-}
-
-function* rowsOfFiles(files: readonly IndexedFile[], criteria: Criteria): Work<FreshRows> {
+/** It also marks the possible copies among the files. */
+function* rowsOfFiles(
+  files: readonly IndexedFile[],
+  criteria: Criteria,
+  isPossibleCopy: Uint8Array,
+): Work<Record<Category, Map<string, CleanRow[]>>> {
   const rows = byCategory(() => new Map<string, CleanRow[]>());
-  const possibleCopyIds: number[] = [];
   const [fileFinders, copyFinders] = [[...FILE_FINDERS.values()], [...COPY_FINDERS.values()]];
   function sectionFor(row: CleanRow): CleanRow[] {
     const key = sectionKeyOf(row);
@@ -63,9 +62,9 @@ function* rowsOfFiles(files: readonly IndexedFile[], criteria: Criteria): Work<F
     if (!mayHoldCopies || !isOrdinaryFile(file)) return;
     let taker = 0;
     while (taker < copyFinders.length && !copyFinders[taker]?.takes(file)) taker++;
-    if (taker < copyFinders.length) possibleCopyIds.push(file.id);
+    if (taker < copyFinders.length) isPossibleCopy[file.id] = 1;
   });
-  return { rows, possibleCopyIds };
+  return rows;
 }
 
 /** With an `earlier` result for the same index and criteria, only the files that have changed since are looked at. */
@@ -81,27 +80,26 @@ export function* classify(
   const [left, arrived] =
     base && change ? [leftIn(change), arrivedIn(change)] : [[], index.present.files];
   const hasLeft = new Uint8Array(left.length > 0 ? index.byId.length : 0);
-  left.forEach(file => (hasLeft[file.id] = 1));
+  const isPossibleCopy = new Uint8Array(index.byId.length);
+  if (base) isPossibleCopy.set(base.isPossibleCopy);
+  for (const { id } of left) [hasLeft[id], isPossibleCopy[id]] = [1, 0];
   const stays = (row: CleanRow): boolean => hasLeft[row.id] === 0;
 
-  const fresh = yield* rowsOfFiles(arrived, criteria);
+  const fresh = yield* rowsOfFiles(arrived, criteria, isPossibleCopy);
   const rows = byCategory(category => new Map(base?.rows[category]));
   for (const category of FILE_FINDERS.keys()) {
     const sections = rows[category];
     if (left.length > 0)
       for (const [key, set] of sections) sections.set(key, yield* set.where(stays));
-    for (const [key, added] of fresh.rows[category]) {
+    for (const [key, added] of fresh[category]) {
       sections.set(key, new FileSet(sections.get(key)?.files.concat(added) ?? added));
     }
   }
-  const earlierIds = base?.possibleCopyIds ?? [];
-  const stayingIds =
-    left.length > 0 ? yield* filtered(earlierIds, id => hasLeft[id] === 0) : earlierIds;
-  return { index, criteria, rows, possibleCopyIds: stayingIds.concat(fresh.possibleCopyIds) };
+  return { index, criteria, rows, isPossibleCopy };
 }
 
 /** Sorts ahead of need, for a time in which the engine is busy. */
 export function* sortRows({ rows }: Classified): Work<void> {
   for (const sections of Object.values(rows))
-    for (const set of sections.values()) yield* set.inOrder('size');
+    for (const set of sections.values()) yield* set.onlyInOrder('size');
 }

@@ -18,10 +18,19 @@ export class FileSet<File extends IndexedFile = IndexedFile> {
   private readonly sorts: Partial<Record<Order, Work<File[]>>> = {};
 
   constructor(
-    /** In no promised order. */
-    readonly files: readonly File[],
+    private unordered: readonly File[],
     private readonly orders = new Map<Order, readonly File[]>(),
   ) {}
+
+  /** In no promised order. */
+  get files(): readonly File[] {
+    return this.unordered;
+  }
+
+  /** As `inOrder`, for a set that needs no other order: it then holds one array instead of two. */
+  *onlyInOrder(order: Order): Work<readonly File[]> {
+    return (this.unordered = yield* this.inOrder(order));
+  }
 
   /** In the direction in which the order starts. Callers that overlap share one sort. */
   *inOrder(order: Order): Work<readonly File[]> {
@@ -41,7 +50,8 @@ export class FileSet<File extends IndexedFile = IndexedFile> {
     const orders = new Map<Order, readonly File[]>();
     for (const [order, files] of [...this.orders]) orders.set(order, yield* filtered(files, test));
     const [any] = orders.values();
-    return new FileSet(any ?? (yield* filtered(this.files, test)), orders);
+    const files = any ?? (yield* filtered(this.files, test));
+    return files.length === this.files.length ? this : new FileSet(files, orders);
   }
 
   private sort(order: Order): Work<File[]> {

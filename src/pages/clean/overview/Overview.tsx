@@ -9,7 +9,6 @@ import { Heading, Note } from '../../../components/Typography';
 import { rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
 import {
   CATEGORY_TABLE,
-  needsComparison,
   SHOWN_CATEGORIES,
   type Category,
 } from '../../../hooks/clean/rules/categories';
@@ -75,10 +74,7 @@ export function Overview({
   const { status } = results;
   const { groups, all } = useMemo(() => {
     const each = SHOWN_CATEGORIES.map(category => {
-      const sections =
-        results.status === 'comparing' && needsComparison(category)
-          ? []
-          : results.sections[category];
+      const sections = results.sections[category];
       return { category, sections, counts: rowCountsOf(sections) };
     });
     return { groups: each, all: each.flatMap(group => group.sections) };
