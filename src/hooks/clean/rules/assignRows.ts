@@ -12,9 +12,14 @@ import {
 import type { Classified } from './classify';
 import { newestFirst, type CopyGroup } from './duplicates/duplicateGroup';
 import type { CopyFinder } from './Finder';
-import { idsMarkedIn } from './marks';
 import type { Readings } from './Readings';
-import { largestSectionFirst, sectionOf, type Section, type Sections } from './Section';
+import {
+  allSections,
+  largestSectionFirst,
+  sectionOf,
+  type Section,
+  type Sections,
+} from './Section';
 
 /** Each file in the first category that takes it. The Keep list and the choice of kept copies are not applied yet. */
 export interface Assigned {
@@ -83,7 +88,7 @@ export function* assignEarly(classified: Classified, readings: Readings): Work<E
   for (const category of CATEGORIES.filter(each => !needsComparison(each)))
     sections[category] = yield* sectionsOf(category, classified, readings, taken);
   const isCandidate = classified.isPossibleCopy.slice();
-  for (const id of idsMarkedIn(taken)) isCandidate[id] = 0;
+  for (const { items } of allSections(sections)) items.forEach(row => (isCandidate[row.id] = 0));
   return { sections, groups: byCategory(() => []), taken, isCandidate };
 }
 

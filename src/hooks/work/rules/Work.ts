@@ -9,29 +9,24 @@ export type Compare<T> = (a: T, b: T) => number;
 const PIECE = 2048;
 const FEW = 64;
 
-export function* eachOf<T>(items: readonly T[], visit: (item: T, at: number) => void): Work<void> {
-  for (let start = 0; start < items.length; start += PIECE) {
+/** `visit` gets the positions from `start` up to `end`. Its own loop over them is quicker than a call for each. */
+function* inPieces(count: number, visit: (start: number, end: number) => void): Work<void> {
+  for (let start = 0; start < count; start += PIECE) {
     if (start > 0) yield;
-    visitPiece(items, start, visit);
+    visit(start, Math.min(start + PIECE, count));
   }
 }
 
-/** Apart from the generator, in which engines optimise loops less. */
-function visitPiece<T>(
-  items: readonly T[],
-  start: number,
-  visit: (item: T, at: number) => void,
-): void {
-  const end = Math.min(start + PIECE, items.length);
-  for (let at = start; at < end; at++) visit(items[at] as T, at);
-}
+export const eachOf = <T>(items: readonly T[], visit: (item: T, at: number) => void): Work<void> =>
+  inPieces(items.length, (start, end) => {
+    for (let at = start; at < end; at++) visit(items[at] as T, at);
+  });
 
 export function* filtered<T>(items: readonly T[], test: (item: T) => boolean): Work<T[]> {
   const found: T[] = [];
-  for (let start = 0; start < items.length; start += PIECE) {
-    if (start > 0) yield;
-    found.push(...items.slice(start, start + PIECE).filter(test));
-  }
+  yield* inPieces(items.length, (start, end) =>
+    found.push(...items.slice(start, end).filter(test)),
+  );
   return found;
 }
 
@@ -40,7 +35,9 @@ export function* mapped<T, Result>(
   map: (item: T, at: number) => Result,
 ): Work<Result[]> {
   const results: Result[] = [];
-  yield* eachOf(items, (item, at) => results.push(map(item, at)));
+  yield* inPieces(items.length, (start, end) => {
+    for (let at = start; at < end; at++) results.push(map(items[at] as T, at));
+  });
   return results;
 }
 
@@ -72,15 +69,18 @@ export function* sortedByRank<T>(
   if (count < FEW) return items.slice().sort(compare);
   const keys = new Float64Array(count);
   let highest = 0;
-  yield* eachOf(items, (item, at) => {
-    if ((keys[at] = rankOf(item)) > highest) highest = keys[at];
+  yield* inPieces(count, (from, to) => {
+    for (let at = from; at < to; at++) {
+      const rank = (keys[at] = rankOf(items[at] as T));
+      if (rank > highest) highest = rank;
+    }
   });
   // Ranks are made as coarse as it takes for each key to stay exact.
   const step = Math.ceil(((highest + 1) * count) / 2 ** 52);
-  yield* eachOf(
-    items,
-    (_, at) => (keys[at] = Math.floor((highest - (keys[at] ?? 0)) / step) * count + at),
-  );
+  yield* inPieces(count, (from, to) => {
+    for (let at = from; at < to; at++)
+      keys[at] = Math.floor((highest - (keys[at] ?? 0)) / step) * count + at;
+  });
   yield;
   keys.sort();
   yield;
