@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { OpenSheets } from './src/components/OpenSheets';
 import { Splash } from './src/components/Splash';
 import { DOUBLE_TAP_MS, TapGuard } from './src/components/TapGuard';
 import { ThemeProvider } from './src/components/ThemeProvider';
@@ -28,8 +29,10 @@ export function App({ services }: { services: Services }): ReactElement {
           <Provider store={store}>
             <Running>
               <TapGuard holdMs={DOUBLE_TAP_MS}>
-                <RootStack />
-                <Sheets />
+                <OpenSheets>
+                  <RootStack />
+                  <Sheets />
+                </OpenSheets>
               </TapGuard>
             </Running>
           </Provider>

@@ -3,6 +3,8 @@ const UNTRANSPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  '@openspacelabs',
   'standard-navigation',
   'immer',
   'mime',

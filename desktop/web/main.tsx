@@ -3,6 +3,7 @@ import { App } from '../../App';
 import { NO_PHONE } from '../phone/SimulatedPhone';
 import { browserServices } from './browserServices';
 import { readComputer, readSimulatedPhone } from './Computer';
+import { leaveSwipesToViewer } from './leaveSwipesToViewer';
 import { text } from './texts';
 
 function element(id: string): HTMLElement {
@@ -28,3 +29,5 @@ Promise.all([readComputer(), readSimulatedPhone()]).then(([{ folder }, phone]) =
     />,
   );
 });
+
+leaveSwipesToViewer();

@@ -5,6 +5,7 @@
 
 html {
   color-scheme: light dark;
+  overscroll-behavior: none;
 }
 
 html,
@@ -44,4 +45,11 @@ body {
 #app [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
+}
+
+/* The viewer zooms and swipes by itself. The browser would take those gestures, or select text with them. */
+#stage,
+#stage * {
+  touch-action: pan-y;
+  user-select: none;
 }

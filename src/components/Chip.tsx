@@ -8,6 +8,8 @@ import { Touch } from './Touch';
 
 interface Props {
   label: string;
+  /** Where the label alone would not do for a screen reader. */
+  spokenLabel?: string;
   icon?: IconName;
   /** Makes it a checkbox. */
   isOn?: boolean;
@@ -15,7 +17,7 @@ interface Props {
   onPress(): void;
 }
 
-export function Chip({ label, icon, isOn, tone, onPress }: Props): ReactElement {
+export function Chip({ label, spokenLabel, icon, isOn, tone, onPress }: Props): ReactElement {
   const { colors, tints } = useAppTheme();
   const tint = tone || isOn ? tints[tone ?? 'primary'] : null;
   const ink = tint?.ink ?? colors.onSurfaceVariant;
@@ -23,7 +25,7 @@ export function Chip({ label, icon, isOn, tone, onPress }: Props): ReactElement 
   return (
     <Touch
       role={isOn === undefined ? 'button' : 'checkbox'}
-      label={label}
+      label={spokenLabel ?? label}
       aria-checked={isOn}
       onPress={onPress}
       style={styles.target}

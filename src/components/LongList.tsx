@@ -1,78 +1,106 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { space } from './theme';
 
-interface Props<Entry> {
-  /** Must be memoised. It is read only as far as the list has been scrolled. */
-  entries(): Iterable<Entry>;
-  /** What it draws must keep no state: the entry at one position can become another. */
+export interface LongListHandle<Entry> {
+  /** Puts the entry with this index at the top, less `hiddenDp` of it. */
+  scrollTo(index: number, hiddenDp?: number): void;
+  flashList(): FlashListRef<Entry> | null;
+}
+
+export interface LongListProps<Entry> {
+  entries: readonly Entry[];
+  /** What it draws must keep no state: it is used again for other entries. */
   render(entry: Entry): ReactElement;
+  /** An entry takes over the views of one of its own type only. */
+  typeOf?(entry: Entry): string | number;
   /** When this changes, the list starts again at its top. */
   resetKey?: unknown;
-  /** How many entries fill a screen. */
-  firstCount?: number;
   header?: ReactElement;
   footer?: ReactElement;
-  style?: StyleProp<ViewStyle>;
+  /** It then takes only the height that it needs. */
+  isInSheet?: boolean;
+  isScrollable?: boolean;
+  pull?: { refreshing: boolean; onRefresh(): void };
+  onScroll?(): void;
+  ref?: Ref<LongListHandle<Entry>>;
 }
 
-const ENTRIES_PER_STEP = 200;
-/** The first screenful is drawn alone, so that the next tap or keystroke does not wait for rows out of sight. */
-const REST_AFTER_MS = 300;
+/** FlashList lays out every entry that it is given in one task, so a long list reaches it in steps. */
+const FIRST_STEP = 300;
+const STEP = 4000;
+const STEP_MS = 40;
 
-function firstOf<T>(items: Iterable<T>, limit: number): T[] {
-  const first: T[] = [];
-  for (const item of items) if (first.push(item) === limit) break;
-  return first;
-}
+const keyOf = (_: unknown, at: number): string => String(at);
 
 /** A list of any length. */
-export function LongList<Entry>({
-  entries,
-  render,
-  resetKey,
-  firstCount = 12,
-  header,
-  footer,
-  style,
-}: Props<Entry>): ReactElement {
-  const list = useRef<FlatList<Entry>>(null);
-  const [reach, setReach] = useState<{ resetKey: unknown; limit: number } | null>(null);
-  const isFresh = !reach || reach.resetKey !== resetKey;
-  const limit = isFresh ? firstCount : reach.limit;
-  const data = useMemo(() => firstOf(entries(), limit), [entries, limit]);
-  const isWhole = data.length < limit;
-  const isScrolled = useRef(false);
-  useLayoutEffect(() => {
-    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [resetKey]);
+export function LongList<Entry>(props: LongListProps<Entry>): ReactElement {
+  const { entries, render, resetKey, isInSheet, isScrollable } = props;
+  const list = useRef<FlashListRef<Entry>>(null);
+  const [reach, setReach] = useState({ resetKey, count: FIRST_STEP });
+  const count = reach.resetKey === resetKey ? reach.count : FIRST_STEP;
+  const isWhole = count >= entries.length;
+  const data = useMemo(
+    () => (isWhole ? entries : entries.slice(0, count)),
+    [entries, count, isWhole],
+  );
   useEffect(() => {
-    const timer = setTimeout(() => setReach({ resetKey, limit: ENTRIES_PER_STEP }), REST_AFTER_MS);
+    if (isWhole) return undefined;
+    const timer = setTimeout(() => setReach({ resetKey, count: count + STEP }), STEP_MS);
     return () => clearTimeout(timer);
+  }, [resetKey, count, isWhole]);
+
+  useLayoutEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
   }, [resetKey]);
+
+  const [wanted, setWanted] = useState<{ index: number; viewOffset: number } | null>(null);
+  useLayoutEffect(() => {
+    if (wanted) list.current?.scrollToIndex({ ...wanted, animated: false });
+  }, [wanted]);
+  useImperativeHandle(props.ref, () => ({
+    scrollTo(index, hiddenDp = 0) {
+      if (index + FIRST_STEP > count) setReach({ resetKey, count: index + FIRST_STEP });
+      setWanted({ index, viewOffset: hiddenDp });
+    },
+    flashList: () => list.current,
+  }));
+
   return (
-    <FlatList
+    <FlashList
       ref={list}
       tabIndex={0}
       data={data}
-      renderItem={({ item }) => render(item)}
-      keyExtractor={(_, at) => String(at)}
-      onEndReached={() =>
-        !isFresh && !isWhole && setReach({ resetKey, limit: limit + ENTRIES_PER_STEP })
-      }
-      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-      onEndReachedThreshold={4}
-      initialNumToRender={firstCount}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      renderItem={useCallback(({ item }: { item: Entry }) => render(item), [render])}
+      getItemType={props.typeOf}
+      keyExtractor={keyOf}
+      onScroll={props.onScroll}
+      scrollEventThrottle={16}
+      scrollEnabled={isScrollable}
+      // `keyboardDismissMode` would also act when the app scrolls, as it does at each key of a search.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      style={style}
+      style={isInSheet ? styles.snug : undefined}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
-      ListFooterComponent={isWhole ? footer : undefined}
+      ListHeaderComponent={props.header}
+      ListFooterComponent={isWhole ? props.footer : undefined}
+      {...props.pull}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: space.lg } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.lg },
+  snug: { flex: 0, flexShrink: 1, flexBasis: 'auto' },
+});

@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'r
 import { AccessibilityInfo, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from './layout';
+import { useCountAsOpenSheet } from './OpenSheets';
 import { TapGuard, useHoldTaps, useHoldTapsOn } from './TapGuard';
 import { radius, space, useAppTheme } from './theme';
 
@@ -49,6 +50,7 @@ function Panel({ label, onDismiss, children }: Props): ReactElement {
 /** A modal bottom sheet, shown while it is mounted. No double tap reaches into it, or out of it. */
 export function Sheet(props: Props): ReactElement {
   const holdScreen = useHoldTaps();
+  useCountAsOpenSheet();
   useLayoutEffect(() => holdScreen, [holdScreen]);
   return (
     <Modal

@@ -41,7 +41,13 @@ export function Thumbnail({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  // A touch that began on a picture would end when the picture is replaced.
+  frame: {
+    pointerEvents: 'none',
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   small: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radius.sm },
   badge: { position: 'absolute', left: space.xs, top: space.xs, borderRadius: radius.pill },
 });

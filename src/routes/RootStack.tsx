@@ -11,7 +11,14 @@ import { PermissionsPage } from '../pages/permissions/PermissionsPage';
 import { ReportPage } from '../pages/report/ReportPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
 import { CleanGroupRoute } from './cleanRoutes';
-import { BinRoute, FileListRoute, FolderRoute, KeepListRoute, ViewerRoute } from './fileRoutes';
+import {
+  BinRoute,
+  FileListRoute,
+  FolderRoute,
+  KeepListRoute,
+  SortThroughRoute,
+  ViewerRoute,
+} from './fileRoutes';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './params';
 
@@ -50,6 +57,7 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="FileList" component={FileListRoute} />
             <Stack.Screen name="Folder" component={FolderRoute} />
             <Stack.Screen name="Viewer" component={ViewerRoute} />
+            <Stack.Screen name="SortThrough" component={SortThroughRoute} />
             <Stack.Screen name="Bin" component={BinRoute} />
             <Stack.Screen name="KeepList" component={KeepListRoute} />
             <Stack.Screen name="Finding">

@@ -3,7 +3,7 @@ import { layoutOf } from '../hooks/clean/rules/categories';
 import { CopiesPage } from '../pages/clean/group/CopiesPage';
 import { GroupPage } from '../pages/clean/group/GroupPage';
 import { SectionPage } from '../pages/clean/group/SectionPage';
-import { useShowViewer } from './fileRoutes';
+import { useViewerLinks } from './fileRoutes';
 import type { RouteProps } from './params';
 
 /** A category is one list, or leads to its lists through a page of its own. */
@@ -13,7 +13,7 @@ export function CleanGroupRoute({ navigation, route }: RouteProps<'CleanGroup'>)
     category,
     sectionIds,
     onBack: navigation.goBack,
-    onShowViewer: useShowViewer(navigation, 'clean'),
+    links: useViewerLinks(navigation, 'clean'),
   };
   if (sectionIds || layoutOf(category) === 'oneList') {
     return layoutOf(category) === 'byPair' ? <CopiesPage {...props} /> : <SectionPage {...props} />;

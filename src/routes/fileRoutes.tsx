@@ -1,18 +1,25 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import type { Tab } from '../hooks/selection/selectionReducer';
+import type { ViewerLinks } from '../hooks/viewer/useViewer';
 import { BinPage } from '../pages/bin/BinPage';
 import { FileListPage } from '../pages/files/FileListPage';
 import { FolderPage } from '../pages/files/FolderPage';
 import { KeepListPage } from '../pages/keepList/KeepListPage';
+import { SortThroughPage } from '../pages/sortThrough/SortThroughPage';
 import { ViewerPage } from '../pages/viewer/ViewerPage';
 import type { RouteProps } from './params';
 
-/** It stays the same, as every row of a list depends on it. */
-export function useShowViewer(
+export function useViewerLinks(
   navigation: Pick<RouteProps<'Tabs'>['navigation'], 'navigate'>,
-  tab: Tab | null,
-): () => void {
-  return useCallback(() => navigation.navigate('Viewer', { tab }), [navigation, tab]);
+  tab: Tab,
+): ViewerLinks {
+  return useMemo(
+    () => ({
+      showViewer: () => navigation.navigate('Viewer', { tab }),
+      showSortThrough: month => navigation.navigate('SortThrough', { tab, month }),
+    }),
+    [navigation, tab],
+  );
 }
 
 export function FileListRoute({ navigation, route }: RouteProps<'FileList'>): ReactElement {
@@ -20,7 +27,7 @@ export function FileListRoute({ navigation, route }: RouteProps<'FileList'>): Re
     <FileListPage
       scope={route.params.scope}
       onBack={navigation.goBack}
-      onShowViewer={useShowViewer(navigation, 'files')}
+      links={useViewerLinks(navigation, 'files')}
     />
   );
 }
@@ -31,7 +38,7 @@ export function FolderRoute({ navigation, route }: RouteProps<'Folder'>): ReactE
       folderId={route.params.folderId}
       onBack={navigation.goBack}
       onOpenFolder={folderId => navigation.push('Folder', { folderId })}
-      onShowViewer={useShowViewer(navigation, 'files')}
+      links={useViewerLinks(navigation, 'files')}
     />
   );
 }
@@ -46,10 +53,15 @@ export function ViewerRoute({ navigation, route }: RouteProps<'Viewer'>): ReactE
   );
 }
 
+export function SortThroughRoute({ navigation, route }: RouteProps<'SortThrough'>): ReactElement {
+  return <SortThroughPage {...route.params} onBack={navigation.goBack} />;
+}
+
 export function BinRoute({ navigation }: RouteProps<'Bin'>): ReactElement {
-  return <BinPage onBack={navigation.goBack} onShowViewer={useShowViewer(navigation, 'bin')} />;
+  return <BinPage onBack={navigation.goBack} links={useViewerLinks(navigation, 'bin')} />;
 }
 
 export function KeepListRoute({ navigation }: RouteProps<'KeepList'>): ReactElement {
-  return <KeepListPage onBack={navigation.goBack} onShowViewer={useShowViewer(navigation, null)} />;
+  const showViewer = useCallback(() => navigation.navigate('Viewer', { tab: null }), [navigation]);
+  return <KeepListPage onBack={navigation.goBack} onShowViewer={showViewer} />;
 }

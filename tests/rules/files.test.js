@@ -103,7 +103,7 @@ test.each([true, false])(
       null,
     ];
     const files = dates.map(date => fileAt('a', 5, date?.getTime() ?? null));
-    const runs = shownOf(files, { order: 'date', isDescending }).periods.map(
+    const runs = shownOf(files, { order: 'date', isDescending }).months.map(
       ({ startMs, files: run }) => [startMs && new Date(startMs).getMonth(), run.length * 5],
     );
     expect(isDescending ? runs.reverse() : runs).toEqual([

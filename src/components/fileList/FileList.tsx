@@ -1,32 +1,43 @@
-import sumBy from 'lodash/sumBy';
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import difference from 'lodash/difference';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
-import type { Period, Span } from '../../hooks/lists/rules/ListView';
 import type { FileListState } from '../../hooks/lists/useFileList';
 import type { Ticks } from '../../hooks/selection/useSelection';
+import type { Viewing } from '../../hooks/viewer/useViewer';
 import { checkedOf } from '../CheckMark';
 import { Hero } from '../Hero';
 import { layout } from '../layout';
 import { Live } from '../Live';
 import { Loading } from '../Loading';
-import { LongList } from '../LongList';
+import type { LongListHandle } from '../LongList';
 import { MAX_CONTENT_WIDTH, space } from '../theme';
 import { Note } from '../Typography';
-import { fileEntries, type FileEntry } from './fileEntries';
+import { fileEntries, filesOfEntry, isPeriod, typeOfEntry, type FileEntry } from './fileEntries';
 import { FileRow, type FileCellProps } from './FileRow';
 import { FileTile } from './FileTile';
+import { FiltersInUse } from './FiltersInUse';
+import { HiddenTicks } from './HiddenTicks';
 import { ListControls } from './ListControls';
-import { SectionHeader } from './SectionHeader';
+import { ListOfFiles } from './ListOfFiles';
+import { MonthBar } from './MonthBar';
+import { PeriodHeader } from './PeriodHeader';
 import { SelectAll } from './SelectAll';
+import { SortThroughButton } from './SortThroughButton';
+import { TileLine } from './TileLine';
+import { useMonthInView } from './useMonthInView';
 
 interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting' | 'onOpen'> {
   list: FileListState<File>;
   ticks: Ticks;
   format: Format;
   isGrid: boolean;
+  /** Absent for rows that are no files. */
+  viewing?: Viewing;
+  /** By date, it then has a header for each day and none for months. */
+  isByDay?: boolean;
   /** With it, a bulk selection takes only the files that pass. Must be memoised. */
   isSafe?(file: File): boolean;
   /** Above the rows. It scrolls with them. */
@@ -35,51 +46,31 @@ interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting
 }
 
 const TILE_WIDTH = 110;
-
-interface PeriodProps<File> extends Pick<Props<File>, 'ticks' | 'format'> {
-  selectMany(files: readonly File[]): void;
-  period: Period<File>;
-  span: Span;
-}
-
-function PeriodHeader<File extends IndexedFile>({
-  period,
-  span,
-  ticks,
-  format,
-  selectMany,
-}: PeriodProps<File>): ReactElement {
-  const { t } = useTranslation();
-  const { files } = period;
-  const bytes = useMemo(() => sumBy(files, 'sizeBytes'), [files]);
-  const ticked = ticks.totalOf(files).count;
-  return (
-    <SectionHeader
-      title={
-        period.startMs === null
-          ? t('row.unknownDate')
-          : format[span === 'day' ? 'date' : 'month'](period.startMs)
-      }
-      detail={format.tally({ count: files.length, bytes })}
-      checked={checkedOf(ticked, files.length)}
-      // A bulk selection may leave files out, so a header that is partly ticked must be able to clear too.
-      onCheck={() => (ticked > 0 ? ticks.set(files, false) : selectMany(files))}
-    />
-  );
-}
+const NOTHING = { files: [], months: [] };
 
 const Controls = memo(ListControls);
 
 /** The one list of files: rows or a picture grid, with its order, filters and bulk selection. */
 export function FileList<File extends IndexedFile>(props: Props<File>): ReactElement {
   const { t } = useTranslation();
-  const { list, ticks, format, present, isSelecting, onOpen, isGrid, isSafe } = props;
-  const { shown, view } = list;
-  const { span } = view;
-  const { setMany, isOnKeepList } = ticks;
-  const selectMany = useCallback(
-    (files: readonly File[]) => setMany(isSafe ? files.filter(isSafe) : files),
-    [setMany, isSafe],
+  const {
+    list,
+    ticks,
+    format,
+    present,
+    isSelecting,
+    onOpen,
+    isGrid,
+    isSafe,
+    viewing,
+    isByDay = false,
+  } = props;
+  const { shown, view, change } = list;
+  const { set, setMany, isOnKeepList } = ticks;
+  const tickMany = useCallback(
+    (files: readonly File[], isTicked: boolean) =>
+      isTicked ? setMany(isSafe ? files.filter(isSafe) : files) : set(files, false),
+    [set, setMany, isSafe],
   );
   const obstacle = useMemo(() => {
     if (!shown || shown.files.length === 0) return null;
@@ -88,7 +79,12 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
   }, [shown, isSafe, isOnKeepList, t]);
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const columns = isGrid ? Math.max(3, Math.floor(width / TILE_WIDTH)) : null;
-  const entries = useCallback(() => (shown ? fileEntries(shown, columns) : []), [shown, columns]);
+  const { entries, monthIndexes } = useMemo(
+    () => fileEntries<File>(shown ?? NOTHING, columns, { month: !isByDay, day: isByDay || isGrid }),
+    [shown, columns, isByDay, isGrid],
+  );
+  const handle = useRef<LongListHandle<FileEntry<File>>>(null);
+  const month = useMonthInView(handle, monthIndexes, shown?.view);
 
   const render = useCallback(
     (entry: FileEntry<File>): ReactElement => {
@@ -100,43 +96,43 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
         isTicked: ticks.has(file),
         onTick: ticks.set,
       });
-      if (entry.type === 'row') return <FileRow {...cellOf(entry.file)} />;
-      if (entry.type === 'period')
-        return <PeriodHeader {...{ ticks, format, selectMany, span }} period={entry.period} />;
-      return (
-        <View style={styles.tiles}>
-          {Array.from({ length: columns ?? 0 }, (_, column) => {
-            const file = entry.files[column];
-            return file ? (
+      if (Array.isArray(entry)) {
+        return (
+          <TileLine columns={columns ?? 1}>
+            {entry.map((file, column) => (
               <FileTile key={column} {...cellOf(file)} />
-            ) : (
-              <View key={column} style={layout.fill} />
-            );
-          })}
-        </View>
-      );
+            ))}
+          </TileLine>
+        );
+      }
+      if (!isPeriod(entry)) return <FileRow {...cellOf(entry)} />;
+      const checked = checkedOf(ticks.totalOf(entry.files).count, entry.files.length);
+      return <PeriodHeader period={entry} format={format} checked={checked} onCheck={tickMany} />;
     },
-    [columns, format, isSelecting, onOpen, present, selectMany, span, ticks],
+    [columns, format, isSelecting, onOpen, present, tickMany, ticks],
   );
   if (!shown) return <Loading label={t('list.sorting')} />;
 
-  const { files, bytes } = shown;
-  const isFiltered = shown.view.search.trim() !== '' || shown.view.olderThanMonths !== null;
+  const { files, bytes, allFiles, months } = shown;
+  const isFiltered = files.length < allFiles.length;
+  const isUnready = files.length === 0 || list.isWorking;
   const header = (
     <>
       {props.header}
-      <Controls view={view} choices={list.choices} change={list.change} expect={list.expect} />
+      <Controls
+        {...{ view, change }}
+        orders={list.orders}
+        filters={shown.offered.chips}
+        expect={list.expect}
+      />
       <View style={[layout.wrappingRow, styles.total]}>
         <Live>
           <Note>
             {list.isWorking ? t('list.sorting') : format.tally({ count: files.length, bytes })}
           </Note>
         </Live>
-        <SelectAll
-          obstacle={obstacle}
-          disabled={files.length === 0 || list.isWorking}
-          onPress={() => selectMany(files)}
-        />
+        {viewing && <SortThroughButton disabled={isUnready} onPress={viewing.sortThrough} />}
+        <SelectAll obstacle={obstacle} disabled={isUnready} onPress={() => tickMany(files, true)} />
       </View>
     </>
   );
@@ -148,19 +144,34 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
   );
   return (
     <View style={layout.fill}>
-      <LongList
-        entries={entries}
-        render={render}
+      <FiltersInUse view={view} change={change} />
+      {months.length > 1 && (
+        <MonthBar
+          ref={month.bar}
+          months={months}
+          format={format}
+          onJump={month.jumpTo}
+          onSortThrough={viewing?.sortThrough}
+        />
+      )}
+      <ListOfFiles
+        {...{ entries, render, header, ticks, columns, handle }}
+        typeOf={typeOfEntry}
+        filesOf={filesOfEntry}
+        listed={list.listed}
+        viewed={viewing?.viewed ?? null}
         resetKey={shown.view}
-        firstCount={isGrid ? 7 : 11}
-        header={header}
+        onTopChange={month.followTop}
         footer={files.length === 0 ? nothing : undefined}
+      />
+      <HiddenTicks
+        count={isFiltered ? ticks.totalOf(allFiles).count - ticks.totalOf(files).count : 0}
+        onDrop={() => set(difference(allFiles, files), false)}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: 2, paddingBottom: 2 },
-  total: { paddingLeft: space.lg, paddingRight: space.xs },
+  total: { paddingLeft: space.lg, paddingRight: space.xs, columnGap: 0 },
 });

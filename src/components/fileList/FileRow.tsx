@@ -9,6 +9,7 @@ import { space, TOUCH_TARGET, useAppTheme, type Tone } from '../theme';
 import { Thumbnail } from '../Thumbnail';
 import { Touch } from '../Touch';
 import { Line } from '../Typography';
+import { useLongPressToSelect } from './useDragToSelect';
 
 /** A small icon on a row. Its label is read out with the row. */
 export interface Mark {
@@ -45,18 +46,19 @@ function labelOf(text: RowText): string {
 }
 
 /** The props of the target that opens or ticks a file. */
-export function targetOf<File>(
+export function useTarget<File>(
   props: FileCellProps<File>,
   text: RowText,
 ): Parameters<typeof Touch>[0] {
   const { file, isSelecting, isTicked, onTick, onOpen } = props;
   const toggle = (): void => onTick([file], !isTicked);
+  const longPress = useLongPressToSelect(toggle, !isTicked);
   return {
     role: isSelecting ? 'checkbox' : 'button',
     'aria-checked': isSelecting ? isTicked : undefined,
     label: labelOf(text),
     onPress: isSelecting ? toggle : () => onOpen(file),
-    onLongPress: toggle,
+    ...longPress,
   };
 }
 
@@ -92,7 +94,7 @@ function Row<File extends IndexedFile>(
   const { tints } = useAppTheme();
   const { file, isSelecting, isTicked, trailing } = props;
   const text = props.present(file);
-  const target = targetOf(props, text);
+  const target = useTarget(props, text);
   return (
     <View style={[styles.row, isTicked && { backgroundColor: tints.primary.ground }]}>
       <Touch
@@ -100,6 +102,7 @@ function Row<File extends IndexedFile>(
         label={text.viewLabel}
         onPress={() => props.onOpen(file)}
         onLongPress={target.onLongPress}
+        onPressOut={target.onPressOut}
       >
         <Thumbnail file={text} />
       </Touch>

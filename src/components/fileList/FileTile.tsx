@@ -8,7 +8,7 @@ import { radius, space, TOUCH_TARGET, useAppTheme } from '../theme';
 import { Thumbnail } from '../Thumbnail';
 import { Touch } from '../Touch';
 import { Line } from '../Typography';
-import { targetOf, type FileCellProps } from './FileRow';
+import { useTarget, type FileCellProps } from './FileRow';
 
 function Tile<File extends IndexedFile>(props: FileCellProps<File>): ReactElement {
   const { colors, tints } = useAppTheme();
@@ -17,7 +17,7 @@ function Tile<File extends IndexedFile>(props: FileCellProps<File>): ReactElemen
   const plate = { backgroundColor: colors.surface };
   return (
     <View style={[styles.tile, isTicked && { backgroundColor: tints.primary.ground }]}>
-      <Touch {...targetOf(props, text)} style={layout.fill}>
+      <Touch {...useTarget(props, text)} style={layout.fill}>
         <Thumbnail file={text} style={[layout.fill, isTicked && styles.ticked]} />
         <View style={[styles.caption, plate]}>
           {text.marks?.map(({ icon, tone, label }) => (

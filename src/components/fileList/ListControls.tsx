@@ -1,20 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Filter } from '../../hooks/lists/rules/Filters';
 import type { FileListState } from '../../hooks/lists/useFileList';
 import { Chip, ChipRow } from '../Chip';
 import { ChoiceRow } from '../ChoiceRow';
 import { ScrollBody } from '../ScrollBody';
 import { Sheet } from '../Sheet';
 import { Heading } from '../Typography';
+import { FilterChip } from './FilterChip';
 
-type Props = Pick<FileListState<unknown>, 'view' | 'choices' | 'change' | 'expect'>;
+interface Props extends Pick<FileListState<unknown>, 'view' | 'orders' | 'change' | 'expect'> {
+  filters: readonly Filter[];
+}
 
-/** The order, and the "older than" chips. */
-export function ListControls({ view, choices, change, expect }: Props): ReactElement {
+/** The order, and the chips that are not in use. */
+export function ListControls({ view, orders, filters, change, expect }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSorting, setIsSorting] = useState(false);
-  const nameOf = ({ order, isDescending }: Props['choices']['orders'][number]): string =>
+  const nameOf = ({ order, isDescending }: Props['orders'][number]): string =>
     t(`list.order.${order}.${isDescending ? 'descending' : 'ascending'}`);
   return (
     <>
@@ -27,27 +31,18 @@ export function ListControls({ view, choices, change, expect }: Props): ReactEle
             expect('sort');
           }}
         />
-        {choices.olderThanMonths.map(months => (
-          <Chip
-            key={months}
-            label={
-              months < 12
-                ? t('list.olderMonths', { count: months })
-                : t('list.olderYears', { count: months / 12 })
-            }
-            isOn={view.olderThanMonths === months}
-            onPress={() =>
-              change({ olderThanMonths: view.olderThanMonths === months ? null : months })
-            }
-          />
-        ))}
+        {filters
+          .filter(({ name, value }) => view[name] !== value)
+          .map(filter => (
+            <FilterChip key={filter.value} filter={filter} isOn={false} change={change} />
+          ))}
       </ChipRow>
       {isSorting && (
         <Sheet label={t('list.sort')} onDismiss={() => setIsSorting(false)}>
           <ScrollBody isInSheet>
             <Heading variant="titleLarge">{t('list.sort')}</Heading>
             <View role="radiogroup" aria-label={t('list.sort')}>
-              {choices.orders.map(choice => (
+              {orders.map(choice => (
                 <ChoiceRow
                   key={nameOf(choice)}
                   kind="radio"

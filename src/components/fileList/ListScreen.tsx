@@ -4,12 +4,13 @@ import { KeyboardAvoidingView } from 'react-native';
 import type { FileListState } from '../../hooks/lists/useFileList';
 import { IconButton } from '../IconButton';
 import { layout } from '../layout';
+import { RefreshButton } from '../RefreshButton';
 import { Screen } from '../Screen';
 import { SearchField } from '../SearchField';
 
 interface Props {
   title: string;
-  list: Pick<FileListState<unknown>, 'view' | 'change' | 'expect'>;
+  list: Pick<FileListState<unknown>, 'view' | 'change' | 'expect' | 'listed'>;
   startsAs: 'rows' | 'grid' | 'search';
   onBack(): void;
   children(isGrid: boolean): ReactNode;
@@ -43,6 +44,7 @@ export function ListScreen({ title, list, startsAs, onBack, children }: Props): 
         label={t(isGrid ? 'list.asRows' : 'list.asGrid')}
         onPress={() => setIsGrid(!isGrid)}
       />
+      <RefreshButton {...list.listed} />
     </>
   );
   return (

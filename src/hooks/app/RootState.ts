@@ -16,6 +16,7 @@ import type { SafetyState } from '../safety/safetySlice';
 import type { SavedStatus, SavedValue } from '../saving/SavedValue';
 import type { SavedKey } from '../saving/savingSlice';
 import type { SettingsState } from '../settings/settingsSlice';
+import type { SortThroughState } from '../sortThrough/sortThroughSlice';
 import type { Services } from '../store/Services';
 import type { ViewerState } from '../viewer/viewerSlice';
 import type { WorkState } from '../work/workSlice';
@@ -29,6 +30,7 @@ export interface RootState {
   safety: SafetyState;
   bin: BinState;
   keepSheet: KeepSheetState;
+  sortThrough: SortThroughState;
   viewer: ViewerState;
   operation: OperationState;
   device: DeviceState;

@@ -18,6 +18,7 @@ import type { SavedFormat } from '../saving/SavedFormat';
 import { SavedValue } from '../saving/SavedValue';
 import { savingReducer, statusChanged, STORAGE_KEYS, type SavedKey } from '../saving/savingSlice';
 import { settingsFormat, settingsReducer } from '../settings/settingsSlice';
+import { sortThroughReducer } from '../sortThrough/sortThroughSlice';
 import type { Services } from '../store/Services';
 import { viewerReducer } from '../viewer/viewerSlice';
 import { workReducer } from '../work/workSlice';
@@ -85,6 +86,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     bin: binReducer,
     keepSheet: keepSheetReducer,
     viewer: viewerReducer,
+    sortThrough: sortThroughReducer,
     operation: operationReducer,
     device: deviceReducer,
     permissions: permissionsReducer,

@@ -2,6 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { choicesChanged, selectIsScanBehind } from '../clean/cleanSlice';
 import { catchUpScan } from '../clean/scanFiles';
 import { selectKeepList } from '../keepList/keepListSlice';
+import { undoKeepsThatLeft } from '../safety/acceptFinding';
 import { catchUpReview } from '../safety/reviewFiles';
 import { selectIsReviewBehind } from '../safety/safetySlice';
 import { selectSettings } from '../settings/settingsSlice';
@@ -12,14 +13,15 @@ import type { AppStore, AppThunk, RootState } from './RootState';
 function announce<T>(
   store: AppStore,
   select: (state: RootState) => T,
-  actionOf: (value: T) => UnknownAction,
+  actionOf: (value: T, before: T) => UnknownAction | AppThunk<void>,
 ): void {
   let last = select(store.getState());
   store.subscribe(() => {
     const value = select(store.getState());
     if (value === last) return;
+    const action = actionOf(value, last);
     last = value;
-    store.dispatch(actionOf(value));
+    store.dispatch(action);
   });
 }
 
@@ -46,6 +48,7 @@ export function followChanges(store: AppStore): void {
     state => selectSettings(state).keep,
     rule => choicesChanged({ rule }),
   );
+  announce(store, selectKeepList, undoKeepsThatLeft);
   keepUp(store, 'review', selectIsReviewBehind, catchUpReview);
   keepUp(store, 'scan', selectIsScanBehind, catchUpScan);
 }

@@ -33,7 +33,6 @@ export function useBinList(): FileListState<BinEntry> {
   return useFileList(
     useCallback(() => entriesIn(index), [index]),
     'date',
-    'day',
   );
 }
 

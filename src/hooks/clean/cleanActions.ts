@@ -1,8 +1,9 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '../app/RootState';
+import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { proposeKeeping } from '../keepList/keepActions';
 import { openConfirmSheet } from '../operations/confirmSheet';
-import { isSelected } from '../selection/rules/Selection';
+import { isSelected, NO_SELECTION, withTicks } from '../selection/rules/Selection';
 import { tickMany } from '../selection/tickMany';
 import type { KeepRule } from '../settings/settingRules';
 import { settingsChanged } from '../settings/settingsSlice';
@@ -51,12 +52,18 @@ export function deleteItems(items: readonly CleanRow[]): AppThunk<void> {
 }
 
 /** A kept copy is not among a section's items, so nothing can put it there. */
-function selectedItems({ clean: { sections, selection } }: RootState): CleanRow[] {
-  return itemsWhere(allSections(sections), item => isSelected(selection, item));
+function selectedItems({ clean }: RootState, selection = clean.selection): CleanRow[] {
+  return itemsWhere(allSections(clean.sections), item => isSelected(selection, item));
 }
 
 export function deleteSelected(): AppThunk<void> {
   return (dispatch, getState) => dispatch(deleteItems(selectedItems(getState())));
+}
+
+/** Those of the files that are on offer now, as their present rows. */
+export function deleteOffered(files: readonly IndexedFile[]): AppThunk<void> {
+  const selection = withTicks(NO_SELECTION, files, true);
+  return (dispatch, getState) => dispatch(deleteItems(selectedItems(getState(), selection)));
 }
 
 export function keepSelected(): AppThunk<void> {

@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { FileSet } from '../fileIndex/rules/FileSet';
+import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { sumOf, type Tally } from '../fileIndex/rules/Tally';
 import { useFileList, type FileListState } from '../lists/useFileList';
 import { useSelection } from '../selection/useSelection';
@@ -8,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../store/useStore';
 import * as actions from './cleanActions';
 import type { Category } from './rules/categories';
 import type { CleanRow } from './rules/CleanRow';
-import { allSections, itemsWhere, type Section } from './rules/Section';
+import { allSections, type Section } from './rules/Section';
 
 /** A category's sections, or those of them with these ids. */
 export function useSections(category: Category, ids?: readonly string[]): readonly Section[] {
@@ -49,6 +50,7 @@ interface CleanActions {
   keepOriginals(categories: readonly Category[]): void;
   chooseKeptCopy(group: Section, copy: CleanRow | null): void;
   deleteSelected(): void;
+  deleteOffered(files: readonly IndexedFile[]): void;
   keepSelected(): void;
 }
 
@@ -61,17 +63,7 @@ export function useCleanActions(sections: readonly Section[] = []): CleanActions
     keepOriginals: categories => dispatch(actions.keepOriginals(categories)),
     chooseKeptCopy: (group, copy) => dispatch(actions.chooseKeptCopy(group, copy)),
     deleteSelected: () => dispatch(actions.deleteSelected()),
+    deleteOffered: files => dispatch(actions.deleteOffered(files)),
     keepSelected: () => dispatch(actions.keepSelected()),
   };
-}
-
-/** Whether Clean offers this file for deletion, as it does no kept copy. */
-export function useOffered(id: number | null): { isOffered: boolean; remove(): void } {
-  const dispatch = useAppDispatch();
-  const sections = useAppSelector(({ clean }) => clean.sections);
-  const items = useMemo(
-    () => (id !== null ? itemsWhere(allSections(sections), item => item.id === id) : []),
-    [sections, id],
-  );
-  return { isOffered: items.length > 0, remove: () => dispatch(actions.deleteItems(items)) };
 }

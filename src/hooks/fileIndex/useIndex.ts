@@ -9,7 +9,7 @@ import type { FileIndex } from './rules/FileIndex';
 
 export const useKnownIndex = (): FileIndex | null => useAppSelector(selectIndex);
 
-/** Apart from `useIndex`, so that progress redraws only the part that shows it. */
+/** Apart from `useListed`, so that progress redraws only the part that shows it. */
 export const useListingProgress = (): ListingProgress | null =>
   useAppSelector(({ fileIndex }) => fileIndex.progress);
 
@@ -23,9 +23,12 @@ function selectNeedsIndex(
   return work.holder === null && (isPartial || !fitsAccess);
 }
 
-interface IndexAccess {
-  index: FileIndex | null;
+/** How the listing behind a screen stands. */
+export interface Listed {
   isRefreshing: boolean;
+  /** It was made with access to media only. */
+  isLimited: boolean;
+  /** Of the last refresh. */
   failureCause: string | null;
   refresh(): void;
 }
@@ -39,10 +42,10 @@ export function useIndexOnDemand(isWanted: boolean, need: 'any' | 'whole' = 'any
   }, [isWanted, needsIndex, dispatch]);
 }
 
-export function useIndex(): IndexAccess {
+export function useListed(): Listed {
   const dispatch = useAppDispatch();
   return {
-    index: useKnownIndex(),
+    isLimited: useAppSelector(state => selectIndex(state)?.access.allFiles === false),
     isRefreshing: useAppSelector(({ fileIndex }) => fileIndex.progress !== null),
     failureCause: useAppSelector(({ fileIndex }) => fileIndex.failureCause),
     refresh: () => dispatch(refreshIndex()),

@@ -1,6 +1,11 @@
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { NO_SELECTION, type Selection } from '../selection/rules/Selection';
-import { selectionReducer, ticksSet } from '../selection/selectionReducer';
+import {
+  selectionCleared,
+  selectionLeft,
+  selectionReducer,
+  ticksSet,
+} from '../selection/selectionReducer';
 
 export interface FilesState {
   selection: Selection;
@@ -14,10 +19,10 @@ export const hiddenShown = createAction<boolean>('files/hiddenShown');
 const initialState: FilesState = { selection: NO_SELECTION, leftOutCount: 0, showsHidden: false };
 
 export function filesReducer(state = initialState, action: UnknownAction): FilesState {
-  // Hiding would leave ticks out of sight.
-  if (hiddenShown.match(action))
-    return action.payload ? { ...state, showsHidden: true } : initialState;
+  if (hiddenShown.match(action)) return { ...state, showsHidden: action.payload };
   const selection = selectionReducer('files', state.selection, action);
   const leftOutCount = ticksSet.match(action) ? (action.payload.leftOutCount ?? 0) : 0;
-  return selection === state.selection ? state : { ...state, selection, leftOutCount };
+  const isAsBefore =
+    selection === state.selection && !isAnyOf(ticksSet, selectionCleared, selectionLeft)(action);
+  return isAsBefore ? state : { ...state, selection, leftOutCount };
 }

@@ -1,12 +1,11 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import type { Tally } from '../fileIndex/rules/Tally';
 import { useKnownIndex } from '../fileIndex/useIndex';
 import { useFileList, type FileListState } from '../lists/useFileList';
-import { useSelection, type Ticks } from '../selection/useSelection';
+import { useTabSelection, type TabSelection } from '../selection/useTabSelection';
 import { useSettings } from '../settings/useSettings';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { useSliced } from '../work/useSliced';
@@ -93,19 +92,17 @@ export function useFolder(openedId: number | null): FolderView {
   };
 }
 
-export interface FilesSelection {
-  ticks: Ticks;
-  total: Tally;
+export interface FilesSelection extends TabSelection {
   leftOutCount: number;
-  selected(): IndexedFile[];
 }
 
-/** It ends with the page that uses it: no tick outlives the sight of its file. */
+/** It starts and ends with the page that uses it, and so does its notice about the Keep list. */
 export function useFilesSelection(): FilesSelection {
-  const ticks = useSelection('files');
-  const { files } = useKnownIndex()?.present ?? NO_FILES;
-  useEffect(() => ticks.clear, [ticks.clear]);
-  const total = useMemo(() => ticks.totalOf(files), [ticks, files]);
-  const leftOutCount = useAppSelector(state => state.files.leftOutCount);
-  return { ticks, total, leftOutCount, selected: () => files.filter(ticks.has) };
+  const selection = useTabSelection('files');
+  const { leave } = selection.ticks;
+  useLayoutEffect(() => {
+    leave();
+    return leave;
+  }, [leave]);
+  return { ...selection, leftOutCount: useAppSelector(state => state.files.leftOutCount) };
 }

@@ -6,6 +6,8 @@ const MINUTE = { hour: 'numeric', minute: '2-digit' } as const;
 const STYLES = {
   date: DAY,
   month: { year: 'numeric', month: 'long' },
+  shortMonth: { month: 'short' },
+  year: { year: 'numeric' },
   dateTime: { ...DAY, ...MINUTE },
   time: { ...MINUTE, second: '2-digit' },
   shortWeekday: { weekday: 'short' },

@@ -17,6 +17,8 @@ export interface Format {
   tally(tally: Tally, rounding?: Rounding): string;
   date(ms: number): string;
   month(ms: number): string;
+  shortMonth(ms: number): string;
+  year(ms: number): string;
   dateTime(ms: number): string;
   time(ms: number): string;
   weekday(ms: number, length: 'short' | 'long'): string;
@@ -53,6 +55,8 @@ export function createFormat(t: TFunction, locale: string): Format {
       t('common.tally', { count, size: size(bytes, rounding) }),
     date: ms => formatDate(ms, locale, 'date'),
     month: ms => formatDate(ms, locale, 'month'),
+    shortMonth: ms => formatDate(ms, locale, 'shortMonth'),
+    year: ms => formatDate(ms, locale, 'year'),
     dateTime: ms => formatDate(ms, locale, 'dateTime'),
     time: ms => formatDate(ms, locale, 'time'),
     weekday: (ms, length) => formatDate(ms, locale, `${length}Weekday`),

@@ -1,17 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 import { ORDERS, startsDescending, type FileSet, type Order } from '../fileIndex/rules/FileSet';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
+import { useListed, type Listed } from '../fileIndex/useIndex';
 import { useServices } from '../store/useStore';
 import { PAUSE, type Work } from '../work/rules/Work';
 import { useSliced } from '../work/useSliced';
-import {
-  OLDER_THAN_MONTHS,
-  show,
-  viewBy,
-  type ListView,
-  type Shown,
-  type Span,
-} from './rules/ListView';
+import { show, viewBy, type ListView, type Shown } from './rules/ListView';
 import { prepareSearch } from './rules/search';
 
 export interface FileListState<File> {
@@ -19,33 +13,27 @@ export interface FileListState<File> {
   /** While a new view is worked out, the last one. Null before the first. */
   shown: Shown<File> | null;
   isWorking: boolean;
-  choices: {
-    orders: Pick<ListView, 'order' | 'isDescending'>[];
-    olderThanMonths: readonly number[];
-  };
+  orders: Pick<ListView, 'order' | 'isDescending'>[];
+  listed: Listed;
   change(change: Partial<ListView>): void;
   /** The owner is about to search or to choose an order: does its slow part meanwhile. */
   expect(what: 'search' | 'sort'): void;
 }
 
-const CHOICES = {
-  orders: ORDERS.flatMap(order =>
-    [startsDescending(order), !startsDescending(order)].map(isDescending => ({
-      order,
-      isDescending,
-    })),
-  ),
-  olderThanMonths: OLDER_THAN_MONTHS,
-};
+const BOTH_WAYS = ORDERS.flatMap(order =>
+  [startsDescending(order), !startsDescending(order)].map(isDescending => ({
+    order,
+    isDescending,
+  })),
+);
 
 /** Search, sort and filters for the shared list. `collect` gives its files, and must be memoised. */
 export function useFileList<File extends IndexedFile>(
   collect: () => Work<FileSet<File>>,
   firstOrder: Order,
-  span?: Span,
 ): FileListState<File> {
   const { now } = useServices();
-  const [view, setView] = useState(() => viewBy(firstOrder, span));
+  const [view, setView] = useState(() => viewBy(firstOrder));
   const collected = useMemo(() => ({ collect, set: null as FileSet<File> | null }), [collect]);
   const { value, isWorking } = useSliced(
     useCallback(
@@ -74,5 +62,5 @@ export function useFileList<File extends IndexedFile>(
     (some: Partial<ListView>) => setView(last => ({ ...last, ...some })),
     [],
   );
-  return { view, shown: value, isWorking, choices: CHOICES, change, expect };
+  return { view, shown: value, isWorking, orders: BOTH_WAYS, listed: useListed(), change, expect };
 }

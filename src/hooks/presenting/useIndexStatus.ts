@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ListingProgress } from '../fileIndex/indexSlice';
-import { useIndex, useListingProgress } from '../fileIndex/useIndex';
+import { useListed, useListingProgress } from '../fileIndex/useIndex';
 import { useFormat, type Format } from '../language/useFormat';
 import { hasAnyAccess } from '../permissions/accessRules';
 import { usePermissions } from '../permissions/usePermissions';
@@ -18,7 +18,7 @@ export interface IndexStatus {
 
 export function useIndexStatus(): IndexStatus {
   const { t } = useTranslation();
-  const { failureCause, refresh } = useIndex();
+  const { failureCause, refresh } = useListed();
   const progress = useListingProgress();
   const { access, hasReadingFailed, askForMedia, openSettings } = usePermissions();
   return {

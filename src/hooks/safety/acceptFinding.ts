@@ -2,7 +2,8 @@ import type { AppThunk } from '../app/RootState';
 import { addToKeepList } from '../keepList/keepActions';
 import { entriesRemoved, selectKeepList } from '../keepList/keepListSlice';
 import { entriesFor } from '../keepList/rules/KeepChoice';
-import { acceptanceUndone, findingAccepted } from './acceptedFindingsSlice';
+import { KeepList } from '../keepList/rules/KeepList';
+import { acceptanceUndone, findingAccepted, selectFindings } from './acceptedFindingsSlice';
 import type { Finding } from './rules/Finding';
 
 /** Puts those on the Keep list that are not on it. Returns whether there was room. */
@@ -33,5 +34,13 @@ export function undoKeep(hash: string): AppThunk<void> {
   return (dispatch, getState) => {
     dispatch(acceptanceUndone(hash));
     dispatch(entriesRemoved(getState().keepList.entries.filter(entry => entry.hash === hash)));
+  };
+}
+
+/** A finding may have been on the Keep list through an entry of the owner's own, such as its folder's. */
+export function undoKeepsThatLeft(list: KeepList, before: KeepList): AppThunk<void> {
+  return (dispatch, getState) => {
+    for (const { file, fileHash } of selectFindings(getState()).accepted)
+      if (fileHash && before.has(file) && !list.has(file)) dispatch(acceptanceUndone(fileHash));
   };
 }

@@ -10,7 +10,7 @@ import {
   withTicks,
   type Selection,
 } from './rules/Selection';
-import { selectionCleared, ticksSet, type Tab } from './selectionReducer';
+import { selectionCleared, selectionLeft, ticksSet, type Tab } from './selectionReducer';
 import { selectKeepListOf, tickMany } from './tickMany';
 
 export interface Ticks {
@@ -23,6 +23,8 @@ export interface Ticks {
   setMany(files: readonly IndexedFile[]): void;
   isOnKeepList(file: IndexedFile): boolean;
   clear(): void;
+  /** Ends the selection because its page is being left. */
+  leave(): void;
 }
 
 /** The result is new whenever the ticks are. A tick does not renew the functions that change them. */
@@ -38,6 +40,9 @@ export function useSelection(tab: Tab): Ticks {
   const clear = useCallback(() => {
     dispatch(selectionCleared(tab));
   }, [dispatch, tab]);
+  const leave = useCallback(() => {
+    dispatch(selectionLeft(tab));
+  }, [dispatch, tab]);
   const keepList = useAppSelector(state => selectKeepListOf(state, tab));
   const changes = useMemo<Changes>(
     () => ({
@@ -45,8 +50,9 @@ export function useSelection(tab: Tab): Ticks {
       set: (files, isTicked) => dispatch(ticksSet({ tab, files, isTicked })),
       setMany: files => dispatch(tickMany(tab, files)),
       clear,
+      leave,
     }),
-    [dispatch, tab, keepList, clear],
+    [dispatch, tab, keepList, clear, leave],
   );
   return useTicks(selection, changes);
 }
@@ -57,17 +63,19 @@ export function useOwnSelection(): Ticks {
   const changes = useMemo<Changes>(() => {
     const set: Ticks['set'] = (files, isTicked) =>
       setSelection(last => withTicks(last, files, isTicked));
+    const clear = (): void => setSelection(NO_SELECTION);
     return {
       set,
       isOnKeepList: () => false,
       setMany: files => set(files, true),
-      clear: () => setSelection(NO_SELECTION),
+      clear,
+      leave: clear,
     };
   }, []);
   return useTicks(selection, changes);
 }
 
-type Changes = Pick<Ticks, 'set' | 'setMany' | 'isOnKeepList' | 'clear'>;
+type Changes = Pick<Ticks, 'set' | 'setMany' | 'isOnKeepList' | 'clear' | 'leave'>;
 
 function useTicks(selection: Selection, changes: Changes): Ticks {
   return useMemo(

@@ -1,5 +1,7 @@
-import { useCallback, useEffect, useId } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useId, useRef, useState } from 'react';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
+import type { MonthStart } from '../lists/rules/Period';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { listChanged, viewerMoved, viewerOpened, type ViewerState } from './viewerSlice';
 
@@ -20,22 +22,53 @@ export function useShowInViewer(showViewer: () => void): (files: readonly Indexe
   );
 }
 
-/** The result puts `file` of `files` in the viewer, and calls `showViewer`. The viewer then follows `files`. */
-export function useOpenInViewer(
-  files: readonly IndexedFile[] | undefined,
-  showViewer: () => void,
-): (file: IndexedFile) => void {
+/** The pages that show a list's files one at a time. They must stay the same, as every row depends on them. */
+export interface ViewerLinks {
+  showViewer(): void;
+  showSortThrough(month?: MonthStart): void;
+}
+
+export interface Viewing {
+  open(file: IndexedFile): void;
+  sortThrough(month?: MonthStart): void;
+  /** On each return from the viewer, the file that it showed last. */
+  viewed: { id: number } | null;
+}
+
+/** Leads from a list to the viewer and to Sort through, which then follow `files`. */
+export function useViewing(files: readonly IndexedFile[] | undefined, links: ViewerLinks): Viewing {
   const dispatch = useAppDispatch();
   const listId = useId();
   useEffect(() => {
     if (files) dispatch(listChanged({ listId, files }));
   }, [dispatch, listId, files]);
-  return useCallback(
-    file => {
-      const shown = files?.includes(file) ? files : [file];
-      dispatch(viewerOpened({ listId, files: shown, position: shown.indexOf(file) }));
-      showViewer();
-    },
-    [dispatch, listId, files, showViewer],
+
+  const isViewing = useRef(false);
+  const [viewed, setViewed] = useState<Viewing['viewed']>(null);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isViewing.current) return;
+      isViewing.current = false;
+      const viewer = dispatch((_, getState) => getState().viewer);
+      const file = viewer.files[viewer.position];
+      if (file) setViewed({ id: file.id });
+    }, [dispatch]),
   );
+
+  return {
+    viewed,
+    open: useCallback(
+      file => {
+        const shown = files?.includes(file) ? files : [file];
+        dispatch(viewerOpened({ listId, files: shown, position: shown.indexOf(file) }));
+        isViewing.current = true;
+        links.showViewer();
+      },
+      [dispatch, listId, files, links],
+    ),
+    sortThrough(month) {
+      dispatch(viewerOpened({ listId, files: files ?? [], position: 0 }));
+      links.showSortThrough(month && { startMs: month.startMs });
+    },
+  };
 }

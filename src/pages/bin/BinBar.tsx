@@ -23,8 +23,8 @@ export function BinBar(): ReactElement | null {
   const { count, bytes } = ticks.totalOf(entries);
   const filesOf = (some: readonly BinEntry[]): IndexedFile[] => some.map(entry => entry.file);
   const selected = (): IndexedFile[] => filesOf(entries.filter(ticks.has));
-  useEffect(() => ticks.clear, [ticks.clear]);
-  usePreventRemove(useIsFocused() && count > 0, ticks.clear);
+  useEffect(() => ticks.leave, [ticks.leave]);
+  usePreventRemove(useIsFocused() && count > 0, ticks.leave);
   if (entries.length === 0) return null;
   if (count === 0) {
     return (

@@ -21,22 +21,22 @@ import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { useIndexStatus } from '../../hooks/presenting/useIndexStatus';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import { useSelection } from '../../hooks/selection/useSelection';
-import { useOpenInViewer } from '../../hooks/viewer/useViewer';
+import { useViewing, type ViewerLinks } from '../../hooks/viewer/useViewer';
 import { BinBar } from './BinBar';
 
 interface Props {
   onBack(): void;
-  onShowViewer(): void;
+  links: ViewerLinks;
 }
 
 function Entries({
   list,
   isGrid,
-  onShowViewer,
+  links,
 }: {
   list: FileListState<BinEntry>;
   isGrid: boolean;
-  onShowViewer(): void;
+  links: ViewerLinks;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -50,7 +50,8 @@ function Entries({
     [presentFile, format],
   );
   const shownFiles = useMemo(() => list.shown?.files.map(entry => entry.file), [list.shown]);
-  const openFile = useOpenInViewer(shownFiles, onShowViewer);
+  const viewing = useViewing(shownFiles, links);
+  const openFile = viewing.open;
   const open = useCallback((entry: BinEntry) => openFile(entry.file), [openFile]);
   const header = (
     <View style={[layout.gutter, layout.tightStack]}>
@@ -60,7 +61,8 @@ function Entries({
   );
   return (
     <FileList
-      {...{ list, format, present, isGrid, header }}
+      {...{ list, format, present, isGrid, header, viewing }}
+      isByDay
       ticks={useSelection('bin')}
       isSelecting
       onOpen={open}
@@ -70,7 +72,7 @@ function Entries({
 }
 
 /** What was moved to the bin, by the day of its move. */
-export function BinPage({ onBack, onShowViewer }: Props): ReactElement {
+export function BinPage({ onBack, links }: Props): ReactElement {
   const { t } = useTranslation();
   const { access } = usePermissions();
   const status = useIndexStatus();
@@ -99,7 +101,7 @@ export function BinPage({ onBack, onShowViewer }: Props): ReactElement {
       {isGrid =>
         index?.access.allFiles ? (
           <>
-            <Entries {...{ list, isGrid, onShowViewer }} />
+            <Entries {...{ list, isGrid, links }} />
             <BinBar />
           </>
         ) : (

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -52,9 +52,9 @@ function SourcesSheet({
   return (
     <Sheet label={t('select.whichSources')} onDismiss={onClose}>
       <LongList
-        entries={useCallback(() => bundles, [bundles])}
+        entries={bundles}
         header={header}
-        style={layout.snug}
+        isInSheet
         render={bundle => (
           <BundleRow
             bundle={bundle}

@@ -7,7 +7,7 @@ import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
 import { isPictorial, needsAllFiles, type Scope } from '../../hooks/files/rules/Scope';
 import { useFilesSelection, useScopeList } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
-import { useOpenInViewer } from '../../hooks/viewer/useViewer';
+import { useViewing, type ViewerLinks } from '../../hooks/viewer/useViewer';
 import { AwaitingIndex } from './AwaitingIndex';
 import { FilesSelectionBar } from './FilesSelectionBar';
 import { IndexKeeper } from './IndexKeeper';
@@ -16,18 +16,18 @@ import { useFilePresenter } from './useFilePresenter';
 interface Props {
   scope: Scope;
   onBack(): void;
-  onShowViewer(): void;
+  links: ViewerLinks;
 }
 
 /** A category, a source, or all files. */
-export function FileListPage({ scope, onBack, onShowViewer }: Props): ReactElement {
+export function FileListPage({ scope, onBack, links }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const present = useFilePresenter();
   const index = useKnownIndex();
   const list = useScopeList(scope);
   const selection = useFilesSelection();
-  const open = useOpenInViewer(list.shown?.files, onShowViewer);
+  const viewing = useViewing(list.shown?.files, links);
   const category = 'category' in scope ? scope.category : null;
   function titleOf(): string {
     if ('app' in scope) return t('apps.filesOf', { name: visibleName(scope.app.label) });
@@ -47,10 +47,10 @@ export function FileListPage({ scope, onBack, onShowViewer }: Props): ReactEleme
           <IndexKeeper />
           {index ? (
             <FileList
-              {...{ list, format, present, isGrid }}
+              {...{ list, format, present, isGrid, viewing }}
               ticks={selection.ticks}
               isSelecting={selection.total.count > 0}
-              onOpen={open}
+              onOpen={viewing.open}
               emptyText={t(isUnseen ? 'files.unseen' : 'files.empty')}
             />
           ) : (

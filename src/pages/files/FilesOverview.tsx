@@ -18,7 +18,7 @@ import { VolumesUse } from '../../components/VolumesUse';
 import { useBinTotal } from '../../hooks/bin/useBin';
 import { useVolumes } from '../../hooks/device/useDevice';
 import { breakdownIn, type Breakdown } from '../../hooks/files/rules/Breakdown';
-import { needsAllFiles, TILES, type Scope } from '../../hooks/files/rules/Scope';
+import { FILE_CATEGORIES, needsAllFiles, type Scope } from '../../hooks/files/rules/Scope';
 import { useSortedAhead, type IndexOverview } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
@@ -120,7 +120,7 @@ export function FilesOverview({
       </ScrollView>
       <Heading>{t('files.categories')}</Heading>
       <View style={layout.cards}>
-        {TILES.map(category => {
+        {FILE_CATEGORIES.map(category => {
           const total = overview.categories[category];
           const isUnseen = !index.access.allFiles && needsAllFiles(category) && total.count === 0;
           return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { useIndex } from '../../hooks/fileIndex/useIndex';
+import { useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
 import { useOverview } from '../../hooks/files/useFiles';
 import { AwaitingIndex } from './AwaitingIndex';
 import { FilesOverview, type FilesLinks } from './FilesOverview';
@@ -10,7 +10,8 @@ import { IndexKeeper } from './IndexKeeper';
 
 export function FilesPage(links: FilesLinks): ReactElement {
   const { t } = useTranslation();
-  const { index, isRefreshing, failureCause, refresh } = useIndex();
+  const index = useKnownIndex();
+  const { isRefreshing, failureCause, refresh } = useListed();
   const overview = useOverview();
   const actions = index && (
     <>

@@ -27,7 +27,7 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
   const proposeKeeping = useProposeKeeping();
   const lockHolder = useLockHolder();
   const { ticks, total, leftOutCount, selected } = selection;
-  usePreventRemove(useIsFocused() && total.count > 0, ticks.clear);
+  usePreventRemove(useIsFocused() && total.count > 0, ticks.leave);
   if (total.count + leftOutCount === 0) return null;
   const emptiedIds = (): number[] =>
     folders()

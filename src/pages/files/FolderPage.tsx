@@ -1,20 +1,28 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { FileRow } from '../../components/fileList/FileRow';
+import { HiddenTicks } from '../../components/fileList/HiddenTicks';
+import { ListOfFiles } from '../../components/fileList/ListOfFiles';
+import { SortThroughButton } from '../../components/fileList/SortThroughButton';
 import { Hero } from '../../components/Hero';
 import { layout } from '../../components/layout';
-import { LongList } from '../../components/LongList';
+import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
 import { Note } from '../../components/Typography';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { visibleName } from '../../hooks/fileIndex/rules/names';
-import type { FolderContents, Subfolder } from '../../hooks/files/rules/FolderContents';
+import { useListed } from '../../hooks/fileIndex/useIndex';
+import {
+  isSubfolder,
+  type FolderEntry,
+  type Subfolder,
+} from '../../hooks/files/rules/FolderContents';
 import { useFilesSelection, useFolder } from '../../hooks/files/useFiles';
 import { useKeepList } from '../../hooks/keepList/useKeepList';
 import { useFormat } from '../../hooks/language/useFormat';
-import { useOpenInViewer } from '../../hooks/viewer/useViewer';
+import { useViewing, type ViewerLinks } from '../../hooks/viewer/useViewer';
 import { AwaitingIndex } from './AwaitingIndex';
 import { FilesSelectionBar } from './FilesSelectionBar';
 import { FolderRow } from './FolderRow';
@@ -26,18 +34,15 @@ interface Props {
   folderId: number | null;
   onBack(): void;
   onOpenFolder(folderId: number): void;
-  onShowViewer(): void;
+  links: ViewerLinks;
 }
 
-type Entry = { type: 'folder'; subfolder: Subfolder } | { type: 'file'; file: IndexedFile };
+const typeOf = (entry: FolderEntry): string => (isSubfolder(entry) ? 'folder' : 'file');
 
-function* entriesOf({ subfolders, files }: FolderContents): Generator<Entry> {
-  for (const subfolder of subfolders) yield { type: 'folder', subfolder };
-  for (const file of files) yield { type: 'file', file };
-}
+const filesOf = (entry: FolderEntry): IndexedFile[] => (isSubfolder(entry) ? entry.files : [entry]);
 
-/** One folder: its subfolders, then its files, each largest first. */
-export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Props): ReactElement {
+/** One folder: its subfolders and its files, largest first. */
+export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const present = useFilePresenter();
@@ -46,27 +51,27 @@ export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Pro
   const selection = useFilesSelection();
   const { ticks } = selection;
   const isSelecting = selection.total.count > 0;
-  const open = useOpenInViewer(contents?.files, onShowViewer);
-  const entries = useCallback(() => (contents ? entriesOf(contents) : []), [contents]);
+  const { open, sortThrough, viewed } = useViewing(contents?.files, links);
+  const listed = useListed();
 
-  const render = (entry: Entry): ReactElement =>
-    entry.type === 'file' ? (
+  const render = (entry: FolderEntry): ReactElement =>
+    !isSubfolder(entry) ? (
       <FileRow
-        file={entry.file}
+        file={entry}
         present={present}
         isSelecting={isSelecting}
-        isTicked={ticks.has(entry.file)}
+        isTicked={ticks.has(entry)}
         onTick={ticks.set}
         onOpen={open}
       />
     ) : (
       <FolderRow
-        subfolder={entry.subfolder}
+        subfolder={entry}
         totalBytes={contents?.bytes ?? 0}
-        isOnKeepList={keepList.hasFolder(entry.subfolder.folder)}
+        isOnKeepList={keepList.hasFolder(entry.folder)}
         ticks={ticks}
         isSelecting={isSelecting}
-        onOpen={() => onOpenFolder(entry.subfolder.folder.id)}
+        onOpen={() => onOpenFolder(entry.folder.id)}
       />
     );
 
@@ -81,13 +86,13 @@ export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Pro
       ? format.volume(folder.volume)
       : t('files.folders');
   return (
-    <Screen title={title} onBack={onBack}>
+    <Screen title={title} onBack={onBack} actions={<RefreshButton {...listed} />}>
       <IndexKeeper />
       {contents ? (
         <View style={layout.fill}>
-          <LongList
-            entries={entries}
-            render={render}
+          <ListOfFiles
+            {...{ render, typeOf, filesOf, ticks, listed, viewed }}
+            entries={contents.entries}
             header={
               <View style={layout.gutter}>
                 <Note>
@@ -102,16 +107,23 @@ export function FolderPage({ folderId, onBack, onOpenFolder, onShowViewer }: Pro
                   isOn={showsHidden}
                   onPress={() => showHidden(!showsHidden)}
                 />
+                {contents.files.length > 0 && (
+                  <SortThroughButton disabled={false} onPress={sortThrough} />
+                )}
               </View>
             }
             footer={
-              contents.subfolders.length + contents.files.length + contents.hiddenCount === 0 ? (
+              contents.entries.length + contents.hiddenCount === 0 ? (
                 <Hero
                   icon="folder-open-outline"
                   title={t(isGone ? 'files.folderGone' : 'files.empty')}
                 />
               ) : undefined
             }
+          />
+          <HiddenTicks
+            count={ticks.totalOf(contents.unshownFiles).count}
+            onDrop={() => ticks.set(contents.unshownFiles, false)}
           />
         </View>
       ) : (

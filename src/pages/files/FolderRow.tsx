@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { cautionIcons } from '../../components/cautionIcons';
 import { checkedOf, CheckMark } from '../../components/CheckMark';
+import { useLongPressToSelect } from '../../components/fileList/useDragToSelect';
 import { IconBadge } from '../../components/IconBadge';
 import { layout } from '../../components/layout';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
@@ -46,7 +47,7 @@ export function FolderRow({
       aria-checked={isSelecting ? checked : undefined}
       label={compact([name, total, isOnKeepList && t('caution.onKeepList.row')]).join(', ')}
       onPress={isSelecting ? toggle : onOpen}
-      onLongPress={toggle}
+      {...useLongPressToSelect(toggle, !checked)}
       style={[layout.row, styles.row, checked && { backgroundColor: tints.primary.ground }]}
     >
       <IconBadge

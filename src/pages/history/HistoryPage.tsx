@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hero } from '../../components/Hero';
 import { LongList } from '../../components/LongList';
@@ -17,7 +17,6 @@ interface Props {
 export function HistoryPage({ onBack, onOpenRecord }: Props): ReactElement {
   const { t } = useTranslation();
   const { records, isUnread } = useHistory();
-  const entries = useCallback(() => records, [records]);
   return (
     <Screen title={t('history.title')} onBack={onBack}>
       <SavingNotices {...useSaving()} />
@@ -29,7 +28,7 @@ export function HistoryPage({ onBack, onOpenRecord }: Props): ReactElement {
         </ScrollBody>
       ) : (
         <LongList
-          entries={entries}
+          entries={records}
           render={record => <RecordRow record={record} onPress={() => onOpenRecord(record.id)} />}
         />
       )}

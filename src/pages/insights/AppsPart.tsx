@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -123,9 +123,8 @@ function List({
         onChange={text => onFilter({ ...filter, search: text })}
       />
       <LongList
-        entries={useCallback(() => shown, [shown])}
+        entries={shown}
         resetKey={`${order} ${isInactiveOnly} ${search}`}
-        firstCount={9}
         header={header}
         footer={shown.length === 0 ? <Hero icon="magnify" title={t('apps.noMatch')} /> : undefined}
         render={app => (

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { layout } from '../../components/layout';
@@ -19,12 +19,7 @@ interface Props<File> {
 
 type Entry<File> = FolderGroup<File> | File;
 
-function* entriesOf<File>(groups: FolderGroup<File>[]): Generator<Entry<File>> {
-  for (const group of groups) {
-    yield group;
-    yield* group.files;
-  }
-}
+const typeOf = (entry: object): string => ('files' in entry ? 'folder' : 'file');
 
 /** A sheet's content, followed by any number of files, by folder. */
 export function SheetList<File extends IndexedFile>({
@@ -34,8 +29,10 @@ export function SheetList<File extends IndexedFile>({
 }: Props<File>): ReactElement {
   const format = useFormat();
   const present = usePresenter();
-  const groups = useMemo(() => groupByFolder(files), [files]);
-  const entries = useCallback(() => entriesOf(groups), [groups]);
+  const entries = useMemo(
+    () => groupByFolder(files).flatMap((group): Entry<File>[] => [group, ...group.files]),
+    [files],
+  );
 
   function render(entry: Entry<File>): ReactElement {
     if ('files' in entry) {
@@ -69,7 +66,8 @@ export function SheetList<File extends IndexedFile>({
         render={render}
         resetKey={files}
         header={header}
-        style={layout.snug}
+        typeOf={typeOf}
+        isInSheet
       />
       <Divider />
     </>

@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -108,8 +108,7 @@ export function FindingList({ results, onOpenFinding, onOpenList }: Props): Reac
     <>
       <SavingNotices {...useSaving()} />
       <LongList
-        entries={useCallback(() => shown, [shown])}
-        firstCount={6}
+        entries={shown}
         header={header}
         footer={<Coverage results={results} onOpenList={onOpenList} />}
         render={finding => (

@@ -1,9 +1,11 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import Video, { type BufferConfig } from 'react-native-video';
+import { useIsAnySheetOpen } from '../../components/OpenSheets';
 
 interface Props {
   uri: string;
+  isMuted: boolean;
   onLoad(): void;
   onError(): void;
 }
@@ -18,8 +20,10 @@ const SHORT_BUFFER: BufferConfig = {
 };
 
 /** Plays a video or a sound once it has loaded. Mount it anew for each. */
-export function Player({ uri, onLoad, onError }: Props): ReactElement {
+export function Player({ uri, isMuted, onLoad, onError }: Props): ReactElement {
   const [isPaused, setIsPaused] = useState(true);
+  const isCovered = useIsAnySheetOpen();
+  if (isCovered && !isPaused) setIsPaused(true);
   const source = useMemo(() => ({ uri, bufferConfig: SHORT_BUFFER }), [uri]);
   // The player's own pause button leaves `paused` as it is, so each return to the app would start it again.
   useEffect(() => {
@@ -33,12 +37,15 @@ export function Player({ uri, onLoad, onError }: Props): ReactElement {
       source={source}
       controls
       paused={isPaused}
+      muted={isMuted}
       resizeMode="contain"
       style={StyleSheet.absoluteFill}
       onLoad={() => {
         setIsPaused(AppState.currentState === 'background');
         onLoad();
       }}
+      // Once its own play button has started it, `paused` must be able to stop it again.
+      onPlaybackStateChanged={({ isPlaying }) => isPlaying && setIsPaused(false)}
       onError={onError}
     />
   );

@@ -1,25 +1,33 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { categoryLooks } from '../../components/categoryLooks';
 import { IconBadge } from '../../components/IconBadge';
 import { useAppTheme } from '../../components/theme';
-import { isMedia } from '../../hooks/fileIndex/rules/kinds';
-import { isText } from '../../hooks/fileIndex/rules/mimeTypes';
+import { previewOf } from '../../hooks/viewer/rules/previewOf';
 import { NoPreview, type PreviewProps } from './NoPreview';
+import { Picture } from './Picture';
 import { Player } from './Player';
 import { TextPreview } from './TextPreview';
+import { ZipPreview } from './ZipPreview';
+
+interface Props extends PreviewProps {
+  isMuted: boolean;
+  isZoomed: boolean;
+}
 
 /** One file's content, or why it cannot be shown. Mount it anew for each. */
-export function Preview(props: PreviewProps): ReactElement {
+export function Preview({ isMuted, isZoomed, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [status, setStatus] = useState<'loading' | 'shown' | 'failed'>('loading');
   const { file, text } = props;
   const { uri } = text;
   if (text.isFlagged) return <NoPreview {...props} cause={t('safety.flagged')} />;
-  if (isText(file)) return <TextPreview {...props} />;
-  if (!isMedia(file.kind))
+  const preview = previewOf(file);
+  if (preview === 'text') return <TextPreview {...props} />;
+  if (preview === 'zip') return <ZipPreview {...props} />;
+  if (!preview)
     return (
       <NoPreview
         {...props}
@@ -35,16 +43,9 @@ export function Preview(props: PreviewProps): ReactElement {
         <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.reading')} />
       )}
       {file.kind === 'image' ? (
-        <Image
-          aria-label={text.name}
-          source={{ uri }}
-          resizeMode="contain"
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-          {...events}
-        />
+        <Picture uri={uri} name={text.name} isZoomed={isZoomed} {...events} />
       ) : (
-        <Player uri={uri} {...events} />
+        <Player uri={uri} isMuted={isMuted} {...events} />
       )}
       {file.kind === 'audio' && status === 'shown' && (
         <View style={styles.cover}>

@@ -1,4 +1,5 @@
-import { useCallback, type ReactElement } from 'react';
+import compact from 'lodash/compact';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -7,25 +8,24 @@ import { Loading } from '../../components/Loading';
 import { LongList } from '../../components/LongList';
 import { space } from '../../components/theme';
 import { Note } from '../../components/Typography';
-import { useText } from '../../hooks/viewer/useText';
+import { useText } from '../../hooks/viewer/useContent';
 import { NoPreview, type PreviewProps } from './NoPreview';
 
 export function TextPreview(props: PreviewProps): ReactElement {
   const { t } = useTranslation();
-  const state = useText(props.file);
-  const entries = useCallback(() => (state.status === 'read' ? state.paragraphs : []), [state]);
-  if (state.status === 'loading') return <Loading label={t('common.reading')} />;
-  if (state.status !== 'read') return <NoPreview {...props} cause={t(`viewer.${state.status}`)} />;
-  const remark = state.isCut
-    ? t('viewer.cut')
-    : state.paragraphs.length === 0
-      ? t('viewer.emptyText')
-      : null;
+  const shown = useText(props.file);
+  if (shown === 'loading') return <Loading label={t('common.reading')} />;
+  if (shown === 'unreadable') return <NoPreview {...props} cause={t('viewer.unreadable')} />;
+  if (!shown) return <NoPreview {...props} cause={t('viewer.noPreview')} />;
+  const remark = compact([
+    shown.hasGaps && t('viewer.textGaps'),
+    shown.isCut && t('viewer.cut'),
+    shown.paragraphs.length === 0 && t('viewer.emptyText'),
+  ]).join(' ');
   return (
     <LongList
-      entries={entries}
-      header={remark === null ? undefined : <Note style={styles.remark}>{remark}</Note>}
-      firstCount={3}
+      entries={shown.paragraphs}
+      header={remark === '' ? undefined : <Note style={styles.remark}>{remark}</Note>}
       render={text => (
         <Text variant="bodyMedium" style={[layout.gutter, styles.text]}>
           {text || ' '}

@@ -1,10 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '../../components/CheckMark';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
-import { Live } from '../../components/Live';
 import { Screen } from '../../components/Screen';
 import { SharingSheets } from '../../components/SharingSheets';
 import { space, TOUCH_TARGET } from '../../components/theme';
@@ -14,14 +13,17 @@ import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useIsOperationSheetOpen } from '../../hooks/operations/useOperation';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import type { Tab } from '../../hooks/selection/selectionReducer';
-import { useSelection } from '../../hooks/selection/useSelection';
+import { useTabSelection } from '../../hooks/selection/useTabSelection';
 import { useSharing } from '../../hooks/sharing/useSharing';
 import { useViewer } from '../../hooks/viewer/useViewer';
 import { useLockHolder } from '../../hooks/work/useJob';
+import { FileFacts } from './FileFacts';
 import { KeepButton } from './KeepButton';
-import { Preview } from './Preview';
-import { Swiper } from './Swiper';
+import { Stage } from './Stage';
+import { TickedBar } from './TickedBar';
 import { useTabActions } from './useTabActions';
+import { useZoom } from './useZoom';
+import { ZoomButton } from './ZoomButton';
 
 interface Props {
   /** Whose list it shows, and whose selection and deletion it uses. With none, it only shows. */
@@ -39,67 +41,79 @@ function Viewer({
   const { t } = useTranslation();
   const { files, position, move } = useViewer();
   const text = usePresenter()(file);
-  const ticks = useSelection(tab ?? 'files');
+  const selection = useTabSelection(tab ?? 'files');
   const sharing = useSharing();
+  const zoom = useZoom(file.id);
   const holder = useLockHolder();
   const waitsFor = holder === 'operation' ? null : holder;
-  const { canGo, remove, restore } = useTabActions(tab, file);
-  const [hasPrevious, hasNext] = [position > 0, position < files.length - 1];
-  const isTicked = ticks.has(file);
-  const tick = canGo && (
-    <Touch
-      role="checkbox"
-      label={t('viewer.select')}
-      aria-checked={isTicked}
-      onPress={() => ticks.set([file], !isTicked)}
-      style={styles.tick}
-    >
-      <CheckMark checked={isTicked} />
-    </Touch>
+  const actions = useTabActions(tab);
+  const { remove, restore } = actions;
+  const canGo = actions.canGo(file);
+  const [previous, next] = [files[position - 1], files[position + 1]];
+  const neighbours = useMemo(() => [previous, next], [previous, next]);
+  const isTicked = selection.ticks.has(file);
+  const hasTicks = tab !== null && selection.total.count > 0;
+  const headerActions = (
+    <>
+      {file.kind === 'image' && <ZoomButton zoom={zoom} />}
+      {canGo && (
+        <Touch
+          role="checkbox"
+          label={t('viewer.select')}
+          aria-checked={isTicked}
+          onPress={() => selection.ticks.set([file], !isTicked)}
+          style={styles.tick}
+        >
+          <CheckMark checked={isTicked} />
+        </Touch>
+      )}
+    </>
+  );
+  const forThisFile = (
+    <>
+      <IconButton
+        icon="share-variant-outline"
+        label={t('report.share')}
+        onPress={() => sharing.share([file])}
+      />
+      {restore && (
+        <IconButton
+          icon="restore"
+          label={t('bin.restore')}
+          disabled={waitsFor !== null}
+          onPress={() => restore([file])}
+        />
+      )}
+      {canGo && (
+        <IconButton
+          icon="delete-outline"
+          label={t('common.delete')}
+          disabled={waitsFor !== null}
+          onPress={() => remove([file])}
+        />
+      )}
+    </>
   );
   return (
-    <Screen title={text.name} isName onBack={onBack} actions={tick}>
-      <Swiper
-        key={file.id}
-        hasPrevious={hasPrevious}
-        hasNext={hasNext}
-        sparesControls={file.kind === 'video' || file.kind === 'audio'}
-        onMove={move}
-      >
-        <Preview file={file} text={text} sharing={sharing} />
-      </Swiper>
-      <Live style={styles.facts}>
-        <Note
-          variant="bodySmall"
-          numberOfLines={3}
-          ellipsizeMode="middle"
-          style={layout.centredText}
-        >
-          {[
-            t('viewer.position', { position: position + 1, count: files.length }),
-            text.size,
-            text.date,
-            text.place,
-          ].join(' · ')}
+    <Screen title={text.name} isName onBack={onBack} actions={headerActions}>
+      <Stage
+        {...{ file, neighbours, zoom, sharing }}
+        onSwipe={towards => move(towards === 'left' ? 1 : -1)}
+      />
+      <FileFacts file={file} position={position + 1} count={files.length} />
+      {waitsFor && !hasTicks && (
+        <Note variant="bodySmall" style={layout.centredText}>
+          {t(`lock.${waitsFor}`)}
         </Note>
-        {waitsFor && (
-          <Note variant="bodySmall" style={layout.centredText}>
-            {t(`lock.${waitsFor}`)}
-          </Note>
-        )}
-      </Live>
+      )}
+      {hasTicks && <TickedBar {...{ selection, actions, sharing }} />}
       <View style={styles.actions}>
         <IconButton
           icon="chevron-left"
           label={t('viewer.previous')}
-          disabled={!hasPrevious}
+          disabled={!previous}
           repeats
           onPress={() => move(-1)}
-        />
-        <IconButton
-          icon="share-variant-outline"
-          label={t('report.share')}
-          onPress={() => sharing.share([file])}
         />
         {sharing.canOpen(file) && (
           <IconButton
@@ -108,28 +122,12 @@ function Viewer({
             onPress={() => sharing.open(file)}
           />
         )}
-        {restore ? (
-          <IconButton
-            icon="restore"
-            label={t('bin.restore')}
-            disabled={waitsFor !== null}
-            onPress={restore}
-          />
-        ) : (
-          tab && <KeepButton file={file} onOpenKeepList={onOpenKeepList} />
-        )}
-        {canGo && (
-          <IconButton
-            icon="delete-outline"
-            label={t('common.delete')}
-            disabled={waitsFor !== null}
-            onPress={remove}
-          />
-        )}
+        {tab && !restore && <KeepButton file={file} onOpenKeepList={onOpenKeepList} />}
+        {!hasTicks && forThisFile}
         <IconButton
           icon="chevron-right"
           label={t('viewer.next')}
-          disabled={!hasNext}
+          disabled={!next}
           repeats
           onPress={() => move(1)}
         />
@@ -158,6 +156,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  facts: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  actions: { flexDirection: 'row', justifyContent: 'space-around', paddingVertical: space.xs },
+  actions: { flexDirection: 'row', justifyContent: 'space-between', padding: space.xs },
 });

@@ -1,23 +1,26 @@
 import { useBinActions } from '../../hooks/bin/useBin';
-import { useOffered } from '../../hooks/clean/useCleanActions';
+import { isOffered } from '../../hooks/clean/rules/CleanRow';
+import { useCleanActions } from '../../hooks/clean/useCleanActions';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useDeleteFiles } from '../../hooks/operations/useOperation';
 import type { Tab } from '../../hooks/selection/selectionReducer';
 
-interface TabActions {
-  canGo: boolean;
-  remove(): void;
+export interface TabActions {
+  canGo(file: IndexedFile): boolean;
+  /** Opens the confirm sheet. */
+  remove(files: readonly IndexedFile[]): void;
   /** Only in the bin. */
-  restore?(): void;
+  restore?(files: readonly IndexedFile[]): void;
 }
 
-/** Clean deletes only what it offers, with that row's kept copy and cautions. Files deletes anything. */
-export function useTabActions(tab: Tab | null, file: IndexedFile): TabActions {
+const [always, never] = [(): boolean => true, (): boolean => false];
+
+/** Clean deletes only what it offers, with each row's kept copy and cautions. Files deletes anything. */
+export function useTabActions(tab: Tab | null): TabActions {
   const deleteFiles = useDeleteFiles();
   const bin = useBinActions();
-  const offered = useOffered(tab === 'clean' ? file.id : null);
-  if (tab === 'clean') return { canGo: offered.isOffered, remove: offered.remove };
-  if (tab === 'bin')
-    return { canGo: true, remove: () => bin.remove([file]), restore: () => bin.restore([file]) };
-  return { canGo: tab !== null, remove: () => deleteFiles([file]) };
+  const { deleteOffered } = useCleanActions();
+  if (tab === 'clean') return { canGo: isOffered, remove: deleteOffered };
+  if (tab === 'bin') return { canGo: always, ...bin };
+  return { canGo: tab === null ? never : always, remove: deleteFiles };
 }

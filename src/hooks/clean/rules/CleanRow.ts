@@ -37,3 +37,9 @@ export function toRow(
     keptCopyId,
   };
 }
+
+export const isCleanRow = (file: IndexedFile): file is CleanRow => 'reason' in file;
+
+/** Whether it is a row that Clean offers for deletion, as it does no kept copy. */
+export const isOffered = (file: IndexedFile): boolean =>
+  isCleanRow(file) && file.reason !== 'keptCopy';

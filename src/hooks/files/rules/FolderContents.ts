@@ -6,7 +6,7 @@ import {
   sortedBySize,
   type IndexedFile,
 } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, filtered, sorted, type Work } from '../../work/rules/Work';
+import { eachOf, filtered, merged, sorted, type Work } from '../../work/rules/Work';
 
 export interface Subfolder {
   folder: Folder;
@@ -15,15 +15,26 @@ export interface Subfolder {
   bytes: number;
 }
 
+export type FolderEntry = Subfolder | IndexedFile;
+
+export const isSubfolder = (entry: FolderEntry): entry is Subfolder => 'files' in entry;
+
 export interface FolderContents {
-  /** Both are largest first. Folders without a file are left out. */
+  /** The subfolders and files together, largest first. Folders without a file are left out. */
+  entries: FolderEntry[];
   subfolders: Subfolder[];
+  /** In the order of the entries. */
   files: IndexedFile[];
+  /** All files in and below the hidden entries, while those are not shown. */
+  unshownFiles: IndexedFile[];
   /** Of all below the folder. */
   bytes: number;
   /** Hidden subfolders and files, whether they are shown or not. */
   hiddenCount: number;
 }
+
+const bytesOf = (entry: FolderEntry): number =>
+  isSubfolder(entry) ? entry.bytes : entry.sizeBytes;
 
 /** With null for the folder, the subfolders are the volumes. */
 export function* contentsOf(
@@ -59,13 +70,23 @@ export function* contentsOf(
   const filled = yield* filtered(subfolders, subfolder => subfolder.files.length > 0);
   const visibleFolders = yield* filtered(filled, ({ folder }) => !folder.isHidden);
   const visibleFiles = yield* filtered(files, file => !isHidden(file));
+  const shownFolders = yield* sorted(
+    showsHidden ? filled : visibleFolders,
+    (a, b) => b.bytes - a.bytes || byText(a.folder.name, b.folder.name),
+  );
+  const shownFiles = yield* sortedBySize(showsHidden ? files : visibleFiles);
+  const hiddenFolders = yield* filtered(filled, ({ folder }) => folder.isHidden);
+  const hiddenFiles = yield* filtered(files, isHidden);
   return {
-    subfolders: yield* sorted(
-      showsHidden ? filled : visibleFolders,
-      (a, b) => b.bytes - a.bytes || byText(a.folder.name, b.folder.name),
+    entries: yield* merged<FolderEntry>(
+      shownFolders,
+      shownFiles,
+      (a, b) => bytesOf(b) - bytesOf(a),
     ),
-    files: yield* sortedBySize(showsHidden ? files : visibleFiles),
+    subfolders: shownFolders,
+    files: shownFiles,
+    unshownFiles: showsHidden ? [] : hiddenFiles.concat(hiddenFolders.flatMap(each => each.files)),
     bytes,
-    hiddenCount: filled.length + files.length - visibleFolders.length - visibleFiles.length,
+    hiddenCount: hiddenFolders.length + hiddenFiles.length,
   };
 }

@@ -11,8 +11,7 @@ import { PAUSE, type Work } from '../../work/rules/Work';
 /** These cut across the kinds. */
 const CROSS_CATEGORIES = ['download', 'large', 'recent'] as const;
 
-export const TILES = [...KINDS, ...CROSS_CATEGORIES] as const;
-export const FILE_CATEGORIES = [...TILES, 'hidden'] as const;
+export const FILE_CATEGORIES = [...KINDS, ...CROSS_CATEGORIES, 'hidden'] as const;
 
 export type FileCategory = (typeof FILE_CATEGORIES)[number];
 

@@ -51,7 +51,7 @@ function entriesOf({
   zip,
 }: FileFacts): Record<'manifest' | 'document' | 'disguised' | 'windows', string[]> {
   const [manifest = [], document = [], doubled = [], overridden = [], windows = []] =
-    zip?.matches ?? [];
+    zip?.found ?? [];
   return { manifest, document, disguised: [...doubled, ...overridden], windows };
 }
 

@@ -48,12 +48,25 @@ export function* sorted<T>(items: readonly T[], compare: Compare<T>): Work<T[]> 
   const left = yield* sorted(items.slice(0, middle), compare);
   yield;
   const right = yield* sorted(items.slice(middle), compare);
+  return yield* merged(left, right, compare);
+}
+
+/** Two sorted lists as one. */
+export function* merged<T>(
+  left: readonly T[],
+  right: readonly T[],
+  compare: Compare<T>,
+): Work<T[]> {
+  const both: T[] = [];
   let [l, r] = [0, 0];
-  return yield* mapped(items, () => {
-    const takesLeft =
-      r === right.length || (l < middle && compare(left[l] as T, right[r] as T) <= 0);
-    return (takesLeft ? left[l++] : right[r++]) as T;
+  yield* inPieces(left.length + right.length, (start, end) => {
+    for (let at = start; at < end; at++) {
+      const takesLeft =
+        r === right.length || (l < left.length && compare(left[l] as T, right[r] as T) <= 0);
+      both.push((takesLeft ? left[l++] : right[r++]) as T);
+    }
   });
+  return both;
 }
 
 /**

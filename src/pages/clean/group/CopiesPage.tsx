@@ -1,28 +1,31 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FileRow, RowLines } from '../../../components/fileList/FileRow';
+import { ListOfFiles } from '../../../components/fileList/ListOfFiles';
+import { SortThroughButton } from '../../../components/fileList/SortThroughButton';
 import { Hero } from '../../../components/Hero';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { layout } from '../../../components/layout';
-import { LongList } from '../../../components/LongList';
+import { RefreshButton } from '../../../components/RefreshButton';
 import { Screen } from '../../../components/Screen';
 import { useHoldTaps } from '../../../components/TapGuard';
 import { space, useAppTheme } from '../../../components/theme';
 import { Thumbnail } from '../../../components/Thumbnail';
 import { Touch } from '../../../components/Touch';
 import { Line, Note } from '../../../components/Typography';
-import { rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
-import type { CleanRow } from '../../../hooks/clean/rules/CleanRow';
+import { isOriginal, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
+import { isOffered, type CleanRow } from '../../../hooks/clean/rules/CleanRow';
 import { rowsOf, type Section } from '../../../hooks/clean/rules/Section';
 import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActions';
 import { useScan } from '../../../hooks/clean/useScan';
 import { visibleName } from '../../../hooks/fileIndex/rules/names';
+import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
-import { useOpenInViewer } from '../../../hooks/viewer/useViewer';
+import { useViewing } from '../../../hooks/viewer/useViewer';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { useRowPresenter } from '../useRowPresenter';
 import { Cautions } from './Cautions';
@@ -35,12 +38,17 @@ interface Entry {
   row?: CleanRow;
 }
 
-function* entriesOf(groups: readonly Section[]): Generator<Entry> {
-  for (const group of groups) {
-    yield { group };
-    for (const row of rowsOf(group)) yield { group, row };
-  }
-}
+const entriesOf = (group: Section): Entry[] => [
+  { group },
+  ...rowsOf(group).map(row => ({ group, row })),
+];
+
+const typeOf = ({ row }: Entry): string =>
+  !row ? 'heading' : isOffered(row) ? 'copy' : 'keptCopy';
+
+/** An original can only be ticked by itself. */
+const filesOf = ({ row }: Entry): CleanRow[] =>
+  row && isOffered(row) && !isOriginal(row) ? [row] : [];
 
 function GroupHeading({ group }: { group: Section }): ReactElement {
   const { items, bytes, keptCopy } = group;
@@ -73,12 +81,7 @@ function GroupHeading({ group }: { group: Section }): ReactElement {
 }
 
 /** The duplicate groups of a pair of folders. Each has its kept copy first, without a checkbox. */
-export function CopiesPage({
-  category,
-  sectionIds,
-  onBack,
-  onShowViewer,
-}: SectionsProps): ReactElement {
+export function CopiesPage({ category, sectionIds, onBack, links }: SectionsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const present = useRowPresenter();
@@ -88,10 +91,11 @@ export function CopiesPage({
   const groups = useSections(category, sectionIds);
   const emptyText = useEmptyText();
   const counts = useMemo(() => rowCountsOf(groups), [groups]);
-  const entries = useCallback(() => entriesOf(groups), [groups]);
-  const open = useOpenInViewer(
+  const entries = useMemo(() => groups.flatMap(entriesOf), [groups]);
+  const listed = useListed();
+  const { open, sortThrough, viewed } = useViewing(
     useMemo(() => groups.flatMap(rowsOf), [groups]),
-    onShowViewer,
+    links,
   );
 
   function render({ group, row }: Entry): ReactElement {
@@ -138,14 +142,17 @@ export function CopiesPage({
     <View style={layout.tightStack}>
       <Note style={layout.gutter}>{t('keptCopy.hint')}</Note>
       <Cautions sections={groups} counts={counts} offersRest={false} />
+      <SortThroughButton disabled={groups.length === 0} onPress={sortThrough} />
     </View>
   );
   return (
-    <Screen title={t(`category.${category}.title`)} onBack={onBack}>
-      <LongList
-        entries={entries}
-        render={render}
-        header={header}
+    <Screen
+      title={t(`category.${category}.title`)}
+      onBack={onBack}
+      actions={<RefreshButton {...listed} />}
+    >
+      <ListOfFiles
+        {...{ entries, render, header, typeOf, filesOf, ticks, listed, viewed }}
         footer={groups.length === 0 ? <Hero icon="check" title={emptyText} /> : undefined}
       />
       <CleanSelectionBar />

@@ -1,11 +1,13 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { checkedOf } from '../../../components/CheckMark';
 import { Chip } from '../../../components/Chip';
 import { Hero } from '../../../components/Hero';
 import { layout } from '../../../components/layout';
+import { ListingNotices } from '../../../components/ListingNotices';
 import { LongList } from '../../../components/LongList';
+import { RefreshButton } from '../../../components/RefreshButton';
 import { Screen } from '../../../components/Screen';
 import { useHoldTaps } from '../../../components/TapGuard';
 import { space } from '../../../components/theme';
@@ -16,6 +18,7 @@ import { layoutOf, type Category } from '../../../hooks/clean/rules/categories';
 import { totalOf } from '../../../hooks/clean/rules/Section';
 import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActions';
 import { useScan } from '../../../hooks/clean/useScan';
+import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { KEEP_RULES } from '../../../hooks/settings/settingRules';
@@ -88,9 +91,10 @@ export function GroupPage({ category, onBack, onOpenSections }: Props): ReactEle
   const emptyText = useEmptyText();
   const counts = useMemo(() => rowCountsOf(sections), [sections]);
   const bundles = useMemo(() => bundlesOf(sections), [sections]);
-  const entries = useCallback(() => bundles, [bundles]);
+  const listed = useListed();
   const header = (
     <View style={layout.tightStack}>
+      <ListingNotices {...listed} />
       <View style={[layout.gutter, layout.tightStack]}>
         {thresholds && <Note>{t(`category.${category}.rule`, { ...thresholds })}</Note>}
         {layoutOf(category) === 'byPair' && <KeepRuleChoice />}
@@ -114,9 +118,13 @@ export function GroupPage({ category, onBack, onOpenSections }: Props): ReactEle
     </View>
   );
   return (
-    <Screen title={t(`category.${category}.title`)} onBack={onBack}>
+    <Screen
+      title={t(`category.${category}.title`)}
+      onBack={onBack}
+      actions={<RefreshButton {...listed} />}
+    >
       <LongList
-        entries={entries}
+        entries={bundles}
         header={header}
         render={bundle => (
           <SelectableBundle bundle={bundle} onOpen={() => onOpenSections(bundle.sectionIds)} />

@@ -8,7 +8,7 @@ import type { CleanRow } from '../../../hooks/clean/rules/CleanRow';
 import { useSectionList, useSections } from '../../../hooks/clean/useCleanActions';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
-import { useOpenInViewer } from '../../../hooks/viewer/useViewer';
+import { useViewing, type ViewerLinks } from '../../../hooks/viewer/useViewer';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { useRowPresenter } from '../useRowPresenter';
 import { Cautions } from './Cautions';
@@ -19,18 +19,13 @@ export interface SectionsProps {
   /** Without them, all of the category. */
   sectionIds?: string[];
   onBack(): void;
-  onShowViewer(): void;
+  links: ViewerLinks;
 }
 
 const NO_ITEMS: readonly CleanRow[] = [];
 
 /** The rows of one section, on the shared list. */
-export function SectionPage({
-  category,
-  sectionIds,
-  onBack,
-  onShowViewer,
-}: SectionsProps): ReactElement {
+export function SectionPage({ category, sectionIds, onBack, links }: SectionsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const present = useRowPresenter();
@@ -40,7 +35,7 @@ export function SectionPage({
   const counts = useMemo(() => rowCountsOf(sections), [sections]);
   const items = sections[0]?.items ?? NO_ITEMS;
   const list = useSectionList(items);
-  const open = useOpenInViewer(list.shown?.files, onShowViewer);
+  const viewing = useViewing(list.shown?.files, links);
   // A source is taken whole: its owner opened it, and no row of it is safe.
   const isSource = layoutOf(category) === 'bySource';
   const title =
@@ -50,10 +45,10 @@ export function SectionPage({
       {isGrid => (
         <>
           <FileList
-            {...{ list, ticks, format, present, isGrid }}
+            {...{ list, ticks, format, present, isGrid, viewing }}
             isSafe={isSource ? undefined : isSafe}
             isSelecting
-            onOpen={open}
+            onOpen={viewing.open}
             header={<Cautions sections={sections} counts={counts} offersRest={!isSource} />}
             emptyText={emptyText}
           />

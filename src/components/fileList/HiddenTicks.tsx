@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../Button';
+import { layout } from '../layout';
+import { Live } from '../Live';
+import { useHoldTaps } from '../TapGuard';
+import { space, useAppTheme } from '../theme';
+import { Note } from '../Typography';
+
+interface Props {
+  count: number;
+  onDrop(): void;
+}
+
+/** Directly above the selection bar: how many of the ticked files the page does not show. */
+export function HiddenTicks({ count, onDrop }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { ground, ink } = useAppTheme().tints.caution;
+  const holdTaps = useHoldTaps();
+  if (count === 0) return null;
+  return (
+    <View style={[layout.row, styles.notice, { backgroundColor: ground }]}>
+      <Live style={layout.fill}>
+        <Note variant="bodySmall" style={{ color: ink }}>
+          {t('select.hidden', { count })}
+        </Note>
+      </Live>
+      <Button
+        kind="text"
+        label={t('select.dropHidden')}
+        style={styles.button}
+        onPress={() => {
+          holdTaps();
+          onDrop();
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingLeft: space.lg, paddingRight: space.xs },
+  button: { maxWidth: '55%' },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../layout';
+
+/** A line of the grid. Its tiles keep their size where there are too few to fill it. */
+export function TileLine({
+  columns,
+  children,
+}: {
+  columns: number;
+  children: ReactNode[];
+}): ReactElement {
+  return (
+    <View style={styles.line}>
+      {children}
+      {Array.from({ length: columns - children.length }, (_, at) => (
+        <View key={at} style={layout.fill} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: 2, paddingBottom: 2 } });

@@ -1,0 +1,78 @@
+import memoize from 'lodash/memoize';
+import moment from 'moment';
+import type { FileSet } from '../../fileIndex/rules/FileSet';
+import type { Folder } from '../../fileIndex/rules/Folder';
+import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { eachOf, type Work } from '../../work/rules/Work';
+
+export interface Filters {
+  olderThanMonths: number | null;
+  kind: 'image' | 'video' | null;
+  direction: 'sent' | 'received' | null;
+}
+
+export const NO_FILTERS: Filters = { olderThanMonths: null, kind: null, direction: null };
+
+/** One chip. */
+export type Filter = {
+  [Name in keyof Filters]: { name: Name; value: NonNullable<Filters[Name]> };
+}[keyof Filters];
+
+export interface OfferedFilters {
+  chips: Filter[];
+  /** The keys of the chat sources that have a folder for what was sent. In the others, nothing tells the direction. */
+  twoWaySources: ReadonlySet<string>;
+}
+
+const BY_AGE = [1, 6, 12, 24].map((value): Filter => ({ name: 'olderThanMonths', value }));
+const BY_KIND = (['image', 'video'] as const).map((value): Filter => ({ name: 'kind', value }));
+const BY_DIRECTION = (['sent', 'received'] as const).map((value): Filter => ({
+  name: 'direction',
+  value,
+}));
+
+const isSent = ({ source, path }: Folder): boolean =>
+  source.type === 'chat' && /\/sent(\/|$)/i.test(path);
+
+const offeredBySet = new WeakMap<FileSet, OfferedFilters>();
+
+/** A pair of chips is offered where the files are of both its sorts. */
+export function* filtersOffered(set: FileSet): Work<OfferedFilters> {
+  const known = offeredBySet.get(set);
+  if (known) return known;
+  let [hasImages, hasVideos] = [false, false];
+  const chatFolders = new Set<Folder>();
+  yield* eachOf(set.files, ({ kind, folder }) => {
+    if (kind === 'image') hasImages = true;
+    else if (kind === 'video') hasVideos = true;
+    if (folder.source.type === 'chat') chatFolders.add(folder);
+  });
+  const twoWaySources = new Set([...chatFolders].filter(isSent).map(({ source }) => source.key));
+  const hasReceived = [...chatFolders].some(
+    folder => twoWaySources.has(folder.source.key) && !isSent(folder),
+  );
+  const chips = [
+    ...(hasImages && hasVideos ? BY_KIND : []),
+    ...(hasReceived ? BY_DIRECTION : []),
+    ...BY_AGE,
+  ];
+  offeredBySet.set(set, { chips, twoWaySources });
+  return { chips, twoWaySources };
+}
+
+/** Null if no filter is in use. */
+export function testOf(
+  { olderThanMonths, kind, direction }: Filters,
+  { twoWaySources }: OfferedFilters,
+  nowMs: number,
+): ((file: IndexedFile) => boolean) | null {
+  if (olderThanMonths === null && !kind && !direction) return null;
+  const beforeMs = moment(nowMs).subtract(olderThanMonths, 'months').valueOf();
+  const directionOf = memoize((folder: Folder) =>
+    isSent(folder) ? 'sent' : twoWaySources.has(folder.source.key) && 'received',
+  );
+  return file =>
+    (olderThanMonths === null || (file.modifiedMs ?? Infinity) < beforeMs) &&
+    (!kind || file.kind === kind) &&
+    (!direction || directionOf(file.folder) === direction);
+}

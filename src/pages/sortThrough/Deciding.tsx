@@ -1,0 +1,109 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { SharingSheets } from '../../components/SharingSheets';
+import { space } from '../../components/theme';
+import { Note } from '../../components/Typography';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { usePresenter } from '../../hooks/presenting/usePresenter';
+import { useSharing } from '../../hooks/sharing/useSharing';
+import type { SortThrough } from '../../hooks/sortThrough/useSortThrough';
+import { FileFacts } from '../viewer/FileFacts';
+import { Stage } from '../viewer/Stage';
+import { useZoom } from '../viewer/useZoom';
+import { ZoomButton } from '../viewer/ZoomButton';
+import { SwipeHints } from './SwipeHints';
+
+interface Props {
+  file: IndexedFile;
+  count: number;
+  sorting: SortThrough;
+  /** The running total in words. */
+  total: string;
+  canFinish: boolean;
+  onFinish(): void;
+  onBack(): void;
+}
+
+/** One file, with Discard and Skip. A swipe goes towards the button that it stands for. */
+export function Deciding({
+  file,
+  count,
+  sorting,
+  total,
+  canFinish,
+  onFinish,
+  onBack,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const sharing = useSharing();
+  const zoom = useZoom(file.id);
+  const { upcoming, decided, latest, decide } = sorting;
+  const neighbours = useMemo(() => [latest, ...upcoming], [latest, upcoming]);
+  return (
+    <Screen
+      title={usePresenter()(file).name}
+      isName
+      onBack={onBack}
+      actions={file.kind === 'image' && <ZoomButton zoom={zoom} />}
+    >
+      <Stage
+        {...{ file, neighbours, zoom, sharing }}
+        isMuted
+        onSwipe={towards => decide(towards === 'left')}
+      >
+        {!zoom.isZoomed && <SwipeHints dragX={zoom.offset.x} />}
+      </Stage>
+      <FileFacts file={file} position={decided.length + 1} count={count} />
+      <View style={styles.total}>
+        <IconButton
+          icon="undo"
+          label={t('sortThrough.stepBack')}
+          disabled={!latest}
+          onPress={sorting.stepBack}
+        />
+        <Note variant="labelLarge" numberOfLines={2} style={[layout.fill, layout.centredText]}>
+          {total}
+        </Note>
+        <Button
+          kind="text"
+          label={t('sortThrough.finish')}
+          disabled={!canFinish}
+          onPress={onFinish}
+        />
+      </View>
+      <View style={styles.choices}>
+        <Button
+          kind="dangerTonal"
+          icon="delete-outline"
+          label={t('sortThrough.discard')}
+          onPress={() => decide(true)}
+          style={layout.grow}
+        />
+        <Button
+          kind="tonal"
+          icon="arrow-right"
+          label={t('sortThrough.skip')}
+          onPress={() => decide(false)}
+          style={layout.grow}
+        />
+      </View>
+      <SharingSheets sharing={sharing} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
+});

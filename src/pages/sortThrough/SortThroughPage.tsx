@@ -1,0 +1,109 @@
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Hero } from '../../components/Hero';
+import { layout } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
+import { useHoldTapsOn } from '../../components/TapGuard';
+import { Note } from '../../components/Typography';
+import { tallyOf } from '../../hooks/fileIndex/rules/Tally';
+import { useFormat } from '../../hooks/language/useFormat';
+import { isInMonth, type MonthStart } from '../../hooks/lists/rules/Period';
+import { useIsOperationSheetOpen } from '../../hooks/operations/useOperation';
+import type { Tab } from '../../hooks/selection/selectionReducer';
+import { useSelection } from '../../hooks/selection/useSelection';
+import { useSortThrough } from '../../hooks/sortThrough/useSortThrough';
+import { useViewer } from '../../hooks/viewer/useViewer';
+import { useLockHolder } from '../../hooks/work/useJob';
+import { useTabActions } from '../viewer/useTabActions';
+import { Deciding } from './Deciding';
+
+interface Props {
+  tab: Tab;
+  /** With it, only that month of the list. */
+  month?: MonthStart;
+  onBack(): void;
+}
+
+/** Goes through the viewer's list one file at a time. It passes over the Keep list and Clean's kept copies. */
+export function SortThroughPage({ tab, month, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { canGo, remove } = useTabActions(tab);
+  const { isOnKeepList } = useSelection(tab);
+  const listed = useViewer().files;
+  const files = useMemo(() => {
+    const isWanted = month ? isInMonth(month) : () => true;
+    return listed.filter(file => isWanted(file) && canGo(file) && !isOnKeepList(file));
+  }, [listed, month, canGo, isOnKeepList]);
+  const sorting = useSortThrough(tab, files);
+  const {
+    upcoming: [file],
+    discarded,
+  } = sorting;
+  const holder = useLockHolder();
+  const canFinish = discarded.length > 0 && holder === null;
+  const total = t('sortThrough.total', { total: format.tally(tallyOf(discarded)) });
+  useHoldTapsOn(!file);
+
+  const hasFinished = useRef(false);
+  function finish(): void {
+    hasFinished.current = true;
+    remove(discarded);
+  }
+  const isOver = !useIsOperationSheetOpen() && !file && discarded.length === 0;
+  useEffect(() => {
+    if (isOver && hasFinished.current) onBack();
+  }, [isOver, onBack]);
+
+  if (file)
+    return (
+      <Deciding
+        {...{ file, sorting, total, canFinish, onBack }}
+        count={files.length}
+        onFinish={finish}
+      />
+    );
+  // Nothing lies where Discard and Skip were, so that one tap too many does nothing.
+  return (
+    <Screen title={t('sortThrough.title')} onBack={onBack}>
+      <ScrollBody>
+        {files.length === 0 ? (
+          <Hero icon="check" title={t('sortThrough.nothing')} body={t('sortThrough.passesOver')} />
+        ) : (
+          <>
+            <View>
+              <Hero icon="check" title={t('sortThrough.done')} body={total} />
+            </View>
+            {discarded.length > 0 && (
+              <Button
+                label={t('viewer.ticked.delete', { count: discarded.length })}
+                disabled={!canFinish}
+                onPress={finish}
+              />
+            )}
+            {holder && holder !== 'operation' && (
+              <Note style={layout.centredText}>{t(`lock.${holder}`)}</Note>
+            )}
+            <ButtonRow>
+              <Button
+                kind="text"
+                label={t('sortThrough.stepBack')}
+                onPress={sorting.stepBack}
+                style={layout.grow}
+              />
+              <Button
+                kind="text"
+                label={t('sortThrough.startAgain')}
+                onPress={sorting.startAgain}
+                style={layout.grow}
+              />
+            </ButtonRow>
+          </>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

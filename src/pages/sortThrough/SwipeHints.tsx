@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { radius, space, useAppTheme } from '../../components/theme';
+import { SWIPE_DP } from '../viewer/Stage';
+
+/** Says what a swipe will do while the finger is still down. */
+export function SwipeHints({ dragX }: { dragX: Animated.Value }): ReactElement[] {
+  const { t } = useTranslation();
+  const { tints } = useAppTheme();
+  const hints = [
+    { label: t('sortThrough.discard'), tint: tints.error, side: styles.right, sign: -1 },
+    { label: t('sortThrough.skip'), tint: tints.primary, side: styles.left, sign: 1 },
+  ];
+  return hints.map(({ label, tint, side, sign }) => {
+    const opacity = dragX.interpolate({
+      inputRange: sign < 0 ? [-SWIPE_DP, -SWIPE_DP / 2] : [SWIPE_DP / 2, SWIPE_DP],
+      outputRange: sign < 0 ? [1, 0] : [0, 1],
+      extrapolate: 'clamp',
+    });
+    return (
+      <Animated.View
+        key={sign}
+        aria-hidden
+        style={[styles.hint, side, { opacity, backgroundColor: tint.ground }]}
+      >
+        <Text variant="titleLarge" style={{ color: tint.ink }}>
+          {label}
+        </Text>
+      </Animated.View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    position: 'absolute',
+    top: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    pointerEvents: 'none',
+  },
+  left: { left: space.lg },
+  right: { right: space.lg },
+});

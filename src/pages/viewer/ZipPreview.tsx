@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../components/layout';
+import { Loading } from '../../components/Loading';
+import { LongList } from '../../components/LongList';
+import { space } from '../../components/theme';
+import { Line, Note } from '../../components/Typography';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { useFormat } from '../../hooks/language/useFormat';
+import { useZipEntries } from '../../hooks/viewer/useContent';
+import { NoPreview, type PreviewProps } from './NoPreview';
+
+export function ZipPreview(props: PreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const zip = useZipEntries(props.file);
+  if (zip === 'loading') return <Loading label={t('common.reading')} />;
+  if (zip === 'unreadable') return <NoPreview {...props} cause={t('viewer.unreadable')} />;
+  if (zip.status !== 'read') return <NoPreview {...props} cause={t(`viewer.zip.${zip.status}`)} />;
+  const { first, count, bytes } = zip.found;
+  const header = (
+    <View style={styles.entry}>
+      <Note>{t('viewer.zip.holds', { total: format.tally({ count, bytes }) })}</Note>
+      {first.length < count && <Note>{t('viewer.zip.cut', { limit: first.length })}</Note>}
+    </View>
+  );
+  return (
+    <LongList
+      entries={first}
+      header={header}
+      render={({ name, sizeBytes }) => (
+        <View accessible style={[layout.row, styles.entry]}>
+          <Line variant="bodyMedium" style={layout.fill}>
+            {visibleName(name)}
+          </Line>
+          <Line isNote>{format.size(sizeBytes)}</Line>
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});
