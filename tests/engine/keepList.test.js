@@ -167,6 +167,14 @@ describe('Keep in Safety', () => {
     expect(Object.keys(owner.findings)).toHaveLength(2);
   });
 
+  test('ends when the folder that covered it leaves the Keep list', async () => {
+    await owner.keep(PATHS, true);
+    owner.store.dispatch(acceptFinding(hash));
+    await owner.does(entriesRemoved(owner.state.keepList.entries));
+    expect(Object.keys(owner.findings)).toHaveLength(2);
+    expect(await offered()).toHaveLength(2);
+  });
+
   test('ends when its entries are removed from the Keep list', async () => {
     owner.store.dispatch(acceptFinding(hash));
     owner.store.dispatch(entriesRemoved(owner.state.keepList.entries));

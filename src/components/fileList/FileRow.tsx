@@ -9,7 +9,7 @@ import { space, TOUCH_TARGET, useAppTheme, type Tone } from '../theme';
 import { Thumbnail } from '../Thumbnail';
 import { Touch } from '../Touch';
 import { Line } from '../Typography';
-import { useLongPressToSelect } from './useDragToSelect';
+import { useSelectable } from './useSelectable';
 
 /** A small icon on a row. Its label is read out with the row. */
 export interface Mark {
@@ -51,15 +51,13 @@ export function useTarget<File>(
   text: RowText,
 ): Parameters<typeof Touch>[0] {
   const { file, isSelecting, isTicked, onTick, onOpen } = props;
-  const toggle = (): void => onTick([file], !isTicked);
-  const longPress = useLongPressToSelect(toggle, !isTicked);
-  return {
-    role: isSelecting ? 'checkbox' : 'button',
-    'aria-checked': isSelecting ? isTicked : undefined,
-    label: labelOf(text),
-    onPress: isSelecting ? toggle : () => onOpen(file),
-    ...longPress,
-  };
+  const target = useSelectable({
+    isSelecting,
+    checked: isTicked,
+    toggle: () => onTick([file], !isTicked),
+    open: () => onOpen(file),
+  });
+  return { ...target, label: labelOf(text) };
 }
 
 export function RowLines({ text }: { text: RowText }): ReactElement {

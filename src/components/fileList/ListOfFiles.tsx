@@ -6,8 +6,9 @@ import type { Ticks } from '../../hooks/selection/useSelection';
 import { layout } from '../layout';
 import { ListingNotices } from '../ListingNotices';
 import { LongList, type LongListHandle, type LongListProps } from '../LongList';
-import { DragStartContext, useDragToSelect } from './useDragToSelect';
+import { useDragToSelect } from './useDragToSelect';
 import { useListPlace } from './useListPlace';
+import { DragStartContext } from './useSelectable';
 
 interface Props<Entry> extends Pick<
   LongListProps<Entry>,
@@ -54,7 +55,7 @@ export function ListOfFiles<Entry>(props: Props<Entry>): ReactElement {
               {header}
             </>
           }
-          isScrollable={!drag.isDragging}
+          isScrollable={!drag.start.isDragging}
           pull={{ refreshing: listed.isRefreshing, onRefresh: listed.refresh }}
           onScroll={() => {
             const top = notePlace();

@@ -1,44 +1,14 @@
 import clamp from 'lodash/clamp';
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type RefObject,
-} from 'react';
+import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { GestureResponderEvent, View, ViewProps } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Ticks } from '../../hooks/selection/useSelection';
 import { filesBetween, type Spot } from './filesBetween';
 import { indexAt } from './indexAt';
 import type { EntriesOfFiles } from './useListPlace';
-
-/** How a row or a tile tells its list of a long press, and of the end of that press. */
-export interface DragStart {
-  press(isTicking: boolean): void;
-  lift(): void;
-}
-
-export const DragStartContext = createContext<DragStart>({ press() {}, lift() {} });
-
-/** For a row's or a tile's target: a long press calls `toggle`, and a drag can go on from there. */
-export function useLongPressToSelect(
-  toggle: () => void,
-  isTicking: boolean,
-): { onLongPress(): void; onPressOut(): void } {
-  const { press, lift } = useContext(DragStartContext);
-  return {
-    onLongPress() {
-      press(isTicking);
-      toggle();
-    },
-    onPressOut: lift,
-  };
-}
+import type { DragStart } from './useSelectable';
 
 interface Options<Entry> extends EntriesOfFiles<Entry> {
   ticks: Ticks;
@@ -57,7 +27,6 @@ interface Drag {
 }
 
 interface DragToSelect {
-  isDragging: boolean;
   start: DragStart;
   /** For the view around the list. */
   frameProps: ViewProps & { ref: RefObject<View | null> };
@@ -75,7 +44,7 @@ export function useDragToSelect<Entry>(options: Options<Entry>): DragToSelect {
   const frameView = useRef<View>(null);
   const [isDragging, setIsDragging] = useState(false);
 
-  const { scrollAtEdge, ...parts } = useMemo(() => {
+  const parts = useMemo(() => {
     let frame = { left: 0, top: 0, width: 1, height: 1 };
     let finger: { pageX: number; pageY: number } | null = null;
     let drag: Drag | null = null;
@@ -122,7 +91,7 @@ export function useDragToSelect<Entry>(options: Options<Entry>): DragToSelect {
       finger = { pageX, pageY };
     }
 
-    const start: DragStart = {
+    const start: Omit<DragStart, 'isDragging'> = {
       press(isTicking) {
         const from = spotUnderFinger();
         if (!from) return;
@@ -183,8 +152,9 @@ export function useDragToSelect<Entry>(options: Options<Entry>): DragToSelect {
 
   useEffect(() => {
     if (!isDragging) return undefined;
-    const timer = setInterval(scrollAtEdge, SCROLL_STEP_MS);
+    const timer = setInterval(parts.scrollAtEdge, SCROLL_STEP_MS);
     return () => clearInterval(timer);
-  }, [isDragging, scrollAtEdge]);
-  return { isDragging, ...parts };
+  }, [isDragging, parts]);
+  const start = useMemo(() => ({ ...parts.start, isDragging }), [parts, isDragging]);
+  return { start, frameProps: parts.frameProps };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { cautionIcons } from '../../components/cautionIcons';
 import { checkedOf, CheckMark } from '../../components/CheckMark';
-import { useLongPressToSelect } from '../../components/fileList/useDragToSelect';
+import { useSelectable } from '../../components/fileList/useSelectable';
 import { IconBadge } from '../../components/IconBadge';
 import { layout } from '../../components/layout';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
@@ -43,11 +43,8 @@ export function FolderRow({
   const toggle = (): void => (checked ? ticks.set(files, false) : ticks.setMany(files));
   return (
     <Touch
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelecting ? checked : undefined}
+      {...useSelectable({ isSelecting, checked, toggle, open: onOpen })}
       label={compact([name, total, isOnKeepList && t('caution.onKeepList.row')]).join(', ')}
-      onPress={isSelecting ? toggle : onOpen}
-      {...useLongPressToSelect(toggle, !checked)}
       style={[layout.row, styles.row, checked && { backgroundColor: tints.primary.ground }]}
     >
       <IconBadge

@@ -27,7 +27,29 @@ export async function files({ app, page, t, system, check }) {
   await page.getByRole('radio', { name: t.list.order.size.descending }).click();
   await app.tap(/^IMG_2107/);
   await check('viewer', 'IMG_2107.jpg');
+  await page.getByRole('checkbox', { name: t.viewer.select }).click();
+  await check('viewer-ticked', 'IMG_2107.jpg');
   await app.tap(t.common.back);
+  await page.getByRole('checkbox', { name: t.list.olderMonths_one.replace(/{{.*}}/, '1') }).click();
+  await app.tap(t.list.search);
+  await page.keyboard.type('zzz');
+  await check('hidden-ticks', t.select.dropHidden);
+  await app.tap(t.select.dropHidden);
+  await app.tap(t.common.back);
+
+  await open('image');
+  await app.tap(t.list.jump);
+  await check('months', t.list.jump);
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await app.tap(new RegExp(`^${t.sortThrough.title} .`));
+  await check('sort-through', t.sortThrough.finish);
+  while (await app.button(t.sortThrough.discard).isVisible()) {
+    await app.tap(t.sortThrough.discard);
+    await page.waitForTimeout(400);
+  }
+  await check('sorted-through', t.sortThrough.done);
+  await app.tap(t.common.back);
+  await app.tap(t.select.none);
   await app.tap(t.common.back);
 
   await open('document');

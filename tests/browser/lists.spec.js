@@ -1,0 +1,103 @@
+import { expect, test } from './fixtures';
+import { cellOf, photos } from './photos';
+import { centreOf, touchOn } from './touch';
+
+test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
+
+/** The first photo of June 2026 in the list. */
+const JUNE = 126;
+
+async function openAtJune(app, page) {
+  await app.openFiles(photos(1500));
+  await app.tap(/^Images/);
+  await app.tap(/Go to a month/);
+  await app.tap('June 2026');
+  await expect(cellOf(page, JUNE)).toBeInViewport();
+  await cellOf(page, JUNE).hover();
+}
+
+test('a list keeps its place through the viewer, a deletion, a refresh, and rows and grid', async ({
+  app,
+  page,
+}) => {
+  await openAtJune(app, page);
+  const place = await centreOf(cellOf(page, JUNE));
+  await cellOf(page, JUNE + 1).click();
+  await app.tap('Next');
+  await app.tap('Back');
+  expect(await centreOf(cellOf(page, JUNE))).toEqual(place);
+
+  await page.getByRole('checkbox', { name: /^Jun 29/ }).click();
+  await app.tap('Delete');
+  await app.tap('Delete permanently');
+  await app.tap('Done');
+  await expect(cellOf(page, JUNE + 6)).toBeInViewport();
+
+  await page.getByRole('checkbox', { name: /^Jun 26/ }).click();
+  app.write(
+    Object.fromEntries(Array.from({ length: 60 }, (_, nth) => [`DCIM/${nth}.jpg`, { ageDays: 0 }])),
+  );
+  await app.tap('Refresh');
+  await expect(page.getByText('1,554 files').last()).toBeAttached();
+  for (const layout of ['Show as rows', 'Show as pictures']) {
+    await expect(cellOf(page, JUNE + 6)).toBeInViewport();
+    await app.tap(layout);
+    await page.waitForTimeout(500);
+  }
+  await expect(cellOf(page, JUNE + 6)).toBeInViewport();
+  await app.sees('6 selected');
+  await expect(app.button(/^June 2026: Go to a month/)).toBeVisible();
+});
+
+test('a fast wheel reaches the true end, and the bar names the month there', async ({
+  app,
+  page,
+}) => {
+  await openAtJune(app, page);
+  for (let turn = 0; turn < 5; turn++) await page.mouse.wheel(0, 50_000);
+  await expect(cellOf(page, 1499)).toBeInViewport();
+  await expect(app.button(/^August 2024: Go to a month/)).toBeVisible();
+});
+
+test('a search that is opened in a scrolled grid takes every key', async ({ app, page }) => {
+  await openAtJune(app, page);
+  await app.tap(/^Search$/);
+  await page.keyboard.type('img_243', { delay: 150 });
+  await expect(page.getByRole('textbox')).toHaveValue('img_243');
+  await expect(cellOf(page, 1430)).toBeInViewport();
+});
+
+for (const input of ['finger', 'mouse']) {
+  test(`a ${input} selects by dragging, takes back by returning, and scrolls at the edge`, async ({
+    app,
+    page,
+  }) => {
+    await openAtJune(app, page);
+    const { mouse } = page;
+    const pointer =
+      input === 'finger'
+        ? await touchOn(page)
+        : {
+            down: point => mouse.move(...point).then(() => mouse.down()),
+            moveTo: point => mouse.move(...point, { steps: 6 }),
+            up: () => mouse.up(),
+          };
+    const selected = async () => parseInt(await page.getByText(/^\d+ selected/).textContent(), 10);
+    await pointer.down(await centreOf(cellOf(page, JUNE + 1)));
+    await app.sees('1 selected');
+    await pointer.moveTo(await centreOf(cellOf(page, JUNE + 5)));
+    await app.sees('5 selected');
+    await pointer.moveTo(await centreOf(cellOf(page, JUNE + 3)));
+    await app.sees('3 selected');
+    await pointer.moveTo([300, 600]);
+    await expect.poll(selected, { timeout: 20_000 }).toBeGreaterThan(50);
+    await pointer.up();
+    await page.waitForTimeout(300);
+    const atTheEnd = await selected();
+    await page.waitForTimeout(500);
+    expect(await selected()).toBe(atTheEnd);
+    await mouse.move(180, 300);
+    await mouse.wheel(0, -1e5);
+    await expect(cellOf(page, 0)).toBeInViewport();
+  });
+}
