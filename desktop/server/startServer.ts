@@ -76,7 +76,7 @@ function respond(
   } else if (url?.pathname === '/phone') {
     sendJson(phone);
   } else if (url?.pathname === '/media') {
-    serveMedia(root, url.searchParams.get('path') ?? '', request, response);
+    serveMedia(root, url.searchParams, request, response);
   } else {
     response.writeHead(404).end();
   }

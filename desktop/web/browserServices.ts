@@ -86,7 +86,7 @@ function browserStorage({ folder, phone, onEngineState }: Demo): StorageModule {
       };
       return JSON.stringify(vitals);
     },
-    uriOf: mediaUrl,
+    uriOf: (path, version, size) => `${mediaUrl(path, version)}&size=${size}`,
     openPath: (path, type) =>
       /^(image|video|audio)\//.test(type) && window.open(mediaUrl(path)) !== null,
     sharePaths(paths, type) {

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useLayoutEffect,
@@ -38,9 +39,14 @@ export interface LongListProps<Entry> {
 }
 
 /** FlashList lays out every entry that it is given in one task, so a long list reaches it in steps. */
-const FIRST_STEP = 300;
+const FIRST_STEP = 100;
 const STEP = 4000;
 const STEP_MS = 40;
+
+/** The first screen is drawn without it. */
+const DRAWN_AHEAD_DP = 120;
+/** By default the first screen is drawn and measured two entries at a time. */
+const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 12 };
 
 const keyOf = (_: unknown, at: number): string => String(at);
 
@@ -65,14 +71,35 @@ export function LongList<Entry>(props: LongListProps<Entry>): ReactElement {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
   }, [resetKey]);
 
-  const [wanted, setWanted] = useState<{ index: number; viewOffset: number } | null>(null);
+  const [wanted, setWanted] = useState<{
+    index: number;
+    viewOffset: number;
+    animated: false;
+  } | null>(null);
+  // `scrollToIndex` alone would draw the two screens before the entry too. From close by it only corrects an estimate.
+  const toCorrect = useRef<typeof wanted>(null);
   useLayoutEffect(() => {
-    if (wanted) list.current?.scrollToIndex({ ...wanted, animated: false });
+    const flashList = list.current;
+    const y = wanted && flashList?.getLayout(wanted.index)?.y;
+    if (!wanted || !flashList || typeof y !== 'number') return;
+    const offset = y + wanted.viewOffset + flashList.getFirstItemOffset();
+    const distance = Math.abs(offset - flashList.getAbsoluteLastScrollOffset());
+    if (distance < flashList.getWindowSize().height) {
+      flashList.scrollToIndex(wanted);
+    } else {
+      toCorrect.current = wanted;
+      flashList.scrollToOffset({ offset, animated: false });
+    }
   }, [wanted]);
+  function onScroll(): void {
+    if (toCorrect.current) list.current?.scrollToIndex(toCorrect.current);
+    toCorrect.current = null;
+    props.onScroll?.();
+  }
   useImperativeHandle(props.ref, () => ({
     scrollTo(index, hiddenDp = 0) {
       if (index + FIRST_STEP > count) setReach({ resetKey, count: index + FIRST_STEP });
-      setWanted({ index, viewOffset: hiddenDp });
+      setWanted({ index, viewOffset: hiddenDp, animated: false });
     },
     flashList: () => list.current,
   }));
@@ -85,7 +112,9 @@ export function LongList<Entry>(props: LongListProps<Entry>): ReactElement {
       renderItem={useCallback(({ item }: { item: Entry }) => render(item), [render])}
       getItemType={props.typeOf}
       keyExtractor={keyOf}
-      onScroll={props.onScroll}
+      onScroll={onScroll}
+      overrideProps={A_SCREEN_AT_ONCE}
+      drawDistance={useDeferredValue(DRAWN_AHEAD_DP, 0)}
       scrollEventThrottle={16}
       scrollEnabled={isScrollable}
       // `keyboardDismissMode` would also act when the app scrolls, as it does at each key of a search.

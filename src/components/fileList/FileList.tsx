@@ -1,7 +1,7 @@
 import difference from 'lodash/difference';
 import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
 import type { FileListState } from '../../hooks/lists/useFileList';
@@ -10,11 +10,9 @@ import type { Viewing } from '../../hooks/viewer/useViewer';
 import { checkedOf } from '../CheckMark';
 import { Hero } from '../Hero';
 import { layout } from '../layout';
-import { Live } from '../Live';
 import { Loading } from '../Loading';
 import type { LongListHandle } from '../LongList';
-import { MAX_CONTENT_WIDTH, space } from '../theme';
-import { Note } from '../Typography';
+import { MAX_CONTENT_WIDTH } from '../theme';
 import { fileEntries, filesOfEntry, isPeriod, typeOfEntry, type FileEntry } from './fileEntries';
 import { FileRow, type FileCellProps } from './FileRow';
 import { FileTile } from './FileTile';
@@ -22,10 +20,9 @@ import { FiltersInUse } from './FiltersInUse';
 import { HiddenTicks } from './HiddenTicks';
 import { ListControls } from './ListControls';
 import { ListOfFiles } from './ListOfFiles';
+import { ListTotal } from './ListTotal';
 import { MonthBar } from './MonthBar';
 import { PeriodHeader } from './PeriodHeader';
-import { SelectAll } from './SelectAll';
-import { SortThroughButton } from './SortThroughButton';
 import { TileLine } from './TileLine';
 import { useMonthInView } from './useMonthInView';
 
@@ -48,7 +45,13 @@ interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting
 const TILE_WIDTH = 110;
 const NOTHING = { files: [], months: [] };
 
-const Controls = memo(ListControls);
+// A drag ticks many times a second, and none of these depends on a tick.
+const [Controls, InUse, Months, Total] = [
+  memo(ListControls),
+  memo(FiltersInUse),
+  memo(MonthBar),
+  memo(ListTotal),
+];
 
 /** The one list of files: rows or a picture grid, with its order, filters and bulk selection. */
 export function FileList<File extends IndexedFile>(props: Props<File>): ReactElement {
@@ -72,11 +75,6 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
       isTicked ? setMany(isSafe ? files.filter(isSafe) : files) : set(files, false),
     [set, setMany, isSafe],
   );
-  const obstacle = useMemo(() => {
-    if (!shown || shown.files.length === 0) return null;
-    if (isSafe && !shown.files.some(isSafe)) return t('select.noneSafe');
-    return shown.files.every(isOnKeepList) ? t('select.allKept') : null;
-  }, [shown, isSafe, isOnKeepList, t]);
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const columns = isGrid ? Math.max(3, Math.floor(width / TILE_WIDTH)) : null;
   const { entries, monthIndexes } = useMemo(
@@ -98,7 +96,7 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
       });
       if (Array.isArray(entry)) {
         return (
-          <TileLine columns={columns ?? 1}>
+          <TileLine columns={columns ?? 1} height={Math.round(width / (columns ?? 1))}>
             {entry.map((file, column) => (
               <FileTile key={column} {...cellOf(file)} />
             ))}
@@ -109,13 +107,12 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
       const checked = checkedOf(ticks.totalOf(entry.files).count, entry.files.length);
       return <PeriodHeader period={entry} format={format} checked={checked} onCheck={tickMany} />;
     },
-    [columns, format, isSelecting, onOpen, present, tickMany, ticks],
+    [columns, format, isSelecting, onOpen, present, tickMany, ticks, width],
   );
   if (!shown) return <Loading label={t('list.sorting')} />;
 
-  const { files, bytes, allFiles, months } = shown;
+  const { files, allFiles, months } = shown;
   const isFiltered = files.length < allFiles.length;
-  const isUnready = files.length === 0 || list.isWorking;
   const header = (
     <>
       {props.header}
@@ -125,15 +122,11 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
         filters={shown.offered.chips}
         expect={list.expect}
       />
-      <View style={[layout.wrappingRow, styles.total]}>
-        <Live>
-          <Note>
-            {list.isWorking ? t('list.sorting') : format.tally({ count: files.length, bytes })}
-          </Note>
-        </Live>
-        {viewing && <SortThroughButton disabled={isUnready} onPress={viewing.sortThrough} />}
-        <SelectAll obstacle={obstacle} disabled={isUnready} onPress={() => tickMany(files, true)} />
-      </View>
+      <Total
+        {...{ shown, format, isSafe, isOnKeepList, tickMany }}
+        isWorking={list.isWorking}
+        onSortThrough={viewing?.sortThrough}
+      />
     </>
   );
   const nothing = (
@@ -144,9 +137,9 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
   );
   return (
     <View style={layout.fill}>
-      <FiltersInUse view={view} change={change} />
+      <InUse view={view} change={change} />
       {months.length > 1 && (
-        <MonthBar
+        <Months
           ref={month.bar}
           months={months}
           format={format}
@@ -171,7 +164,3 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  total: { paddingLeft: space.lg, paddingRight: space.xs, columnGap: 0 },
-});

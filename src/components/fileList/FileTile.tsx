@@ -16,9 +16,9 @@ function Tile<File extends IndexedFile>(props: FileCellProps<File>): ReactElemen
   const text = props.present(file);
   const plate = { backgroundColor: colors.surface };
   return (
-    <View style={[styles.tile, isTicked && { backgroundColor: tints.primary.ground }]}>
-      <Touch {...useTarget(props, text)} style={layout.fill}>
-        <Thumbnail file={text} style={[layout.fill, isTicked && styles.ticked]} />
+    <View style={[layout.fill, isTicked && { backgroundColor: tints.primary.ground }]}>
+      <Touch {...useTarget(props, text)} style={StyleSheet.absoluteFill}>
+        <Thumbnail file={text} style={[StyleSheet.absoluteFill, isTicked && styles.ticked]} />
         <View style={[styles.caption, plate]}>
           {text.marks?.map(({ icon, tone, label }) => (
             <Icon key={label} name={icon} size={16} color={tints[tone].ink} />
@@ -52,8 +52,7 @@ function Tile<File extends IndexedFile>(props: FileCellProps<File>): ReactElemen
 export const FileTile = memo(Tile) as typeof Tile;
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, aspectRatio: 1 },
-  ticked: { margin: space.sm, borderRadius: radius.sm },
+  ticked: { transform: [{ scale: 0.88 }], borderRadius: radius.sm },
   caption: {
     position: 'absolute',
     left: space.xs,

@@ -2,16 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../layout';
 
-/** A line of the grid. Its tiles keep their size where there are too few to fill it. */
-export function TileLine({
-  columns,
-  children,
-}: {
+interface Props {
   columns: number;
+  height: number;
   children: ReactNode[];
-}): ReactElement {
+}
+
+/** A line of the grid. Its tiles keep their size where there are too few to fill it. */
+export function TileLine({ columns, height, children }: Props): ReactElement {
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, { height }]}>
       {children}
       {Array.from({ length: columns - children.length }, (_, at) => (
         <View key={at} style={layout.fill} />

@@ -35,7 +35,7 @@ interface DragToSelect {
 /** Within this distance of the list's top or bottom, the list scrolls: the closer, the faster. */
 const EDGE_DP = 56;
 const SCROLL_STEP_MS = 32;
-const FASTEST_STEP_DP = 32;
+const FASTEST_STEP_DP = 48;
 
 /** After a long press, moving the finger ticks or unticks every file from there to where it is. */
 export function useDragToSelect<Entry>(options: Options<Entry>): DragToSelect {
@@ -145,7 +145,8 @@ export function useDragToSelect<Entry>(options: Options<Entry>): DragToSelect {
       const offset =
         flashList.getAbsoluteLastScrollOffset() + clamp(depth / EDGE_DP, -1, 1) * FASTEST_STEP_DP;
       flashList.scrollToOffset({ offset, animated: false });
-      followFinger();
+      // Both in one task would hold up a frame.
+      setTimeout(followFinger);
     }
     return { start, frameProps, scrollAtEdge: scroll };
   }, []);

@@ -1,5 +1,5 @@
 import sortedLastIndex from 'lodash/sortedLastIndex';
-import { useLayoutEffect, useRef, type RefObject } from 'react';
+import { useCallback, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { LongListHandle } from '../LongList';
 import type { MonthBarHandle } from './MonthBar';
 
@@ -20,10 +20,13 @@ export function useMonthInView<Entry>(
   useLayoutEffect(() => bar.current?.show((chosen.current = 0)), [resetKey]);
   return {
     bar,
-    jumpTo(nth) {
-      bar.current?.show((chosen.current = nth));
-      list.current?.scrollTo(monthIndexes[nth] ?? 0);
-    },
+    jumpTo: useCallback(
+      nth => {
+        bar.current?.show((chosen.current = nth));
+        list.current?.scrollTo(monthIndexes[nth] ?? 0);
+      },
+      [list, monthIndexes],
+    ),
     followTop(index) {
       // The last months cannot reach the top, so the one that was chosen counts for as long as its header shows.
       const header = monthIndexes[chosen.current] ?? -1;

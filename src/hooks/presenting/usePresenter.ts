@@ -35,10 +35,10 @@ export function usePresenter(): (file: IndexedFile) => Presented {
       const name = visibleName(ownNameOf(file));
       const path = absolutePathOf(file);
       const isFlagged = flaggedIds.has(file.id);
-      const uri =
+      const uriAt = (size: 'whole' | 'thumbnail'): string | null =>
         isFlagged || path.includes('\uFFFD')
           ? null
-          : storage.uriOf(path, `${file.sizeBytes}-${modifiedMs}`);
+          : storage.uriOf(path, `${file.sizeBytes}-${modifiedMs}`, size);
       const hasPicture = kind === 'image' || (kind === 'video' && storage.drawsVideoFrames);
       return {
         name,
@@ -47,9 +47,9 @@ export function usePresenter(): (file: IndexedFile) => Presented {
         size: format.size(file.sizeBytes),
         date: modifiedMs === null ? t('row.unknownDate') : format.date(modifiedMs),
         place: format.folder(file.folder),
-        uri,
+        uri: uriAt('whole'),
         isFlagged,
-        thumbnailUri: hasPicture ? uri : null,
+        thumbnailUri: hasPicture ? uriAt('thumbnail') : null,
       };
     },
     [t, format, storage, flaggedIds],

@@ -66,9 +66,12 @@ export function useViewing(files: readonly IndexedFile[] | undefined, links: Vie
       },
       [dispatch, listId, files, links],
     ),
-    sortThrough(month) {
-      dispatch(viewerOpened({ listId, files: files ?? [], position: 0 }));
-      links.showSortThrough(month && { startMs: month.startMs });
-    },
+    sortThrough: useCallback(
+      month => {
+        dispatch(viewerOpened({ listId, files: files ?? [], position: 0 }));
+        links.showSortThrough(month && { startMs: month.startMs });
+      },
+      [dispatch, listId, files, links],
+    ),
   };
 }

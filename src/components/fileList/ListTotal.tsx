@@ -1,0 +1,54 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import type { Format } from '../../hooks/language/useFormat';
+import type { Shown } from '../../hooks/lists/rules/ListView';
+import { layout } from '../layout';
+import { Live } from '../Live';
+import { space } from '../theme';
+import { Note } from '../Typography';
+import { SelectAll } from './SelectAll';
+import { SortThroughButton } from './SortThroughButton';
+
+interface Props {
+  shown: Shown<IndexedFile>;
+  isWorking: boolean;
+  format: Format;
+  isSafe?(file: IndexedFile): boolean;
+  isOnKeepList(file: IndexedFile): boolean;
+  tickMany(files: readonly IndexedFile[], isTicked: boolean): void;
+  onSortThrough?(): void;
+}
+
+/** What a list shows in all, with the actions that take all of it. */
+export function ListTotal({
+  shown: { files, bytes },
+  isWorking,
+  format,
+  isSafe,
+  isOnKeepList,
+  tickMany,
+  onSortThrough,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const obstacle = useMemo(() => {
+    if (files.length === 0) return null;
+    if (isSafe && !files.some(isSafe)) return t('select.noneSafe');
+    return files.every(isOnKeepList) ? t('select.allKept') : null;
+  }, [files, isSafe, isOnKeepList, t]);
+  const disabled = files.length === 0 || isWorking;
+  return (
+    <View style={[layout.wrappingRow, styles.total]}>
+      <Live>
+        <Note>{isWorking ? t('list.sorting') : format.tally({ count: files.length, bytes })}</Note>
+      </Live>
+      {onSortThrough && <SortThroughButton disabled={disabled} onPress={onSortThrough} />}
+      <SelectAll obstacle={obstacle} disabled={disabled} onPress={() => tickMany(files, true)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { paddingLeft: space.lg, paddingRight: space.xs, columnGap: 0 },
+});
