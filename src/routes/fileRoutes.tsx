@@ -5,7 +5,7 @@ import { BinPage } from '../pages/bin/BinPage';
 import { FileListPage } from '../pages/files/FileListPage';
 import { FolderPage } from '../pages/files/FolderPage';
 import { KeepListPage } from '../pages/keepList/KeepListPage';
-import { SortThroughPage } from '../pages/sortThrough/SortThroughPage';
+import { SortThroughPage } from '../pages/viewer/sortThrough/SortThroughPage';
 import { ViewerPage } from '../pages/viewer/ViewerPage';
 import type { RouteProps } from './params';
 

@@ -124,9 +124,12 @@ test('text stays text, however long its line, and what cannot be shown says why'
   await app.tap('Next');
   await app.sees('Only the first 1 MB is shown.');
   expect(await page.evaluate(() => document.body.textContent.length)).toBeLessThan(100_000);
-  for (const cause of ['not in UTF-8 or UTF-16', 'can’t be shown here', 'can’t be shown here']) {
+  await app.tap('Next');
+  await app.sees('not UTF-8 or UTF-16 text');
+  for (const name of ['broken.jpg', 'broken.mp4']) {
     await app.tap('Next');
-    await app.sees(cause);
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'can’t be shown here' })).toBeVisible();
     await expect(app.button('Open with')).toBeVisible();
   }
 });

@@ -20,8 +20,8 @@ export function HiddenTicks({ count, onDrop }: Props): ReactElement | null {
   const holdTaps = useHoldTaps();
   if (count === 0) return null;
   return (
-    <View style={[layout.row, styles.notice, { backgroundColor: ground }]}>
-      <Live style={layout.fill}>
+    <View style={[layout.wrappingRow, styles.notice, { backgroundColor: ground }]}>
+      <Live style={styles.text}>
         <Note variant="bodySmall" style={{ color: ink }}>
           {t('select.hidden', { count })}
         </Note>
@@ -41,5 +41,6 @@ export function HiddenTicks({ count, onDrop }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   notice: { paddingLeft: space.lg, paddingRight: space.xs },
-  button: { maxWidth: '55%' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  button: { marginLeft: 'auto' },
 });

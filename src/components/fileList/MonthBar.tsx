@@ -44,7 +44,7 @@ export function MonthBar({
   useImperativeHandle(ref, () => ({ show }), []);
   const month = months[shownNth] ?? months.at(-1);
   if (!month) return null;
-  const nameOf = ({ startMs }: MonthStart, style: 'month' | 'shortMonth' = 'month'): string =>
+  const nameOf = ({ startMs }: MonthStart, style: 'month' | 'monthName' = 'month'): string =>
     startMs === null ? t('row.unknownDate') : format[style](startMs);
   return (
     <View style={styles.bar}>
@@ -76,7 +76,7 @@ export function MonthBar({
                   {some.map(each => (
                     <Chip
                       key={each.startMs}
-                      label={nameOf(each, 'shortMonth')}
+                      label={nameOf(each, 'monthName')}
                       spokenLabel={nameOf(each)}
                       tone={each === month ? 'primary' : undefined}
                       onPress={() => {

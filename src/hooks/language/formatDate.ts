@@ -6,7 +6,7 @@ const MINUTE = { hour: 'numeric', minute: '2-digit' } as const;
 const STYLES = {
   date: DAY,
   month: { year: 'numeric', month: 'long' },
-  shortMonth: { month: 'short' },
+  monthName: { month: 'long' },
   year: { year: 'numeric' },
   dateTime: { ...DAY, ...MINUTE },
   time: { ...MINUTE, second: '2-digit' },

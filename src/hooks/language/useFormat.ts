@@ -17,7 +17,7 @@ export interface Format {
   tally(tally: Tally, rounding?: Rounding): string;
   date(ms: number): string;
   month(ms: number): string;
-  shortMonth(ms: number): string;
+  monthName(ms: number): string;
   year(ms: number): string;
   dateTime(ms: number): string;
   time(ms: number): string;
@@ -55,7 +55,7 @@ export function createFormat(t: TFunction, locale: string): Format {
       t('common.tally', { count, size: size(bytes, rounding) }),
     date: ms => formatDate(ms, locale, 'date'),
     month: ms => formatDate(ms, locale, 'month'),
-    shortMonth: ms => formatDate(ms, locale, 'shortMonth'),
+    monthName: ms => formatDate(ms, locale, 'monthName'),
     year: ms => formatDate(ms, locale, 'year'),
     dateTime: ms => formatDate(ms, locale, 'dateTime'),
     time: ms => formatDate(ms, locale, 'time'),

@@ -41,4 +41,6 @@ export function FileFacts({ file, position, count }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ facts: { paddingHorizontal: space.lg, paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  facts: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

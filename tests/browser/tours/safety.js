@@ -9,6 +9,8 @@ export async function safety({ app, page, t, system, check }) {
   await check('findings', t.safety.risk.high);
   await page.getByText(t.safety.neverChecked).scrollIntoViewIfNeeded();
   await check('coverage', t.safety.neverChecked);
+  // The list draws only the rows near the screen.
+  await page.getByRole('switch').evaluate(node => node.scrollIntoView());
   await app.tap(/WWW/);
   await check('finding', t.safety.finding);
 }

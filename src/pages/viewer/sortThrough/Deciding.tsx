@@ -1,21 +1,21 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { SharingSheets } from '../../components/SharingSheets';
-import { space } from '../../components/theme';
-import { Note } from '../../components/Typography';
-import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import { usePresenter } from '../../hooks/presenting/usePresenter';
-import { useSharing } from '../../hooks/sharing/useSharing';
-import type { SortThrough } from '../../hooks/sortThrough/useSortThrough';
-import { FileFacts } from '../viewer/FileFacts';
-import { Stage } from '../viewer/Stage';
-import { useZoom } from '../viewer/useZoom';
-import { ZoomButton } from '../viewer/ZoomButton';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { layout } from '../../../components/layout';
+import { Screen } from '../../../components/Screen';
+import { SharingSheets } from '../../../components/SharingSheets';
+import { space } from '../../../components/theme';
+import { Note } from '../../../components/Typography';
+import type { IndexedFile } from '../../../hooks/fileIndex/rules/IndexedFile';
+import { usePresenter } from '../../../hooks/presenting/usePresenter';
+import { useSharing } from '../../../hooks/sharing/useSharing';
+import type { SortThrough } from '../../../hooks/sortThrough/useSortThrough';
+import { FileFacts } from '../FileFacts';
+import { Stage } from '../Stage';
+import { useZoom } from '../useZoom';
+import { ZoomButton } from '../ZoomButton';
 import { SwipeHints } from './SwipeHints';
 
 interface Props {
@@ -49,7 +49,18 @@ export function Deciding({
       title={usePresenter()(file).name}
       isName
       onBack={onBack}
-      actions={file.kind === 'image' && <ZoomButton zoom={zoom} />}
+      actions={
+        <>
+          {' '}
+          <IconButton
+            icon="undo"
+            label={t('sortThrough.stepBack')}
+            disabled={!latest}
+            onPress={sorting.stepBack}
+          />
+          {file.kind === 'image' && <ZoomButton zoom={zoom} />}
+        </>
+      }
     >
       <Stage
         {...{ file, neighbours, zoom, sharing }}
@@ -59,14 +70,8 @@ export function Deciding({
         {!zoom.isZoomed && <SwipeHints dragX={zoom.offset.x} />}
       </Stage>
       <FileFacts file={file} position={decided.length + 1} count={count} />
-      <View style={styles.total}>
-        <IconButton
-          icon="undo"
-          label={t('sortThrough.stepBack')}
-          disabled={!latest}
-          onPress={sorting.stepBack}
-        />
-        <Note variant="labelLarge" numberOfLines={2} style={[layout.fill, layout.centredText]}>
+      <View style={[layout.wrappingRow, styles.total]}>
+        <Note variant="labelLarge" style={layout.shrink}>
           {total}
         </Note>
         <Button
@@ -98,7 +103,7 @@ export function Deciding({
 }
 
 const styles = StyleSheet.create({
-  total: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  total: { paddingLeft: space.lg, paddingRight: space.xs },
   choices: {
     flexDirection: 'row',
     flexWrap: 'wrap',

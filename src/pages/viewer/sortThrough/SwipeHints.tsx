@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { radius, space, useAppTheme } from '../../components/theme';
-import { SWIPE_DP } from '../viewer/Stage';
+import { radius, space, useAppTheme } from '../../../components/theme';
+import { SWIPE_DP } from '../Stage';
 
 /** Says what a swipe will do while the finger is still down. */
 export function SwipeHints({ dragX }: { dragX: Animated.Value }): ReactElement[] {
