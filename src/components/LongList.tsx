@@ -12,6 +12,7 @@ import {
   type Ref,
 } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { layout } from './layout';
 import { space } from './theme';
 
 export interface LongListHandle<Entry> {
@@ -113,7 +114,7 @@ export function LongList<Entry>(props: LongListProps<Entry>): ReactElement {
       getItemType={props.typeOf}
       keyExtractor={keyOf}
       onScroll={onScroll}
-      overrideProps={A_SCREEN_AT_ONCE}
+      overrideProps={{ ...A_SCREEN_AT_ONCE, style: isInSheet ? layout.snug : undefined }}
       drawDistance={useDeferredValue(DRAWN_AHEAD_DP, 0)}
       scrollEventThrottle={16}
       scrollEnabled={isScrollable}

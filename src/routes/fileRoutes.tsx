@@ -16,7 +16,7 @@ export function useViewerLinks(
   return useMemo(
     () => ({
       showViewer: () => navigation.navigate('Viewer', { tab }),
-      showSortThrough: month => navigation.navigate('SortThrough', { tab, month }),
+      showSortThrough: onlyIds => navigation.navigate('SortThrough', { tab, onlyIds }),
     }),
     [navigation, tab],
   );

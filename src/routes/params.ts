@@ -1,7 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Category } from '../hooks/clean/rules/categories';
 import type { Scope } from '../hooks/files/rules/Scope';
-import type { MonthStart } from '../hooks/lists/rules/Period';
 import type { Tab } from '../hooks/selection/selectionReducer';
 import type { InsightPart } from '../pages/insights/PartTabs';
 
@@ -26,7 +25,7 @@ export type StackParams = {
   FileList: { scope: Scope };
   Folder: { folderId: number | null };
   Viewer: { tab: Tab | null };
-  SortThrough: { tab: Tab; month?: MonthStart };
+  SortThrough: { tab: Tab; onlyIds?: number[] };
   Report: { recordId: string };
 };
 

@@ -101,3 +101,21 @@ for (const input of ['finger', 'mouse']) {
     await expect(cellOf(page, 0)).toBeInViewport();
   });
 }
+
+test('a drag over duplicates takes no kept copy and no original', async ({ app, page }) => {
+  const pair = content => ({
+    [`DCIM/Camera/${content}.jpg`]: { content },
+    [`Download/${content}.jpg`]: { content, ageDays: 1 },
+  });
+  await app.scan({ ...pair('a'), ...pair('b'), ...pair('c') });
+  await app.tap(/^Duplicate images/);
+  await app.tap(/^3 files in DCIM/);
+  const first = page.getByRole('checkbox', { name: /^a\.jpg/ });
+  await first.hover();
+  await page.mouse.down();
+  await app.sees('1 selected');
+  await page.mouse.move(200, 630, { steps: 5 });
+  await expect(page.getByRole('checkbox', { name: /^c\.jpg/ })).toBeInViewport();
+  await page.mouse.up();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
+});

@@ -64,7 +64,7 @@ test('chips part photos from videos and sent from received, only where a list ha
   await openList(
     {
       [`${media}/Chat Images/got.jpg`]: {},
-      [`${media}/Chat Images/SENT/gave.jpg`]: {},
+      [`${media}/Chat Documents/SENT/gave.jpg`]: {},
       [`${media}/Other Images/either.jpg`]: {},
       'DCIM/Sent/clip.mp4': {},
     },
@@ -201,6 +201,14 @@ describe('Sort through', () => {
     await tap('Discard');
     await tap('Delete 1 file');
     expectTexts('Delete 1 file (1 MB)?');
+  });
+
+  test('takes a month of the bin by the day of the move, not by the files’ dates', async () => {
+    const binned = (month, name) =>
+      `.StorageCleanerBin/${new Date(2026, month, 9).getTime()}/${name}`;
+    await openList({ [binned(6, 'a.pdf')]: {}, [binned(5, 'b.pdf')]: {} }, /^Bin/);
+    await tap('Sort through July 2026');
+    expectTexts('a.pdf', /^1 of 1/);
   });
 
   test('never offers a kept copy in Clean', async () => {

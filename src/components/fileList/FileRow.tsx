@@ -101,6 +101,7 @@ function Row<File extends IndexedFile>(
         onPress={() => props.onOpen(file)}
         onLongPress={target.onLongPress}
         onPressOut={target.onPressOut}
+        onAccessibilityAction={target.onAccessibilityAction}
       >
         <Thumbnail file={text} />
       </Touch>

@@ -14,8 +14,10 @@ interface Props<Entry> extends Pick<
   LongListProps<Entry>,
   'entries' | 'render' | 'typeOf' | 'resetKey' | 'header' | 'footer'
 > {
-  /** The files that a drag over this entry takes. It must stay the same. */
+  /** None for a heading. It must stay the same. */
   filesOf(entry: Entry): readonly IndexedFile[];
+  /** With it, a drag takes only the files that pass. */
+  isDraggable?(file: IndexedFile): boolean;
   ticks: Ticks;
   listed: Listed;
   /** The file that the viewer showed last. */
@@ -29,6 +31,7 @@ interface Props<Entry> extends Pick<
 export function ListOfFiles<Entry>(props: Props<Entry>): ReactElement {
   const {
     filesOf,
+    isDraggable,
     ticks,
     listed,
     viewed,
@@ -42,7 +45,7 @@ export function ListOfFiles<Entry>(props: Props<Entry>): ReactElement {
   const ownHandle = useRef<LongListHandle<Entry>>(null);
   const list = handle ?? ownHandle;
   const notePlace = useListPlace({ list, entries, filesOf, resetKey, viewed });
-  const drag = useDragToSelect({ list, entries, filesOf, ticks, columns });
+  const drag = useDragToSelect({ list, entries, filesOf, isDraggable, ticks, columns });
   return (
     <View style={layout.fill} {...drag.frameProps}>
       <DragStartContext value={drag.start}>

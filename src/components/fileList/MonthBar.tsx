@@ -2,8 +2,9 @@ import groupBy from 'lodash/groupBy';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
-import type { MonthStart } from '../../hooks/lists/rules/Period';
+import type { Period } from '../../hooks/lists/rules/Period';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
@@ -13,21 +14,23 @@ import { Sheet } from '../Sheet';
 import { space } from '../theme';
 import { Heading } from '../Typography';
 
+type Month = Period<IndexedFile>;
+
 export interface MonthBarHandle {
   /** Tells it which of its months is at the top of the list. */
   show(nth: number): void;
 }
 
 interface Props {
-  months: readonly MonthStart[];
+  months: readonly Month[];
   format: Format;
   onJump(nth: number): void;
-  onSortThrough?(month: MonthStart): void;
+  onSortThrough?(files: readonly IndexedFile[]): void;
   ref: Ref<MonthBarHandle>;
 }
 
 /** Not a bare number, since an object would put those in ascending order. */
-const yearKeyOf = ({ startMs }: MonthStart): string =>
+const yearKeyOf = ({ startMs }: Month): string =>
   `year ${startMs && new Date(startMs).getFullYear()}`;
 
 /** Stays above a list that is sorted by date. It names the month in view, and leads to any other. */
@@ -44,7 +47,7 @@ export function MonthBar({
   useImperativeHandle(ref, () => ({ show }), []);
   const month = months[shownNth] ?? months.at(-1);
   if (!month) return null;
-  const nameOf = ({ startMs }: MonthStart, style: 'month' | 'monthName' = 'month'): string =>
+  const nameOf = ({ startMs }: Month, style: 'month' | 'monthName' = 'month'): string =>
     startMs === null ? t('row.unknownDate') : format[style](startMs);
   return (
     <View style={styles.bar}>
@@ -60,7 +63,7 @@ export function MonthBar({
         <IconButton
           icon="gesture-swipe-horizontal"
           label={t('sortThrough.month', { month: nameOf(month) })}
-          onPress={() => onSortThrough(month)}
+          onPress={() => onSortThrough(month.files)}
         />
       )}
       {isChoosing && (

@@ -11,6 +11,7 @@ import type { EntriesOfFiles } from './useListPlace';
 import type { DragStart } from './useSelectable';
 
 interface Options<Entry> extends EntriesOfFiles<Entry> {
+  isDraggable?(file: IndexedFile): boolean;
   ticks: Ticks;
   /** Null for rows. */
   columns: number | null;
@@ -70,11 +71,11 @@ export function useDragToSelect<Entry>(options: Options<Entry>): DragToSelect {
     function followFinger(): void {
       const to = spotUnderFinger();
       if (!drag || !to || isEqual(to, drag.to)) return;
-      const { entries, filesOf, ticks } = latest.current;
+      const { entries, filesOf, ticks, isDraggable = () => true } = latest.current;
       const { isTicking, before } = drag;
       const files = filesBetween(drag.from, to, index =>
         index < entries.length ? filesOf(entries[index] as Entry) : [],
-      );
+      ).filter(isDraggable);
       const toRevert = difference(drag.files, files).filter(file => before.has(file) !== isTicking);
       if (toRevert.length > 0) ticks.set(toRevert, !isTicking);
       if (isTicking) ticks.setMany(files);
@@ -141,7 +142,7 @@ export function useDragToSelect<Entry>(options: Options<Entry>): DragToSelect {
       const y = finger.pageY - frame.top;
       const depth = Math.max(y - (frame.height - EDGE_DP), 0) - Math.max(EDGE_DP - y, 0);
       // A finger that rests where it pressed has not asked for anything.
-      if (depth === 0 || drag.files.length === 0) return;
+      if (depth === 0 || isEqual(drag.to, drag.from)) return;
       const offset =
         flashList.getAbsoluteLastScrollOffset() + clamp(depth / EDGE_DP, -1, 1) * FASTEST_STEP_DP;
       flashList.scrollToOffset({ offset, animated: false });

@@ -27,6 +27,7 @@ interface TargetProps {
   onPress(): void;
   onLongPress(): void;
   onPressOut(): void;
+  onAccessibilityAction(): void;
 }
 
 /** For the target of a row or a tile. While selecting, a tap ticks. A long press always does, and a drag can go on from it. */
@@ -44,5 +45,7 @@ export function useSelectable({ isSelecting, checked, toggle, open }: Selectable
       toggle();
     },
     onPressOut: lift,
+    // TalkBack's long press has no finger that could drag.
+    onAccessibilityAction: toggle,
   };
 }

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useId, useRef, useState } from 'react';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import type { MonthStart } from '../lists/rules/Period';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { listChanged, viewerMoved, viewerOpened, type ViewerState } from './viewerSlice';
 
@@ -25,12 +24,13 @@ export function useShowInViewer(showViewer: () => void): (files: readonly Indexe
 /** The pages that show a list's files one at a time. They must stay the same, as every row depends on them. */
 export interface ViewerLinks {
   showViewer(): void;
-  showSortThrough(month?: MonthStart): void;
+  showSortThrough(onlyIds?: number[]): void;
 }
 
 export interface Viewing {
   open(file: IndexedFile): void;
-  sortThrough(month?: MonthStart): void;
+  /** The whole list, or only these files of it. */
+  sortThrough(only?: readonly IndexedFile[]): void;
   /** On each return from the viewer, the file that it showed last. */
   viewed: { id: number } | null;
 }
@@ -67,9 +67,9 @@ export function useViewing(files: readonly IndexedFile[] | undefined, links: Vie
       [dispatch, listId, files, links],
     ),
     sortThrough: useCallback(
-      month => {
+      only => {
         dispatch(viewerOpened({ listId, files: files ?? [], position: 0 }));
-        links.showSortThrough(month && { startMs: month.startMs });
+        links.showSortThrough(only?.map(file => file.id));
       },
       [dispatch, listId, files, links],
     ),

@@ -19,6 +19,16 @@ interface Props<File> {
 
 type Entry<File> = FolderGroup<File> | File;
 
+/** A loop, as `flatMap` is several times slower on 100,000 files. */
+function entriesOf<File extends IndexedFile>(files: readonly File[]): Entry<File>[] {
+  const entries: Entry<File>[] = [];
+  for (const group of groupByFolder(files)) {
+    entries.push(group);
+    for (const file of group.files) entries.push(file);
+  }
+  return entries;
+}
+
 const typeOf = (entry: object): string => ('files' in entry ? 'folder' : 'file');
 
 /** A sheet's content, followed by any number of files, by folder. */
@@ -29,10 +39,7 @@ export function SheetList<File extends IndexedFile>({
 }: Props<File>): ReactElement {
   const format = useFormat();
   const present = usePresenter();
-  const entries = useMemo(
-    () => groupByFolder(files).flatMap((group): Entry<File>[] => [group, ...group.files]),
-    [files],
-  );
+  const entries = useMemo(() => entriesOf(files), [files]);
 
   function render(entry: Entry<File>): ReactElement {
     if ('files' in entry) {

@@ -20,8 +20,8 @@ export type Filter = {
 
 export interface OfferedFilters {
   chips: Filter[];
-  /** The keys of the chat sources that have a folder for what was sent. In the others, nothing tells the direction. */
-  twoWaySources: ReadonlySet<string>;
+  /** The chat apps that have a folder for what was sent. In the others, nothing tells the direction. */
+  twoWayApps: ReadonlySet<string | null>;
 }
 
 const BY_AGE = [1, 6, 12, 24].map((value): Filter => ({ name: 'olderThanMonths', value }));
@@ -30,6 +30,9 @@ const BY_DIRECTION = (['sent', 'received'] as const).map((value): Filter => ({
   name: 'direction',
   value,
 }));
+
+const chatAppOf = ({ source }: Folder): string | null =>
+  source.type === 'chat' ? source.app.toLowerCase() : null;
 
 const isSent = ({ source, path }: Folder): boolean =>
   source.type === 'chat' && /\/sent(\/|$)/i.test(path);
@@ -47,29 +50,29 @@ export function* filtersOffered(set: FileSet): Work<OfferedFilters> {
     else if (kind === 'video') hasVideos = true;
     if (folder.source.type === 'chat') chatFolders.add(folder);
   });
-  const twoWaySources = new Set([...chatFolders].filter(isSent).map(({ source }) => source.key));
+  const twoWayApps = new Set([...chatFolders].filter(isSent).map(chatAppOf));
   const hasReceived = [...chatFolders].some(
-    folder => twoWaySources.has(folder.source.key) && !isSent(folder),
+    folder => twoWayApps.has(chatAppOf(folder)) && !isSent(folder),
   );
   const chips = [
     ...(hasImages && hasVideos ? BY_KIND : []),
     ...(hasReceived ? BY_DIRECTION : []),
     ...BY_AGE,
   ];
-  offeredBySet.set(set, { chips, twoWaySources });
-  return { chips, twoWaySources };
+  offeredBySet.set(set, { chips, twoWayApps });
+  return { chips, twoWayApps };
 }
 
 /** Null if no filter is in use. */
 export function testOf(
   { olderThanMonths, kind, direction }: Filters,
-  { twoWaySources }: OfferedFilters,
+  { twoWayApps }: OfferedFilters,
   nowMs: number,
 ): ((file: IndexedFile) => boolean) | null {
   if (olderThanMonths === null && !kind && !direction) return null;
   const beforeMs = moment(nowMs).subtract(olderThanMonths, 'months').valueOf();
   const directionOf = memoize((folder: Folder) =>
-    isSent(folder) ? 'sent' : twoWaySources.has(folder.source.key) && 'received',
+    isSent(folder) ? 'sent' : twoWayApps.has(chatAppOf(folder)) && 'received',
   );
   return file =>
     (olderThanMonths === null || (file.modifiedMs ?? Infinity) < beforeMs) &&

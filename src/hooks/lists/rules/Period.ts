@@ -15,8 +15,6 @@ export interface Month<File> extends Period<File> {
   days: Period<File>[];
 }
 
-export type MonthStart = Pick<Period<unknown>, 'startMs'>;
-
 type Dated = Pick<IndexedFile, 'modifiedMs'>;
 
 /** From its first moment to the first of the next. Unknown dates count as 0. `Date` is many times quicker than moment. */
@@ -29,30 +27,23 @@ function boundsOf(dateMs: number | null, span: Span): [fromMs: number, toMs: num
   return [startOf(0), startOf(1)];
 }
 
-function isWithin([fromMs, toMs]: [number, number]): (file: Dated) => boolean {
-  return ({ modifiedMs }) => (modifiedMs ?? 0) >= fromMs && (modifiedMs ?? 0) < toMs;
-}
-
-export const isInMonth = ({ startMs }: MonthStart): ((file: Dated) => boolean) =>
-  isWithin(boundsOf(startMs, 'month'));
-
 /** `files` are sorted by date, either way. */
 function periodsOf<File extends Dated>(files: readonly File[], span: Span): Period<File>[] {
   const periods: Period<File>[] = [];
   for (let start = 0; start < files.length;) {
     const dateMs = files[start]?.modifiedMs ?? null;
-    const bounds = boundsOf(dateMs, span);
-    const isInside = isWithin(bounds);
+    const [fromMs, toMs] = boundsOf(dateMs, span);
     // Halves the rest until the period's end is found.
     let [end, beyond] = [start + 1, files.length];
     while (end < beyond) {
       const middle = Math.floor((end + beyond) / 2);
-      if (isInside(files[middle] as File)) end = middle + 1;
+      const middleMs = files[middle]?.modifiedMs ?? 0;
+      if (middleMs >= fromMs && middleMs < toMs) end = middle + 1;
       else beyond = middle;
     }
     periods.push({
       span,
-      startMs: dateMs === null ? null : bounds[0],
+      startMs: dateMs === null ? null : fromMs,
       files: files.slice(start, end),
     });
     start = end;

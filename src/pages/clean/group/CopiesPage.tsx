@@ -17,10 +17,11 @@ import { Thumbnail } from '../../../components/Thumbnail';
 import { Touch } from '../../../components/Touch';
 import { Line, Note } from '../../../components/Typography';
 import { isOriginal, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
-import { isOffered, type CleanRow } from '../../../hooks/clean/rules/CleanRow';
+import { isCleanRow, isOffered, type CleanRow } from '../../../hooks/clean/rules/CleanRow';
 import { rowsOf, type Section } from '../../../hooks/clean/rules/Section';
 import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActions';
 import { useScan } from '../../../hooks/clean/useScan';
+import type { IndexedFile } from '../../../hooks/fileIndex/rules/IndexedFile';
 import { visibleName } from '../../../hooks/fileIndex/rules/names';
 import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
@@ -46,9 +47,11 @@ const entriesOf = (group: Section): Entry[] => [
 const typeOf = ({ row }: Entry): string =>
   !row ? 'heading' : isOffered(row) ? 'copy' : 'keptCopy';
 
+const filesOf = ({ row }: Entry): CleanRow[] => (row ? [row] : []);
+
 /** An original can only be ticked by itself. */
-const filesOf = ({ row }: Entry): CleanRow[] =>
-  row && isOffered(row) && !isOriginal(row) ? [row] : [];
+const isDraggable = (file: IndexedFile): boolean =>
+  isCleanRow(file) && isOffered(file) && !isOriginal(file);
 
 function GroupHeading({ group }: { group: Section }): ReactElement {
   const { items, bytes, keptCopy } = group;
@@ -152,7 +155,7 @@ export function CopiesPage({ category, sectionIds, onBack, links }: SectionsProp
       actions={<RefreshButton {...listed} />}
     >
       <ListOfFiles
-        {...{ entries, render, header, typeOf, filesOf, ticks, listed, viewed }}
+        {...{ entries, render, header, typeOf, filesOf, isDraggable, ticks, listed, viewed }}
         footer={groups.length === 0 ? <Hero icon="check" title={emptyText} /> : undefined}
       />
       <CleanSelectionBar />

@@ -10,7 +10,6 @@ import { useHoldTapsOn } from '../../../components/TapGuard';
 import { Note } from '../../../components/Typography';
 import { tallyOf } from '../../../hooks/fileIndex/rules/Tally';
 import { useFormat } from '../../../hooks/language/useFormat';
-import { isInMonth, type MonthStart } from '../../../hooks/lists/rules/Period';
 import { useIsOperationSheetOpen } from '../../../hooks/operations/useOperation';
 import type { Tab } from '../../../hooks/selection/selectionReducer';
 import { useSelection } from '../../../hooks/selection/useSelection';
@@ -22,22 +21,24 @@ import { Deciding } from './Deciding';
 
 interface Props {
   tab: Tab;
-  /** With it, only that month of the list. */
-  month?: MonthStart;
+  /** With them, only that part of the list, such as a month. */
+  onlyIds?: number[];
   onBack(): void;
 }
 
 /** Goes through the viewer's list one file at a time. It passes over the Keep list and Clean's kept copies. */
-export function SortThroughPage({ tab, month, onBack }: Props): ReactElement {
+export function SortThroughPage({ tab, onlyIds, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { canGo, remove } = useTabActions(tab);
   const { isOnKeepList } = useSelection(tab);
   const listed = useViewer().files;
   const files = useMemo(() => {
-    const isWanted = month ? isInMonth(month) : () => true;
-    return listed.filter(file => isWanted(file) && canGo(file) && !isOnKeepList(file));
-  }, [listed, month, canGo, isOnKeepList]);
+    const only = onlyIds && new Set(onlyIds);
+    return listed.filter(
+      file => only?.has(file.id) !== false && canGo(file) && !isOnKeepList(file),
+    );
+  }, [listed, onlyIds, canGo, isOnKeepList]);
   const sorting = useSortThrough(tab, files);
   const {
     upcoming: [file],
