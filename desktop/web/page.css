@@ -36,6 +36,8 @@ body {
   display: flex;
   flex: 1;
   min-height: 0;
+  /* As on a phone, a drag or a double click selects no text. */
+  user-select: none;
 }
 
 /*
@@ -47,9 +49,8 @@ body {
   content-visibility: hidden;
 }
 
-/* The viewer zooms and swipes by itself. The browser would take those gestures, or select text with them. */
+/* The viewer zooms and swipes by itself. The browser would take those gestures. */
 #stage,
 #stage * {
   touch-action: pan-y;
-  user-select: none;
 }

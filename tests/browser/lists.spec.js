@@ -54,6 +54,8 @@ test('a fast wheel reaches the true end, and the bar names the month there', asy
   page,
 }) => {
   await openAtJune(app, page);
+  await page.mouse.wheel(0, -200);
+  await expect(app.button(/^July 2026: Go to a month/)).toBeVisible();
   for (let turn = 0; turn < 5; turn++) await page.mouse.wheel(0, 50_000);
   await expect(cellOf(page, 1499)).toBeInViewport();
   await expect(app.button(/^August 2024: Go to a month/)).toBeVisible();

@@ -28,11 +28,12 @@ export function useMonthInView<Entry>(
       [list, monthIndexes],
     ),
     followTop(index) {
-      // The last months cannot reach the top, so the one that was chosen counts for as long as its header shows.
-      const header = monthIndexes[chosen.current] ?? -1;
-      const lastInView = list.current?.flashList()?.computeVisibleIndices().endIndex ?? -1;
-      if (header < index || header > lastInView)
-        chosen.current = sortedLastIndex(monthIndexes, index) - 1;
+      const flashList = list.current?.flashList();
+      const isAtEnd =
+        flashList?.computeVisibleIndices().endIndex === (flashList?.props.data?.length ?? 0) - 1;
+      const atTop = sortedLastIndex(monthIndexes, index) - 1;
+      // The last months cannot reach the top, so there the one that was chosen counts.
+      chosen.current = isAtEnd ? Math.max(chosen.current, atTop) : atTop;
       bar.current?.show(chosen.current);
     },
   };
