@@ -3,7 +3,6 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAppTheme } from './theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -18,8 +17,11 @@ interface Props {
 export function Icon({ name, size = 24, color }: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View aria-hidden>
-      <MaterialDesignIcons name={name} size={size} color={color ?? colors.onSurfaceVariant} />
-    </View>
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? colors.onSurfaceVariant}
+    />
   );
 }

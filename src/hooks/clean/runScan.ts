@@ -5,7 +5,7 @@ import type { JobControl, Reading } from '../work/runJob';
 import { assignEarly, withLateCategories, type Assigned } from './rules/assignRows';
 import { CATEGORIES, FILE_FINDERS } from './rules/categories';
 import { sortRows, type Classified } from './rules/classify';
-import { withCompanions } from './rules/duplicates/withCompanions';
+import { copiesWithCompanions } from './rules/duplicates/withCompanions';
 import { areAllMarkedIn, idsMarkedIn } from './rules/marks';
 import { withComparison, type Readings } from './rules/Readings';
 import type { Found } from './rules/ScanResults';
@@ -57,9 +57,6 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
       status === 'comparing'
         ? early
         : await sliced(withLateCategories(early, classified, readings));
-    const copies = Object.values(assigned.groups).flatMap(groups =>
-      groups.flatMap(group => group.copies),
-    );
     const found: Found = {
       status,
       classified,
@@ -67,7 +64,9 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
       surroundings: {
         locationsHidden: !access.allFiles && !access.photoLocations,
         withCompanion:
-          index.status === 'done' ? await sliced(withCompanions(copies, present.files)) : null,
+          index.status === 'done'
+            ? await sliced(copiesWithCompanions(readings.identical, index))
+            : null,
       },
       access,
       filesChecked: present.files.length,
@@ -108,7 +107,9 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
     }
   }
 
-  if (mayRead(isAllCompared())) readings = await compare();
+  // An id stands for one content, so a comparison holds until a file comes. Only a scan tries an unreadable one again.
+  const isDue = !isAllCompared() || (reading === 'all' && readings.unreadable > 0);
+  if (isDue && mayRead(false)) readings = await compare();
   const isWhole = isAllCompared() && installerIds.every(id => installers.has(id));
   return outcomeOf(isWhole ? index.status : 'cancelled');
 }

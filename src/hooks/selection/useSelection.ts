@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useReducer, useRef, useState } from 'react';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import type { Tally } from '../fileIndex/rules/Tally';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
@@ -31,10 +31,12 @@ export interface Ticks {
 export function useSelection(tab: Tab): Ticks {
   const dispatch = useAppDispatch();
   // A page that is covered catches up when it shows again. Until then each tick would draw it for nothing.
-  const isInView = useIsFocused();
+  const navigation = useNavigation();
+  const [, catchUp] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => navigation.addListener('focus', catchUp), [navigation]);
   const last = useRef<Selection | null>(null);
   const selection = useAppSelector(
-    state => (isInView ? null : last.current) ?? state[tab].selection,
+    state => (navigation.isFocused() ? null : last.current) ?? state[tab].selection,
   );
   last.current = selection;
   const clear = useCallback(() => {

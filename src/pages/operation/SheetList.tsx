@@ -10,6 +10,7 @@ import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useFormat } from '../../hooks/language/useFormat';
 import { groupByFolder, type FolderGroup } from '../../hooks/lists/rules/groupByFolder';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
+import { joined } from '../../hooks/work/rules/joined';
 
 interface Props<File> {
   header: ReactElement;
@@ -19,14 +20,10 @@ interface Props<File> {
 
 type Entry<File> = FolderGroup<File> | File;
 
-/** A loop, as `flatMap` is several times slower on 100,000 files. */
+/** `flatMap` is several times slower on 100,000 files. */
 function entriesOf<File extends IndexedFile>(files: readonly File[]): Entry<File>[] {
-  const entries: Entry<File>[] = [];
-  for (const group of groupByFolder(files)) {
-    entries.push(group);
-    for (const file of group.files) entries.push(file);
-  }
-  return entries;
+  const runs = groupByFolder(files).flatMap((group): Entry<File>[][] => [[group], group.files]);
+  return joined(runs);
 }
 
 const typeOf = (entry: object): string => ('files' in entry ? 'folder' : 'file');

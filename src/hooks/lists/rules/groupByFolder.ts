@@ -12,8 +12,9 @@ export function groupByFolder<File extends IndexedFile>(
   files: readonly File[],
 ): FolderGroup<File>[] {
   const groups = new Map<Folder, FolderGroup<File>>();
+  let group: FolderGroup<File> | undefined;
   files.forEach(file => {
-    let group = groups.get(file.folder);
+    if (group?.folder !== file.folder) group = groups.get(file.folder);
     if (!group) groups.set(file.folder, (group = { folder: file.folder, files: [], bytes: 0 }));
     group.files.push(file);
     group.bytes += file.sizeBytes;

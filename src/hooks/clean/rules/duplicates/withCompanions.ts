@@ -1,5 +1,7 @@
+import type { FileIndex } from '../../../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../../../fileIndex/rules/IndexedFile';
 import { eachOf, type Work } from '../../../work/rules/Work';
+import type { IdenticalSet } from '../Readings';
 
 type Beside = Map<string, number[]>;
 
@@ -47,4 +49,19 @@ export function* withCompanions(
     }
   });
   return foundIds;
+}
+
+const lastAnswers = new WeakMap<readonly IdenticalSet[], { revision: number; ids: Set<number> }>();
+
+/** It visits every file, so the answer is kept for as long as the sets and the index stay as they are. */
+export function* copiesWithCompanions(
+  identical: readonly IdenticalSet[],
+  { byId, present, revision }: FileIndex,
+): Work<Set<number>> {
+  const last = lastAnswers.get(identical);
+  if (last?.revision === revision) return last.ids;
+  const copies = identical.flatMap(set => set.ids.flatMap(id => byId[id] ?? []));
+  const ids = yield* withCompanions(copies, present.files);
+  if (identical.length > 0) lastAnswers.set(identical, { revision, ids });
+  return ids;
 }
