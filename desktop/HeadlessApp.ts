@@ -1,6 +1,7 @@
 import type { Access, StorageModule } from 'storage-module';
 import { createStore } from '../src/hooks/app/createStore';
 import type { AppStore, AppThunk } from '../src/hooks/app/RootState';
+import { findSimilar } from '../src/hooks/clean/findSimilar';
 import type { ScanResults } from '../src/hooks/clean/rules/ScanResults';
 import { scanFiles } from '../src/hooks/clean/scanFiles';
 import { indexDropped } from '../src/hooks/fileIndex/indexSlice';
@@ -8,6 +9,7 @@ import { refreshIndex } from '../src/hooks/fileIndex/refreshIndex';
 import type { FileIndex } from '../src/hooks/fileIndex/rules/FileIndex';
 import { reviewFiles } from '../src/hooks/safety/reviewFiles';
 import type { ReviewResults } from '../src/hooks/safety/runReview';
+import type { SimilarPhotos } from '../src/hooks/similar/rules/SimilarPhotos';
 import type { KeyValueStore, Services } from '../src/hooks/store/Services';
 import type { JobName } from '../src/hooks/work/workSlice';
 import { buildEngine } from './engine/buildEngine';
@@ -71,6 +73,7 @@ export class HeadlessApp {
     const engine = new EngineClient({
       connect: events => spawnEngine({ jar, roots: [root], javaOptions }, events),
       access,
+      favourites: phone.favourites,
       confirmDeletion: async () => false,
       onStopped: () => 'The engine stopped unexpectedly.',
     });
@@ -109,6 +112,17 @@ export class HeadlessApp {
     const startMs = performance.now();
     await this.store.dispatch(scanFiles());
     return { ms: Math.round(performance.now() - startMs), bytesRead: this.results.bytesRead };
+  }
+
+  /** A scan, and the search for similar photos after it. */
+  async findSimilar(): Promise<Timing & { found: SimilarPhotos }> {
+    const startMs = performance.now();
+    const scan = await this.rescan();
+    this.store.dispatch(findSimilar());
+    await this.store.dispatch(untilSettled());
+    const found = this.resultsOf('similar', this.store.getState().clean.choices.similar);
+    const bytesRead = scan.bytesRead + found.bytesRead;
+    return { found, bytesRead, ms: Math.round(performance.now() - startMs) };
   }
 
   async review(): Promise<ReviewResults & { ms: number }> {

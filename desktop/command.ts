@@ -55,7 +55,7 @@ export function oneFolder([folder, ...extra]: string[], usage: string): string {
 }
 
 /** The folder for what comparisons learned, made if need be. It cannot lie in `root`, which no command changes. */
-export function stateArgument(given: string, root: string): string {
+function stateArgument(given: string, root: string): string {
   const path = callerPath(given);
   let existing = path;
   while (!existsSync(existing)) existing = dirname(existing);
@@ -65,3 +65,7 @@ export function stateArgument(given: string, root: string): string {
   if (given !== '' && statSync(existing).isDirectory()) mkdirSync(path, { recursive: true });
   return folderArgument(given);
 }
+
+/** The engine's options for `--state`. */
+export const stateOptions = (given: string | undefined, root: string): string[] =>
+  given === undefined ? [] : [`-Dstate=${stateArgument(given, root)}`];

@@ -10,7 +10,7 @@ import {
   integerArgument,
   oneFolder,
   runCommand,
-  stateArgument,
+  stateOptions,
 } from './command';
 import { HeadlessApp, type Timing } from './HeadlessApp';
 import { printReport } from './printReport';
@@ -32,8 +32,7 @@ runCommand(async () => {
   const repeat = integerArgument('--repeat', values.repeat ?? '1', 1, 1000);
   const keep = choiceArgument('--keep', values.keep, KEEP_RULES);
   const root = folderArgument(folder);
-  const state = values.state === undefined ? [] : [`-Dstate=${stateArgument(values.state, root)}`];
-  const app = await HeadlessApp.start(root, values.limited, state);
+  const app = await HeadlessApp.start(root, values.limited, stateOptions(values.state, root));
   app.store.dispatch(settingsChanged({ keep }));
 
   const scans: Timing[] = [await app.rescan()];

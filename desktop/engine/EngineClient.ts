@@ -15,6 +15,8 @@ export interface LinkEvents {
 export interface ClientOptions {
   connect(events: LinkEvents): EngineLink;
   access: Access;
+  /** What the media index marks, by their paths below internal storage. */
+  favourites?: readonly string[];
   /** Stands for the system's delete dialog. It rejects if that cannot be shown. */
   confirmDeletion(count: number): Promise<boolean>;
   /** Told when the engine dies. Returns the message with which the calls under way fail. */
@@ -74,6 +76,7 @@ export class EngineClient {
     this.link = link;
     // If this fails, so does the call behind it.
     this.setAccess({}).catch(() => {});
+    this.call('setFavourites', ...(this.options.favourites ?? [])).catch(() => {});
     return link;
   }
 

@@ -15,7 +15,7 @@ export function buildEngine(): string {
     throw new Error('No JDK found: install JDK 17 or later, and put its "java" on the PATH.');
   }
   const sources = SOURCE_FOLDERS.flatMap(folder =>
-    readdirSync(join(PROJECT, folder))
+    readdirSync(join(PROJECT, folder), { recursive: true, encoding: 'utf8' })
       .filter(name => name.endsWith('.kt'))
       .map(name => join(PROJECT, folder, name)),
   );

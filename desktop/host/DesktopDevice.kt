@@ -17,6 +17,8 @@ import java.nio.file.Paths
 import java.nio.file.SimpleFileVisitor
 import java.nio.file.attribute.BasicFileAttributes
 import java.util.stream.Collectors
+import javax.imageio.stream.FileImageInputStream
+import javax.imageio.stream.MemoryCacheImageInputStream
 
 /** Folders of a computer in the role of a phone's volumes. Permissions and the delete dialog are simulated. */
 class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: (count: Int) -> DialogAnswer) : Device {
@@ -25,6 +27,9 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
     @Volatile var mediaExtensions = emptySet<String>()
 
     @Volatile var isInForeground = true
+
+    /** Below internal storage. */
+    @Volatile var favouritePaths = emptyList<String>()
 
     override fun access() = granted
 
@@ -47,6 +52,14 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
         // An index has each file once, however its roots overlap.
         for (root in real) if (real.none { it != root && root.startsWith(it) }) Files.walkFileTree(root, visitor)
     }
+
+    override fun favourites() = favouritePaths.mapNotNull { runCatching { roots[0].resolve(it).toRealPath() }.getOrNull() }.toSet()
+
+    override fun decodePicture(file: Path, atLeastPixels: Int, needsColours: Boolean) =
+        decode(FileImageInputStream(file.toFile()), atLeastPixels, needsColours)
+
+    override fun decodePicture(bytes: ByteArray, atLeastPixels: Int) =
+        decode(MemoryCacheImageInputStream(bytes.inputStream()), atLeastPixels, needsColours = true)
 
     override fun mediaAddress(file: Path) = file.toUri().toString()
 

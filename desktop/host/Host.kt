@@ -35,8 +35,8 @@ class Host(roots: List<Path>, limits: Limits) {
         val workers = Executors.newCachedThreadPool()
         System.`in`.bufferedReader().forEachLine { line ->
             val fields = line.split('\t')
-            // A change of access must apply to every call behind it.
-            if (fields.getOrNull(1) == "setAccess") answer(fields) else workers.execute { answer(fields) }
+            // A change of the simulated phone must apply to every call behind it.
+            if (fields.getOrNull(1) in setOf("setAccess", "setFavourites")) answer(fields) else workers.execute { answer(fields) }
         }
     }
 
@@ -53,6 +53,7 @@ class Host(roots: List<Path>, limits: Limits) {
         "pathOf" -> toJson(engine.fileToShare(args[0], args[1].toInt())?.path)
         "dropIndex" -> engine.dropIndex()
         "setAccess" -> setAccess(args)
+        "setFavourites" -> device.run { favouritePaths = args }
         "setForeground" -> device.run { isInForeground = args[0].toBoolean() }
         "answer" -> answers.put(DialogAnswer.valueOf(args[0].uppercase()))
         else -> engine.dispatch(method, args)
@@ -74,6 +75,7 @@ class Host(roots: List<Path>, limits: Limits) {
  * `state` names the folder in which comparisons are remembered.
  */
 fun main(args: Array<String>) {
+    System.setProperty("java.awt.headless", "true")
     val standard = Limits()
     val limits = Limits(
         files = Integer.getInteger("limit.files", standard.files),

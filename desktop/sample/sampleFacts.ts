@@ -42,6 +42,7 @@ export const sampleFacts: SimulatedPhone = v.parse(simulatedPhoneSchema, {
     foregroundMinutes,
     role,
   })),
+  favourites: ['DCIM/Camera/IMG_2163.jpg'],
   installers: [
     {
       path: 'Download/bank-update.apk',

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { drawLandscape } from './drawLandscape';
 import { APP_ENTRIES, writeSparseZip } from './harmlessFiles';
 import { tone } from './tone';
+import { writeSamplePhotos } from './writeSamplePhotos';
 import { writePhoneFile } from './writeSparseFile';
 
 type SampleFile = [path: string, sizeMB: number, ageDays: number, picture?: number];
@@ -72,7 +73,7 @@ function entriesOf(path: string): string[] | null {
 }
 
 /** A small phone with something for each screen. Only its media and its text have real content. */
-export function writeSamplePhone(root: string, nowMs: number): void {
+export async function writeSamplePhone(root: string, nowMs: number): Promise<void> {
   const draw = memoize(drawLandscape);
   for (const [path, sizeMB, ageDays, picture] of FILES) {
     const state = [Math.round(sizeMB * 1e6), nowMs - ageDays * DAY_MS] as const;
@@ -85,6 +86,7 @@ export function writeSamplePhone(root: string, nowMs: number): void {
         ...state,
       );
   }
+  await writeSamplePhotos(root, nowMs);
   const list = Buffer.from(SHOPPING_LIST);
   writePhoneFile(join(root, 'Documents/shopping-list.txt'), list, list.length, nowMs - 2 * DAY_MS);
 }

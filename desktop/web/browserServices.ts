@@ -39,6 +39,7 @@ function browserStorage({ folder, phone, onEngineState }: Demo): StorageModule {
   const engine = new EngineClient({
     connect: connectSocket,
     access: v.parse(savedAccess, attempt(JSON.parse, localStorage.getItem(ACCESS_KEY))),
+    favourites: phone.favourites,
     confirmDeletion: async count => (await askSimulated(text('delete', { count }))) === true,
     onStopped() {
       onEngineState(false);

@@ -14,5 +14,7 @@ export const cautionIcons: Record<Caution, IconName> = {
   onKeepList: 'pin',
   filed: 'image-album',
   unsaved: 'content-save-alert-outline',
+  favourite: 'heart',
+  similar: 'approximately-equal',
   inSet: 'link-variant',
 };

@@ -10,7 +10,7 @@ import { OnboardingPage } from '../pages/onboarding/OnboardingPage';
 import { PermissionsPage } from '../pages/permissions/PermissionsPage';
 import { ReportPage } from '../pages/report/ReportPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
-import { CleanGroupRoute } from './cleanRoutes';
+import { CleanGroupRoute, CompareRoute } from './cleanRoutes';
 import {
   BinRoute,
   FileListRoute,
@@ -54,6 +54,7 @@ export function RootStack(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="CleanGroup" component={CleanGroupRoute} />
+            <Stack.Screen name="Compare" component={CompareRoute} />
             <Stack.Screen name="FileList" component={FileListRoute} />
             <Stack.Screen name="Folder" component={FolderRoute} />
             <Stack.Screen name="Viewer" component={ViewerRoute} />

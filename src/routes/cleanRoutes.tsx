@@ -3,6 +3,8 @@ import { layoutOf } from '../hooks/clean/rules/categories';
 import { CopiesPage } from '../pages/clean/group/CopiesPage';
 import { GroupPage } from '../pages/clean/group/GroupPage';
 import { SectionPage } from '../pages/clean/group/SectionPage';
+import { SimilarPage } from '../pages/clean/similar/SimilarPage';
+import { ComparePage } from '../pages/viewer/compare/ComparePage';
 import { useViewerLinks } from './fileRoutes';
 import type { RouteProps } from './params';
 
@@ -18,10 +20,19 @@ export function CleanGroupRoute({ navigation, route }: RouteProps<'CleanGroup'>)
   if (sectionIds || layoutOf(category) === 'oneList') {
     return layoutOf(category) === 'byPair' ? <CopiesPage {...props} /> : <SectionPage {...props} />;
   }
+  const onOpenSections = (ids: string[]): void =>
+    navigation.push('CleanGroup', { category, sectionIds: ids });
+  if (layoutOf(category) !== 'byDay')
+    return <GroupPage {...props} onOpenSections={onOpenSections} />;
   return (
-    <GroupPage
-      {...props}
-      onOpenSections={ids => navigation.push('CleanGroup', { category, sectionIds: ids })}
+    <SimilarPage
+      onBack={navigation.goBack}
+      onOpenSections={onOpenSections}
+      onCompare={fileId => navigation.navigate('Compare', { fileId })}
     />
   );
+}
+
+export function CompareRoute({ navigation, route }: RouteProps<'Compare'>): ReactElement {
+  return <ComparePage fileId={route.params.fileId} onBack={navigation.goBack} />;
 }

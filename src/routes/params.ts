@@ -22,6 +22,7 @@ export type StackParams = {
   KeepList: undefined;
   Finding: { fileId: number };
   CleanGroup: { category: Category; sectionIds?: string[] };
+  Compare: { fileId: number };
   FileList: { scope: Scope };
   Folder: { folderId: number | null };
   Viewer: { tab: Tab | null };

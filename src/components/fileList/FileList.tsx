@@ -69,7 +69,7 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
     isByDay = false,
   } = props;
   const { shown, view, change } = list;
-  const { set, setMany, isOnKeepList } = ticks;
+  const { set, setMany, isProtected } = ticks;
   const tickMany = useCallback(
     (files: readonly File[], isTicked: boolean) =>
       isTicked ? setMany(isSafe ? files.filter(isSafe) : files) : set(files, false),
@@ -123,7 +123,7 @@ export function FileList<File extends IndexedFile>(props: Props<File>): ReactEle
         expect={list.expect}
       />
       <Total
-        {...{ shown, format, isSafe, isOnKeepList, tickMany }}
+        {...{ shown, format, isSafe, isProtected, tickMany }}
         isWorking={list.isWorking}
         onSortThrough={viewing?.sortThrough}
       />

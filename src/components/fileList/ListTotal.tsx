@@ -16,7 +16,7 @@ interface Props {
   isWorking: boolean;
   format: Format;
   isSafe?(file: IndexedFile): boolean;
-  isOnKeepList(file: IndexedFile): boolean;
+  isProtected(file: IndexedFile): boolean;
   tickMany(files: readonly IndexedFile[], isTicked: boolean): void;
   onSortThrough?(): void;
 }
@@ -27,7 +27,7 @@ export function ListTotal({
   isWorking,
   format,
   isSafe,
-  isOnKeepList,
+  isProtected,
   tickMany,
   onSortThrough,
 }: Props): ReactElement {
@@ -35,8 +35,8 @@ export function ListTotal({
   const obstacle = useMemo(() => {
     if (files.length === 0) return null;
     if (isSafe && !files.some(isSafe)) return t('select.noneSafe');
-    return files.every(isOnKeepList) ? t('select.allKept') : null;
-  }, [files, isSafe, isOnKeepList, t]);
+    return files.every(isProtected) ? t('select.allKept') : null;
+  }, [files, isSafe, isProtected, t]);
   const disabled = files.length === 0 || isWorking;
   return (
     <View style={[layout.wrappingRow, styles.total]}>

@@ -16,6 +16,8 @@ import type { SafetyState } from '../safety/safetySlice';
 import type { SavedStatus, SavedValue } from '../saving/SavedValue';
 import type { SavedKey } from '../saving/savingSlice';
 import type { SettingsState } from '../settings/settingsSlice';
+import type { SettledPhotosState } from '../similar/settledPhotosSlice';
+import type { SimilarState } from '../similar/similarSlice';
 import type { SortThroughState } from '../sortThrough/sortThroughSlice';
 import type { Services } from '../store/Services';
 import type { ViewerState } from '../viewer/viewerSlice';
@@ -25,6 +27,7 @@ export interface RootState {
   work: WorkState;
   fileIndex: IndexState;
   clean: CleanState;
+  similar: SimilarState;
   files: FilesState;
   apps: AppsState;
   safety: SafetyState;
@@ -41,6 +44,7 @@ export interface RootState {
   launch: LaunchState;
   keepList: KeepListState;
   acceptedFindings: AcceptedFindingsState;
+  settledPhotos: SettledPhotosState;
 }
 
 export interface SavedData {

@@ -18,6 +18,8 @@ import type { SavedFormat } from '../saving/SavedFormat';
 import { SavedValue } from '../saving/SavedValue';
 import { savingReducer, statusChanged, STORAGE_KEYS, type SavedKey } from '../saving/savingSlice';
 import { settingsFormat, settingsReducer } from '../settings/settingsSlice';
+import { settledPhotosFormat, settledPhotosReducer } from '../similar/settledPhotosSlice';
+import { similarReducer } from '../similar/similarSlice';
 import { sortThroughReducer } from '../sortThrough/sortThroughSlice';
 import type { Services } from '../store/Services';
 import { viewerReducer } from '../viewer/viewerSlice';
@@ -61,6 +63,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     launch: saved('launch', launchFormat),
     keepList: saved('keepList', keepListFormat),
     acceptedFindings: saved('acceptedFindings', acceptedFindingsFormat),
+    settledPhotos: saved('settledPhotos', settledPhotosFormat),
   };
   const savedData: SavedData = {
     values,
@@ -80,6 +83,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     work: workReducer,
     fileIndex: indexReducer,
     clean: cleanReducer,
+    similar: similarReducer,
     files: filesReducer,
     apps: appsReducer,
     safety: safetyReducer,
@@ -100,6 +104,7 @@ export async function createStore(services: Services): Promise<AppStore> {
       values.acceptedFindings,
       acceptedFindingsReducer,
     ),
+    settledPhotos: persisted('settledPhotos', values.settledPhotos, settledPhotosReducer),
   };
   const store: AppStore = configureStore({
     reducer,

@@ -1,5 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { choicesChanged, selectIsScanBehind } from '../clean/cleanSlice';
+import { continueSearch, selectIsSearchDue } from '../clean/findSimilar';
 import { catchUpScan } from '../clean/scanFiles';
 import { selectKeepList } from '../keepList/keepListSlice';
 import { undoKeepsThatLeft } from '../safety/acceptFinding';
@@ -48,7 +49,13 @@ export function followChanges(store: AppStore): void {
     state => selectSettings(state).keep,
     rule => choicesChanged({ rule }),
   );
+  announce(
+    store,
+    state => state.settledPhotos.keys,
+    keys => choicesChanged({ settledKeys: new Set(keys) }),
+  );
   announce(store, selectKeepList, undoKeepsThatLeft);
   keepUp(store, 'review', selectIsReviewBehind, catchUpReview);
   keepUp(store, 'scan', selectIsScanBehind, catchUpScan);
+  keepUp(store, 'similar', selectIsSearchDue, continueSearch);
 }

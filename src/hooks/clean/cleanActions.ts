@@ -40,7 +40,8 @@ export function chooseKeptCopy(group: Section, copy: CleanRow | null): AppThunk<
   };
 }
 
-const mayBeOnlyCopy = (item: CleanRow): boolean => !isSafe(item) && item.keptCopyId === null;
+const mayBeOnlyCopy = (item: CleanRow): boolean =>
+  !isSafe(item) && (item.keptCopyId === null || item.evidence === 'similar');
 
 /** Opens the confirm sheet. */
 export function deleteItems(items: readonly CleanRow[]): AppThunk<void> {

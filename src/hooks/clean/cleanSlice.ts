@@ -8,8 +8,8 @@ import { selectionReducer } from '../selection/selectionReducer';
 import { DEFAULT_SETTINGS, selectSettings } from '../settings/settingsSlice';
 import { atOnce } from '../work/rules/Work';
 import { byCategory, needsComparison } from './rules/categories';
+import type { Choices } from './rules/Choices';
 import { hasThresholds } from './rules/Criteria';
-import type { Choices } from './rules/duplicates/duplicateGroup';
 import { withOffer } from './rules/offer';
 import { NOTHING_READ, type Readings } from './rules/Readings';
 import type { ScanResults } from './rules/ScanResults';
@@ -33,11 +33,25 @@ export const rowsFound = createAction<{ results: ScanResults; readings: Readings
 /** All rows are about to be made anew. Two sets of them for a million files would not fit in memory. */
 export const rowsReleased = createAction('clean/rowsReleased');
 export const choicesChanged = createAction<Partial<Choices>>('clean/choicesChanged');
+/** A change of choices whose offer was worked out beforehand, in slices. */
+export const offerMade = createAction<ScanResults>('clean/offerMade');
+
+/** They go by id, so they end with their index. */
+const NO_CHOICES_BY_ID = {
+  chosenIds: new Set<number>(),
+  bestIds: new Set<number>(),
+  similar: null,
+};
 
 const initialState: CleanState = {
   results: null,
   readings: NOTHING_READ,
-  choices: { rule: DEFAULT_SETTINGS.keep, chosenIds: new Set(), keepList: EMPTY_KEEP_LIST },
+  choices: {
+    rule: DEFAULT_SETTINGS.keep,
+    keepList: EMPTY_KEEP_LIST,
+    settledKeys: new Set(),
+    ...NO_CHOICES_BY_ID,
+  },
   sections: byCategory(() => []),
   selection: NO_SELECTION,
   followsIndex: false,
@@ -84,9 +98,11 @@ export function cleanReducer(state = initialState, action: UnknownAction): Clean
   }
   if (choicesChanged.match(action))
     return withResults({ ...state, choices: { ...choices, ...action.payload } }, state.results);
+  if (offerMade.match(action))
+    return withResults({ ...state, choices: action.payload.choices }, action.payload);
   if (rowsReleased.match(action)) return { ...state, results: null, sections: onlyTicked(state) };
   if (indexDropped.match(action))
-    return { ...initialState, choices: { ...choices, chosenIds: new Set() }, followsIndex };
+    return { ...initialState, choices: { ...choices, ...NO_CHOICES_BY_ID }, followsIndex };
   const selection = selectionReducer('clean', state.selection, action);
   return selection === state.selection ? state : { ...state, selection };
 }

@@ -1,11 +1,11 @@
 import type { StorageModule } from 'storage-module';
+import { findCompanions } from '../fileIndex/findCompanions';
 import { inSlices } from '../work/inSlices';
 import type { Work } from '../work/rules/Work';
 import type { JobControl, Reading } from '../work/runJob';
-import { assignEarly, withLateCategories, type Assigned } from './rules/assignRows';
+import { assignEarly, withLateCategories } from './rules/assignRows';
 import { CATEGORIES, FILE_FINDERS } from './rules/categories';
 import { sortRows, type Classified } from './rules/classify';
-import { copiesWithCompanions } from './rules/duplicates/withCompanions';
 import { areAllMarkedIn, idsMarkedIn } from './rules/marks';
 import { withComparison, type Readings } from './rules/Readings';
 import type { Found } from './rules/ScanResults';
@@ -53,20 +53,21 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
   const isAllCompared = (): boolean => areAllMarkedIn(early.isCandidate, readings.isCompared);
 
   async function outcomeOf(status: Found['status']): Promise<ScanOutcome> {
-    const assigned: Assigned =
-      status === 'comparing'
-        ? early
-        : await sliced(withLateCategories(early, classified, readings));
+    const [withCompanion, assigned] = await Promise.all([
+      findCompanions(
+        storage,
+        index,
+        readings.identical.flatMap(set => set.ids),
+      ),
+      status === 'comparing' ? early : sliced(withLateCategories(early, classified, readings)),
+    ]);
     const found: Found = {
       status,
       classified,
       assigned,
       surroundings: {
         locationsHidden: !access.allFiles && !access.photoLocations,
-        withCompanion:
-          index.status === 'done'
-            ? await sliced(copiesWithCompanions(readings.identical, index))
-            : null,
+        withCompanion,
       },
       access,
       filesChecked: present.files.length,

@@ -10,6 +10,7 @@ import { inSlices } from '../work/inSlices';
 import { PAUSE, type Work } from '../work/rules/Work';
 import { runJob, type JobControl, type Reading } from '../work/runJob';
 import { rowsFound, rowsReleased } from './cleanSlice';
+import { findSimilar } from './findSimilar';
 import { classify, sortRows, type Classified } from './rules/classify';
 import { criteriaAt, hasThresholds, type Criteria } from './rules/Criteria';
 import { withOffer } from './rules/offer';
@@ -66,7 +67,9 @@ export const scanFiles = (): AppThunk<Promise<void>> =>
         ]);
         const classified = await inSlices(classify(index, criteria, ahead), storage.nextTask);
         await dispatch(scan(classified, 'all', control));
-        if (!control.isCancelled()) dispatch(scanFinished(new Date(now()).toISOString()));
+        if (control.isCancelled()) return;
+        dispatch(scanFinished(new Date(now()).toISOString()));
+        if (getState().launch.findsSimilar) dispatch(findSimilar());
       },
   });
 

@@ -23,6 +23,7 @@ const REVISED_FIELDS = [
   'limits',
   'goneFolderIds',
   'markedFolderIds',
+  'favouriteIds',
 ] as const;
 
 /** Applies the engine's batches to the index that was there before, and leaves that one as it is. */
@@ -85,6 +86,7 @@ export class Listing {
       ...this.start,
       ...end,
       markedFolderIds: end.markedFolderIds.map(ids => sortBy(ids)),
+      favouriteIds: new Set(end.favouriteIds),
       revision: earlier?.revision ?? 0,
       usage,
       folders,

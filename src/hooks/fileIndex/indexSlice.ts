@@ -54,3 +54,9 @@ export function selectIndex({
 }: RootState): FileIndex | null {
   return index && access && !accessCovers(access, index.access) ? null : index;
 }
+
+const NO_IDS: ReadonlySet<number> = new Set();
+
+export function selectFavouriteIds({ fileIndex: { index } }: RootState): ReadonlySet<number> {
+  return index?.favouriteIds.size ? index.favouriteIds : NO_IDS;
+}

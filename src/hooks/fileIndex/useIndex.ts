@@ -3,7 +3,7 @@ import type { RootState } from '../app/RootState';
 import { hasAnyAccess, hasSameReach } from '../permissions/accessRules';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { selectLockHolder } from '../work/lock';
-import { selectIndex, type ListingProgress } from './indexSlice';
+import { selectFavouriteIds, selectIndex, type ListingProgress } from './indexSlice';
 import { refreshIndex } from './refreshIndex';
 import type { FileIndex } from './rules/FileIndex';
 
@@ -60,3 +60,5 @@ export function useRefreshKnownIndex(): () => Promise<unknown> {
       if (selectIndex(getState()) && !selectLockHolder(getState())) await dispatch(refreshIndex());
     });
 }
+
+export const useFavouriteIds = (): ReadonlySet<number> => useAppSelector(selectFavouriteIds);

@@ -5,6 +5,8 @@ import { flatFormat, type Sound } from '../saving/SavedFormat';
 const schemas = {
   onboardingDone: v.boolean(),
   lastScanAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+  /** The owner has once asked for similar photos. */
+  findsSimilar: v.boolean(),
   /** The screen to reopen: Android kills the app when its owner revokes access. */
   returnTo: v.nullable(v.literal('permissions')),
 };
@@ -24,12 +26,16 @@ const launchSlice = createSlice({
     scanFinished(state, { payload }: PayloadAction<string>) {
       state.lastScanAt = payload;
     },
+    similarSearchChosen(state) {
+      state.findsSimilar = true;
+    },
     screenChanged(state, { payload }: PayloadAction<LaunchState['returnTo']>) {
       state.returnTo = payload;
     },
   },
 });
 
-export const { onboardingFinished, scanFinished, screenChanged } = launchSlice.actions;
+export const { onboardingFinished, scanFinished, similarSearchChosen, screenChanged } =
+  launchSlice.actions;
 export const launchReducer = launchSlice.reducer;
 export const launchFormat = flatFormat(schemas);

@@ -1,4 +1,5 @@
 import type { AppThunk } from '../app/RootState';
+import { selectFavouriteIds } from '../fileIndex/indexSlice';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { selectKeepList } from '../keepList/keepListSlice';
 import { openConfirmSheet } from './confirmSheet';
@@ -13,8 +14,14 @@ export function deleteFiles(
 ): AppThunk<void> {
   return (dispatch, getState) => {
     const keepList = selectKeepList(getState());
+    const favouriteIds = selectFavouriteIds(getState());
     const items = files.map(file =>
-      plainItem(file, cautionsOfPlace(file.folder) + (keepList.has(file) ? CAUTION.onKeepList : 0)),
+      plainItem(
+        file,
+        cautionsOfPlace(file.folder) +
+          (keepList.has(file) ? CAUTION.onKeepList : 0) +
+          (favouriteIds.has(file.id) ? CAUTION.favourite : 0),
+      ),
     );
     dispatch(openConfirmSheet({ origin, items, folderIds }));
   };

@@ -9,6 +9,7 @@ export const STORAGE_KEYS = {
   launch: 'launch',
   keepList: 'kept',
   acceptedFindings: 'keptFindings',
+  settledPhotos: 'settledPhotos',
 } as const;
 
 export type SavedKey = keyof typeof STORAGE_KEYS;

@@ -12,7 +12,7 @@ interface Ticks {
   tab: Tab;
   files: readonly IndexedFile[];
   isTicked: boolean;
-  /** Files on the Keep list that a bulk selection passed over. */
+  /** Protected files that a bulk selection passed over. */
   leftOutCount?: number;
 }
 

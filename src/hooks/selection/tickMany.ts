@@ -1,23 +1,37 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '../app/RootState';
+import { selectFavouriteIds } from '../fileIndex/indexSlice';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { selectIsKeepListInDoubt, selectKeepList } from '../keepList/keepListSlice';
 import { keepSheetChanged } from '../keepList/keepSheetSlice';
-import { EMPTY_KEEP_LIST, type KeepList } from '../keepList/rules/KeepList';
 import { ticksSet, type Tab } from './selectionReducer';
 
-/** The Keep list does not reach into the bin. */
-export const selectKeepListOf = (state: RootState, tab: Tab): KeepList =>
-  tab === 'bin' ? EMPTY_KEEP_LIST : selectKeepList(state);
+type Test = (file: IndexedFile) => boolean;
 
-/** Every bulk selection goes through here. It leaves out what is on the Keep list. */
+const never: Test = () => false;
+
+const selectIsProtected: (state: RootState) => Test = createSelector(
+  selectKeepList,
+  selectFavouriteIds,
+  (keepList, favouriteIds): Test =>
+    keepList.entries.length + favouriteIds.size === 0
+      ? never
+      : file => favouriteIds.has(file.id) || keepList.has(file),
+);
+
+/** The test for what no bulk selection takes: the Keep list and favourites. Neither reaches into the bin. */
+export const selectIsProtectedIn = (state: RootState, tab: Tab): Test =>
+  tab === 'bin' ? never : selectIsProtected(state);
+
+/** Every bulk selection goes through here. */
 export function tickMany(tab: Tab, wanted: readonly IndexedFile[]): AppThunk<void> {
   return (dispatch, getState) => {
     if (tab !== 'bin' && selectIsKeepListInDoubt(getState())) {
       dispatch(keepSheetChanged({ phase: 'bulkRefused' }));
       return;
     }
-    const list = selectKeepListOf(getState(), tab);
-    const files = list.entries.length === 0 ? wanted : wanted.filter(file => !list.has(file));
+    const isProtected = selectIsProtectedIn(getState(), tab);
+    const files = isProtected === never ? wanted : wanted.filter(file => !isProtected(file));
     dispatch(ticksSet({ tab, files, isTicked: true, leftOutCount: wanted.length - files.length }));
   };
 }

@@ -11,7 +11,7 @@ import {
   type Selection,
 } from './rules/Selection';
 import { selectionCleared, selectionLeft, ticksSet, type Tab } from './selectionReducer';
-import { selectKeepListOf, tickMany } from './tickMany';
+import { selectIsProtectedIn, tickMany } from './tickMany';
 
 export interface Ticks {
   selection: Selection;
@@ -19,9 +19,10 @@ export interface Ticks {
   /** Of those among `files` that are ticked. */
   totalOf(files: readonly IndexedFile[]): Tally;
   set(files: readonly IndexedFile[], isTicked: boolean): void;
-  /** A bulk selection, which the Keep list limits. */
+  /** A bulk selection, which leaves out what is protected. */
   setMany(files: readonly IndexedFile[]): void;
-  isOnKeepList(file: IndexedFile): boolean;
+  /** On the Keep list, or a favourite. */
+  isProtected(file: IndexedFile): boolean;
   clear(): void;
   /** Ends the selection because its page is being left. */
   leave(): void;
@@ -45,16 +46,16 @@ export function useSelection(tab: Tab): Ticks {
   const leave = useCallback(() => {
     dispatch(selectionLeft(tab));
   }, [dispatch, tab]);
-  const keepList = useAppSelector(state => selectKeepListOf(state, tab));
+  const isProtected = useAppSelector(state => selectIsProtectedIn(state, tab));
   const changes = useMemo<Changes>(
     () => ({
-      isOnKeepList: keepList.has,
+      isProtected,
       set: (files, isTicked) => dispatch(ticksSet({ tab, files, isTicked })),
       setMany: files => dispatch(tickMany(tab, files)),
       clear,
       leave,
     }),
-    [dispatch, tab, keepList, clear, leave],
+    [dispatch, tab, isProtected, clear, leave],
   );
   return useTicks(selection, changes);
 }
@@ -68,7 +69,7 @@ export function useOwnSelection(): Ticks {
     const clear = (): void => setSelection(NO_SELECTION);
     return {
       set,
-      isOnKeepList: () => false,
+      isProtected: () => false,
       setMany: files => set(files, true),
       clear,
       leave: clear,
@@ -77,7 +78,7 @@ export function useOwnSelection(): Ticks {
   return useTicks(selection, changes);
 }
 
-type Changes = Pick<Ticks, 'set' | 'setMany' | 'isOnKeepList' | 'clear' | 'leave'>;
+type Changes = Pick<Ticks, 'set' | 'setMany' | 'isProtected' | 'clear' | 'leave'>;
 
 function useTicks(selection: Selection, changes: Changes): Ticks {
   return useMemo(

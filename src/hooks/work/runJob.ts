@@ -24,7 +24,7 @@ interface Job {
   isCatchingUp?: boolean;
   /** It runs before the lock is taken, as it may wait for the owner. */
   mayStart?: AppThunk<Promise<boolean>>;
-  /** It runs with the lock held, and publishes its own results. */
+  /** It runs with the lock held, if it is a holder, and publishes its own results. */
   run(control: JobControl): AppThunk<Promise<unknown>>;
 }
 
@@ -61,6 +61,7 @@ export function runJob({
     let hasLock = false;
     try {
       if (mayStart && !(await dispatch(mayStart))) ending = { phase: 'refused' };
+      else if (name === 'similar') await dispatch(run({ isCancelled, report }));
       else hasLock = await dispatch(waitForLock(name, isCancelled));
       if (hasLock) {
         storage.keepScreenOn(true);

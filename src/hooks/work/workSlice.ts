@@ -1,13 +1,13 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 /** The long jobs that read files. */
-export type JobName = 'refresh' | 'scan' | 'review';
+export type JobName = 'refresh' | 'scan' | 'review' | 'similar';
 
-/** Who can hold the lock. */
-export type Holder = JobName | 'operation';
+/** Who can hold the lock. The search for similar photos never does: it can take minutes, and gives way instead. */
+export type Holder = Exclude<JobName, 'similar'> | 'operation';
 
 export interface JobProgress {
-  stage: 'comparing' | 'headers' | 'archives' | 'installers' | 'hashes';
+  stage: 'comparing' | 'headers' | 'archives' | 'installers' | 'hashes' | 'photos';
   done: number;
   total: number;
 }
@@ -39,7 +39,10 @@ export const jobCancelled = createAction<JobName>('work/jobCancelled');
 
 const IDLE: JobState = { phase: 'idle' };
 
-const initialState: WorkState = { holder: null, jobs: { refresh: IDLE, scan: IDLE, review: IDLE } };
+const initialState: WorkState = {
+  holder: null,
+  jobs: { refresh: IDLE, scan: IDLE, review: IDLE, similar: IDLE },
+};
 
 export function workReducer(state = initialState, action: UnknownAction): WorkState {
   const withJob = (name: JobName, job: JobState): WorkState => ({

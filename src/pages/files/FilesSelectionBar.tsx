@@ -14,7 +14,7 @@ import { useLockHolder } from '../../hooks/work/useJob';
 
 interface Props {
   selection: FilesSelection;
-  /** The folders that are selected whole, but for their files on the Keep list. */
+  /** The folders that are selected whole, but for their protected files. */
   folders?(): Subfolder[];
 }
 
@@ -38,7 +38,7 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
       count={total.count}
       size={format.size(total.bytes)}
       lockHolder={lockHolder}
-      note={leftOutCount > 0 ? t('keepList.leftOut', { count: leftOutCount }) : null}
+      note={leftOutCount > 0 ? t('select.leftOut', { count: leftOutCount }) : null}
       actionLabel={t('common.delete')}
       onAction={() => deleteFiles(selected(), emptiedIds())}
       onClear={ticks.clear}

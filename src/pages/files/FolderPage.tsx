@@ -78,7 +78,7 @@ export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): Re
   const wholeFolders = (): Subfolder[] =>
     (contents?.subfolders ?? []).filter(
       ({ files }) =>
-        files.some(ticks.has) && files.every(file => ticks.has(file) || keepList.has(file)),
+        files.some(ticks.has) && files.every(file => ticks.has(file) || ticks.isProtected(file)),
     );
   const title = folder?.parent
     ? visibleName(folder.name)

@@ -3,20 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { cautionIcons } from '../../components/cautionIcons';
 import type { Mark, RowText } from '../../components/fileList/FileRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { useFavouriteIds } from '../../hooks/fileIndex/useIndex';
 import { useKeepList } from '../../hooks/keepList/useKeepList';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 
-/** A row of Files also shows that it is flagged, or on the Keep list. */
+/** A row of Files also shows that it is flagged, a favourite, or on the Keep list. */
 export function useFilePresenter(): (file: IndexedFile) => RowText {
   const { t } = useTranslation();
   const present = usePresenter();
   const keepList = useKeepList();
+  const favouriteIds = useFavouriteIds();
   return useCallback(
     file => {
       const text = present(file);
       const marks: Mark[] = [];
       if (text.isFlagged)
         marks.push({ icon: 'shield-alert', tone: 'error', label: t('safety.flagged') });
+      if (favouriteIds.has(file.id))
+        marks.push({
+          icon: cautionIcons.favourite,
+          tone: 'rose',
+          label: t('caution.favourite.row'),
+        });
       if (keepList.has(file))
         marks.push({
           icon: cautionIcons.onKeepList,
@@ -25,6 +33,6 @@ export function useFilePresenter(): (file: IndexedFile) => RowText {
         });
       return { ...text, marks };
     },
-    [t, present, keepList],
+    [t, present, keepList, favouriteIds],
   );
 }

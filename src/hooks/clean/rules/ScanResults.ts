@@ -2,9 +2,9 @@ import type { Access, LimitReached } from 'storage-module';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { Assigned } from './assignRows';
 import type { Category } from './categories';
+import type { Choices } from './Choices';
 import type { Classified } from './classify';
 import type { Surroundings } from './duplicates/copyCautions';
-import type { Choices } from './duplicates/duplicateGroup';
 import type { Sections } from './Section';
 
 /** What a scan found in one revision of the index. */

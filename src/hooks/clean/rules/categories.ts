@@ -12,7 +12,10 @@ import { trashedFinder } from './trashed/trashedFinder';
 type Layout = 'oneList' | 'byFolder' | 'bySource';
 
 type CategoryRow = (
-  { finder: FileFinder; layout: Layout } | { finder: CopyFinder; layout: 'byPair' }
+  | { finder: FileFinder; layout: Layout }
+  | { finder: CopyFinder; layout: 'byPair' }
+  // Its rows come from the search for similar photos.
+  | { finder: null; layout: 'byDay' }
 ) & {
   look: { icon: string; tone: string };
   /** Otherwise its card shows only while it has rows. */
@@ -65,6 +68,13 @@ export const CATEGORY_TABLE = {
     isAlwaysShown: false,
     inMedia: 'some',
   },
+  similarPhoto: {
+    finder: null,
+    layout: 'byDay',
+    look: { icon: 'image-search-outline', tone: 'violet' },
+    isAlwaysShown: false,
+    inMedia: 'all',
+  },
   largeOrOld: {
     finder: largeOrOldFinder,
     layout: 'bySource',
@@ -91,7 +101,7 @@ export const COPY_FINDERS = new Map<Category, CopyFinder>();
 for (const category of CATEGORIES) {
   const row: CategoryRow = CATEGORY_TABLE[category];
   if (row.layout === 'byPair') COPY_FINDERS.set(category, row.finder);
-  else FILE_FINDERS.set(category, row.finder);
+  else if (row.finder) FILE_FINDERS.set(category, row.finder);
 }
 
 export const COPY_CATEGORIES = [...COPY_FINDERS.keys()];

@@ -17,6 +17,8 @@ export interface FileIndex {
   readonly goneFolderIds: readonly number[];
   /** For each marker name of the listing's rules: the folders that hold it, in the order of their ids. */
   readonly markedFolderIds: readonly number[][];
+  /** The files that Android's media index marks as favourites. */
+  readonly favouriteIds: ReadonlySet<number>;
   /** Undefined for a file that is gone. */
   readonly byId: readonly (IndexedFile | undefined)[];
   readonly present: FileSet;
@@ -32,6 +34,10 @@ export interface FileIndex {
 /** Whether what was worked out from `earlier` still holds for `later`. */
 export const isSameRevision = (earlier: FileIndex | undefined, later: FileIndex): boolean =>
   earlier?.indexId === later.indexId && earlier.revision === later.revision;
+
+/** Those that are still there. */
+export const filesWithIds = ({ byId }: FileIndex, ids: readonly number[]): IndexedFile[] =>
+  ids.map(id => byId[id]).filter(file => file !== undefined);
 
 export function required<T>(value: T | undefined): T {
   if (value === undefined)

@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import type { OperationTarget } from 'storage-module';
 import { binPlaceOf } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
@@ -11,8 +12,9 @@ export interface PlanItem<Category extends string = string> extends IndexedFile 
   readonly category: Category;
   /** A sum of `CAUTION` flags. */
   readonly cautions: number;
-  /** For an extra copy: the file that must survive it. */
+  /** The file that must survive it. */
   readonly keptCopyId: number | null;
+  readonly evidence?: OperationTarget['evidence'];
 }
 
 /** For a tab that has compared nothing. Spelled out: spreading is several times slower. */

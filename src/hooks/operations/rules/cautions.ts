@@ -3,6 +3,7 @@ import type { Folder } from '../../fileIndex/rules/Folder';
 /** Reasons for "Select all" to leave a row out: a row has none only where a rule calls it safe. They are bit flags, as a scan can list a million rows. */
 export const CAUTION = {
   onKeepList: 1024,
+  favourite: 8192,
   personal: 1,
   recent: 2,
   update: 4,
@@ -15,6 +16,7 @@ export const CAUTION = {
   restorable: 512,
   filed: 2048,
   unsaved: 4096,
+  similar: 16384,
 } as const;
 
 export type Caution = keyof typeof CAUTION;

@@ -16,7 +16,7 @@ import { space, useAppTheme } from '../../../components/theme';
 import { Thumbnail } from '../../../components/Thumbnail';
 import { Touch } from '../../../components/Touch';
 import { Line, Note } from '../../../components/Typography';
-import { isOriginal, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
+import { isTakenInBulk, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
 import { isCleanRow, isOffered, type CleanRow } from '../../../hooks/clean/rules/CleanRow';
 import { rowsOf, type Section } from '../../../hooks/clean/rules/Section';
 import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActions';
@@ -49,9 +49,8 @@ const typeOf = ({ row }: Entry): string =>
 
 const filesOf = ({ row }: Entry): CleanRow[] => (row ? [row] : []);
 
-/** An original can only be ticked by itself. */
 const isDraggable = (file: IndexedFile): boolean =>
-  isCleanRow(file) && isOffered(file) && !isOriginal(file);
+  isCleanRow(file) && isOffered(file) && isTakenInBulk(file);
 
 function GroupHeading({ group }: { group: Section }): ReactElement {
   const { items, bytes, keptCopy } = group;

@@ -12,7 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { useHoldTaps } from '../../../components/TapGuard';
 import { space } from '../../../components/theme';
 import { Note } from '../../../components/Typography';
-import { isOriginal, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
+import { isTakenInBulk, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
 import { bundlesOf, type Bundle } from '../../../hooks/clean/rules/Bundle';
 import { layoutOf, type Category } from '../../../hooks/clean/rules/categories';
 import { totalOf } from '../../../hooks/clean/rules/Section';
@@ -60,13 +60,12 @@ function KeepRuleChoice(): ReactElement {
 
 function SelectableBundle({ bundle, onOpen }: { bundle: Bundle; onOpen(): void }): ReactElement {
   const ticks = useSelection('clean');
-  const takeable = useMemo(
-    () =>
-      rowCountsOf([bundle]).originals.count === 0
-        ? bundle.items
-        : bundle.items.filter(item => !isOriginal(item)),
-    [bundle],
-  );
+  const takeable = useMemo(() => {
+    const { originals, favourites } = rowCountsOf([bundle]);
+    return originals.count + favourites.count === 0
+      ? bundle.items
+      : bundle.items.filter(isTakenInBulk);
+  }, [bundle]);
   const isFull = ticks.totalOf(takeable).count === takeable.length;
   const checked =
     takeable.length === 0

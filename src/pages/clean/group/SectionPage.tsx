@@ -38,18 +38,21 @@ export function SectionPage({ category, sectionIds, onBack, links }: SectionsPro
   const viewing = useViewing(list.shown?.files, links);
   // A source is taken whole: its owner opened it, and no row of it is safe.
   const isSource = layoutOf(category) === 'bySource';
+  const isTakenWhole = isSource || layoutOf(category) === 'byDay';
   const title =
-    isSource && items[0] ? format.source(items[0].folder.source) : t(`category.${category}.title`);
+    isSource && items[0]
+      ? format.source(items[0].folder.source)
+      : t(isTakenWhole && !isSource ? 'similar.darkShots' : `category.${category}.title`);
   return (
     <ListScreen title={title} list={list} startsAs="rows" onBack={onBack}>
       {isGrid => (
         <>
           <FileList
             {...{ list, ticks, format, present, isGrid, viewing }}
-            isSafe={isSource ? undefined : isSafe}
+            isSafe={isTakenWhole ? undefined : isSafe}
             isSelecting
             onOpen={viewing.open}
-            header={<Cautions sections={sections} counts={counts} offersRest={!isSource} />}
+            header={<Cautions sections={sections} counts={counts} offersRest={!isTakenWhole} />}
             emptyText={emptyText}
           />
           <CleanSelectionBar />

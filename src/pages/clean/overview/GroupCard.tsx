@@ -77,8 +77,8 @@ export const GroupCard = memo(function Group({
   const format = useFormat();
   const present = usePresenter();
   const sample = useMemo(() => sampleOf(sections), [sections]);
-  const { safe, cautioned, originals } = counts;
-  const total = sumOf([safe, cautioned, originals]);
+  const { safe, cautioned, originals, favourites } = counts;
+  const total = sumOf([safe, cautioned, originals, favourites]);
   const title = t(`category.${category}.title`);
   if (total.count === 0) {
     return (

@@ -46,8 +46,9 @@ export function Headline({ results, sections, countsByGroup }: Props): ReactElem
     );
   }
   const safe = sumOf(countsByGroup.map(counts => counts.safe));
-  const originals = sumOf(countsByGroup.map(counts => counts.originals));
-  const toLook = sumOf([originals, ...countsByGroup.map(counts => counts.cautioned)]);
+  const toLook = sumOf(
+    countsByGroup.flatMap(each => [each.cautioned, each.originals, each.favourites]),
+  );
   return (
     <Card>
       <View>

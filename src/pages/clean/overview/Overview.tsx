@@ -21,6 +21,7 @@ import { usePresenter } from '../../../hooks/presenting/usePresenter';
 import { CleanBinCard } from '../CleanBinCard';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { CoverageBanner } from '../CoverageBanner';
+import { SimilarCard } from '../similar/SimilarCard';
 import { Comparing } from './Comparing';
 import { GroupCard } from './GroupCard';
 import { Headline } from './Headline';
@@ -93,10 +94,12 @@ export function Overview({
         <IndexNotices {...results} status={status === 'comparing' ? 'done' : status} />
         <CoverageBanner scanned={results.access} />
         <CleanBinCard onOpenBin={onOpenBin} />
+        <SimilarCard onOpen={() => onOpenGroup('similarPhoto')} />
         {groups
           .filter(
             ({ category, sections }) =>
-              CATEGORY_TABLE[category].isAlwaysShown || sections.length > 0,
+              category !== 'similarPhoto' &&
+              (CATEGORY_TABLE[category].isAlwaysShown || sections.length > 0),
           )
           .map(group => (
             <GroupCard

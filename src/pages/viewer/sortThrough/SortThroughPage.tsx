@@ -26,19 +26,17 @@ interface Props {
   onBack(): void;
 }
 
-/** Goes through the viewer's list one file at a time. It passes over the Keep list and Clean's kept copies. */
+/** Goes through the viewer's list one file at a time. It passes over the Keep list, favourites and Clean's kept copies. */
 export function SortThroughPage({ tab, onlyIds, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { canGo, remove } = useTabActions(tab);
-  const { isOnKeepList } = useSelection(tab);
+  const { isProtected } = useSelection(tab);
   const listed = useViewer().files;
   const files = useMemo(() => {
     const only = onlyIds && new Set(onlyIds);
-    return listed.filter(
-      file => only?.has(file.id) !== false && canGo(file) && !isOnKeepList(file),
-    );
-  }, [listed, onlyIds, canGo, isOnKeepList]);
+    return listed.filter(file => only?.has(file.id) !== false && canGo(file) && !isProtected(file));
+  }, [listed, onlyIds, canGo, isProtected]);
   const sorting = useSortThrough(tab, files);
   const {
     upcoming: [file],

@@ -46,7 +46,7 @@ function cautionOfPlaces(copy: IndexedFile, keptCopy: IndexedFile): 'filed' | 'i
   return isInGallery ? 'filed' : 'inSet';
 }
 
-function looksOriginal(copy: IndexedFile, keptCopy: IndexedFile): boolean {
+export function looksOriginal(copy: IndexedFile, keptCopy: IndexedFile): boolean {
   const [standing, keptStanding] = [standingOfCopy(copy), standingOfCopy(keptCopy)];
   return standing === 'camera'
     ? keptStanding !== 'camera'

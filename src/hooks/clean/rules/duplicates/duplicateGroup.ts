@@ -1,8 +1,7 @@
 import { byPath, type IndexedFile } from '../../../fileIndex/rules/IndexedFile';
 import { STANDINGS } from '../../../fileIndex/rules/Standing';
-import { KeepList } from '../../../keepList/rules/KeepList';
-import type { KeepRule } from '../../../settings/settingRules';
 import type { Category } from '../categories';
+import type { Choices } from '../Choices';
 import { toRow } from '../CleanRow';
 import { sectionOf, type Section } from '../Section';
 import { cautionsOfCopy, isNeededInPlace, standingOfCopy, type Surroundings } from './copyCautions';
@@ -12,14 +11,6 @@ export interface CopyGroup {
   category: Category;
   label: number;
   copies: [IndexedFile, ...IndexedFile[]];
-}
-
-/** What the owner has said about which files stay. */
-export interface Choices {
-  rule: KeepRule;
-  /** Kept copies that were chosen by hand. */
-  chosenIds: ReadonlySet<number>;
-  keepList: KeepList;
 }
 
 type CopyFacts = Choices & Surroundings;

@@ -1,7 +1,5 @@
-import type { FileIndex } from '../../../fileIndex/rules/FileIndex';
-import type { IndexedFile } from '../../../fileIndex/rules/IndexedFile';
-import { eachOf, type Work } from '../../../work/rules/Work';
-import type { IdenticalSet } from '../Readings';
+import type { IndexedFile } from './IndexedFile';
+import { eachOf, type Work } from '../../work/rules/Work';
 
 type Beside = Map<string, number[]>;
 
@@ -9,12 +7,6 @@ function add(beside: Beside, key: string, id: number): void {
   const ids = beside.get(key);
   if (ids) ids.push(id);
   else beside.set(key, [id]);
-}
-
-/** The same for a file and its companions, and far cheaper to look up than they are. */
-function startOf(name: string): string {
-  const dot = name.indexOf('.');
-  return (dot < 0 ? name : name.slice(0, dot)).toLowerCase();
 }
 
 /**
@@ -26,10 +18,8 @@ export function* withCompanions(
   all: readonly IndexedFile[],
 ): Work<Set<number>> {
   const foundIds = new Set<number>();
-  const starts = new Set<string>();
   const folders = new Map<number, { byStem: Beside; byName: Beside }>();
   yield* eachOf(wanted, ({ id, folder, name }) => {
-    starts.add(startOf(name));
     const here = folders.get(folder.id) ?? { byStem: new Map(), byName: new Map() };
     folders.set(folder.id, here);
     const lowerName = name.toLowerCase();
@@ -37,9 +27,9 @@ export function* withCompanions(
     add(here.byName, lowerName, id);
   });
 
-  yield* eachOf(wanted.length > 0 ? all : [], ({ id, folder, name }) => {
+  yield* eachOf(all, ({ id, folder, name }) => {
     const here = folders.get(folder.id);
-    if (!here || !starts.has(startOf(name))) return;
+    if (!here) return;
     const lowerName = name.toLowerCase();
     const lastDot = lowerName.lastIndexOf('.');
     const found = (other: number): unknown => other === id || foundIds.add(other);
@@ -49,19 +39,4 @@ export function* withCompanions(
     }
   });
   return foundIds;
-}
-
-const lastAnswers = new WeakMap<readonly IdenticalSet[], { revision: number; ids: Set<number> }>();
-
-/** It visits every file, so the answer is kept for as long as the sets and the index stay as they are. */
-export function* copiesWithCompanions(
-  identical: readonly IdenticalSet[],
-  { byId, present, revision }: FileIndex,
-): Work<Set<number>> {
-  const last = lastAnswers.get(identical);
-  if (last?.revision === revision) return last.ids;
-  const copies = identical.flatMap(set => set.ids.flatMap(id => byId[id] ?? []));
-  const ids = yield* withCompanions(copies, present.files);
-  if (identical.length > 0) lastAnswers.set(identical, { revision, ids });
-  return ids;
 }

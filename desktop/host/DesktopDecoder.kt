@@ -1,0 +1,75 @@
+package app.storagecleaner.desktop
+
+import app.storagecleaner.engine.similar.Decoded
+import app.storagecleaner.engine.similar.PictureProblem
+import app.storagecleaner.engine.similar.Size
+import app.storagecleaner.engine.similar.UndecodableException
+import app.storagecleaner.engine.similar.sampleStepFor
+import java.awt.AlphaComposite
+import java.awt.image.BufferedImage
+import java.awt.image.ComponentSampleModel
+import java.awt.image.DataBufferByte
+import javax.imageio.ImageIO
+import javax.imageio.ImageReader
+import javax.imageio.ImageTypeSpecifier
+import javax.imageio.stream.ImageInputStream
+
+/** The JDK reads others too, but may hold all of such a file in memory. */
+private val FORMATS = setOf("jpeg", "png", "bmp")
+
+/** The JDK fills the rest of a cut-off JPEG with grey, and only warns. */
+private val CUT_OFF = Regex("premature end|truncated", RegexOption.IGNORE_CASE)
+
+/** Decodes with `javax.imageio`, which turns nothing upright. It closes [input]. */
+internal fun decode(input: ImageInputStream, atLeastPixels: Int, needsColours: Boolean): Decoded = input.use {
+    val reader = ImageIO.getImageReaders(input).asSequence().firstOrNull { it.formatName.lowercase() in FORMATS }
+        ?: throw UndecodableException(PictureProblem.FORMAT)
+    try {
+        reader.setInput(input, true, true)
+        var isCutOff = false
+        reader.addIIOReadWarningListener { _, warning -> isCutOff = isCutOff || CUT_OFF.containsMatchIn(warning) }
+        val fullSize = Size(reader.getWidth(0), reader.getHeight(0))
+        val step = sampleStepFor(fullSize, atLeastPixels)
+        val sampling = reader.defaultReadParam.apply { setSourceSubsampling(step, step, step / 2, step / 2) }
+        val isJpeg = reader.formatName.equals("jpeg", ignoreCase = true)
+        if (isJpeg) sampling.destinationType = quickestTypeOf(reader, needsColours)
+        val image = reader.read(0, sampling)
+        val decoded = if (isJpeg && image.raster.numBands in setOf(1, 3)) ofJpeg(image, fullSize) else ofImage(image, fullSize)
+        decoded.takeUnless { isCutOff } ?: throw UndecodableException(PictureProblem.DAMAGED)
+    } catch (failure: Exception) {
+        throw failure as? UndecodableException ?: UndecodableException(PictureProblem.DAMAGED)
+    } catch (_: OutOfMemoryError) {
+        throw UndecodableException(PictureProblem.TOO_LARGE)
+    } finally {
+        reader.dispose()
+    }
+}
+
+private fun ofImage(image: BufferedImage, fullSize: Size): Decoded {
+    val argb = BufferedImage(image.width, 1, BufferedImage.TYPE_INT_ARGB)
+    val canvas = argb.createGraphics().apply { composite = AlphaComposite.Src }
+    return Decoded(Size(image.width, image.height), fullSize, isUpright = false) { y, row ->
+        canvas.drawImage(image, 0, -y, null)
+        argb.raster.getDataElements(0, 0, image.width, 1, row)
+    }
+}
+
+/** Grey spares the decoder two channels. Colours come as the file has them, since applying a profile is slow. */
+private fun quickestTypeOf(reader: ImageReader, needsColours: Boolean): ImageTypeSpecifier? {
+    val types = reader.getImageTypes(0).asSequence().toList()
+    val hasProfile = { type: ImageTypeSpecifier -> type.numBands == 3 && !type.colorModel.colorSpace.isCS_sRGB }
+    return types.firstOrNull { it.numBands == 1 && !needsColours } ?: types.firstOrNull(hasProfile)
+}
+
+private fun ofJpeg(image: BufferedImage, fullSize: Size): Decoded {
+    val bytes = (image.raster.dataBuffer as DataBufferByte).data
+    val offsets = (image.sampleModel as ComponentSampleModel).bandOffsets
+    val (red, green, blue) = List(3) { offsets.getOrElse(it) { 0 } }
+    return Decoded(Size(image.width, image.height), fullSize, isUpright = false) { y, row ->
+        for (x in row.indices) {
+            val at = (y * row.size + x) * offsets.size
+            row[x] = (255 shl 24) or (bytes[at + red].toInt() and 255 shl 16) or
+                (bytes[at + green].toInt() and 255 shl 8) or (bytes[at + blue].toInt() and 255)
+        }
+    }
+}

@@ -1,0 +1,30 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { isTakenInBulk } from '../../../hooks/clean/rules/bulkRules';
+import { itemsWhere, type Section } from '../../../hooks/clean/rules/Section';
+import type { Ticks } from '../../../hooks/selection/useSelection';
+
+interface Props {
+  groups: readonly Section[];
+  ticks: Ticks;
+  /** What it acts on, for screen readers. */
+  subject: string;
+  kind: 'text' | 'tonal';
+}
+
+/** Ticks all but the best of each group. It stays in its place once they are ticked. */
+export function KeepBestButton({ groups, ticks, ...button }: Props): ReactElement {
+  const { t } = useTranslation();
+  const rest = useMemo(() => itemsWhere(groups, isTakenInBulk), [groups]);
+  const isDone = rest.every(ticks.has);
+  return (
+    <Button
+      {...button}
+      icon={isDone && rest.length > 0 ? 'check' : undefined}
+      label={t('similar.keepBest')}
+      disabled={isDone}
+      onPress={() => ticks.setMany(rest)}
+    />
+  );
+}

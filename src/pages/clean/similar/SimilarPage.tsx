@@ -1,0 +1,131 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Hero } from '../../../components/Hero';
+import { layout } from '../../../components/layout';
+import { LinkCard } from '../../../components/LinkCard';
+import { ListingNotices } from '../../../components/ListingNotices';
+import { LongList } from '../../../components/LongList';
+import { Notice } from '../../../components/Notice';
+import { RefreshButton } from '../../../components/RefreshButton';
+import { Screen } from '../../../components/Screen';
+import { useHoldTaps } from '../../../components/TapGuard';
+import { MAX_CONTENT_WIDTH, space } from '../../../components/theme';
+import { Heading, Note } from '../../../components/Typography';
+import { withDays, type PhotoDay } from '../../../hooks/clean/rules/photos/PhotoDay';
+import { DARK_SHOTS_ID, type PhotoSection } from '../../../hooks/clean/rules/photos/photoSections';
+import { totalOf } from '../../../hooks/clean/rules/Section';
+import { useSections } from '../../../hooks/clean/useCleanActions';
+import { usePhotoActions, useSimilarSearch } from '../../../hooks/clean/useSimilarPhotos';
+import { useListed } from '../../../hooks/fileIndex/useIndex';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { useSelection } from '../../../hooks/selection/useSelection';
+import { CleanSelectionBar } from '../CleanSelectionBar';
+import { KeepBestButton } from './KeepBestButton';
+import { NotCompared } from './NotCompared';
+import { PhotoStrip } from './PhotoStrip';
+import { SearchStatus } from './SearchStatus';
+
+interface Props {
+  onBack(): void;
+  onCompare(fileId: number): void;
+  onOpenSections(sectionIds: string[]): void;
+}
+
+const SMALLEST_TILE_DP = 92;
+
+const typeOf = (entry: PhotoDay | PhotoSection): string => ('set' in entry ? 'group' : 'day');
+
+/** The groups of similar photos by day, newest first. */
+export function SimilarPage({ onBack, onCompare, onOpenSections }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const sections = useSections('similarPhoto');
+  const { phase } = useSimilarSearch();
+  const ticks = useSelection('clean');
+  const listed = useListed();
+  const holdTaps = useHoldTaps();
+  const { keepAll } = usePhotoActions();
+  const [lastKept, setLastKept] = useState<{ count: number; undo(): void } | null>(null);
+  const entries = useMemo(() => withDays(sections), [sections]);
+  const dark = sections.slice(-1).filter(({ id }) => id === DARK_SHOTS_ID);
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * space.lg + space.xs;
+  const tileDp = Math.floor(width / Math.max(3, Math.floor(width / SMALLEST_TILE_DP))) - space.xs;
+
+  function onKeepAll({ set }: PhotoSection): void {
+    holdTaps();
+    setLastKept({ count: set.photos.length, undo: keepAll(set) });
+  }
+
+  function render(entry: PhotoDay | PhotoSection): ReactElement {
+    if ('set' in entry)
+      return <PhotoStrip group={entry} {...{ ticks, tileDp, onCompare, onKeepAll }} />;
+    const day = format.date(entry.startMs);
+    return (
+      <View style={[layout.wrappingRow, layout.gutter, styles.day]}>
+        <Heading>{day}</Heading>
+        {entry.groups.length > 1 && (
+          <KeepBestButton kind="tonal" groups={entry.groups} ticks={ticks} subject={day} />
+        )}
+      </View>
+    );
+  }
+
+  const header = (
+    <>
+      <ListingNotices {...listed} />
+      <View style={[layout.gutter, layout.tightStack]}>
+        <SearchStatus />
+        {entries.length > 0 && <Note>{t('similar.hint')}</Note>}
+        {dark.length > 0 && (
+          <LinkCard
+            icon="brightness-3"
+            title={t('similar.darkShots')}
+            body={format.tally(totalOf(dark))}
+            onPress={() => onOpenSections([DARK_SHOTS_ID])}
+          />
+        )}
+      </View>
+    </>
+  );
+  const footer = (
+    <View style={layout.gutter}>
+      {sections.length === 0 && phase === 'done' && (
+        <Hero icon="check" title={t('results.noneLeft')} />
+      )}
+      <NotCompared />
+    </View>
+  );
+  return (
+    <Screen
+      title={t('category.similarPhoto.title')}
+      onBack={onBack}
+      actions={<RefreshButton {...listed} />}
+    >
+      <LongList {...{ entries, render, typeOf, header, footer }} />
+      {lastKept && (
+        <View style={layout.gutter}>
+          <Notice
+            isCompact
+            text={t('similar.keptAll', { count: lastKept.count })}
+            action={
+              <Button
+                kind="text"
+                label={t('bin.undo')}
+                onPress={() => {
+                  holdTaps();
+                  lastKept.undo();
+                  setLastKept(null);
+                }}
+              />
+            }
+          />
+        </View>
+      )}
+      <CleanSelectionBar />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingTop: space.md, paddingBottom: space.xs } });
