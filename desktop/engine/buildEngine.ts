@@ -6,8 +6,11 @@ import { dirname, join } from 'node:path';
 const PROJECT = join(__dirname, '../..');
 const SOURCE_FOLDERS = ['modules/storage/engine', 'desktop/host'];
 
+// The JVM would otherwise make a class for each lambda at its first use.
+const QUICK_START = ['-Xlambdas=class', '-Xsam-conversions=class'];
+
 // Java 8's API is the part of the JDK that Android 11 has too.
-const FLAGS = ['-Xjdk-release=1.8', '-Werror', '-include-runtime'];
+const FLAGS = ['-Xjdk-release=1.8', '-Werror', '-include-runtime', ...QUICK_START];
 
 /** Compiles the engine and its desktop host, unless these same sources were compiled before. Returns the jar. */
 export function buildEngine(): string {

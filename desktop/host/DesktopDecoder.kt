@@ -34,7 +34,13 @@ internal fun decode(input: ImageInputStream, atLeastPixels: Int, needsColours: B
         val isJpeg = reader.formatName.equals("jpeg", ignoreCase = true)
         if (isJpeg) sampling.destinationType = quickestTypeOf(reader, needsColours)
         val image = reader.read(0, sampling)
-        val decoded = if (isJpeg && image.raster.numBands in setOf(1, 3)) ofJpeg(image, fullSize) else ofImage(image, fullSize)
+        val decoded = if (isJpeg &&
+            image.raster.numBands in setOf(1, 3)
+        ) {
+            ofJpeg(image, fullSize)
+        } else {
+            ofImage(image, fullSize)
+        }
         decoded.takeUnless { isCutOff } ?: throw UndecodableException(PictureProblem.DAMAGED)
     } catch (failure: Exception) {
         throw failure as? UndecodableException ?: UndecodableException(PictureProblem.DAMAGED)
@@ -64,10 +70,16 @@ private fun quickestTypeOf(reader: ImageReader, needsColours: Boolean): ImageTyp
 private fun ofJpeg(image: BufferedImage, fullSize: Size): Decoded {
     val bytes = (image.raster.dataBuffer as DataBufferByte).data
     val offsets = (image.sampleModel as ComponentSampleModel).bandOffsets
-    val (red, green, blue) = List(3) { offsets.getOrElse(it) { 0 } }
-    return Decoded(Size(image.width, image.height), fullSize, isUpright = false) { y, row ->
+    val size = Size(image.width, image.height)
+    if (offsets.size == 1) {
+        return Decoded(size, fullSize, isUpright = false) { y, row ->
+            for (x in row.indices) row[x] = (255 shl 24) or (bytes[y * row.size + x].toInt() and 255) * 0x010101
+        }
+    }
+    val (red, green, blue) = offsets
+    return Decoded(size, fullSize, isUpright = false) { y, row ->
         for (x in row.indices) {
-            val at = (y * row.size + x) * offsets.size
+            val at = (y * row.size + x) * 3
             row[x] = (255 shl 24) or (bytes[at + red].toInt() and 255 shl 16) or
                 (bytes[at + green].toInt() and 255 shl 8) or (bytes[at + blue].toInt() and 255)
         }

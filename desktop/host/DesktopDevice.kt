@@ -53,7 +53,9 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
         for (root in real) if (real.none { it != root && root.startsWith(it) }) Files.walkFileTree(root, visitor)
     }
 
-    override fun favourites() = favouritePaths.mapNotNull { runCatching { roots[0].resolve(it).toRealPath() }.getOrNull() }.toSet()
+    override fun favourites() = favouritePaths.mapNotNull {
+        runCatching { roots[0].resolve(it).toRealPath() }.getOrNull()
+    }.toSet()
 
     override fun decodePicture(file: Path, atLeastPixels: Int, needsColours: Boolean) =
         decode(FileImageInputStream(file.toFile()), atLeastPixels, needsColours)

@@ -36,7 +36,13 @@ class Host(roots: List<Path>, limits: Limits) {
         System.`in`.bufferedReader().forEachLine { line ->
             val fields = line.split('\t')
             // A change of the simulated phone must apply to every call behind it.
-            if (fields.getOrNull(1) in setOf("setAccess", "setFavourites")) answer(fields) else workers.execute { answer(fields) }
+            if (fields.getOrNull(1) in
+                setOf("setAccess", "setFavourites")
+            ) {
+                answer(fields)
+            } else {
+                workers.execute { answer(fields) }
+            }
         }
     }
 

@@ -6,6 +6,7 @@ import { clean } from './tours/clean';
 import { files } from './tours/files';
 import { insights } from './tours/insights';
 import { safety } from './tours/safety';
+import { similar } from './tours/similar';
 import { wayBack } from './tours/wayBack';
 
 test.describe.configure({ mode: 'parallel' });
@@ -23,6 +24,7 @@ for (const [locale, colorScheme, isDoubled] of [
     for (const [name, tour] of Object.entries({
       aroundTheTabs,
       clean,
+      similar,
       files,
       wayBack,
       insights,
@@ -31,7 +33,7 @@ for (const [locale, colorScheme, isDoubled] of [
       test(`every screen is accessible and whole: ${name}`, async ({ app, page, demo }, info) => {
         const t = require(`../../locales/${locale}.json`);
         const system = require(`../../locales/desktop/${locale}.json`);
-        writeSamplePhone(demo.root, Date.now());
+        await writeSamplePhone(demo.root, Date.now());
         await page.goto(demo.address);
         await app.sees(t.onboarding.title);
         if (isDoubled) await app.doubleText();

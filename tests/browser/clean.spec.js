@@ -165,7 +165,7 @@ test('without a folder the demo writes a sample phone with something in each gro
 
 test('no row of Clean is over 88 px high on a small phone', async ({ app, page, demo }) => {
   await page.setViewportSize({ width: 360, height: 640 });
-  writeSamplePhone(demo.root, Date.now());
+  await writeSamplePhone(demo.root, Date.now());
   await app.scan({});
   for (const path of [
     [/^Temporary/],

@@ -11,7 +11,7 @@ test('an owner browses, searches, previews, plays and deletes, and every total t
   page,
   demo,
 }) => {
-  writeSamplePhone(demo.root, Date.now());
+  await writeSamplePhone(demo.root, Date.now());
   await app.scan({});
   await app.sees('safe to clear');
   const largeOrOld = async () =>

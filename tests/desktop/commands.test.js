@@ -1,6 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { APP_ENTRIES, zipOf } from '../../desktop/sample/harmlessFiles';
+import { drawNight } from '../../desktop/sample/photos/drawings';
+import { resized } from '../../desktop/sample/photos/shoot';
+import { shotOf, writePictures } from '../support/photos';
 import { RealPhone } from '../support/RealPhone';
 import { copy } from '../support/withRealPhone';
 
@@ -66,7 +69,37 @@ test('scan --limited --repeat lists media, forgets between first scans, and then
   });
 });
 
+test('similar prints groups and dark shots, and remembers in its state folder', async () => {
+  const photo = await shotOf(1, 0);
+  await writePictures(phone, {
+    'SD/DCIM/Camera/a.jpg': photo,
+    'SD/DCIM/Camera/b.jpg': shotOf(drawNight(1, 0), 500),
+    'SD/Pictures/ñ.png': resized(photo, 500),
+    'SD/Pictures/c.gif': Buffer.from('GIF89a'),
+  });
+  const args = [phone.roots[1], '--limited', '--state', `${phone.home}/state`];
+  const [first, second] = [1, 2].map(() => JSON.parse(run('similar', args).stdout));
+  phone.remove('SD/DCIM');
+  phone.remove('SD/Pictures');
+  expect(first).toMatchObject({
+    status: 'done',
+    picturesChecked: 3,
+    notCompared: 1,
+    groups: [
+      {
+        kind: 'smallerCopies',
+        keep: 'DCIM/Camera/a.jpg',
+        paths: ['DCIM/Camera/a.jpg', 'Pictures/ñ.png'],
+      },
+    ],
+    darkShots: ['DCIM/Camera/b.jpg'],
+  });
+  expect(first.bytesRead).toBeGreaterThan(0);
+  expect(second).toEqual({ ...first, ...timing(0) });
+}, 60_000);
+
 test.each([
+  ['similar', [], /Name one folder/],
   ['scan', [], /Name one folder/],
   ['scan', ['no/such'], /"no\/such": no such folder/],
   ['scan', ['package.json'], /not a folder/],

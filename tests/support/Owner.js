@@ -6,6 +6,7 @@ import { createStore } from '../../src/hooks/app/createStore';
 import { deleteFromBin, restore } from '../../src/hooks/bin/binActions';
 import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
 import * as clean from '../../src/hooks/clean/cleanActions';
+import { findSimilar } from '../../src/hooks/clean/findSimilar';
 import { allSections, rowsOf } from '../../src/hooks/clean/rules/Section';
 import { scanFiles } from '../../src/hooks/clean/scanFiles';
 import { refreshIndex } from '../../src/hooks/fileIndex/refreshIndex';
@@ -136,6 +137,25 @@ export class Owner {
 
   item(path) {
     return this.items.find(item => testPathOf(item) === path);
+  }
+
+  findSimilar() {
+    return this.does(findSimilar());
+  }
+
+  get similar() {
+    return this.state.clean.choices.similar;
+  }
+
+  /** Each as "kind: best > other, other". */
+  get photoGroups() {
+    const pathAt = id => testPathOf(this.index.byId[id]);
+    return this.similar.groups
+      .map(
+        ({ kind, bestId, otherIds }) =>
+          `${kind}: ${pathAt(bestId)} > ${otherIds.map(pathAt).sort().join(', ')}`,
+      )
+      .sort();
   }
 
   review() {

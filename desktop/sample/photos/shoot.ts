@@ -50,12 +50,15 @@ export interface Shot {
   hasThumbnail?: boolean;
 }
 
-const SCENE_SIDE = 1200;
+const MAX_SCENE_SIDE = 1200;
 
 /** The scene reaches this much beyond a steady shot. */
 const MARGIN = 1.18;
 
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+
+// Jest makes each use of a global slow, and these are used for every pixel.
+const { min, max, floor } = Math;
 
 function viewThrough(scene: Buffer, width: number, height: number, hand: Hand): Uint8ClampedArray {
   const view = new Uint8ClampedArray(scene.length);
@@ -63,8 +66,8 @@ function viewThrough(scene: Buffer, width: number, height: number, hand: Hand): 
   const cos = Math.cos(radians(hand.degrees)) * scale;
   const sin = Math.sin(radians(hand.degrees)) * scale;
   const moments = hand.shake > 0 ? 9 : 1;
-  const smearX = (Math.cos(radians(hand.shakeDegrees)) * hand.shake * SCENE_SIDE) / moments;
-  const smearY = (Math.sin(radians(hand.shakeDegrees)) * hand.shake * SCENE_SIDE) / moments;
+  const smearX = (Math.cos(radians(hand.shakeDegrees)) * hand.shake * max(width, height)) / moments;
+  const smearY = (Math.sin(radians(hand.shakeDegrees)) * hand.shake * max(width, height)) / moments;
   const moved = hand.subjectShift * width;
 
   /** Where in the scene a point of the view is, with both counted from their middles. */
@@ -74,14 +77,14 @@ function viewThrough(scene: Buffer, width: number, height: number, hand: Hand): 
     const acrossSubject = (x - moved) / (0.13 * width);
     const downSubject = y / (0.2 * height);
     const isSubject = acrossSubject * acrossSubject + downSubject * downSubject < 1;
-    const column = Math.min(width - 1, Math.max(0, (isSubject ? x - moved : x) + width / 2));
-    const row = Math.min(height - 1, Math.max(0, y + height / 2));
-    return (Math.floor(row) * width + Math.floor(column)) * 3;
+    const column = min(width - 1, max(0, (isSubject ? x - moved : x) + width / 2));
+    const row = min(height - 1, max(0, y + height / 2));
+    return (floor(row) * width + floor(column)) * 3;
   }
 
   for (let pixel = 0; pixel < width * height; pixel++) {
     const x = (pixel % width) + (hand.shiftX - 0.5) * width;
-    const y = Math.floor(pixel / width) + (hand.shiftY - 0.5) * height;
+    const y = floor(pixel / width) + (hand.shiftY - 0.5) * height;
     let red = 0;
     let green = 0;
     let blue = 0;
@@ -113,9 +116,8 @@ export async function shoot(picture: Buffer, shot: Shot): Promise<Buffer> {
   const { takenMs, longSide, hand = STEADY, hasThumbnail = true } = shot;
   const size = (await sharp(picture).metadata()).autoOrient;
   const isPortrait = size.height > size.width;
-  const [width, height] = isPortrait
-    ? [SCENE_SIDE * 0.75, SCENE_SIDE]
-    : [SCENE_SIDE, SCENE_SIDE * 0.75];
+  const side = min(longSide, MAX_SCENE_SIDE);
+  const [width, height] = isPortrait ? [side * 0.75, side] : [side, side * 0.75];
   const scene = await sharp(picture)
     .rotate()
     .resize(width, height)
@@ -124,10 +126,10 @@ export async function shoot(picture: Buffer, shot: Shot): Promise<Buffer> {
     .raw()
     .toBuffer();
   const view = viewThrough(scene, width, height, hand);
-  const stored = (side: number): Sharp =>
+  const stored = (sidePx: number): Sharp =>
     sharp(view, { raw: { width, height, channels: 3 } })
       .rotate(isPortrait ? 270 : 0)
-      .resize(side, side * 0.75);
+      .resize(sidePx, sidePx * 0.75);
   return withExif(
     await stored(longSide)
       .composite(grain(takenMs))
