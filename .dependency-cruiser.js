@@ -8,7 +8,7 @@ const HOOK_FOLDERS = [
   ['store', 'work', 'saving', 'permissions'],
   ['fileIndex', 'device', 'settings', 'launch', 'language', 'lists'],
   ['keepList', 'selection', 'history', 'operations'],
-  ['bin', 'safety', 'similar', 'clean', 'files', 'apps', 'viewer', 'sortThrough'],
+  ['bin', 'safety', 'similar', 'clean', 'files', 'apps', 'goal', 'viewer', 'sortThrough'],
   ['presenting', 'sharing'],
 ].flat();
 

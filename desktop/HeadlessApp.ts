@@ -16,6 +16,7 @@ import { buildEngine } from './engine/buildEngine';
 import { desktopStorage, noSystem } from './engine/desktopStorage';
 import { EngineClient } from './engine/EngineClient';
 import { spawnEngine } from './engine/spawnEngine';
+import { simulatedApps } from './phone/simulatedApps';
 import { NO_PHONE } from './phone/SimulatedPhone';
 import { withSimulatedInstallers } from './phone/withSimulatedInstallers';
 
@@ -79,7 +80,8 @@ export class HeadlessApp {
     });
     // Waits for the JVM, so that its start is not timed as part of a scan.
     await engine.call('getAccess');
-    const storage = withSimulatedInstallers(desktopStorage(engine, noSystem), engine, phone, root);
+    const system = { ...noSystem, ...simulatedApps(phone, () => true, Date.now()) };
+    const storage = withSimulatedInstallers(desktopStorage(engine, system), engine, phone, root);
     const store = await createStore(headlessServices(storage));
     return new HeadlessApp(store, engine);
   }

@@ -11,7 +11,10 @@ import type { EngineClient } from './EngineClient';
 /** The part of the native module that is the system's on a phone, not the engine's. */
 export interface DesktopSystem
   extends
-    Pick<NativeStorage, 'requestMediaAccess' | 'openSettings' | 'getVitals' | 'openAppInfo'>,
+    Pick<
+      NativeStorage,
+      'requestMediaAccess' | 'openSettings' | 'getVitals' | 'openAppInfo' | 'clearAppCaches'
+    >,
     NativeApps,
     Pick<Pictures, 'uriOf'> {
   openPath(path: string, mimeType: string): boolean;
@@ -22,6 +25,7 @@ export interface DesktopSystem
 export const noSystem: DesktopSystem = {
   ...simulatedApps(NO_PHONE, () => false, 0),
   openAppInfo: async () => false,
+  clearAppCaches: async () => false,
   requestMediaAccess: async () => {},
   openSettings: async () => false,
   getVitals: async () => JSON.stringify({ battery: null, ramAvailableBytes: null }),

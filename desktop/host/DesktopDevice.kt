@@ -63,6 +63,19 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
     override fun decodePicture(bytes: ByteArray, atLeastPixels: Int) =
         decode(MemoryCacheImageInputStream(bytes.inputStream()), atLeastPixels, needsColours = true)
 
+    /** The lengths of all files in internal storage, for a simulated phone's used space. */
+    fun fileBytes(): Long {
+        var total = 0L
+        val visitor = object : SimpleFileVisitor<Path>() {
+            override fun visitFile(file: Path, attributes: BasicFileAttributes) =
+                FileVisitResult.CONTINUE.also { total += attributes.size() }
+
+            override fun visitFileFailed(file: Path, error: IOException) = FileVisitResult.CONTINUE
+        }
+        Files.walkFileTree(roots[0], visitor)
+        return total
+    }
+
     override fun mediaAddress(file: Path) = file.toUri().toString()
 
     override fun awaitForeground(timeoutMs: Long): Boolean {

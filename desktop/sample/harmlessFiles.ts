@@ -14,32 +14,42 @@ function numbers(...fields: [value: number, bytes: number][]): Buffer {
   );
 }
 
-/** A name as bytes is written as it is, and one as text is marked as UTF-8. Every entry is empty, whatever it claims. */
-function zipParts(
-  names: readonly (string | Buffer)[],
-  claimedBytes: number,
-): { start: Buffer; endAt(offset: number): Buffer } {
+interface ZipEntry {
+  /** As bytes it is written as it is, and as text it is marked as UTF-8. */
+  name: string | Buffer;
+  sizeBytes: number;
+  packedBytes: number;
+  checksum: number;
+  isDeflated: boolean;
+}
+
+/** The header that goes before each entry's data, and the directory that follows the last. */
+export function zipHeaders(entries: readonly ZipEntry[]): {
+  locals: Buffer[];
+  endAt(offset: number): Buffer;
+} {
   const locals: Buffer[] = [];
   const centrals: Buffer[] = [];
   let offset = 0;
-  for (const given of names) {
-    const name = Buffer.from(given);
+  for (const entry of entries) {
+    const name = Buffer.from(entry.name);
     const shared = numbers(
       [20, 2],
-      [typeof given === 'string' ? 0x800 : 0, 2],
-      [0, 2],
+      [typeof entry.name === 'string' ? 0x800 : 0, 2],
+      [entry.isDeflated ? 8 : 0, 2],
       [0x210000, 4],
-      [0, 8],
-      [claimedBytes, 4],
+      [entry.checksum, 4],
+      [entry.packedBytes, 4],
+      [entry.sizeBytes, 4],
       [name.length, 2],
       [0, 2],
     );
-    locals.push(numbers([0x04034b50, 4]), shared, name);
+    locals.push(Buffer.concat([numbers([0x04034b50, 4]), shared, name]));
     centrals.push(numbers([0x02014b50, 4], [20, 2]), shared, numbers([0, 10], [offset, 4]), name);
-    offset += 30 + name.length;
+    offset += 30 + name.length + entry.packedBytes;
   }
   const directory = Buffer.concat(centrals);
-  const count = names.length;
+  const count = entries.length;
   function endAt(at: number): Buffer {
     const wide = numbers(
       [0x06064b50, 4],
@@ -68,6 +78,17 @@ function zipParts(
     );
     return Buffer.concat(count >= 0xffff ? [directory, wide, end] : [directory, end]);
   }
+  return { locals, endAt };
+}
+
+/** Every entry is empty, whatever it claims. */
+function zipParts(
+  names: readonly (string | Buffer)[],
+  sizeBytes: number,
+): { start: Buffer; endAt(offset: number): Buffer } {
+  const { locals, endAt } = zipHeaders(
+    names.map(name => ({ name, sizeBytes, packedBytes: 0, checksum: 0, isDeflated: false })),
+  );
   return { start: Buffer.concat(locals), endAt };
 }
 

@@ -29,15 +29,17 @@ const APPS: Row[] = [
   ['Calculator', 'calculator', 8, 200, 0, 'system'],
 ];
 
-/** The invented apps and battery of the sample phone, and what its Android says of its installers. */
+/** The invented apps, battery and storage of the sample phone, and what its Android says of its installers. */
 export const sampleFacts: SimulatedPhone = v.parse(simulatedPhoneSchema, {
   battery: { percent: 64, charging: 'charging', temperatureC: 40.5, health: 'good' },
+  storage: { totalBytes: 40e9, systemBytes: 12.4e9 },
   sizeDelayMs: 200,
   apps: APPS.map(([label, id, sizeMB, lastUsedDaysAgo, foregroundMinutes, role]) => ({
     label,
     packageName: `com.example.${id}`,
     versionCode: 50,
     sizeBytes: sizeMB && sizeMB * 1e6,
+    cacheBytes: (sizeMB ?? 0) * 1000 * (foregroundMinutes % 200),
     lastUsedDaysAgo,
     foregroundMinutes,
     role,

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { drawLandscape } from './drawLandscape';
 import { APP_ENTRIES, writeSparseZip } from './harmlessFiles';
 import { tone } from './tone';
+import { writeSampleClutter } from './writeSampleClutter';
 import { writeSamplePhotos } from './writeSamplePhotos';
 import { writePhoneFile } from './writeSparseFile';
 
@@ -72,7 +73,7 @@ function entriesOf(path: string): string[] | null {
   return /(?<!\.pdf)\.apk$/.test(path) ? APP_ENTRIES : null;
 }
 
-/** A small phone with something for each screen. Only its media and its text have real content. */
+/** A nearly full phone with something for each screen. Only its media and its text have real content. */
 export async function writeSamplePhone(root: string, nowMs: number): Promise<void> {
   const draw = memoize(drawLandscape);
   for (const [path, sizeMB, ageDays, picture] of FILES) {
@@ -86,6 +87,7 @@ export async function writeSamplePhone(root: string, nowMs: number): Promise<voi
         ...state,
       );
   }
+  writeSampleClutter(root, nowMs);
   await writeSamplePhotos(root, nowMs);
   const list = Buffer.from(SHOPPING_LIST);
   writePhoneFile(join(root, 'Documents/shopping-list.txt'), list, list.length, nowMs - 2 * DAY_MS);

@@ -7,6 +7,7 @@ import { EngineClient } from '../engine/EngineClient';
 import { simulatedApps } from '../phone/simulatedApps';
 import type { SimulatedPhone } from '../phone/SimulatedPhone';
 import { withSimulatedInstallers } from '../phone/withSimulatedInstallers';
+import { withSimulatedStorage } from '../phone/withSimulatedStorage';
 import { readComputer } from './Computer';
 import { connectSocket } from './connectSocket';
 import { askSimulated, showSharedFiles, showSharedText, showSimulatedPage } from './systemDialogs';
@@ -76,6 +77,14 @@ function browserStorage({ folder, phone, onEngineState }: Demo): StorageModule {
       }
       return true;
     },
+    async clearAppCaches() {
+      if (!(await askSimulated(text('clearCaches'), text('clear'), text('close')))) return true;
+      for (const app of phone.apps ?? []) {
+        app.sizeBytes &&= Math.max(0, app.sizeBytes - app.cacheBytes);
+        app.cacheBytes = 0;
+      }
+      return true;
+    },
     async requestMediaAccess() {
       await askFor('media');
     },
@@ -96,7 +105,7 @@ function browserStorage({ folder, phone, onEngineState }: Demo): StorageModule {
     },
   });
   return {
-    ...withSimulatedInstallers(storage, engine, phone, folder),
+    ...withSimulatedStorage(withSimulatedInstallers(storage, engine, phone, folder), engine, phone),
     refreshIndex(...request) {
       onEngineState(true);
       return storage.refreshIndex(...request);

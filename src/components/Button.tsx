@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
@@ -15,6 +16,8 @@ interface Props {
   disabled?: boolean;
   /** For screen readers, where the label alone does not say what the button acts on. */
   subject?: string;
+  /** A second line that says what it will do. */
+  effect?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,23 +37,37 @@ function tintOf(kind: Kind, disabled: boolean, { colors, tints }: AppTheme): Tin
 
 /** Paper's own button is 40 dp high and cuts its label to one line. */
 function PlainButton(props: Props): ReactElement {
-  const { label, onPress, kind = 'filled', icon, disabled = false, subject, style } = props;
+  const { label, onPress, kind = 'filled', icon, disabled = false, subject, effect, style } = props;
   const { ground, ink } = tintOf(kind, disabled, useAppTheme());
   const press = useFirstTap(onPress);
   return (
     <TouchableRipple
       role="button"
-      aria-label={subject ? `${label}: ${subject}` : label}
+      aria-label={compact([label, subject ?? effect]).join(': ')}
       disabled={disabled}
       onPress={press}
       borderless
       style={[styles.button, { backgroundColor: ground }, style]}
     >
-      <View style={[styles.content, ground === 'transparent' && styles.textContent]}>
+      <View
+        style={[
+          styles.content,
+          ground === 'transparent' && styles.textContent,
+          effect !== undefined && styles.twoLines,
+        ]}
+      >
         {icon && <Icon name={icon} size={18} color={ink} />}
-        <Text variant="labelLarge" style={[styles.label, { color: ink }]}>
+        <Text
+          variant="labelLarge"
+          style={[styles.label, { color: ink }, effect !== undefined && styles.centred]}
+        >
           {label}
         </Text>
+        {effect !== undefined && (
+          <Text variant="bodySmall" style={[styles.centred, { color: ink }]}>
+            {effect}
+          </Text>
+        )}
       </View>
     </TouchableRipple>
   );
@@ -83,4 +100,6 @@ const styles = StyleSheet.create({
   },
   textContent: { paddingHorizontal: space.md },
   label: { flexShrink: 1 },
+  twoLines: { flexDirection: 'column', gap: 0, paddingHorizontal: space.md, paddingVertical: 6 },
+  centred: { textAlign: 'center', maxWidth: '100%' },
 });

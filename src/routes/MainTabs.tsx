@@ -10,6 +10,7 @@ import { DashboardPage } from '../pages/dashboard/DashboardPage';
 import { FilesPage } from '../pages/files/FilesPage';
 import { InsightsPage } from '../pages/insights/InsightsPage';
 import { SafetyPage } from '../pages/safety/SafetyPage';
+import { openLargestVideos, useOpenSuggestion } from './cleanRoutes';
 import type { RouteProps, TabParams } from './params';
 import { TabBar } from './TabBar';
 
@@ -26,7 +27,7 @@ function DashboardTab({ navigation }: TabProps): ReactElement {
   return (
     <DashboardPage
       onOpenBin={() => navigation.navigate('Bin')}
-      onOpenClean={() => navigation.navigate('Clean')}
+      onOpenPlan={() => navigation.navigate('Plan')}
       onOpenDevice={() => navigation.navigate('Insights', { part: 'device' })}
       onOpenFiles={() => navigation.navigate('Files')}
       onOpenHistory={() => navigation.navigate('History')}
@@ -40,8 +41,14 @@ function CleanTab({ navigation }: TabProps): ReactElement {
   return (
     <CleanPage
       onOpenBin={() => navigation.navigate('Bin')}
-      onOpenGroup={category => navigation.navigate('CleanGroup', { category })}
-      onOpenSource={source => navigation.navigate('FileList', { scope: { source } })}
+      onOpenEmptyFolders={() => navigation.navigate('EmptyFolders')}
+      onOpenGroup={useCallback(
+        category => navigation.navigate('CleanGroup', { category }),
+        [navigation],
+      )}
+      onOpenLargestVideos={() => openLargestVideos(navigation)}
+      onOpenPlan={() => navigation.navigate('Plan')}
+      onOpenSuggestion={useOpenSuggestion(navigation, false)}
     />
   );
 }

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useHoldTaps, useHoldTapsOn } from '../components/TapGuard';
 import { useAppTheme } from '../components/theme';
 import { useLaunch } from '../hooks/launch/useLaunch';
+import { EmptyFoldersPage } from '../pages/clean/suggestions/EmptyFoldersPage';
 import { FindingPage } from '../pages/finding/FindingPage';
 import { HistoryPage } from '../pages/history/HistoryPage';
 import { OnboardingPage } from '../pages/onboarding/OnboardingPage';
 import { PermissionsPage } from '../pages/permissions/PermissionsPage';
 import { ReportPage } from '../pages/report/ReportPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
-import { CleanGroupRoute, CompareRoute } from './cleanRoutes';
+import { CleanGroupRoute, CompareRoute, PlanRoute, SuggestionRoute } from './cleanRoutes';
 import {
   BinRoute,
   FileListRoute,
@@ -54,6 +55,11 @@ export function RootStack(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="CleanGroup" component={CleanGroupRoute} />
+            <Stack.Screen name="Suggestion" component={SuggestionRoute} />
+            <Stack.Screen name="EmptyFolders">
+              {({ navigation }) => <EmptyFoldersPage onBack={navigation.goBack} />}
+            </Stack.Screen>
+            <Stack.Screen name="Plan" component={PlanRoute} />
             <Stack.Screen name="Compare" component={CompareRoute} />
             <Stack.Screen name="FileList" component={FileListRoute} />
             <Stack.Screen name="Folder" component={FolderRoute} />

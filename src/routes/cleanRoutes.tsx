@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { layoutOf } from '../hooks/clean/rules/categories';
+import type { Suggestion } from '../hooks/clean/rules/suggestions/Suggestion';
 import { CopiesPage } from '../pages/clean/group/CopiesPage';
 import { GroupPage } from '../pages/clean/group/GroupPage';
 import { SectionPage } from '../pages/clean/group/SectionPage';
+import { PlanPage } from '../pages/clean/plan/PlanPage';
 import { SimilarPage } from '../pages/clean/similar/SimilarPage';
+import { PartsPage, SuggestionPage } from '../pages/clean/suggestions/SuggestionPage';
 import { ComparePage } from '../pages/viewer/compare/ComparePage';
 import { useViewerLinks } from './fileRoutes';
 import type { RouteProps } from './params';
@@ -26,6 +29,7 @@ export function CleanGroupRoute({ navigation, route }: RouteProps<'CleanGroup'>)
     return <GroupPage {...props} onOpenSections={onOpenSections} />;
   return (
     <SimilarPage
+      links={props.links}
       onBack={navigation.goBack}
       onOpenSections={onOpenSections}
       onCompare={fileId => navigation.navigate('Compare', { fileId })}
@@ -35,4 +39,52 @@ export function CleanGroupRoute({ navigation, route }: RouteProps<'CleanGroup'>)
 
 export function CompareRoute({ navigation, route }: RouteProps<'Compare'>): ReactElement {
   return <ComparePage fileId={route.params.fileId} onBack={navigation.goBack} />;
+}
+
+type Navigation = Pick<RouteProps<'Tabs'>['navigation'], 'navigate' | 'push'>;
+
+export const openLargestVideos = (navigation: Navigation): void =>
+  navigation.navigate('FileList', { scope: { category: 'video', isLargestFirst: true } });
+
+/** It stays the same, so that no card is drawn again for it. */
+export function useOpenSuggestion(
+  navigation: Navigation,
+  isInternalOnly: boolean,
+): (suggestion: Suggestion) => void {
+  return useCallback(
+    ({ id, key, subject }) => {
+      if (id === 'ownBin') navigation.navigate('Bin');
+      else navigation.push('Suggestion', { name: { id, key, subject }, isInternalOnly });
+    },
+    [navigation, isInternalOnly],
+  );
+}
+
+export function SuggestionRoute({ navigation, route }: RouteProps<'Suggestion'>): ReactElement {
+  const { id, subject } = route.params.name;
+  const props = {
+    ...route.params,
+    links: useViewerLinks(navigation, 'clean'),
+    onBack: navigation.goBack,
+    onOpen: useOpenSuggestion(navigation, route.params.isInternalOnly),
+  };
+  if (id === 'retakes' || id === 'smallerCopies') {
+    const onCompare = (fileId: number): void => navigation.navigate('Compare', { fileId });
+    return <SimilarPage {...props} kind={id} onCompare={onCompare} />;
+  }
+  return id === 'forgottenFolders' && subject === null ? (
+    <PartsPage {...props} />
+  ) : (
+    <SuggestionPage {...props} />
+  );
+}
+
+export function PlanRoute({ navigation }: RouteProps<'Plan'>): ReactElement {
+  return (
+    <PlanPage
+      onBack={navigation.goBack}
+      onOpenLargestVideos={() => openLargestVideos(navigation)}
+      onOpenSuggestion={useOpenSuggestion(navigation, true)}
+    />
+  );
 }

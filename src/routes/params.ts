@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Category } from '../hooks/clean/rules/categories';
 import type { Scope } from '../hooks/files/rules/Scope';
 import type { Tab } from '../hooks/selection/selectionReducer';
+import type { SuggestionProps } from '../pages/clean/suggestions/SuggestionPage';
 import type { InsightPart } from '../pages/insights/PartTabs';
 
 export type TabParams = {
@@ -22,6 +23,9 @@ export type StackParams = {
   KeepList: undefined;
   Finding: { fileId: number };
   CleanGroup: { category: Category; sectionIds?: string[] };
+  Suggestion: Pick<SuggestionProps, 'name' | 'isInternalOnly'>;
+  EmptyFolders: undefined;
+  Plan: undefined;
   Compare: { fileId: number };
   FileList: { scope: Scope };
   Folder: { folderId: number | null };

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { memoryStore } from '../../desktop/HeadlessApp';
-import { deleteItems } from '../../src/hooks/clean/cleanActions';
+import { deleteOffered } from '../../src/hooks/clean/cleanActions';
 import { totalOf } from '../../src/hooks/clean/rules/Section';
 import { lastSevenDays } from '../../src/hooks/history/lastSevenDays';
 import { confirm } from '../../src/hooks/operations/confirmSheet';
@@ -113,7 +113,7 @@ test('odd names stay as they are, and only the ticked file goes', async () => {
     ]);
     fs.writeFileSync(odd, 'x');
     const owner = await scanned({});
-    owner.store.dispatch(deleteItems(owner.items.filter(item => item.sizeBytes === 1)));
+    owner.store.dispatch(deleteOffered(owner.items.filter(item => item.sizeBytes === 1)));
     expect((await owner.confirm()).freed).toBe(1);
     expect(fs.existsSync(odd)).toBe(false);
     expect(phone.paths()).toEqual(['Download/\uFFFD.part']);

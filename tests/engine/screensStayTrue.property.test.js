@@ -37,6 +37,7 @@ const file = fc.record({
     'Pictures/Álbum',
     'Pictures/Álbum/x',
     'SD/Download',
+    'Chat/Media/Chat Images',
   ),
   name: fc.constantFrom(
     'a.jpg',
@@ -156,6 +157,7 @@ function whatShows(owner) {
   const { filesChecked, unchecked, status } = owner.state.safety.results;
   return {
     clean: [Object.entries(owner.rows), owner.results.status, owner.results.filesChecked],
+    suggestions: owner.suggested,
     files: mapValues(owner.files, ({ sizeBytes, modifiedMs, kind }) => [
       sizeBytes,
       modifiedMs,

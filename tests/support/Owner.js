@@ -8,6 +8,7 @@ import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
 import * as clean from '../../src/hooks/clean/cleanActions';
 import { findSimilar } from '../../src/hooks/clean/findSimilar';
 import { allSections, rowsOf } from '../../src/hooks/clean/rules/Section';
+import { SUGGESTIONS, TIERS } from '../../src/hooks/clean/rules/suggestions/Suggestion';
 import { scanFiles } from '../../src/hooks/clean/scanFiles';
 import { refreshIndex } from '../../src/hooks/fileIndex/refreshIndex';
 import { pathOf } from '../../src/hooks/fileIndex/rules/IndexedFile';
@@ -139,6 +140,23 @@ export class Owner {
     return this.items.find(item => testPathOf(item) === path);
   }
 
+  /** The paths of each suggestion, by its key. */
+  get suggested() {
+    return Object.fromEntries(
+      this.results.suggestions.map(({ key, files }) => [key, files.map(testPathOf).sort()]),
+    );
+  }
+
+  /** Ticks every card, or those of some tiers. */
+  tickCards(tiers = TIERS) {
+    for (const { id, files } of this.results.suggestions)
+      if (tiers.includes(SUGGESTIONS[id].tier)) this.store.dispatch(tickMany('clean', files));
+  }
+
+  closeSheet() {
+    this.store.dispatch(closeSheet());
+  }
+
   findSimilar() {
     return this.does(findSimilar());
   }
@@ -222,7 +240,7 @@ export class Owner {
 
   closeSummary() {
     const { run } = this.state.operation;
-    this.store.dispatch(closeSheet());
+    this.closeSheet();
     const { record, untouchedCount } = run;
     const failed = run.failures.map(({ item, outcome }) => [testPathOf(item), outcome]);
     return {

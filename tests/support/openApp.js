@@ -82,10 +82,14 @@ export async function openApp(phone, { saved = savedWith(), ...overrides } = {})
   };
 }
 
-export const button = name => screen.getByRole('button', { name });
+/** The confirm sheet's two actions go on to say their effect. */
+const matching = name =>
+  ['Delete permanently', 'Move to bin'].includes(name) ? new RegExp(`^${name}(:|$)`) : name;
+
+export const button = name => screen.getByRole('button', { name: matching(name) });
 
 export async function tap(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name: matching(name) }));
   await settle();
 }
 

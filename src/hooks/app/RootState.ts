@@ -5,6 +5,7 @@ import type { CleanState } from '../clean/cleanSlice';
 import type { DeviceState } from '../device/deviceSlice';
 import type { IndexState } from '../fileIndex/indexSlice';
 import type { FilesState } from '../files/filesSlice';
+import type { GoalState } from '../goal/goalSlice';
 import type { HistoryState } from '../history/historySlice';
 import type { KeepListState } from '../keepList/keepListSlice';
 import type { KeepSheetState } from '../keepList/keepSheetSlice';
@@ -30,6 +31,7 @@ export interface RootState {
   similar: SimilarState;
   files: FilesState;
   apps: AppsState;
+  goal: GoalState;
   safety: SafetyState;
   bin: BinState;
   keepSheet: KeepSheetState;

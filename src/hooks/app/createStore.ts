@@ -6,6 +6,7 @@ import { cleanReducer } from '../clean/cleanSlice';
 import { deviceReducer } from '../device/deviceSlice';
 import { indexReducer } from '../fileIndex/indexSlice';
 import { filesReducer } from '../files/filesSlice';
+import { goalReducer } from '../goal/goalSlice';
 import { historyFormat, historyReducer } from '../history/historySlice';
 import { keepListFormat, keepListReducer } from '../keepList/keepListSlice';
 import { keepSheetReducer } from '../keepList/keepSheetSlice';
@@ -86,6 +87,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     similar: similarReducer,
     files: filesReducer,
     apps: appsReducer,
+    goal: goalReducer,
     safety: safetyReducer,
     bin: binReducer,
     keepSheet: keepSheetReducer,

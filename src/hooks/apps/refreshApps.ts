@@ -2,14 +2,22 @@ import partition from 'lodash/partition';
 import throttle from 'lodash/throttle';
 import type { AppCalls, UsageInterval, UsageRecord } from 'storage-module';
 import type { AppThunk } from '../app/RootState';
+import { refreshDevice, selectInternalFreeBytes } from '../device/deviceSlice';
 import { DAY_MS } from '../fileIndex/rules/dates';
 import { readUsageAccess, systemPageTried } from '../permissions/permissionsSlice';
 import { fewAtOnce } from '../work/fewAtOnce';
 import { messageOf } from '../work/messageOf';
 import { answerWithin, SYSTEM_PATIENCE_MS, within } from '../work/within';
-import { appsListed, appVisited, listingFailed, readingBegan, sizesMeasured } from './appsSlice';
+import {
+  appsListed,
+  appUninstalled,
+  appVisited,
+  listingFailed,
+  readingBegan,
+  sizesMeasured,
+} from './appsSlice';
 import { FOREGROUND_DAYS, insightsOf, type Usage } from './rules/AppInsight';
-import { packagesInOrder } from './rules/appOrder';
+import { packagesInOrder, type AppBytes } from './rules/appOrder';
 
 const USAGE_DAYS = 2 * 365;
 const SIZES_AT_ONCE = 8;
@@ -32,16 +40,36 @@ async function usageFrom(storage: AppCalls, nowMs: number): Promise<Usage | null
 
 function measureApps(waiting: string[], isWanted: () => boolean): AppThunk<Promise<void>> {
   return async (dispatch, _, { services: { storage } }) => {
-    const measured = new Map<string, number | null>();
+    const measured = new Map<string, AppBytes | null>();
     const report = throttle(() => isWanted() && dispatch(sizesMeasured(measured)), SIZES_EVERY_MS, {
       leading: false,
     });
     await fewAtOnce(SIZES_AT_ONCE, waiting, isWanted, async name => {
       const size = await answerWithin(LIST_PATIENCE_MS, storage.readAppSize(name));
-      measured.set(name, size && size.appBytes + size.dataBytes);
+      measured.set(
+        name,
+        size && { bytes: size.appBytes + size.dataBytes, cacheBytes: size.cacheBytes },
+      );
       report();
     });
     report.flush();
+  };
+}
+
+/** An app's own size is no promise of what its removal frees, so the gain is measured. */
+function noteUninstalled(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { apps, visited, visit } = getState().apps;
+    if (!visit || !apps || apps.some(app => app.packageName === visited)) return;
+    await dispatch(refreshDevice());
+    const freeBytes = selectInternalFreeBytes(getState());
+    if (freeBytes !== null && getState().apps.visit === visit)
+      dispatch(
+        appUninstalled({
+          label: visit.label,
+          gainedBytes: Math.max(0, freeBytes - visit.freeBytes),
+        }),
+      );
   };
 }
 
@@ -63,6 +91,7 @@ export function refreshApps(again: boolean): AppThunk<Promise<void>> {
       if (!isCurrent()) return;
       const apps = list && insightsOf(list, mayMeasure() ? usage : null, now());
       dispatch(appsListed(apps));
+      dispatch(noteUninstalled());
       const { sizes, visited } = getState().apps;
       const [known, unknown] = partition(packagesInOrder(apps ?? [], sizes, 'lastUse'), name =>
         sizes.has(name),
@@ -87,9 +116,21 @@ export function refreshApps(again: boolean): AppThunk<Promise<void>> {
 
 /** On the system's page an app can be uninstalled, or lose its cache. */
 export function openAppInfo(packageName: string): AppThunk<Promise<void>> {
-  return async (dispatch, _, { services: { storage } }) => {
-    dispatch(appVisited(packageName));
+  return async (dispatch, getState, { services: { storage } }) => {
+    const label =
+      getState().apps.apps?.find(app => app.packageName === packageName)?.label ?? packageName;
+    const freeBytes = selectInternalFreeBytes(getState());
+    dispatch(
+      appVisited({ visited: packageName, visit: freeBytes === null ? null : { label, freeBytes } }),
+    );
     dispatch(systemPageTried(await storage.openAppInfo(packageName).catch(() => false)));
     await dispatch(refreshApps(false));
+  };
+}
+
+export function clearAppCaches(): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services: { storage } }) => {
+    dispatch(systemPageTried(await storage.clearAppCaches().catch(() => false)));
+    await Promise.all([dispatch(refreshDevice()), dispatch(refreshApps(true))]);
   };
 }

@@ -1,19 +1,22 @@
 import memoize from 'lodash/memoize';
 import moment from 'moment';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { AppCalls } from 'storage-module';
 import { useDevice } from '../device/useDevice';
 import { useKnownIndex } from '../fileIndex/useIndex';
 import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
 import { PAUSE } from '../work/rules/Work';
 import { useSliced } from '../work/useSliced';
-import type { AppsState } from './appsSlice';
-import { openAppInfo, refreshApps } from './refreshApps';
+import { orderChosen, type AppsState } from './appsSlice';
+import { clearAppCaches, openAppInfo, refreshApps } from './refreshApps';
 import { appMediaOf } from './rules/appMedia';
-import type { AppSizes } from './rules/appOrder';
+import type { AppOrder, AppSizes } from './rules/appOrder';
 import { guidanceOf, type Guidance } from './rules/guidance';
+import { idleAppsOf, type IdleApps } from './rules/idleApps';
 
-interface Apps extends Pick<AppsState, 'apps' | 'failureCause'> {
+interface Apps extends Pick<AppsState, 'apps' | 'failureCause' | 'uninstalled' | 'order'> {
+  chooseOrder(order: AppOrder): void;
+  clearCaches(): void;
   refresh(): void;
   openInfo(packageName: string): void;
 }
@@ -23,6 +26,10 @@ export function useApps(): Apps {
   return {
     apps: useAppSelector(({ apps }) => apps.apps),
     failureCause: useAppSelector(({ apps }) => apps.failureCause),
+    uninstalled: useAppSelector(({ apps }) => apps.uninstalled),
+    order: useAppSelector(({ apps }) => apps.order),
+    chooseOrder: order => dispatch(orderChosen(order)),
+    clearCaches: () => dispatch(clearAppCaches()),
     refresh: () => dispatch(refreshApps(true)),
     openInfo: useCallback(packageName => dispatch(openAppInfo(packageName)), [dispatch]),
   };
@@ -38,6 +45,12 @@ export function useAppsOnDemand(isInView: boolean): void {
 }
 
 export const useAppSizes = (): AppSizes => useAppSelector(({ apps }) => apps.sizes);
+
+export function useIdleApps(): IdleApps {
+  const apps = useAppSelector(state => state.apps.apps);
+  const sizes = useAppSizes();
+  return useMemo(() => idleAppsOf(apps ?? [], sizes), [apps, sizes]);
+}
 
 export function useAppMedia(): ReadonlyMap<string, number> | null {
   const index = useKnownIndex();

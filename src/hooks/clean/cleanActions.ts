@@ -3,15 +3,20 @@ import type { AppThunk, RootState } from '../app/RootState';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { proposeKeeping } from '../keepList/keepActions';
 import { openConfirmSheet } from '../operations/confirmSheet';
-import { isSelected, NO_SELECTION, withTicks } from '../selection/rules/Selection';
+import { CAUTION, cautionsOfPlace } from '../operations/rules/cautions';
+import { plainItem, type PlanItem } from '../operations/rules/Plan';
+import { isSelected, NO_SELECTION, withTicks, type Selection } from '../selection/rules/Selection';
+import { ticksSet } from '../selection/selectionReducer';
 import { tickMany } from '../selection/tickMany';
 import type { KeepRule } from '../settings/settingRules';
 import { settingsChanged } from '../settings/settingsSlice';
 import { choicesChanged } from './cleanSlice';
-import { isCautioned, isSafe } from './rules/bulkRules';
-import type { Category } from './rules/categories';
-import type { CleanRow } from './rules/CleanRow';
+import { isCautioned, isSafe, isTakenInBulk } from './rules/bulkRules';
+import { COPY_CATEGORIES, type Category } from './rules/categories';
+import { isCleanRow, type CleanRow } from './rules/CleanRow';
+import { copiesThatCanGo } from './rules/duplicates/gainOfOriginals';
 import { allSections, itemsWhere, rowsOf, type Section } from './rules/Section';
+import type { Suggestion } from './rules/suggestions/Suggestion';
 
 export const selectAll = (sections: readonly Section[]): AppThunk<void> =>
   tickMany('clean', itemsWhere(sections, isSafe));
@@ -21,12 +26,55 @@ export const selectCautioned = (sections: readonly Section[]): AppThunk<void> =>
 
 export const chooseKeepRule = (keep: KeepRule): UnknownAction => settingsChanged({ keep });
 
-/** Keeps the originals, and selects the copies of these categories that are safe then. A choice by hand stands. */
+/**
+ * Keeps the originals, and selects the copies of these categories that can go then. A choice by hand stands, and a
+ * group whose kept copy changes keeps its ticks, on the copies that it has then.
+ */
 export function keepOriginals(categories: readonly Category[]): AppThunk<void> {
   return (dispatch, getState) => {
+    const { sections: before, selection } = getState().clean;
     dispatch(chooseKeepRule('originals'));
-    const { sections } = getState().clean;
-    dispatch(selectAll(categories.flatMap(category => sections[category])));
+    const { sections, results } = getState().clean;
+    const keptBefore = new Set(allSections(before).map(group => group.keptCopy?.id));
+    const wasTicked = (row: CleanRow, { keptCopy }: Section): boolean =>
+      isSelected(selection, row) ||
+      (keptBefore.has(row.id) &&
+        keptCopy !== null &&
+        isSelected(selection, keptCopy) &&
+        isTakenInBulk(row));
+    const files = COPY_CATEGORIES.flatMap(category => sections[category]).flatMap(group =>
+      group.items.filter(row => wasTicked(row, group)),
+    );
+    dispatch(ticksSet({ tab: 'clean', files, isTicked: true }));
+    if (results)
+      dispatch(
+        tickMany(
+          'clean',
+          copiesThatCanGo(
+            categories.flatMap(category => sections[category]),
+            results,
+          ),
+        ),
+      );
+  };
+}
+
+/** The files that it leaves out from then on lose their ticks. */
+export function chooseAge({ key, files }: Suggestion, days: number): AppThunk<void> {
+  return (dispatch, getState) => {
+    dispatch(choicesChanged({ ages: { ...getState().clean.choices.ages, [key]: days } }));
+    const staying = withTicks(
+      NO_SELECTION,
+      getState().clean.suggestions.find(each => each.key === key)?.files ?? [],
+      true,
+    );
+    dispatch(
+      ticksSet({
+        tab: 'clean',
+        files: files.filter(file => !isSelected(staying, file)),
+        isTicked: false,
+      }),
+    );
   };
 }
 
@@ -40,33 +88,49 @@ export function chooseKeptCopy(group: Section, copy: CleanRow | null): AppThunk<
   };
 }
 
-const mayBeOnlyCopy = (item: CleanRow): boolean =>
-  !isSafe(item) && (item.keptCopyId === null || item.evidence === 'similar');
-
-/** Opens the confirm sheet. */
-export function deleteItems(items: readonly CleanRow[]): AppThunk<void> {
-  return openConfirmSheet({
-    origin: 'clean',
-    items,
-    mayBeOnlyCopy,
-  });
+function mayBeOnlyCopy(item: PlanItem): boolean {
+  const isSafeRow = item.cautions === 0 && isCleanRow(item);
+  return !isSafeRow && (item.keptCopyId === null || item.evidence === 'similar');
 }
 
-/** A kept copy is not among a section's items, so nothing can put it there. */
-function selectedItems({ clean }: RootState, selection = clean.selection): CleanRow[] {
-  return itemsWhere(allSections(clean.sections), item => isSelected(selection, item));
+/** Each selected file as its row. One that is only suggested gets a plain one. A kept copy is neither, so nothing can put it there. */
+function selectedItems({ clean }: RootState, selection: Selection): PlanItem[] {
+  const items: PlanItem[] = itemsWhere(allSections(clean.sections), item =>
+    isSelected(selection, item),
+  );
+  const hasRow = withTicks(NO_SELECTION, items, true);
+  for (const { files, id } of clean.suggestions) {
+    files.forEach(file => {
+      if (!isSelected(selection, file) || isSelected(hasRow, file)) return;
+      items.push(
+        plainItem(file, id === 'ownBin' ? 0 : CAUTION.personal | cautionsOfPlace(file.folder)),
+      );
+    });
+  }
+  return items;
 }
 
-export function deleteSelected(): AppThunk<void> {
-  return (dispatch, getState) => dispatch(deleteItems(selectedItems(getState())));
+/** Opens the confirm sheet. Without `selection`, it is for what is ticked. */
+export function deleteSelected(selection?: Selection): AppThunk<void> {
+  return (dispatch, getState) => {
+    const { suggestions, selection: ticked } = getState().clean;
+    const items = selectedItems(getState(), selection ?? ticked);
+    dispatch(
+      openConfirmSheet({
+        origin: 'clean',
+        items,
+        mayBeOnlyCopy,
+        parts: suggestions.flatMap(each => (each.parts.length > 0 ? each.parts : each)),
+      }),
+    );
+  };
 }
 
 /** Those of the files that are on offer now, as their present rows. */
-export function deleteOffered(files: readonly IndexedFile[]): AppThunk<void> {
-  const selection = withTicks(NO_SELECTION, files, true);
-  return (dispatch, getState) => dispatch(deleteItems(selectedItems(getState(), selection)));
-}
+export const deleteOffered = (files: readonly IndexedFile[]): AppThunk<void> =>
+  deleteSelected(withTicks(NO_SELECTION, files, true));
 
 export function keepSelected(): AppThunk<void> {
-  return (dispatch, getState) => dispatch(proposeKeeping(selectedItems(getState())));
+  return (dispatch, getState) =>
+    dispatch(proposeKeeping(selectedItems(getState(), getState().clean.selection)));
 }

@@ -14,6 +14,7 @@ import { withOffer } from './rules/offer';
 import { NOTHING_READ, type Readings } from './rules/Readings';
 import type { ScanResults } from './rules/ScanResults';
 import { sectionOf, type Sections } from './rules/Section';
+import type { Suggestion } from './rules/suggestions/Suggestion';
 import { ticksThatStand } from './rules/ticksThatStand';
 
 export interface CleanState {
@@ -22,6 +23,8 @@ export interface CleanState {
   choices: Choices;
   /** Those of the results. Where a scan has yet to replace them, the rows that are ticked. */
   sections: Sections;
+  /** Those of the results. While a scan runs, the earlier ones if anything is ticked. */
+  suggestions: readonly Suggestion[];
   selection: Selection;
   /** From the first scan on, the results follow the index, also into a new one. */
   followsIndex: boolean;
@@ -49,10 +52,12 @@ const initialState: CleanState = {
   choices: {
     rule: DEFAULT_SETTINGS.keep,
     keepList: EMPTY_KEEP_LIST,
+    ages: {},
     settledKeys: new Set(),
     ...NO_CHOICES_BY_ID,
   },
   sections: byCategory(() => []),
+  suggestions: [],
   selection: NO_SELECTION,
   followsIndex: false,
 };
@@ -81,11 +86,13 @@ function withResults(state: CleanState, given: ScanResults | null): CleanState {
         category
       ],
   );
+  const { suggestions } = results.status === 'comparing' ? state : results;
   return {
     ...state,
     results,
     sections,
-    selection: ticksThatStand(state.selection, before, sections),
+    suggestions,
+    selection: ticksThatStand(state.selection, before, { sections, suggestions }),
   };
 }
 
@@ -100,7 +107,13 @@ export function cleanReducer(state = initialState, action: UnknownAction): Clean
     return withResults({ ...state, choices: { ...choices, ...action.payload } }, state.results);
   if (offerMade.match(action))
     return withResults({ ...state, choices: action.payload.choices }, action.payload);
-  if (rowsReleased.match(action)) return { ...state, results: null, sections: onlyTicked(state) };
+  if (rowsReleased.match(action))
+    return {
+      ...state,
+      results: null,
+      sections: onlyTicked(state),
+      suggestions: state.selection === NO_SELECTION ? [] : state.suggestions,
+    };
   if (indexDropped.match(action))
     return { ...initialState, choices: { ...choices, ...NO_CHOICES_BY_ID }, followsIndex };
   const selection = selectionReducer('clean', state.selection, action);

@@ -1,8 +1,10 @@
 import type { StorageModule } from 'storage-module';
 import { findCompanions } from '../fileIndex/findCompanions';
+import type { Folder } from '../fileIndex/rules/Folder';
 import { inSlices } from '../work/inSlices';
 import type { Work } from '../work/rules/Work';
 import type { JobControl, Reading } from '../work/runJob';
+import { readEmptyFolders, readUnpacked } from './readFolders';
 import { assignEarly, withLateCategories } from './rules/assignRows';
 import { CATEGORIES, FILE_FINDERS } from './rules/categories';
 import { sortRows, type Classified } from './rules/classify';
@@ -48,17 +50,19 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
     if (mayRead(installers.has(id))) installers.set(id, await storage.readInstaller(indexId, id));
   }
   let readings: Readings = { ...request.earlier, installers };
+  let emptyFolderReading: Promise<Folder[]> | undefined;
   let bytesRead = 0;
   const early = await sliced(assignEarly(classified, readings));
   const isAllCompared = (): boolean => areAllMarkedIn(early.isCandidate, readings.isCompared);
 
   async function outcomeOf(status: Found['status']): Promise<ScanOutcome> {
-    const [withCompanion, assigned] = await Promise.all([
+    const [withCompanion, emptyFolders, assigned] = await Promise.all([
       findCompanions(
         storage,
         index,
         readings.identical.flatMap(set => set.ids),
       ),
+      (emptyFolderReading ??= readEmptyFolders(storage, classified)),
       status === 'comparing' ? early : sliced(withLateCategories(early, classified, readings)),
     ]);
     const found: Found = {
@@ -69,6 +73,7 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
         locationsHidden: !access.allFiles && !access.photoLocations,
         withCompanion,
       },
+      emptyFolders,
       access,
       filesChecked: present.files.length,
       unreadable: index.unreadable + readings.unreadable,
@@ -111,6 +116,13 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
   // An id stands for one content, so a comparison holds until a file comes. Only a scan tries an unreadable one again.
   const isDue = !isAllCompared() || (reading === 'all' && readings.unreadable > 0);
   if (isDue && mayRead(false)) readings = await compare();
-  const isWhole = isAllCompared() && installerIds.every(id => installers.has(id));
+  const archives = await readUnpacked(storage, classified, {
+    ...control,
+    isCancelled: () => !mayRead(false),
+  });
+  readings = { ...readings, unpacked: archives.unpacked };
+  bytesRead += archives.bytesRead;
+  const isWhole =
+    isAllCompared() && archives.isWhole && installerIds.every(id => installers.has(id));
   return outcomeOf(isWhole ? index.status : 'cancelled');
 }

@@ -7,9 +7,9 @@ import { useSelection } from '../selection/useSelection';
 import type { KeepRule } from '../settings/settingRules';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import * as actions from './cleanActions';
-import type { Category } from './rules/categories';
+import { CATEGORIES, type Category } from './rules/categories';
 import type { CleanRow } from './rules/CleanRow';
-import { allSections, type Section } from './rules/Section';
+import type { Section } from './rules/Section';
 
 /** A category's sections, or those of them with these ids. */
 export function useSections(category: Category, ids?: readonly string[]): readonly Section[] {
@@ -20,10 +20,11 @@ export function useSections(category: Category, ids?: readonly string[]): readon
   }, [sections, ids]);
 }
 
-export function useAllSections(): readonly Section[] {
-  const sections = useAppSelector(({ clean }) => clean.sections);
-  return useMemo(() => allSections(sections), [sections]);
-}
+export const useHasOffer = (): boolean =>
+  useAppSelector(
+    ({ clean: { sections, suggestions } }) =>
+      suggestions.length > 0 || CATEGORIES.some(category => sections[category].length > 0),
+  );
 
 /** One section's rows for the shared list. They are largest first already. */
 export function useSectionList(items: readonly CleanRow[]): FileListState<CleanRow> {

@@ -39,6 +39,14 @@ export function useSimilarSearch(): SimilarSearch {
   };
 }
 
+/** Starts the search unless it is under way or up to date. */
+export function useStartSearch(): () => void {
+  const dispatch = useAppDispatch();
+  return useCallback(() => {
+    dispatch((_, getState) => getState().similar.isWanted || dispatch(findSimilar()));
+  }, [dispatch]);
+}
+
 interface PhotoActions {
   makeBest(set: PhotoSet, photo: IndexedFile): void;
   /** Returns what undoes it. */

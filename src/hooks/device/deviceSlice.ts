@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Vitals, VolumeUsage } from 'storage-module';
-import type { AppThunk } from '../app/RootState';
+import type { AppThunk, RootState } from '../app/RootState';
 import { indexChanged } from '../fileIndex/indexSlice';
 import type { DeviceInfo } from '../store/Services';
 import { answerWithin, SYSTEM_PATIENCE_MS } from '../work/within';
@@ -55,3 +55,6 @@ export function refreshDevice(): AppThunk<Promise<void>> {
     dispatch(deviceRead({ takenAtMs: now() }));
   };
 }
+
+export const selectInternalFreeBytes = ({ device }: RootState): number | null =>
+  device.volumes?.find(volume => volume.isPrimary)?.freeBytes ?? null;

@@ -53,7 +53,8 @@ export function useScopeList(scope: Scope): FileListState<IndexedFile> {
   const present = index?.present ?? NO_FILES;
   const isBySize =
     'app' in scope ||
-    ('category' in scope && (scope.category === 'large' || scope.category === 'hidden'));
+    ('category' in scope &&
+      (scope.isLargestFirst || scope.category === 'large' || scope.category === 'hidden'));
   return useFileList(
     useCallback(() => filesIn(present, scope, cutOffs), [present, scope, cutOffs]),
     isBySize ? 'size' : 'date',

@@ -1,8 +1,11 @@
 import type { AppThunk } from '../app/RootState';
 import { selectIndex } from '../fileIndex/indexSlice';
-import { releaseLock, takeLock } from '../work/lock';
+import { isBinned } from '../fileIndex/rules/binPlace';
+import { inSlices } from '../work/inSlices';
+import { releaseLock, takeLock, waitForLock } from '../work/lock';
 import { OperationRun } from './OperationRun';
 import { operationStarted, planProposed, sheetClosed } from './operationSlice';
+import { findIn } from './rules/FileAtPlace';
 import type { ConfirmedOperation } from './rules/operations';
 import { planOf, type PlanItem, type Proposal } from './rules/Plan';
 import { runOperation } from './runOperation';
@@ -22,8 +25,12 @@ export function confirm(name: ConfirmedOperation): AppThunk<Promise<void>> {
     const { operation } = getState();
     // The phase moves on before anything is awaited, so a second tap finds nothing to confirm.
     if (operation.phase !== 'confirming') return;
-    const { plan } = operation;
-    if (name === 'bin' && plan.bin !== 'open') return;
+    if (name === 'bin' && operation.plan.bin !== 'open') return;
+    const { items } = operation.plan;
+    const plan =
+      name === 'bin'
+        ? { ...operation.plan, items: items.filter(item => !isBinned(item)) }
+        : operation.plan;
     const run = new OperationRun(name, plan.origin, plan.items.length, now);
     dispatch(operationStarted({ name, fileCount: run.fileCount }));
     await dispatch(runOperation(run, async () => plan));
@@ -36,5 +43,32 @@ export function closeSheet(): AppThunk<void> {
     const holdsLock = getState().operation.phase === 'confirming';
     dispatch(sheetClosed());
     if (holdsLock) dispatch(releaseLock());
+  };
+}
+
+/** From the summary of a move to the bin: asks whether to delete what it moved. */
+export function freeWhatWasMoved(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const { operation } = getState();
+    const isStillOpen = (): boolean => getState().operation === operation;
+    if (
+      operation.phase !== 'done' ||
+      !(await dispatch(waitForLock('operation', () => !isStillOpen())))
+    )
+      return;
+    const index = selectIndex(getState());
+    const files =
+      index && (await inSlices(findIn(index, operation.run.arrivals), storage.nextTask));
+    if (index && files?.found.length && isStillOpen())
+      dispatch(
+        planProposed(
+          planOf(index, {
+            origin: 'bin',
+            items: files.found,
+            parts: [{ id: 'ownBin', subject: null, files: files.found }],
+          }),
+        ),
+      );
+    else dispatch(releaseLock());
   };
 }

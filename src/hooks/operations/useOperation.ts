@@ -1,5 +1,5 @@
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { closeSheet, confirm } from './confirmSheet';
+import { closeSheet, confirm, freeWhatWasMoved } from './confirmSheet';
 import { deleteFiles } from './deleteFiles';
 import { stopRequested, type OperationState } from './operationSlice';
 import type { ConfirmedOperation } from './rules/operations';
@@ -10,6 +10,7 @@ interface Operation {
   confirm(name: ConfirmedOperation): void;
   stop(): void;
   undo(): void;
+  freeWhatWasMoved(): void;
   close(): void;
 }
 
@@ -20,6 +21,7 @@ export function useOperation(): Operation {
     confirm: name => dispatch(confirm(name)),
     stop: () => dispatch(stopRequested()),
     undo: () => dispatch(undo()),
+    freeWhatWasMoved: () => dispatch(freeWhatWasMoved()),
     close: () => dispatch(closeSheet()),
   };
 }

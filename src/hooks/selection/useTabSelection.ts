@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import type { Tally } from '../fileIndex/rules/Tally';
-import { useKnownIndex } from '../fileIndex/useIndex';
+import { useAppSelector } from '../store/useStore';
 import type { Tab } from './selectionReducer';
 import { useSelection, type Ticks } from './useSelection';
 
@@ -16,7 +16,7 @@ const NO_FILES: readonly IndexedFile[] = [];
 /** All that is ticked in a tab, whichever list shows it. */
 export function useTabSelection(tab: Tab): TabSelection {
   const ticks = useSelection(tab);
-  const files = useKnownIndex()?.present.files ?? NO_FILES;
+  const files = useAppSelector(({ fileIndex }) => fileIndex.index?.present.files ?? NO_FILES);
   const total = useMemo(() => ticks.totalOf(files), [ticks, files]);
   return { ticks, total, selected: () => files.filter(ticks.has) };
 }

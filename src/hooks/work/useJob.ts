@@ -46,3 +46,10 @@ export function useJobUnderWay(name: JobName): JobUnderWay | null {
     cancel: () => dispatch(jobCancelled(name)),
   };
 }
+
+/** Whether it has been reading for long enough to tell how far it is. */
+export const useJobHasProgress = (name: JobName): boolean =>
+  useAppSelector(({ work }) => {
+    const job = work.jobs[name];
+    return job.phase === 'running' && job.progress !== null;
+  });

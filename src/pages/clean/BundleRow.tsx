@@ -76,7 +76,7 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
         <View style={layout.fill}>
           <Line
             variant="titleSmall"
-            numberOfLines={onOpen && subject.type !== 'pair' ? 1 : 3}
+            numberOfLines={subject.type === 'pair' ? undefined : onOpen ? 1 : 3}
             ellipsizeMode="middle"
           >
             {title}
@@ -90,7 +90,7 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
             </Line>
           </View>
         </View>
-        {!onOpen && <CheckMark checked={checked ?? false} />}
+        {onOpen ? <Icon name="chevron-right" /> : <CheckMark checked={checked ?? false} />}
       </Touch>
       {onOpen && checked !== null && (
         <Touch {...box} style={styles.box}>
@@ -103,7 +103,7 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
-  body: { paddingHorizontal: space.md, paddingVertical: space.xs, minHeight: 64 },
+  body: { paddingStart: space.md, gap: space.sm, paddingVertical: space.xs, minHeight: 64 },
   facts: { flexDirection: 'row', gap: space.xs },
   box: {
     width: TOUCH_TARGET,

@@ -2,14 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
-import {
-  useAllSections,
-  useCleanActions,
-  useSelectedTotal,
-} from '../../hooks/clean/useCleanActions';
+import { useCleanActions, useHasOffer } from '../../hooks/clean/useCleanActions';
 import { useScan } from '../../hooks/clean/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
-import { useSelection } from '../../hooks/selection/useSelection';
+import { useTabSelection } from '../../hooks/selection/useTabSelection';
 import { useLockHolder } from '../../hooks/work/useJob';
 
 /** The same on every page of Clean: it counts, and deletes, what is selected in all groups. */
@@ -17,12 +13,12 @@ export function CleanSelectionBar(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { isAccessLost, isCatchingUp } = useScan();
-  const sections = useAllSections();
-  const { count, bytes } = useSelectedTotal(sections);
+  const hasOffer = useHasOffer();
+  const { ticks, total } = useTabSelection('clean');
+  const { count, bytes } = total;
   const { deleteSelected, keepSelected } = useCleanActions();
-  const { clear } = useSelection('clean');
   const lockHolder = useLockHolder();
-  if (sections.length === 0) return null;
+  if (!hasOffer) return null;
   return (
     <SelectionBar
       count={count}
@@ -31,7 +27,7 @@ export function CleanSelectionBar(): ReactElement | null {
       isDisabled={isAccessLost}
       note={isAccessLost ? t('results.accessLost') : isCatchingUp ? t('results.catchingUp') : null}
       onAction={deleteSelected}
-      onClear={clear}
+      onClear={ticks.clear}
     >
       <IconButton
         icon="pin-outline"

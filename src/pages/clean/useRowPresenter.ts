@@ -2,26 +2,34 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cautionIcons } from '../../components/cautionIcons';
 import type { RowText } from '../../components/fileList/FileRow';
-import type { CleanRow } from '../../hooks/clean/rules/CleanRow';
+import { isCleanRow } from '../../hooks/clean/rules/CleanRow';
+import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { untrashedName, visibleName } from '../../hooks/fileIndex/rules/names';
+import { useFormat } from '../../hooks/language/useFormat';
 import { listCautions } from '../../hooks/operations/rules/cautions';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 
-/** A row of Clean also has its reason and its cautions. */
-export function useRowPresenter(): (item: CleanRow) => RowText {
+/** A row of Clean also has its reason and its cautions. A file that is only suggested has neither. */
+export function useRowPresenter(): (file: IndexedFile) => RowText {
   const { t } = useTranslation();
+  const format = useFormat();
   const present = usePresenter();
   return useCallback(
-    item => ({
-      ...present(item),
-      name: visibleName(untrashedName(item.name)),
-      reason: t(`reason.${item.reason}`),
-      marks: listCautions(item.cautions).map(caution => ({
-        icon: cautionIcons[caution],
-        tone: 'caution',
-        label: t(`caution.${caution}.row`),
-      })),
-    }),
-    [t, present],
+    file => {
+      if (!isCleanRow(file)) return present(file);
+      const { reason, cautions, unpackedIn } = file;
+      return {
+        ...present(file),
+        ...(unpackedIn && { place: format.folder(unpackedIn) }),
+        name: visibleName(untrashedName(file.name)),
+        reason: t(`reason.${reason}`),
+        marks: listCautions(cautions).map(caution => ({
+          icon: cautionIcons[caution],
+          tone: 'caution',
+          label: t(`caution.${caution}.row`),
+        })),
+      };
+    },
+    [t, format, present],
   );
 }

@@ -23,7 +23,7 @@ import { WeekCard } from './WeekCard';
 
 interface Props {
   onOpenBin(): void;
-  onOpenClean(): void;
+  onOpenPlan(): void;
   onOpenDevice(): void;
   onOpenFiles(): void;
   onOpenHistory(): void;
@@ -108,7 +108,7 @@ export function DashboardPage(props: Props): ReactElement {
       <Updated isRefreshing={isRefreshing} />
       <SavingNotices {...saving} />
       <ScrollBody>
-        <StorageCard onOpenClean={props.onOpenClean} onOpenFiles={props.onOpenFiles} />
+        <StorageCard onOpenPlan={props.onOpenPlan} onOpenFiles={props.onOpenFiles} />
         <BinCard total={binTotal} format={format} onPress={props.onOpenBin} />
         <WeekCard onOpenHistory={props.onOpenHistory} />
         <Vitals onPress={props.onOpenDevice} />

@@ -15,11 +15,11 @@ import { useFormat } from '../../hooks/language/useFormat';
 import { useLastScanMs } from '../../hooks/launch/useLaunch';
 
 interface Props {
-  onOpenClean(): void;
+  onOpenPlan(): void;
   onOpenFiles(): void;
 }
 
-export function StorageCard({ onOpenClean, onOpenFiles }: Props): ReactElement {
+export function StorageCard({ onOpenPlan, onOpenFiles }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const volumes = useVolumes();
@@ -37,7 +37,7 @@ export function StorageCard({ onOpenClean, onOpenFiles }: Props): ReactElement {
           label={t('dashboard.freeUp')}
           onPress={() => {
             scan();
-            onOpenClean();
+            onOpenPlan();
           }}
           style={layout.grow}
         />

@@ -39,7 +39,13 @@ export function FileListPage({ scope, onBack, links }: Props): ReactElement {
     <ListScreen
       title={titleOf()}
       list={list}
-      startsAs={category === 'all' ? 'search' : isPictorial(scope) ? 'grid' : 'rows'}
+      startsAs={
+        category === 'all'
+          ? 'search'
+          : isPictorial(scope) && !('isLargestFirst' in scope)
+            ? 'grid'
+            : 'rows'
+      }
       onBack={onBack}
     >
       {isGrid => (

@@ -10,6 +10,7 @@ import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme
 import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
 import { FOREGROUND_DAYS, type AppInsight, type AppUse } from '../../hooks/apps/rules/AppInsight';
+import type { AppBytes } from '../../hooks/apps/rules/appOrder';
 import { useAppIcon, useDaysAgo } from '../../hooks/apps/useApps';
 import type { Fact } from '../../hooks/device/deviceFacts';
 import { visibleName } from '../../hooks/fileIndex/rules/names';
@@ -20,7 +21,7 @@ interface Props {
   app: AppInsight;
   /** Without Usage Access a row has only its name and package. */
   showsUse: boolean;
-  sizeBytes: Fact<number>;
+  appBytes: Fact<AppBytes>;
   /** Its files in `Android/media`, which the size may or may not include. */
   mediaBytes: number;
   onOpen(packageName: string): void;
@@ -44,7 +45,7 @@ function useLastUse(use: AppUse | null): string {
   return `${last} · ${t('apps.inSevenDays', { time })}`;
 }
 
-function Row({ app, showsUse, sizeBytes, mediaBytes, onOpen, onOpenFiles }: Props): ReactElement {
+function Row({ app, showsUse, appBytes, mediaBytes, onOpen, onOpenFiles }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors, tints } = useAppTheme();
@@ -52,9 +53,10 @@ function Row({ app, showsUse, sizeBytes, mediaBytes, onOpen, onOpenFiles }: Prop
   const uri = useAppIcon(packageName);
   const name = visibleName(label);
   const used = useLastUse(use);
-  const size = isNil(sizeBytes)
-    ? t(sizeBytes === null ? 'common.notAvailable' : 'common.reading')
-    : format.size(sizeBytes);
+  const size = isNil(appBytes)
+    ? t(appBytes === null ? 'common.notAvailable' : 'common.reading')
+    : format.size(appBytes.bytes);
+  const cache = appBytes ? t('apps.cache', { size: format.size(appBytes.cacheBytes) }) : null;
   const inactive = use?.isInactive && t('apps.inactive');
   const files = t('apps.files', { size: format.size(mediaBytes) });
   const hasFiles = showsUse && mediaBytes > 0;
@@ -63,7 +65,7 @@ function Row({ app, showsUse, sizeBytes, mediaBytes, onOpen, onOpenFiles }: Prop
       <Touch
         role="button"
         label={compact(
-          showsUse ? [name, size, packageName, used, inactive] : [name, packageName],
+          showsUse ? [name, size, cache, packageName, used, inactive] : [name, packageName],
         ).join(', ')}
         onPress={() => onOpen(packageName)}
         style={[layout.row, styles.row]}
@@ -86,12 +88,21 @@ function Row({ app, showsUse, sizeBytes, mediaBytes, onOpen, onOpenFiles }: Prop
               </Line>
             )}
           </View>
-          <View style={showsUse && styles.beside}>
-            <Line isNote numberOfLines={1} ellipsizeMode="middle">
+          <View style={layout.row}>
+            <Line isNote numberOfLines={1} ellipsizeMode="middle" style={layout.fill}>
               {packageName}
             </Line>
-            {showsUse && <Line isNote>{used}</Line>}
+            {showsUse && cache && (
+              <Line isNote numberOfLines={1} style={styles.size}>
+                {cache}
+              </Line>
+            )}
           </View>
+          {showsUse && (
+            <Line isNote style={styles.beside}>
+              {used}
+            </Line>
+          )}
           {inactive && (
             <Line
               variant="labelMedium"
@@ -113,7 +124,11 @@ function Row({ app, showsUse, sizeBytes, mediaBytes, onOpen, onOpenFiles }: Prop
           style={styles.files}
         >
           <Icon name="folder-outline" size={16} color={colors.primary} />
-          <Line variant="labelMedium" numberOfLines={1} style={{ color: colors.primary }}>
+          <Line
+            variant="labelMedium"
+            numberOfLines={1}
+            style={[layout.shrink, { color: colors.primary }]}
+          >
             {format.size(mediaBytes)}
           </Line>
         </Touch>
@@ -147,6 +162,9 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingRight: space.xs,
     alignItems: 'flex-end',
-    justifyContent: 'center',
+    paddingBottom: space.sm,
+    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    gap: 2,
   },
 });

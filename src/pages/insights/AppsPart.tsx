@@ -1,24 +1,29 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import compact from 'lodash/compact';
+import sumBy from 'lodash/sumBy';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
+import { ClearCachesButton } from '../../components/ClearCachesButton';
 import { Failed } from '../../components/Failed';
 import { Hero } from '../../components/Hero';
 import { layout } from '../../components/layout';
 import { Loading } from '../../components/Loading';
-import { LongList } from '../../components/LongList';
+import { LongList, type LongListHandle } from '../../components/LongList';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SearchField } from '../../components/SearchField';
 import { useHoldTapsOn } from '../../components/TapGuard';
 import { space, TOUCH_TARGET } from '../../components/theme';
 import { Note } from '../../components/Typography';
-import type { AppInsight } from '../../hooks/apps/rules/AppInsight';
-import { APP_ORDERS, searchApps, type AppOrder } from '../../hooks/apps/rules/appOrder';
+import { IDLE_DAYS, type AppInsight } from '../../hooks/apps/rules/AppInsight';
+import { APP_ORDERS, searchApps } from '../../hooks/apps/rules/appOrder';
+import { hasTooFewRecords } from '../../hooks/apps/rules/idleApps';
 import { useAppMedia, useApps, useAppSizes } from '../../hooks/apps/useApps';
 import { useSteadyOrder } from '../../hooks/apps/useSteadyOrder';
 import type { Scope } from '../../hooks/files/rules/Scope';
+import { useFormat } from '../../hooks/language/useFormat';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { AppRow } from './AppRow';
 
@@ -43,11 +48,11 @@ function List({
   onOpenFiles,
 }: Props & { apps: readonly AppInsight[] }): ReactElement {
   const { t } = useTranslation();
-  const { hasUsageAccess, openSettings } = usePermissions();
-  const { openInfo } = useApps();
+  const { hasUsageAccess, access, openSettings } = usePermissions();
+  const format = useFormat();
+  const { openInfo, clearCaches, order: chosenOrder, chooseOrder } = useApps();
   const sizes = useAppSizes();
   const media = useAppMedia();
-  const [chosenOrder, setOrder] = useState<AppOrder>('lastUse');
   const hasUse = apps.some(app => app.use);
   const orders = APP_ORDERS.filter(each => (each === 'lastUse' ? hasUse : hasUsageAccess));
   const order = orders.includes(chosenOrder) ? chosenOrder : 'name';
@@ -60,6 +65,12 @@ function List({
   );
   const waiting = hasUsageAccess ? apps.filter(app => !sizes.has(app.packageName)).length : 0;
   useHoldTapsOn(hasUse);
+  const list = useRef<LongListHandle<AppInsight>>(null);
+  const hasScrolled = useRef(false);
+  // Once the sizes are in, "Largest" sorts by itself, unless that would move rows that the owner has scrolled to.
+  const sortsItself = order === 'size' && waiting === 0 && isBehind && !hasScrolled.current;
+  if (sortsItself) sortAgain();
+  const totalBytes = sumBy(shown, app => sizes.get(app.packageName)?.bytes ?? 0);
 
   const header = (
     <>
@@ -76,6 +87,7 @@ function List({
             }
           />
         )}
+        {hasTooFewRecords(apps) && <Notice text={t('apps.tooFewRecords', { days: IDLE_DAYS })} />}
         {apps.length <= SUSPICIOUSLY_FEW && <Notice tone="caution" text={t('apps.withheld')} />}
       </View>
       <ChipRow>
@@ -92,16 +104,28 @@ function List({
             key={each}
             label={t(`apps.order.${each}`)}
             isOn={each === order}
-            onPress={() => (each === order ? sortAgain() : setOrder(each))}
+            onPress={() => {
+              hasScrolled.current = false;
+              if (each === order) sortAgain();
+              else chooseOrder(each);
+            }}
           />
         ))}
       </ChipRow>
+      {access?.allFiles && (
+        <View style={styles.caches}>
+          <ClearCachesButton onPress={clearCaches} />
+        </View>
+      )}
       {/* Of one height, whatever it says: the rows below must not move. */}
       <View style={[layout.row, styles.status]}>
         <Note numberOfLines={1} style={layout.fill}>
           {waiting > 0
             ? t('apps.measuring', { count: waiting })
-            : t('apps.count', { count: shown.length })}
+            : compact([
+                t('apps.count', { count: shown.length }),
+                hasUsageAccess && format.size(totalBytes),
+              ]).join(' · ')}
         </Note>
         {order !== 'name' && (
           <Button
@@ -126,13 +150,18 @@ function List({
         entries={shown}
         resetKey={`${order} ${isInactiveOnly} ${search}`}
         header={header}
+        onScroll={() =>
+          (hasScrolled.current ||=
+            (list.current?.flashList()?.getAbsoluteLastScrollOffset() ?? 0) > 0)
+        }
+        ref={list}
         footer={shown.length === 0 ? <Hero icon="magnify" title={t('apps.noMatch')} /> : undefined}
         render={app => (
           <AppRow
             key={app.packageName}
             app={app}
             showsUse={hasUsageAccess === true}
-            sizeBytes={sizes.get(app.packageName)}
+            appBytes={sizes.get(app.packageName)}
             mediaBytes={media?.get(app.packageName.toLowerCase()) ?? 0}
             onOpen={openInfo}
             onOpenFiles={onOpenFiles}
@@ -172,5 +201,6 @@ export function AppsPart(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   notices: { paddingTop: space.sm, gap: space.sm },
+  caches: { alignItems: 'flex-start', paddingStart: space.xs },
   status: { minHeight: TOUCH_TARGET, paddingLeft: space.lg, paddingRight: space.xs },
 });

@@ -68,7 +68,11 @@ function AdviceCard({
     <LinkCard
       {...{ icon, title, onPress }}
       tone="caution"
-      body={t(`guidance.${advice.type}.body`)}
+      body={t(
+        advice.type === 'hot' && advice.isCharging
+          ? 'guidance.hot.bodyCharging'
+          : `guidance.${advice.type}.body`,
+      )}
     />
   );
 }

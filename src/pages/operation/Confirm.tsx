@@ -1,10 +1,11 @@
 import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { cautionIcons } from '../../components/cautionIcons';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipRow } from '../../components/Chip';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
@@ -22,6 +23,20 @@ interface Props {
   onCancel(): void;
 }
 
+/** So few are quicker to read than to open. */
+const FEW_FILES = 4;
+
+/** The sheet or a card says these anyway, so their chips come last, where they may be out of view. */
+const USUAL: Caution[] = [
+  'backup',
+  'inSet',
+  'filed',
+  'restorable',
+  'similar',
+  'appOwned',
+  'personal',
+];
+
 export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -33,32 +48,28 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
     [items, focus],
   );
   const short = (caution: Caution): string => t(`caution.${caution}.short`);
-  const warning = [
-    ...(onlyCopyCount > 0 ? [t('operation.onlyCopy', { count: onlyCopyCount })] : []),
-    t('operation.permanent'),
-  ];
-
   const binLeads = plan.bin === 'open' && onlyCopyCount > 0;
   const onKeepList = cautions.find(({ caution }) => caution === 'onKeepList');
+  const offersBin = plan.bin !== 'holdsAll';
+  const notes = compact([
+    plan.bin === 'needsAllFiles' && t('operation.binNeedsAllFiles'),
+    offersBin && plan.binnedCount > 0 && t('operation.someBinned', { count: plan.binnedCount }),
+    !plan.index.access.allFiles && t('operation.limited'),
+  ]);
   const header = (
     <>
       <View style={[layout.gutter, styles.lead]}>
         <Heading variant="titleLarge">
           {t('operation.question', { count: items.length, size: format.size(plan.bytes) })}
         </Heading>
-        <Notice tone="error" text={warning.join(' ')} />
-        {plan.origin !== 'bin' && (
-          <Note variant="bodySmall">
-            {compact([
-              t(`operation.binNote.${plan.bin}`),
-              !plan.index.access.allFiles && t('operation.limited'),
-            ]).join(' ')}
-          </Note>
+        {onlyCopyCount > 0 && (
+          <Notice tone="error" text={t('operation.onlyCopy', { count: onlyCopyCount })} />
         )}
+        {notes.length > 0 && <Note variant="bodySmall">{notes.join(' ')}</Note>}
       </View>
       {cautions.length > 0 && (
-        <View style={styles.cautions}>
-          {cautions.map(each => (
+        <ChipRow>
+          {sortBy(cautions, ({ caution }) => USUAL.indexOf(caution)).map(each => (
             <Chip
               key={each.caution}
               tone="caution"
@@ -71,7 +82,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
               onPress={() => setFocus(each === focus ? null : each)}
             />
           ))}
-        </View>
+        </ChipRow>
       )}
       {focus && (
         <Note style={layout.gutter}>
@@ -85,6 +96,8 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
       <SheetList
         header={header}
         files={files}
+        parts={plan.parts}
+        startsOpen={focus !== null || files.length <= FEW_FILES}
         remarkOn={item => listCautions(item.cautions).map(short).join(', ')}
       />
       <Footer>
@@ -96,38 +109,42 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
           />
         )}
         <ButtonRow>
-          <Button kind="text" label={t('common.cancel')} onPress={onCancel} style={layout.grow} />
-          <View style={styles.actions}>
-            {plan.origin !== 'bin' && (
-              <Button
-                kind={binLeads ? 'filled' : 'tonal'}
-                label={t('bin.moveTo')}
-                disabled={plan.bin !== 'open'}
-                onPress={() => onConfirm('bin')}
-                style={layout.grow}
-              />
-            )}
+          {offersBin && (
             <Button
-              kind={binLeads ? 'dangerTonal' : 'danger'}
-              label={t('operation.confirm')}
-              onPress={() => onConfirm('delete')}
+              kind={binLeads ? 'filled' : 'tonal'}
+              label={t('bin.moveTo')}
+              effect={t('operation.bin.effect')}
+              disabled={plan.bin !== 'open'}
+              onPress={() => onConfirm('bin')}
               style={layout.grow}
             />
-          </View>
+          )}
+          <Button
+            kind={binLeads ? 'dangerTonal' : 'danger'}
+            label={t('operation.confirm')}
+            effect={t('operation.delete.effect', { size: format.size(plan.bytes) })}
+            onPress={() => onConfirm('delete')}
+            style={layout.grow}
+          />
         </ButtonRow>
+        <View style={styles.last}>
+          <Button kind="text" label={t('common.cancel')} onPress={onCancel} />
+          <Note variant="bodySmall" style={styles.permanent}>
+            {t('operation.permanent')}
+          </Note>
+        </View>
       </Footer>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // They wrap as a pair, and keep their order whichever of them leads.
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, flexGrow: 1, maxWidth: '100%' },
-  lead: { gap: space.sm },
-  cautions: {
+  last: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    paddingHorizontal: space.lg,
+    justifyContent: 'space-between',
+    gap: space.sm,
+    marginVertical: -space.xs,
   },
+  permanent: { flexShrink: 1, textAlign: 'right', paddingEnd: space.md },
+  lead: { gap: space.sm },
 });

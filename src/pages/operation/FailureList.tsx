@@ -30,6 +30,7 @@ export function FailureList({
     <SheetList
       header={header}
       files={failed}
+      startsOpen
       remarkOn={item => t(`outcome.${outcomes.get(item) ?? 'system'}`)}
     />
   );

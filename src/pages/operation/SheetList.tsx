@@ -1,62 +1,89 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { LongList } from '../../components/LongList';
-import { space } from '../../components/theme';
+import { useHoldTaps } from '../../components/TapGuard';
+import { space, TOUCH_TARGET } from '../../components/theme';
 import { Thumbnail } from '../../components/Thumbnail';
+import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useFormat } from '../../hooks/language/useFormat';
-import { groupByFolder, type FolderGroup } from '../../hooks/lists/rules/groupByFolder';
+import type { Part } from '../../hooks/operations/rules/Plan';
+import { sheetEntries, sheetLines, type SheetLine } from '../../hooks/operations/rules/sheetLines';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
-import { joined } from '../../hooks/work/rules/joined';
+import { useSuggestionTitle } from '../../hooks/presenting/useSuggestionTitle';
 
 interface Props<File> {
   header: ReactElement;
   files: readonly File[];
+  parts?: readonly Part[];
+  startsOpen: boolean;
   remarkOn(file: File): string;
 }
 
-type Entry<File> = FolderGroup<File> | File;
+const NO_PARTS: Part[] = [];
 
-/** `flatMap` is several times slower on 100,000 files. */
-function entriesOf<File extends IndexedFile>(files: readonly File[]): Entry<File>[] {
-  const runs = groupByFolder(files).flatMap((group): Entry<File>[][] => [[group], group.files]);
-  return joined(runs);
-}
+const typeOf = (entry: object): string => ('files' in entry ? 'line' : 'file');
 
-const typeOf = (entry: object): string => ('files' in entry ? 'folder' : 'file');
-
-/** A sheet's content, followed by any number of files, by folder. */
-export function SheetList<File extends IndexedFile>({
-  header,
-  files,
-  remarkOn,
-}: Props<File>): ReactElement {
+/** A sheet's content, followed by one line for each part or folder. A line opens to its files. */
+export function SheetList<File extends IndexedFile>(props: Props<File>): ReactElement {
+  const { header, files, parts = NO_PARTS, startsOpen, remarkOn } = props;
   const format = useFormat();
   const present = usePresenter();
-  const entries = useMemo(() => entriesOf(files), [files]);
+  const titleOf = useSuggestionTitle();
+  const holdTaps = useHoldTaps();
+  const lines = useMemo(() => sheetLines(files, parts), [files, parts]);
+  const [toggled, setToggled] = useState<readonly SheetLine<File>[]>([]);
+  const entries = useMemo(
+    () => sheetEntries(lines, line => toggled.includes(line) !== startsOpen),
+    [lines, toggled, startsOpen],
+  );
 
-  function render(entry: Entry<File>): ReactElement {
-    if ('files' in entry) {
-      return (
-        <View style={[layout.wrappingRow, styles.row]}>
-          <Line variant="titleSmall" style={layout.shrink}>
-            {format.folder(entry.folder)}
-          </Line>
-          <Line isNote>{format.tally({ count: entry.files.length, bytes: entry.bytes })}</Line>
-        </View>
-      );
+  function renderLine(line: SheetLine<File>): ReactElement {
+    const { subject, bytes } = line;
+    const title = 'files' in subject ? titleOf(subject) : format.folder(subject);
+    const total = format.tally({ count: line.files.length, bytes });
+    const isToggled = toggled.includes(line);
+    const isOpen = isToggled !== startsOpen;
+    function toggle(): void {
+      // The sheet changes its height, which puts something else under the finger.
+      holdTaps();
+      setToggled(isToggled ? toggled.filter(each => each !== line) : [...toggled, line]);
     }
+    return (
+      <Touch
+        role="button"
+        label={`${title}, ${total}`}
+        aria-expanded={isOpen}
+        onPress={toggle}
+        style={[layout.row, layout.gutter, styles.line]}
+      >
+        <View style={[layout.fill, layout.wrappingRow]}>
+          <Line variant="titleSmall" style={layout.shrink}>
+            {title}
+          </Line>
+          <Line isNote>{total}</Line>
+        </View>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+      </Touch>
+    );
+  }
+
+  function render(entry: SheetLine<File> | File): ReactElement {
+    if ('files' in entry) return renderLine(entry);
     const text = present(entry);
     const remark = remarkOn(entry);
     return (
-      <View style={[layout.row, styles.row]}>
+      <View style={[layout.row, layout.gutter, styles.file]}>
         <Thumbnail file={text} />
         <View style={layout.fill}>
           <Line variant="bodyMedium">{text.name}</Line>
-          <Line isNote>{text.size}</Line>
+          <Line isNote>
+            {[text.size, text.date, ...(parts.length > 0 ? [text.place] : [])].join(' · ')}
+          </Line>
           {remark !== '' && <Line variant="labelMedium">{remark}</Line>}
         </View>
       </View>
@@ -79,5 +106,6 @@ export function SheetList<File extends IndexedFile>({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  line: { minHeight: TOUCH_TARGET, paddingVertical: space.xs },
+  file: { paddingBottom: space.sm },
 });

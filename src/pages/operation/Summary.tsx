@@ -18,6 +18,7 @@ import { useOperation } from '../../hooks/operations/useOperation';
 import { useReport } from '../../hooks/presenting/useReport';
 import { useSaving } from '../../hooks/saving/useSaving';
 import { FailureList } from './FailureList';
+import { GoalOutcome } from './GoalOutcome';
 import { Remarks } from './Remarks';
 
 function Actions({
@@ -25,11 +26,20 @@ function Actions({
   children,
 }: Pick<OperationSummary, 'run'> & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { undo, close } = useOperation();
+  const format = useFormat();
+  const { undo, freeWhatWasMoved, close } = useOperation();
+  const hasMovedToBin = run.name === 'bin' && run.arrivals.length > 0;
   return (
     <>
       <SavingNotices {...useSaving()} />
       <Footer>
+        {hasMovedToBin && (
+          <Button
+            kind="dangerTonal"
+            label={t('operation.freeNow', { size: format.size(run.bytes) })}
+            onPress={freeWhatWasMoved}
+          />
+        )}
         <ButtonRow>
           {OPERATIONS[run.name].undoneBy && run.arrivals.length > 0 && (
             <Button
@@ -61,6 +71,7 @@ function WithReport({
       <FailureList failures={failures}>
         <ReportView {...report}>
           <Remarks {...summary} />
+          <GoalOutcome />
         </ReportView>
         {handled.length > 0 && (
           <View>

@@ -6,8 +6,14 @@ import type { AppInsight } from './AppInsight';
 export const APP_ORDERS = ['lastUse', 'size', 'name'] as const;
 export type AppOrder = (typeof APP_ORDERS)[number];
 
+export interface AppBytes {
+  /** The app and its data, with the cache. */
+  bytes: number;
+  cacheBytes: number;
+}
+
 /** By package. Null is a size that the system withholds; one that is absent has not come yet. */
-export type AppSizes = ReadonlyMap<string, number | null>;
+export type AppSizes = ReadonlyMap<string, AppBytes | null>;
 
 /** Longest unused first, largest first, or from A to Z. */
 export function packagesInOrder(
@@ -16,7 +22,7 @@ export function packagesInOrder(
   order: AppOrder,
 ): string[] {
   const rankOf = ({ packageName, use }: AppInsight): number => {
-    if (order === 'size') return -(sizes.get(packageName) ?? -1);
+    if (order === 'size') return -(sizes.get(packageName)?.bytes ?? -1);
     // An app that is merely never opened, such as a keyboard, must not lead the idle ones.
     return order === 'lastUse' ? (use?.lastUsedMs ?? (use?.isInactive ? 0 : Infinity)) : 0;
   };

@@ -1,12 +1,13 @@
 import isNil from 'lodash/isNil';
 import type { BatteryHealth, Volume, VolumeUsage } from 'storage-module';
+import type { Charging, Fact } from '../../device/deviceFacts';
 import type { AppInsight } from './AppInsight';
 
 const HOT_C = 40;
 const LOW_FREE_SHARE = 0.1;
 
 export type Advice =
-  | { type: 'hot'; temperatureC: number }
+  | { type: 'hot'; temperatureC: number; isCharging: boolean }
   | { type: 'health'; health: BatteryHealth }
   | { type: 'lowSpace'; volume: Volume; freeBytes: number; percent: number }
   | { type: 'idleApps'; count: number };
@@ -19,16 +20,18 @@ export interface Guidance {
 
 interface Readings {
   temperatureC?: number | null;
+  charging?: Fact<Charging>;
   health?: BatteryHealth | null;
   volumes?: readonly VolumeUsage[] | null;
   apps: readonly AppInsight[] | null;
 }
 
-export function guidanceOf({ temperatureC, health, volumes, apps }: Readings): Guidance {
+export function guidanceOf({ temperatureC, charging, health, volumes, apps }: Readings): Guidance {
   const advice: Advice[] = [];
   const unchecked: Guidance['unchecked'] = [];
   if (isNil(temperatureC)) unchecked.push('hot');
-  else if (temperatureC >= HOT_C) advice.push({ type: 'hot', temperatureC });
+  else if (temperatureC >= HOT_C)
+    advice.push({ type: 'hot', temperatureC, isCharging: charging === 'charging' });
   if (isNil(health)) unchecked.push('health');
   else if (health !== 'good') advice.push({ type: 'health', health });
 

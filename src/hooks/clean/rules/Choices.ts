@@ -8,6 +8,8 @@ export interface Choices extends PhotoChoices {
   /** Kept copies that were chosen by hand. */
   chosenIds: ReadonlySet<number>;
   keepList: KeepList;
+  /** By a suggestion's key: the age in days that its chips have set. */
+  ages: Readonly<Record<string, number>>;
   /** Null until the search for them has told of any. */
   similar: SimilarPhotos | null;
 }

@@ -1,4 +1,5 @@
 import type en from '../../../../locales/en.json';
+import type { Folder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { cautionsOfPlace } from '../../operations/rules/cautions';
 import type { PlanItem } from '../../operations/rules/Plan';
@@ -10,6 +11,8 @@ export type Reason = keyof typeof en.reason;
 /** A file that Clean lists. */
 export interface CleanRow extends PlanItem<Category> {
   readonly reason: Reason;
+  /** For an unpacked archive. */
+  readonly unpackedIn?: Folder;
 }
 
 /** It adds the cautions of the file's place. */
@@ -40,6 +43,6 @@ export function toRow(
 
 export const isCleanRow = (file: IndexedFile): file is CleanRow => 'reason' in file;
 
-/** Whether it is a row that Clean offers for deletion, as it does no kept copy. */
+/** For a file on one of Clean's lists: all are offered for deletion but the kept copies. */
 export const isOffered = (file: IndexedFile): boolean =>
-  isCleanRow(file) && file.reason !== 'keptCopy';
+  !isCleanRow(file) || file.reason !== 'keptCopy';

@@ -9,18 +9,21 @@ export interface Criteria {
   largeBytes: number;
   oldBeforeMs: number;
   recentAfterMs: number;
-  twoDaysAgoMs: number;
+  nowMs: number;
 }
 
 const BYTES_PER_MB = 1_000_000;
+
+export const daysBefore = (nowMs: number, days: number): number =>
+  moment(nowMs).subtract(days, 'days').valueOf();
 
 export function criteriaAt(nowMs: number, { largeFileMB, oldFileDays }: Thresholds): Criteria {
   return {
     thresholds: { largeFileMB, oldFileDays },
     largeBytes: largeFileMB * BYTES_PER_MB,
-    oldBeforeMs: moment(nowMs).subtract(oldFileDays, 'days').valueOf(),
+    oldBeforeMs: daysBefore(nowMs, oldFileDays),
     recentAfterMs: nowMs - DAY_MS,
-    twoDaysAgoMs: nowMs - 2 * DAY_MS,
+    nowMs,
   };
 }
 
@@ -29,6 +32,12 @@ export const hasThresholds = ({ thresholds }: Criteria, wanted: Thresholds): boo
 
 export const isOld = ({ modifiedMs }: IndexedFile, criteria: Criteria): boolean =>
   modifiedMs !== null && modifiedMs < criteria.oldBeforeMs;
+
+export const isOlderThan = (
+  days: number,
+  { modifiedMs }: IndexedFile,
+  { nowMs }: Criteria,
+): boolean => modifiedMs !== null && modifiedMs < nowMs - days * DAY_MS;
 
 export const isRecent = ({ modifiedMs }: IndexedFile, criteria: Criteria): boolean =>
   modifiedMs !== null && modifiedMs > criteria.recentAfterMs;

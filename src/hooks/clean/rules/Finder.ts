@@ -3,11 +3,13 @@ import type { Folder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import type { CleanRow } from './CleanRow';
 import type { Criteria } from './Criteria';
+import type { Readings } from './Readings';
 
 export interface SettlingFacts {
   criteria: Criteria;
   /** By id. Null is a file that the system cannot read as an installer, and one that is absent has not been read. */
   installers: ReadonlyMap<number, InstallerVersions | null>;
+  unpacked: Readings['unpacked'];
 }
 
 /** Finds files one by one. */

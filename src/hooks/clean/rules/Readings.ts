@@ -1,4 +1,5 @@
 import type { InstallerVersions } from 'storage-module';
+import type { Folder } from '../../fileIndex/rules/Folder';
 
 /** Files with the same bytes. It keeps its label while it keeps a file, so that a page that shows it can follow it. */
 export interface IdenticalSet {
@@ -9,6 +10,8 @@ export interface IdenticalSet {
 /** What reading files has told. It goes by id, so it stays with a file that the app moves. */
 export interface Readings {
   installers: ReadonlyMap<number, InstallerVersions | null>;
+  /** By an archive's id. */
+  unpacked: ReadonlyMap<number, { folder: Folder; fileIds: readonly number[] }>;
   identical: readonly IdenticalSet[];
   /** By id: 1 for the files of the last comparison that ran to its end. */
   isCompared: Uint8Array;
@@ -18,6 +21,7 @@ export interface Readings {
 
 export const NOTHING_READ: Readings = {
   installers: new Map(),
+  unpacked: new Map(),
   identical: [],
   isCompared: new Uint8Array(),
   unreadable: 0,

@@ -1,11 +1,13 @@
 import type { Access, LimitReached } from 'storage-module';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import type { Folder } from '../../fileIndex/rules/Folder';
 import type { Assigned } from './assignRows';
 import type { Category } from './categories';
 import type { Choices } from './Choices';
 import type { Classified } from './classify';
 import type { Surroundings } from './duplicates/copyCautions';
 import type { Sections } from './Section';
+import type { Suggestion } from './suggestions/Suggestion';
 
 /** What a scan found in one revision of the index. */
 export interface Found {
@@ -14,6 +16,7 @@ export interface Found {
   classified: Classified;
   assigned: Assigned;
   surroundings: Surroundings;
+  emptyFolders: readonly Folder[];
   access: Access;
   filesChecked: number;
   unreadable: number;
@@ -27,4 +30,6 @@ export interface ScanResults extends Found {
   choices: Choices;
   /** What is on offer under those choices. */
   sections: Sections;
+  /** In tier order, largest first. There are none while files are being compared. */
+  suggestions: readonly Suggestion[];
 }

@@ -44,7 +44,7 @@ function* sectionsOf(
   readings: Readings,
   taken: Taken,
 ): Work<Section[]> {
-  const facts = { criteria: classified.criteria, installers: readings.installers };
+  const facts = { ...readings, criteria: classified.criteria };
   const sections: Section[] = [];
   for (const [key, set] of classified.rows[category]) {
     const all = yield* set.onlyInOrder('size');

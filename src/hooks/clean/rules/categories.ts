@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { recordOf } from '../../work/rules/recordOf';
+import { unpackedFinder } from './archives/unpackedFinder';
 import { downloadFinder } from './downloads/downloadFinder';
 import { fileCopyFinder, imageCopyFinder } from './duplicates/copyFinders';
 import type { CopyFinder, FileFinder } from './Finder';
@@ -67,6 +68,13 @@ export const CATEGORY_TABLE = {
     look: { icon: 'file-multiple-outline', tone: 'rose' },
     isAlwaysShown: false,
     inMedia: 'some',
+  },
+  unpackedArchive: {
+    finder: unpackedFinder,
+    layout: 'oneList',
+    look: { icon: 'folder-zip-outline', tone: 'clay' },
+    isAlwaysShown: false,
+    inMedia: 'none',
   },
   similarPhoto: {
     finder: null,

@@ -1,14 +1,14 @@
 import { CAUTION } from '../../operations/rules/cautions';
 import { idsOfGroup } from '../../similar/rules/SimilarPhotos';
 import { eachOf, filtered, mapped, type Work } from '../../work/rules/Work';
-import { isSafe } from './bulkRules';
-import { byCategory, CATEGORIES, type Category } from './categories';
+import { byCategory, CATEGORIES } from './categories';
 import type { Choices } from './Choices';
 import type { CleanRow } from './CleanRow';
 import { duplicateGroup } from './duplicates/duplicateGroup';
 import { photoSections } from './photos/photoSections';
 import type { Found, ScanResults } from './ScanResults';
 import { sectionOf, type Section } from './Section';
+import { suggestionsOf } from './suggestions/suggestionsOf';
 
 function* withOnly(section: Section, test: (row: CleanRow) => boolean): Work<Section[]> {
   const rows = yield* filtered(section.items, test);
@@ -56,18 +56,7 @@ export function* withOffer(found: Found, choices: Choices): Work<ScanResults> {
     for (const section of offered)
       sections[category].push(yield* withFavourites(section, found.classified.index.favouriteIds));
   }
-  return { ...found, choices, sections };
-}
-
-/** Whether keeping Originals would leave a safe copy in any of these categories. */
-export function hasSafeCopyWithOriginals(
-  { assigned, choices, surroundings, classified }: ScanResults,
-  categories: readonly Category[],
-): boolean {
-  const facts = { ...choices, ...surroundings, rule: 'originals' as const };
-  const isTaken = (row: CleanRow): boolean =>
-    isSafe(row) && !classified.index.favouriteIds.has(row.id);
-  return categories.some(category =>
-    assigned.groups[category].some(group => duplicateGroup(group, facts)[0]?.items.some(isTaken)),
-  );
+  const suggestions =
+    found.status === 'comparing' ? [] : yield* suggestionsOf(found, choices, sections);
+  return { ...found, choices, sections, suggestions };
 }

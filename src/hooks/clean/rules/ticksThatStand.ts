@@ -1,28 +1,38 @@
-import differenceBy from 'lodash/differenceBy';
 import { NO_SELECTION, type Selection } from '../../selection/rules/Selection';
+import { isTakenInBulk } from './bulkRules';
 import type { CleanRow } from './CleanRow';
 import { allSections, type Sections } from './Section';
+import type { Suggestion } from './suggestions/Suggestion';
 
 const isAlike = (a: CleanRow, b: CleanRow): boolean =>
   a.category === b.category && a.keptCopyId === b.keptCopyId && a.cautions === b.cautions;
 
-/** A tick was set with a category, a kept copy and cautions in view. It stands only while they do. */
-export function ticksThatStand(selection: Selection, before: Sections, after: Sections): Selection {
+/** It was ticked as a file that may be an only copy, and the search has since found a photo that stays in its place. */
+const hasBecomeSimilar = (was: CleanRow, row: CleanRow): boolean =>
+  was.category === 'largeOrOld' && row.category === 'similarPhoto' && isTakenInBulk(row);
+
+/**
+ * A tick was set with a category, a kept copy and cautions in view. It stands only while they do. One on a suggested
+ * file that had no row stands while the file is suggested.
+ */
+export function ticksThatStand(
+  selection: Selection,
+  before: Sections,
+  after: { sections: Sections; suggestions: readonly Suggestion[] },
+): Selection {
   if (selection === NO_SELECTION) return selection;
-  const [old, fresh] = [allSections(before), allSections(after)];
-  const flags = selection.slice();
+  const flags = new Uint8Array(selection.length);
   // By id. Far quicker than a Map, for the 100,000 rows that can be ticked.
   const tickedRows = new Array<CleanRow | undefined>(flags.length);
-  for (const { items } of differenceBy(old, fresh, 'items')) {
-    items.forEach(row => {
-      if (flags[row.id] === 1) tickedRows[row.id] = row;
-      flags[row.id] = 0;
-    });
-  }
-  for (const { items } of differenceBy(fresh, old, 'items')) {
+  for (const { items } of allSections(before))
+    items.forEach(row => selection[row.id] === 1 && (tickedRows[row.id] = row));
+  for (const { files } of after.suggestions)
+    files.forEach(({ id }) => selection[id] === 1 && !tickedRows[id] && (flags[id] = 1));
+  for (const { items } of allSections(after.sections)) {
     items.forEach(row => {
       const was = tickedRows[row.id];
-      if (was && (was === row || isAlike(was, row))) flags[row.id] = 1;
+      if (was && (was === row || isAlike(was, row) || hasBecomeSimilar(was, row)))
+        flags[row.id] = 1;
     });
   }
   return flags;

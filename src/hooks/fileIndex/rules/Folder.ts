@@ -98,10 +98,11 @@ export function isTopFolder(folder: Folder): boolean {
   return folder.parent?.parent === null;
 }
 
-/** The folder directly below a top folder that this one lies in, or this one if it is no deeper. */
-export function secondLevelOf(folder: Folder): Folder {
-  return folder.parent?.parent?.parent ? secondLevelOf(folder.parent) : folder;
-}
+const ANDROID_FOLDERS =
+  /^(alarms|android|audiobooks|bluetooth|dcim|documents|downloads?|movies|music|notifications|pictures|podcasts|recordings|ringtones|screenshots)$/i;
+
+/** One of the top folders that Android makes, and that apps expect to find. */
+export const isAndroidsOwn = (folder: Folder): boolean => ANDROID_FOLDERS.test(folder.path);
 
 /** `Download` itself, where browsers put files. Its subfolders are someone's arrangement. */
 export function isDownloadFolder(folder: Folder): boolean {

@@ -23,3 +23,6 @@ const SHIELD = /^~(?=~*\.(trashed|pending)-)/i;
 export function ownNameOf({ name, folder }: IndexedFile): string {
   return name[0] === '~' && binPlaceOf(folder) ? name.replace(SHIELD, '') : name;
 }
+
+export const isBinned = ({ folder }: IndexedFile): boolean =>
+  folder.isHidden && binPlaceOf(folder) !== null;

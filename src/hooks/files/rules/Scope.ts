@@ -22,7 +22,7 @@ export function needsAllFiles(category: FileCategory | 'all'): boolean {
 
 /** Which files a list holds. */
 export type Scope =
-  | { category: FileCategory | 'all' }
+  | { category: FileCategory | 'all'; isLargestFirst?: boolean }
   | { source: Source }
   | { app: { packageName: string; label: string } }
   /** The ids of files that Safety could not check. */

@@ -16,3 +16,13 @@ const PICTURE_BONUS = 1e14;
 function rankOf({ kind, modifiedMs }: IndexedFile): number {
   return (modifiedMs ?? 0) + (kind === 'image' || kind === 'video' ? PICTURE_BONUS : 0);
 }
+
+const LOOKED_AT = 200;
+
+/** From files spread over the whole list, so that its length costs nothing. */
+export function sampleOf<File extends IndexedFile>(files: readonly File[], size: number): File[] {
+  const sample: File[] = [];
+  const step = Math.ceil(files.length / LOOKED_AT);
+  for (let at = 0; at < files.length; at += step) offerTo(sample, files[at] as File, size);
+  return sample;
+}

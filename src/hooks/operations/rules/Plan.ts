@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import type { OperationTarget } from 'storage-module';
-import { binPlaceOf } from '../../fileIndex/rules/binPlace';
+import { isBinned } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import type { Origin } from '../../history/rules/Origin';
@@ -27,6 +27,13 @@ export function plainItem(
   return { id, name, folder, sizeBytes, modifiedMs, kind, category, cautions, keptCopyId: null };
 }
 
+/** Files that have a name together, such as a suggestion's. It may hold more than a plan takes. */
+export interface Part {
+  id: string;
+  subject: string | null;
+  files: readonly IndexedFile[];
+}
+
 /** What a tab asks to have done. */
 export interface Proposal<Item extends PlanItem = PlanItem> {
   origin: Origin;
@@ -35,6 +42,8 @@ export interface Proposal<Item extends PlanItem = PlanItem> {
   mayBeOnlyCopy?(item: Item): boolean;
   /** Folders that were selected whole. They go too, if nothing is left in them. */
   folderIds?: readonly number[];
+  /** The confirm sheet lists by these, and all other files by folder. */
+  parts?: readonly Part[];
 }
 
 /** What the confirm sheet shows. The operation takes this same object, so the two cannot differ. */
@@ -44,20 +53,21 @@ export interface Plan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> {
   cautions: { caution: Caution; count: number }[];
   onlyCopyCount: number;
   /** Whether these files can go to the bin instead, or why not. */
-  bin: 'open' | 'needsAllFiles' | 'holdsSome';
+  bin: 'open' | 'needsAllFiles' | 'holdsAll';
+  /** A move to the bin leaves these where they are. */
+  binnedCount: number;
 }
 
 export function planOf<Item extends PlanItem>(
   index: FileIndex,
-  { origin, items, mayBeOnlyCopy, folderIds = [] }: Proposal<Item>,
+  { origin, items, mayBeOnlyCopy, folderIds = [], parts = [] }: Proposal<Item>,
 ): Plan {
   const { indexId, access } = index;
   const countByFlags = new Map<number, number>();
-  let [bytes, onlyCopyCount] = [0, 0];
-  let bin: Plan['bin'] = access.allFiles ? 'open' : 'needsAllFiles';
+  let [bytes, onlyCopyCount, binnedCount] = [0, 0, 0];
   items.forEach(item => {
     bytes += item.sizeBytes;
-    if (bin === 'open' && item.folder.isHidden && binPlaceOf(item.folder)) bin = 'holdsSome';
+    if (isBinned(item)) binnedCount++;
     if (mayBeOnlyCopy?.(item) ?? true) onlyCopyCount++;
     if (item.cautions) countByFlags.set(item.cautions, (countByFlags.get(item.cautions) ?? 0) + 1);
   });
@@ -70,9 +80,11 @@ export function planOf<Item extends PlanItem>(
     origin,
     items,
     folderIds,
+    parts,
     bytes,
     cautions,
     onlyCopyCount,
-    bin,
+    bin: binnedCount === items.length ? 'holdsAll' : access.allFiles ? 'open' : 'needsAllFiles',
+    binnedCount,
   };
 }

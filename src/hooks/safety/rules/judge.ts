@@ -3,6 +3,7 @@ import type { InstallerFacts, ZipDirectory, ZipQuery } from 'storage-module';
 import { isDownloadFolder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { kindOfExtension } from '../../fileIndex/rules/kinds';
+import { ZIP_LIMITS } from '../../fileIndex/rules/zipLimits';
 import { contentOf, INERT, isOneOf, PROGRAMS, secondHeaderOffset, type Content } from './content';
 import {
   DISGUISES,
@@ -33,8 +34,7 @@ export const ZIP_QUERY = {
     DISGUISES.override,
     WINDOWS_NAME,
   ],
-  maxEntries: 100_000,
-  maxDirectoryBytes: 32_000_000,
+  ...ZIP_LIMITS,
 } satisfies ZipQuery;
 
 /** What has been read of one file. Null could not be read, and what is absent has not been. */

@@ -24,7 +24,7 @@ import { useSelection } from '../../../hooks/selection/useSelection';
 import { KEEP_RULES } from '../../../hooks/settings/settingRules';
 import { BundleRow } from '../BundleRow';
 import { CleanSelectionBar } from '../CleanSelectionBar';
-import { KeepOriginalsButton } from '../KeepOriginalsButton';
+import { KeepOriginalsCard } from '../KeepOriginalsCard';
 import { SelectAllButton } from '../SelectAllButton';
 import { Cautions } from './Cautions';
 import { useEmptyText } from './useEmptyText';
@@ -97,7 +97,7 @@ export function GroupPage({ category, onBack, onOpenSections }: Props): ReactEle
       <View style={[layout.gutter, layout.tightStack]}>
         {thresholds && <Note>{t(`category.${category}.rule`, { ...thresholds })}</Note>}
         {layoutOf(category) === 'byPair' && <KeepRuleChoice />}
-        <KeepOriginalsButton categories={useMemo(() => [category], [category])} />
+        <KeepOriginalsCard categories={useMemo(() => [category], [category])} />
       </View>
       <Cautions
         sections={sections}

@@ -1,24 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Hero } from '../../../components/Hero';
-import { Heading, Note } from '../../../components/Typography';
-import type { RowCounts } from '../../../hooks/clean/rules/bulkRules';
-import { COPY_CATEGORIES } from '../../../hooks/clean/rules/categories';
+import { Icon } from '../../../components/Icon';
+import { layout } from '../../../components/layout';
+import { ButtonRow } from '../../../components/ScrollBody';
+import { TOUCH_TARGET } from '../../../components/theme';
+import { Touch } from '../../../components/Touch';
+import { Heading, Line } from '../../../components/Typography';
 import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
-import type { Section } from '../../../hooks/clean/rules/Section';
-import { useCleanActions } from '../../../hooks/clean/useCleanActions';
+import { allSections } from '../../../hooks/clean/rules/Section';
+import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
 import { useScan } from '../../../hooks/clean/useScan';
-import { sumOf } from '../../../hooks/fileIndex/rules/Tally';
 import { useFormat } from '../../../hooks/language/useFormat';
-import { KeepOriginalsButton } from '../KeepOriginalsButton';
+import { useSelection } from '../../../hooks/selection/useSelection';
 
 interface Props {
   results: ScanResults;
-  sections: readonly Section[];
-  countsByGroup: RowCounts[];
+  onOpen(suggestion: Suggestion): void;
+  onOpenPlan(): void;
 }
 
 /** "Nothing to clean" is a claim about the whole phone. */
@@ -28,14 +30,26 @@ function emptyVerdict(results: ScanResults): 'nothing' | 'nothingSeen' | 'nothin
   return sawAll ? 'nothing' : 'nothingSeen';
 }
 
+function SelectSafeButton({ safe: { files } }: { safe: Suggestion }): ReactElement {
+  const { t } = useTranslation();
+  const { setMany } = useSelection('clean');
+  return (
+    <Button
+      icon="check-all"
+      label={t('select.safe', { count: files.length })}
+      onPress={() => setMany(files)}
+      style={layout.grow}
+    />
+  );
+}
+
 /** The one large figure: what is safe to clear, with the button that selects exactly that. */
-export function Headline({ results, sections, countsByGroup }: Props): ReactElement {
+export function Headline({ results, onOpen, onOpenPlan }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { selectAll } = useCleanActions(sections);
   const { isCatchingUp } = useScan();
   const checked = t('clean.filesChecked', { count: results.filesChecked });
-  if (sections.length === 0) {
+  if (results.suggestions.length + allSections(results.sections).length === 0) {
     const verdict = isCatchingUp ? 'catchingUp' : emptyVerdict(results);
     return (
       <Hero
@@ -45,30 +59,43 @@ export function Headline({ results, sections, countsByGroup }: Props): ReactElem
       />
     );
   }
-  const safe = sumOf(countsByGroup.map(counts => counts.safe));
-  const toLook = sumOf(
-    countsByGroup.flatMap(each => [each.cautioned, each.originals, each.favourites]),
+  const safe = results.suggestions.find(({ id }) => id === 'safe');
+  const title = t('results.safe', { size: format.size(safe?.bytes ?? 0) });
+  const figure = (
+    <View style={safe && layout.fill}>
+      <Heading variant="headlineMedium">{title}</Heading>
+      <Line isNote variant="bodyMedium">
+        {checked}
+      </Line>
+    </View>
   );
   return (
     <Card>
-      <View>
-        <Heading variant="headlineMedium">
-          {t('results.safe', { size: format.size(safe.bytes) })}
-        </Heading>
-        <Note>
-          {[
-            ...(toLook.count > 0 ? [t('results.toLook', { size: format.size(toLook.bytes) })] : []),
-            checked,
-          ].join(' · ')}
-        </Note>
-      </View>
-      <Button
-        icon="check-all"
-        label={safe.count === 0 ? t('select.noSafe') : t('select.safe', { count: safe.count })}
-        disabled={safe.count === 0}
-        onPress={selectAll}
-      />
-      <KeepOriginalsButton categories={COPY_CATEGORIES} />
+      {safe ? (
+        <Touch
+          role="button"
+          label={`${title}, ${checked}`}
+          onPress={() => onOpen(safe)}
+          style={[layout.row, styles.figure]}
+        >
+          {figure}
+          <Icon name="chevron-right" />
+        </Touch>
+      ) : (
+        figure
+      )}
+      <ButtonRow>
+        {safe && <SelectSafeButton safe={safe} />}
+        <Button
+          kind="tonal"
+          icon="target"
+          label={t('plan.open')}
+          onPress={onOpenPlan}
+          style={layout.grow}
+        />
+      </ButtonRow>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figure: { minHeight: TOUCH_TARGET } });

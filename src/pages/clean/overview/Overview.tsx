@@ -1,121 +1,93 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { IndexNotices } from '../../../components/IndexNotices';
-import { layout } from '../../../components/layout';
+import { LinkCard } from '../../../components/LinkCard';
 import { ScrollBody } from '../../../components/ScrollBody';
-import { SourceCard } from '../../../components/SourceCard';
-import { Heading, Note } from '../../../components/Typography';
-import { rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
-import {
-  CATEGORY_TABLE,
-  SHOWN_CATEGORIES,
-  type Category,
-} from '../../../hooks/clean/rules/categories';
+import { Note } from '../../../components/Typography';
+import { COPY_CATEGORIES, type Category } from '../../../hooks/clean/rules/categories';
 import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
+import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
 import { useScan } from '../../../hooks/clean/useScan';
-import type { Source } from '../../../hooks/fileIndex/rules/Source';
-import { useOverview } from '../../../hooks/files/useFiles';
-import { useFormat } from '../../../hooks/language/useFormat';
-import { usePresenter } from '../../../hooks/presenting/usePresenter';
-import { CleanBinCard } from '../CleanBinCard';
+import { useEmptyFolders } from '../../../hooks/clean/useSuggestions';
+import { useJobHasProgress } from '../../../hooks/work/useJob';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { CoverageBanner } from '../CoverageBanner';
+import { KeepOriginalsCard } from '../KeepOriginalsCard';
+import { ScanCard } from '../ScanCard';
 import { SimilarCard } from '../similar/SimilarCard';
-import { Comparing } from './Comparing';
-import { GroupCard } from './GroupCard';
+import { MoreRoom } from '../suggestions/MoreRoom';
+import { SuggestionCards } from '../suggestions/SuggestionCards';
+import { Groups } from './Groups';
 import { Headline } from './Headline';
 
 export interface CleanLinks {
   onOpenBin(): void;
+  onOpenEmptyFolders(): void;
   onOpenGroup(category: Category): void;
-  onOpenSource(source: Source): void;
+  onOpenLargestVideos(): void;
+  onOpenPlan(): void;
+  onOpenSuggestion(suggestion: Suggestion): void;
 }
 
-/** Screenshots and chat videos are no junk, but they are where the room tends to go. */
-function WorthALook({ onOpenSource }: Pick<CleanLinks, 'onOpenSource'>): ReactElement | null {
+function EmptyFoldersCard({ onPress }: { onPress(): void }): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
-  const present = usePresenter();
-  const sources = useOverview()?.sources ?? [];
-  const shown = sources
-    .filter(
-      ({ source }) =>
-        source.type === 'screenshots' || (source.type === 'chat' && source.media === 'videos'),
-    )
-    .slice(0, 2);
-  if (shown.length === 0) return null;
+  const count = useEmptyFolders().folders.length;
+  if (count === 0) return null;
   return (
-    <>
-      <Heading>{t('results.inFiles')}</Heading>
-      <View style={layout.cards}>
-        {shown.map(total => (
-          <SourceCard
-            key={total.source.key}
-            title={format.source(total.source)}
-            total={format.tally(total)}
-            sample={total.sample.map(present)}
-            style={styles.source}
-            onPress={() => onOpenSource(total.source)}
-          />
-        ))}
-      </View>
-    </>
+    <LinkCard
+      icon="folder-off-outline"
+      tone="neutral"
+      title={t('emptyFolders.title')}
+      body={t('emptyFolders.count', { count })}
+      onPress={onPress}
+    />
   );
 }
 
+/** What is safe, then the suggestions, and then every row by its group. */
 export function Overview({
   results,
-  onOpenBin,
-  onOpenGroup,
-  onOpenSource,
+  ...links
 }: CleanLinks & { results: ScanResults }): ReactElement {
   const { t } = useTranslation();
   const { isCatchingUp } = useScan();
-  const { status } = results;
-  const { groups, all } = useMemo(() => {
-    const each = SHOWN_CATEGORIES.map(category => {
-      const sections = results.sections[category];
-      return { category, sections, counts: rowCountsOf(sections) };
-    });
-    return { groups: each, all: each.flatMap(group => group.sections) };
-  }, [results]);
+  const isReading = useJobHasProgress('scan');
+  const { status, suggestions } = results;
+  const isComparing = status === 'comparing';
+  const cards = useMemo(() => suggestions.filter(({ id }) => id !== 'safe'), [suggestions]);
+  // The headline is drawn first, and all below it directly after.
+  const isRestDue = useDeferredValue(true, false);
   return (
     <>
       <ScrollBody>
-        <Comparing />
-        {status !== 'comparing' && (
+        {isReading && <ScanCard />}
+        {!isComparing && (
           <Headline
             results={results}
-            sections={all}
-            countsByGroup={groups.map(group => group.counts)}
+            onOpen={links.onOpenSuggestion}
+            onOpenPlan={links.onOpenPlan}
           />
         )}
-        <IndexNotices {...results} status={status === 'comparing' ? 'done' : status} />
+        <IndexNotices {...results} status={isComparing ? 'done' : status} />
         <CoverageBanner scanned={results.access} />
-        <CleanBinCard onOpenBin={onOpenBin} />
-        <SimilarCard onOpen={() => onOpenGroup('similarPhoto')} />
-        {groups
-          .filter(
-            ({ category, sections }) =>
-              category !== 'similarPhoto' &&
-              (CATEGORY_TABLE[category].isAlwaysShown || sections.length > 0),
-          )
-          .map(group => (
-            <GroupCard
-              key={group.category}
-              {...group}
-              results={results}
-              isCatchingUp={isCatchingUp}
-              onOpen={onOpenGroup}
+        {isRestDue && !isComparing && (
+          <>
+            <KeepOriginalsCard categories={COPY_CATEGORIES} />
+            <SuggestionCards
+              suggestions={cards}
+              similar={<SimilarCard onOpen={() => links.onOpenGroup('similarPhoto')} />}
+              onOpen={links.onOpenSuggestion}
             />
-          ))}
-        <WorthALook onOpenSource={onOpenSource} />
-        <Note variant="bodySmall">{t('results.notChecked')}</Note>
+            <EmptyFoldersCard onPress={links.onOpenEmptyFolders} />
+            <MoreRoom onOpenLargestVideos={links.onOpenLargestVideos} />
+          </>
+        )}
+        {isRestDue && (
+          <Groups results={results} isCatchingUp={isCatchingUp} onOpen={links.onOpenGroup} />
+        )}
+        {isRestDue && <Note variant="bodySmall">{t('results.notChecked')}</Note>}
       </ScrollBody>
       <CleanSelectionBar />
     </>
   );
 }
-
-const styles = StyleSheet.create({ source: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { SortThroughButton } from '../../../components/fileList/SortThroughButton';
 import { Hero } from '../../../components/Hero';
 import { layout } from '../../../components/layout';
 import { LinkCard } from '../../../components/LinkCard';
@@ -14,13 +15,19 @@ import { useHoldTaps } from '../../../components/TapGuard';
 import { MAX_CONTENT_WIDTH, space } from '../../../components/theme';
 import { Heading, Note } from '../../../components/Typography';
 import { withDays, type PhotoDay } from '../../../hooks/clean/rules/photos/PhotoDay';
-import { DARK_SHOTS_ID, type PhotoSection } from '../../../hooks/clean/rules/photos/photoSections';
-import { totalOf } from '../../../hooks/clean/rules/Section';
+import {
+  DARK_SHOTS_ID,
+  isPhotoSection,
+  type PhotoSection,
+} from '../../../hooks/clean/rules/photos/photoSections';
+import { rowsOf, totalOf } from '../../../hooks/clean/rules/Section';
 import { useSections } from '../../../hooks/clean/useCleanActions';
 import { usePhotoActions, useSimilarSearch } from '../../../hooks/clean/useSimilarPhotos';
 import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
+import type { PhotoSet } from '../../../hooks/similar/rules/SimilarPhotos';
+import { useViewing, type ViewerLinks } from '../../../hooks/viewer/useViewer';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { KeepBestButton } from './KeepBestButton';
 import { NotCompared } from './NotCompared';
@@ -28,9 +35,12 @@ import { PhotoStrip } from './PhotoStrip';
 import { SearchStatus } from './SearchStatus';
 
 interface Props {
+  /** Without it, both kinds and the dark shots. */
+  kind?: PhotoSet['kind'];
+  links: ViewerLinks;
   onBack(): void;
   onCompare(fileId: number): void;
-  onOpenSections(sectionIds: string[]): void;
+  onOpenSections?(sectionIds: string[]): void;
 }
 
 const SMALLEST_TILE_DP = 92;
@@ -38,10 +48,24 @@ const SMALLEST_TILE_DP = 92;
 const typeOf = (entry: PhotoDay | PhotoSection): string => ('set' in entry ? 'group' : 'day');
 
 /** The groups of similar photos by day, newest first. */
-export function SimilarPage({ onBack, onCompare, onOpenSections }: Props): ReactElement {
+export function SimilarPage({
+  kind,
+  links,
+  onBack,
+  onCompare,
+  onOpenSections,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const sections = useSections('similarPhoto');
+  const all = useSections('similarPhoto');
+  const sections = useMemo(
+    () => all.filter(each => !kind || (isPhotoSection(each) && each.set.kind === kind)),
+    [all, kind],
+  );
+  const { sortThrough } = useViewing(
+    useMemo(() => sections.flatMap(rowsOf), [sections]),
+    links,
+  );
   const { phase } = useSimilarSearch();
   const ticks = useSelection('clean');
   const listed = useListed();
@@ -77,13 +101,18 @@ export function SimilarPage({ onBack, onCompare, onOpenSections }: Props): React
       <ListingNotices {...listed} />
       <View style={[layout.gutter, layout.tightStack]}>
         <SearchStatus />
-        {entries.length > 0 && <Note>{t('similar.hint')}</Note>}
+        {entries.length > 0 && (
+          <View style={layout.wrappingRow}>
+            <Note style={layout.shrink}>{t('similar.hint')}</Note>
+            <SortThroughButton disabled={false} onPress={sortThrough} />
+          </View>
+        )}
         {dark.length > 0 && (
           <LinkCard
             icon="brightness-3"
             title={t('similar.darkShots')}
             body={format.tally(totalOf(dark))}
-            onPress={() => onOpenSections([DARK_SHOTS_ID])}
+            onPress={() => onOpenSections?.([DARK_SHOTS_ID])}
           />
         )}
       </View>
@@ -99,7 +128,7 @@ export function SimilarPage({ onBack, onCompare, onOpenSections }: Props): React
   );
   return (
     <Screen
-      title={t('category.similarPhoto.title')}
+      title={t(kind ? `suggestion.${kind}.title` : 'category.similarPhoto.title')}
       onBack={onBack}
       actions={<RefreshButton {...listed} />}
     >

@@ -1,53 +1,9 @@
 import sortBy from 'lodash/sortBy';
-import { secondLevelOf, type Folder } from '../../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../../fileIndex/rules/IndexedFile';
 import { CAUTION } from '../../../operations/rules/cautions';
-import { toRow, type CleanRow, type Reason } from '../CleanRow';
-import type { Criteria } from '../Criteria';
+import { toRow, type CleanRow } from '../CleanRow';
 import type { FileFinder } from '../Finder';
-
-const LARGEST_THUMBNAIL_BYTES = 2_000_000;
-const GALLERY_RECORD = /^\.(thumb|database_uuid$)/i;
-const CURRENT_BACKUP = /^msgstore\.db\.crypt\d+$/i;
-const DATED_BACKUP = /^msgstore-(\d{4}-\d\d-\d\d)\.(\d+)\.db\.crypt\d+$/i;
-
-interface Place {
-  reason: Reason;
-  paths: RegExp;
-  /** Null for a file that is no leftover. */
-  cautionsOf(file: IndexedFile, criteria: Criteria): number | null;
-}
-
-const PLACES: Place[] = [
-  {
-    reason: 'thumbnailCache',
-    paths: /^(dcim|pictures|movies|music)\/\.thumbnails(\/|$)/i,
-    cautionsOf({ kind, name, sizeBytes }) {
-      if (name.toLowerCase() === '.nomedia') return null;
-      // People and apps also hide real files there.
-      const isThumbnail =
-        kind === 'image' ? sizeBytes < LARGEST_THUMBNAIL_BYTES : GALLERY_RECORD.test(name);
-      return isThumbnail ? 0 : CAUTION.personal;
-    },
-  },
-  {
-    reason: 'viewedStatus',
-    paths: /^android\/media\/.+\/\.statuses$/i,
-    cautionsOf: ({ kind, modifiedMs }, { twoDaysAgoMs }) =>
-      (kind === 'image' || kind === 'video') && (modifiedMs ?? Infinity) < twoDaysAgoMs ? 0 : null,
-  },
-  {
-    reason: 'oldChatBackup',
-    paths: /^android\/media\/.+\/databases$/i,
-    cautionsOf: ({ name, sizeBytes }) =>
-      sizeBytes > 0 && (CURRENT_BACKUP.test(name) || DATED_BACKUP.test(name))
-        ? CAUTION.backup
-        : null,
-  },
-];
-
-const placeOf = (folder: Folder): Place | undefined =>
-  PLACES.find(({ paths }) => paths.test(folder.path));
+import { DATED_BACKUP, placeOf } from './leftoverPlaces';
 
 function backupOrder({ name }: IndexedFile): string {
   const [, day, number = ''] = DATED_BACKUP.exec(name) ?? [];
@@ -61,14 +17,13 @@ function olderBackups(rows: readonly CleanRow[]): CleanRow[] {
   return dated.length < rows.length ? dated.filter(row => row !== newest) : [];
 }
 
-/** Finds what apps made and no longer need: thumbnail caches, viewed statuses and old chat backups. */
+/** Finds what apps made and no longer need: caches, logs, viewed statuses and old chat backups. */
 export const leftoverFinder: FileFinder = {
-  looksIn: folder =>
-    (folder.isHidden || folder.area === 'appMedia') && placeOf(folder) !== undefined,
+  looksIn: folder => placeOf(folder) !== null,
   rowOf(file, criteria) {
-    const place = placeOf(file.folder);
+    const place = placeOf(file.folder)?.place;
     const cautions = place?.cautionsOf(file, criteria) ?? null;
-    if (!place || cautions === null) return null;
+    if (!place || cautions === null || file.name.toLowerCase() === '.nomedia') return null;
     const row = toRow(file, 'leftover', place.reason, cautions);
     // Its app no longer needs it.
     return row.cautions & CAUTION.appOwned
@@ -76,6 +31,5 @@ export const leftoverFinder: FileFinder = {
       : row;
   },
   settle: rows => (rows[0]?.reason === 'oldChatBackup' ? olderBackups(rows) : rows),
-  sectionFolderOf: ({ folder, reason }) =>
-    reason === 'thumbnailCache' ? secondLevelOf(folder) : folder,
+  sectionFolderOf: ({ folder }) => placeOf(folder)?.top ?? folder,
 };

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Live } from '../../components/Live';
+import { Meter } from '../../components/Meter';
+import { Heading } from '../../components/Typography';
+import { fractionOf } from '../../components/Working';
+import { useJobUnderWay } from '../../hooks/work/useJob';
+
+/** A scan under way, on a page that shows other things too. */
+export function ScanCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const scan = useJobUnderWay('scan');
+  if (!scan) return null;
+  const stage = scan.progress ? t(`job.stage.${scan.progress.stage}`) : t('clean.scanning');
+  const title = scan.isCancelling ? t('job.stopping') : stage;
+  return (
+    <Card>
+      <Live>
+        <Heading variant="titleLarge">{title}</Heading>
+      </Live>
+      <Meter fraction={fractionOf(scan.progress)} label={title} />
+      <Button
+        kind="tonal"
+        label={t('common.cancel')}
+        disabled={scan.isCancelling}
+        onPress={scan.cancel}
+      />
+    </Card>
+  );
+}

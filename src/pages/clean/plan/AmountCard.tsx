@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { Live } from '../../../components/Live';
+import { Notice } from '../../../components/Notice';
+import { space } from '../../../components/theme';
+import { Heading, Line, Note } from '../../../components/Typography';
+import { BYTES_PER_GB, MAX_GB, parseAmount, USUAL_GB } from '../../../hooks/goal/rules/amounts';
+import { useGoal } from '../../../hooks/goal/useGoal';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { useGoalText } from '../../../hooks/presenting/useGoalText';
+
+function TypedAmount(): ReactElement {
+  const { t } = useTranslation();
+  const { set } = useGoal();
+  const [text, setText] = useState('');
+  const isInvalid = !/^\s*0?[.,]?0?\s*$/.test(text) && parseAmount(text) === null;
+  return (
+    <>
+      <Line variant="labelLarge">{t('plan.amount')}</Line>
+      <TextInput
+        autoFocus
+        mode="outlined"
+        inputMode="decimal"
+        aria-label={t('plan.amount')}
+        value={text}
+        error={isInvalid}
+        onChangeText={typed => {
+          setText(typed);
+          set(parseAmount(typed));
+        }}
+      />
+      {isInvalid && <Notice tone="error" text={t('plan.invalid', { max: MAX_GB })} />}
+    </>
+  );
+}
+
+/** "I need", and how the measured free space stands against that. */
+export function AmountCard(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { bytes, set } = useGoal();
+  const { standing, advice } = useGoalText();
+  const [isTyping, setIsTyping] = useState(false);
+  const amounts = USUAL_GB.map(amount => amount * BYTES_PER_GB);
+  return (
+    <Card style={styles.card}>
+      <Heading variant="titleLarge">{t('plan.need')}</Heading>
+      <View style={styles.chips}>
+        {(bytes === null || isTyping || amounts.includes(bytes)
+          ? amounts
+          : [...amounts, bytes]
+        ).map(amount => (
+          <Chip
+            key={amount}
+            label={format.size(amount)}
+            isOn={amount === bytes && !isTyping}
+            onPress={() => {
+              setIsTyping(false);
+              set(amount);
+            }}
+          />
+        ))}
+        <Chip label={t('plan.other')} isOn={isTyping} onPress={() => setIsTyping(true)} />
+      </View>
+      {isTyping && <TypedAmount />}
+      <Live>
+        <Line variant="titleMedium">{standing}</Line>
+        {advice !== null && <Note>{advice}</Note>}
+      </Live>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

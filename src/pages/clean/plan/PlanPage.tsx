@@ -1,0 +1,131 @@
+import sumBy from 'lodash/sumBy';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IndexNotices } from '../../../components/IndexNotices';
+import { InfoRow } from '../../../components/InfoRow';
+import { layout } from '../../../components/layout';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { Note } from '../../../components/Typography';
+import { CATEGORY_TABLE, COPY_CATEGORIES } from '../../../hooks/clean/rules/categories';
+import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
+import { SUGGESTIONS, type Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
+import { useScan } from '../../../hooks/clean/useScan';
+import { useSimilarSearch, useStartSearch } from '../../../hooks/clean/useSimilarPhotos';
+import { useSuggestions } from '../../../hooks/clean/useSuggestions';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { useSelection } from '../../../hooks/selection/useSelection';
+import { joined } from '../../../hooks/work/rules/joined';
+import { CleanSelectionBar } from '../CleanSelectionBar';
+import { CoverageBanner } from '../CoverageBanner';
+import { KeepOriginalsCard } from '../KeepOriginalsCard';
+import { ScanCard } from '../ScanCard';
+import { SearchStatus } from '../similar/SearchStatus';
+import { MoreRoom } from '../suggestions/MoreRoom';
+import { SuggestionCards } from '../suggestions/SuggestionCards';
+import { AmountCard } from './AmountCard';
+import { GoalBar } from './GoalBar';
+
+interface Props {
+  onBack(): void;
+  onOpenLargestVideos(): void;
+  onOpenSuggestion(suggestion: Suggestion): void;
+}
+
+function SimilarProgress(): ReactElement | null {
+  const { t } = useTranslation();
+  if (useSimilarSearch().phase === 'done') return null;
+  return (
+    <Card>
+      <InfoRow {...CATEGORY_TABLE.similarPhoto.look} title={t('category.similarPhoto.title')} />
+      <SearchStatus />
+    </Card>
+  );
+}
+
+/** Ticks every card whose files are safe, or have a copy that stays. */
+function NoLossButton({
+  suggestions,
+}: {
+  suggestions: readonly Suggestion[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const ticks = useSelection('clean');
+  const cards = suggestions.filter(({ id }) =>
+    ['safe', 'elsewhere'].includes(SUGGESTIONS[id].tier),
+  );
+  if (cards.length < 2) return null;
+  return (
+    <Button
+      icon="check-all"
+      label={t('plan.selectNoLoss', { size: format.size(sumBy(cards, 'bytes')) })}
+      disabled={cards.every(({ files }) => ticks.totalOf(files).count === files.length)}
+      onPress={() => ticks.setMany(joined(cards.map(card => card.files)))}
+    />
+  );
+}
+
+function Suggestions({ results, ...links }: Props & { results: ScanResults }): ReactElement {
+  const { t } = useTranslation();
+  const suggestions = useSuggestions(true);
+  return (
+    <>
+      <IndexNotices
+        {...results}
+        status={results.status === 'comparing' ? 'done' : results.status}
+      />
+      <CoverageBanner scanned={results.access} />
+      <NoLossButton suggestions={suggestions} />
+      {suggestions.length === 0 && <Note>{t('plan.noSuggestions')}</Note>}
+      <SuggestionCards
+        suggestions={suggestions}
+        similar={<SimilarProgress />}
+        onOpen={links.onOpenSuggestion}
+      />
+      <KeepOriginalsCard categories={COPY_CATEGORIES} />
+      <MoreRoom onOpenLargestVideos={links.onOpenLargestVideos} />
+    </>
+  );
+}
+
+/** "I need 10 GB": the suggestions for internal storage, against a goal. The scan runs while the amount is chosen. */
+export function PlanPage(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const { results, phase, failureCause, start } = useScan();
+  const startSearch = useStartSearch();
+  useEffect(startSearch, [startSearch]);
+  const isReady = results !== null && results.status !== 'comparing';
+  const scan = <Button kind="text" label={t('clean.scan')} onPress={start} />;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Screen title={t('dashboard.freeUp')} onBack={props.onBack}>
+        <ScrollBody>
+          <AmountCard />
+          {isReady && <Suggestions {...props} results={results} />}
+          {!isReady && phase === 'running' && <ScanCard />}
+          {!isReady && phase !== 'running' && (
+            <>
+              <Notice
+                tone={failureCause === null ? 'caution' : 'error'}
+                title={t(phase === 'refused' ? 'clean.noAccess.title' : 'clean.failed.title')}
+                text={
+                  failureCause ??
+                  t(phase === 'refused' ? 'clean.noAccess.body' : 'clean.failed.body')
+                }
+                action={scan}
+              />
+              <CoverageBanner />
+            </>
+          )}
+        </ScrollBody>
+        {isReady && <GoalBar />}
+        {isReady && <CleanSelectionBar />}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}

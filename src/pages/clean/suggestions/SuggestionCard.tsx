@@ -1,0 +1,124 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { checkedOf, CheckMark } from '../../../components/CheckMark';
+import { Icon } from '../../../components/Icon';
+import { InfoRow } from '../../../components/InfoRow';
+import { layout } from '../../../components/layout';
+import { Mosaic } from '../../../components/Mosaic';
+import { space, TOUCH_TARGET } from '../../../components/theme';
+import { Touch } from '../../../components/Touch';
+import { Line } from '../../../components/Typography';
+import {
+  hasCheckbox,
+  SUGGESTIONS,
+  type Suggestion,
+} from '../../../hooks/clean/rules/suggestions/Suggestion';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { sampleOf } from '../../../hooks/lists/rules/Sample';
+import { usePresenter } from '../../../hooks/presenting/usePresenter';
+import { useSuggestionTitle } from '../../../hooks/presenting/useSuggestionTitle';
+import { useSelection } from '../../../hooks/selection/useSelection';
+import { AgeChips } from './AgeChips';
+
+interface Props {
+  suggestion: Suggestion;
+  onOpen(suggestion: Suggestion): void;
+}
+
+/** The only part of a card that a tick draws again. */
+function Checkbox({
+  suggestion,
+  label,
+}: {
+  suggestion: Suggestion;
+  label: string;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const ticks = useSelection('clean');
+  const { files } = suggestion;
+  const { count } = ticks.totalOf(files);
+  const checked = checkedOf(count, files.length);
+  if (!hasCheckbox(suggestion))
+    return count > 0 ? (
+      <Line variant="labelLarge" style={styles.count}>
+        {t('select.count', { count })}
+      </Line>
+    ) : null;
+  return (
+    <Touch
+      role="checkbox"
+      label={label}
+      aria-checked={checked}
+      disabled={files.length === 0}
+      onPress={() => (checked === true ? ticks.set(files, false) : ticks.setMany(files))}
+      style={styles.box}
+    >
+      <CheckMark checked={checked} />
+    </Touch>
+  );
+}
+
+/** Pictures where there are any, and otherwise a few names. */
+function Glance({ suggestion: { files, parts } }: Pick<Props, 'suggestion'>): ReactElement | null {
+  const present = usePresenter();
+  const titleOf = useSuggestionTitle();
+  const sample = useMemo(() => sampleOf(files, 5), [files]).map(present);
+  if (parts.length === 0 && sample.some(file => file.thumbnailUri))
+    return <Mosaic files={sample} height={56} />;
+  const names = parts.length > 0 ? parts.slice(0, 5).map(titleOf) : sample.map(file => file.name);
+  return names.length > 0 ? (
+    <Line isNote numberOfLines={1}>
+      {names.join(', ')}
+    </Line>
+  ) : null;
+}
+
+/** Names one thing, says what losing it means, and has one size. */
+export const SuggestionCard = memo(function Suggested({ suggestion, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = useSuggestionTitle()(suggestion);
+  const { id, files, bytes, ageDays, subject } = suggestion;
+  const total = format.tally({ count: files.length, bytes });
+  const isOneFolder = id === 'forgottenFolders' && subject !== null;
+  const loss = isOneFolder ? '' : t(`suggestion.${id}.loss`);
+  return (
+    <Card style={[styles.card, ageDays !== null && styles.aboveChips]}>
+      <View style={styles.head}>
+        <Touch
+          role="button"
+          label={`${title}, ${total}. ${loss}`}
+          onPress={() => onOpen(suggestion)}
+          style={[layout.fill, styles.body]}
+        >
+          <InfoRow
+            {...SUGGESTIONS[id].look}
+            title={title}
+            body={total}
+            trailing={<Icon name="chevron-right" />}
+          />
+          {loss !== '' && <Line variant="bodyMedium">{loss}</Line>}
+          <Glance suggestion={suggestion} />
+        </Touch>
+        <Checkbox suggestion={suggestion} label={`${title}, ${total}`} />
+      </View>
+      {ageDays !== null && <AgeChips suggestion={suggestion} title={title} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingEnd: space.xs },
+  aboveChips: { paddingBottom: space.xs },
+  head: { flexDirection: 'row', alignItems: 'flex-start' },
+  body: { gap: space.sm, minHeight: TOUCH_TARGET, paddingEnd: space.xs },
+  box: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  count: { maxWidth: '30%', padding: space.sm },
+});

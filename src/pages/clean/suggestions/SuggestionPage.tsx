@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FileList } from '../../../components/fileList/FileList';
+import { ListScreen } from '../../../components/fileList/ListScreen';
+import { Hero } from '../../../components/Hero';
+import { layout } from '../../../components/layout';
+import { LongList } from '../../../components/LongList';
+import { Screen } from '../../../components/Screen';
+import { space } from '../../../components/theme';
+import { Note } from '../../../components/Typography';
+import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
+import { useSuggestion, useSuggestionList } from '../../../hooks/clean/useSuggestions';
+import { useFormat } from '../../../hooks/language/useFormat';
+import { useSuggestionTitle } from '../../../hooks/presenting/useSuggestionTitle';
+import { useSelection } from '../../../hooks/selection/useSelection';
+import { useViewing, type ViewerLinks } from '../../../hooks/viewer/useViewer';
+import { CleanSelectionBar } from '../CleanSelectionBar';
+import { useEmptyText } from '../group/useEmptyText';
+import { useRowPresenter } from '../useRowPresenter';
+import { SuggestionCard } from './SuggestionCard';
+
+export interface SuggestionProps {
+  name: Pick<Suggestion, 'id' | 'key' | 'subject'>;
+  isInternalOnly: boolean;
+  links: ViewerLinks;
+  onBack(): void;
+  onOpen(part: Suggestion): void;
+}
+
+const NOTHING: Pick<Suggestion, 'files' | 'parts'> = { files: [], parts: [] };
+
+const PICTORIAL = new Set<Suggestion['id']>([
+  'chatVideos',
+  'chatImages',
+  'screenshots',
+  'darkShots',
+  'extraCopies',
+]);
+
+function Loss({ id }: Pick<Suggestion, 'id'>): ReactElement {
+  const { t } = useTranslation();
+  return <Note style={[layout.gutter, styles.below]}>{t(`suggestion.${id}.loss`)}</Note>;
+}
+
+/** The files of one suggestion, on the shared list. */
+export function SuggestionPage({
+  name,
+  isInternalOnly,
+  links,
+  onBack,
+}: SuggestionProps): ReactElement {
+  const format = useFormat();
+  const present = useRowPresenter();
+  const ticks = useSelection('clean');
+  const list = useSuggestionList((useSuggestion(name.key, isInternalOnly) ?? NOTHING).files);
+  const viewing = useViewing(list.shown?.files, links);
+  const emptyText = useEmptyText();
+  return (
+    <ListScreen
+      title={useSuggestionTitle()(name)}
+      list={list}
+      startsAs={PICTORIAL.has(name.id) ? 'grid' : 'rows'}
+      onBack={onBack}
+    >
+      {isGrid => (
+        <>
+          <FileList
+            {...{ list, ticks, format, present, isGrid, viewing, emptyText }}
+            isSelecting
+            onOpen={viewing.open}
+            header={<Loss id={name.id} />}
+          />
+          <CleanSelectionBar />
+        </>
+      )}
+    </ListScreen>
+  );
+}
+
+/** The forgotten folders, each with its own checkbox. */
+export function PartsPage({ name, isInternalOnly, onBack, onOpen }: SuggestionProps): ReactElement {
+  const { parts } = useSuggestion(name.key, isInternalOnly) ?? NOTHING;
+  const emptyText = useEmptyText();
+  return (
+    <Screen title={useSuggestionTitle()(name)} onBack={onBack}>
+      <LongList
+        entries={parts}
+        header={<Loss id={name.id} />}
+        footer={parts.length === 0 ? <Hero icon="check" title={emptyText} /> : undefined}
+        render={part => (
+          <View style={[layout.gutter, styles.below]}>
+            <SuggestionCard suggestion={part} onOpen={onOpen} />
+          </View>
+        )}
+      />
+      <CleanSelectionBar />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ below: { paddingBottom: space.sm } });
