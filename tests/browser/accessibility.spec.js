@@ -5,6 +5,7 @@ import { aroundTheTabs } from './tours/aroundTheTabs';
 import { clean } from './tours/clean';
 import { files } from './tours/files';
 import { insights } from './tours/insights';
+import { plan } from './tours/plan';
 import { safety } from './tours/safety';
 import { similar } from './tours/similar';
 import { wayBack } from './tours/wayBack';
@@ -25,6 +26,7 @@ for (const [locale, colorScheme, isDoubled] of [
       aroundTheTabs,
       clean,
       similar,
+      plan,
       files,
       wayBack,
       insights,

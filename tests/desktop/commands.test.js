@@ -98,7 +98,39 @@ test('similar prints groups and dark shots, and remembers in its state folder', 
   expect(second).toEqual({ ...first, ...timing(0) });
 }, 60_000);
 
+test('plan prints the suggestions in tier order, with the simulated phone’s idle apps', () => {
+  const path = `${phone.home}/apps.json`;
+  const app = {
+    packageName: 'org.idle',
+    label: 'Idle',
+    sizeBytes: 5e9,
+    cacheBytes: 1,
+    lastUsedDaysAgo: 90,
+  };
+  writeFileSync(
+    path,
+    JSON.stringify({ apps: [app], storage: { totalBytes: 64e9, systemBytes: 9e9 } }),
+  );
+  const { stdout } = run('plan', [phone.roots[0], '--phone', path, '--keep', 'Originals']);
+  expect(JSON.parse(stdout)).toEqual({
+    status: 'done',
+    ...timing(expect.any(Number)),
+    emptyFolders: [],
+    suggestions: [
+      {
+        id: 'safe',
+        tier: 'safe',
+        bytes: 1e6 + 7,
+        paths: ['Download/b.jpg', 'Download/c.part'],
+        packages: [],
+      },
+      { id: 'idleApps', tier: 'choice', bytes: 5e9, paths: [], packages: ['org.idle'] },
+    ],
+  });
+});
+
 test.each([
+  ['plan', ['.', '--keep', 'oldest'], /--keep takes one of/],
   ['similar', [], /Name one folder/],
   ['scan', [], /Name one folder/],
   ['scan', ['no/such'], /"no\/such": no such folder/],

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import fs from 'node:fs';
+import { basename } from 'node:path';
+import { writeZip } from '../../desktop/sample/writeZip';
 import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
 import { afterEachStep } from '../support/afterEachStep';
 import { testPathOf } from '../support/Owner';
@@ -190,3 +192,57 @@ test('only selected files go, no content loses its last copy, and freed bytes ar
     'missing',
   ]);
 });
+
+test('ticking every card of the tiers safe and elsewhere loses no content, and nothing is refused', async () => {
+  const seen = new Set();
+  const anywhere = fc.record({
+    folder: fc.constantFrom(
+      ...FOLDERS,
+      'Download',
+      'Pictures/Album',
+      'WhatsApp/Media/WhatsApp Images',
+      'Editor/cache',
+      'Documents/x',
+    ),
+    name: fc.constantFrom('a.jpg', 'b.jpg', 'c.mp4', 'c.jpg', 'd.pdf'),
+    content: fc.constantFrom('A', 'B', 'C', 'D'),
+    ageDays: fc.constantFrom(5, 30, 400),
+  });
+  const tree = fc.array(anywhere, { minLength: 8, maxLength: 24, size: 'max' });
+  const isCache = path => path.includes('.thumbnails');
+  const property = fc.asyncProperty(
+    tree,
+    fc.boolean(),
+    fc.array(fc.nat(), { maxLength: 3 }),
+    async (files, keepsOriginals, packed) => {
+      for (const path of phone.paths()) phone.remove(path);
+      for (const { folder, name, ...spec } of files)
+        phone.write({ [`${folder}/${name}`]: { ...spec, sizeBytes: 1e6 } });
+      const contentsLeft = () =>
+        new Set(
+          [...snapshot()]
+            .filter(([path]) => !isCache(path) && !path.endsWith('.zip'))
+            .map(([, { bytes }]) => bytes[0]),
+        );
+      const before = contentsLeft();
+      const lasting = phone.paths().filter(path => !isCache(path));
+      for (const pick of lasting.length > 0 ? packed : []) {
+        const path = lasting[pick % lasting.length];
+        const entry = {
+          name: basename(path),
+          content: fs.readFileSync(phone.locate(path)).subarray(0, 1),
+          sizeBytes: 1e6,
+        };
+        writeZip(phone.locate(`${pick}.zip`), [entry], phone.nowMs - pick);
+      }
+      const owner = await scanned({});
+      if (keepsOriginals) await owner.does(chooseKeepRule('originals'));
+      Object.keys(owner.suggested).forEach(key => seen.add(key));
+      owner.tickCards(['safe', 'elsewhere']);
+      if (owner.selected.length > 0) expect((await owner.delete()).failed).toEqual({});
+      expect(contentsLeft()).toEqual(before);
+    },
+  );
+  await fc.assert(property, { seed: 20270107, numRuns: 60 });
+  expect([...seen]).toEqual(expect.arrayContaining(['safe', 'extraCopies', 'unpackedArchives']));
+}, 60_000);

@@ -7,8 +7,6 @@ import { seeded } from '../../desktop/sample/seeded';
 import { writeZip } from '../../desktop/sample/writeZip';
 import { chooseAge, chooseKeepRule } from '../../src/hooks/clean/cleanActions';
 import { removeEmptyFolders } from '../../src/hooks/clean/removeEmptyFolders';
-import { COPY_CATEGORIES } from '../../src/hooks/clean/rules/categories';
-import { gainOfOriginals } from '../../src/hooks/clean/rules/duplicates/gainOfOriginals';
 import { notKept } from '../../src/hooks/clean/rules/emptyFolders/emptyTrees';
 import { onInternalStorage } from '../../src/hooks/clean/rules/suggestions/Suggestion';
 import { entriesAdded } from '../../src/hooks/keepList/keepListSlice';
@@ -329,16 +327,10 @@ describe('the cards', () => {
     expect(owner.suggested).toEqual({
       extraCopies: [`${CHAT}/Media/Chat Documents/a.jpg`, 'Pictures/Album/a.jpg'],
     });
-    expect(gainOfOriginals(owner.results, COPY_CATEGORIES)).toEqual({ safeBytes: 1e6, bytes: 2e6 });
     owner.tick('Pictures/Synced/a.jpg');
-    owner.keepOriginals();
-    expect(owner.selected).toEqual([
-      `${CHAT}/Media/Chat Documents/a.jpg`,
-      `${CHAT}/Media/Chat Images/b.jpg`,
-      'Download/c.jpg',
-      'Pictures/Album/a.jpg',
-      'Pictures/Synced/a.jpg',
-    ]);
+    expect(owner.keepOriginals()).toMatchObject({ safeBytes: 1e6, extraBytes: 1e6 });
+    expect(owner.selected).toEqual(['Download/c.jpg', 'Pictures/Synced/a.jpg']);
+    expect(owner.suggested.extraCopies).toContain(`${CHAT}/Media/Chat Images/b.jpg`);
   });
 
   test('an old chat image that smaller copies depend on is in no card', async () => {

@@ -91,7 +91,7 @@ test('apps are found and ordered as files are', () => {
     packagesInOrder(
       apps,
       new Map([
-        ['ir', 5],
+        ['ir', { bytes: 5 }],
         ['10', null],
       ]),
       'size',

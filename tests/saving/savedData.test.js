@@ -50,7 +50,7 @@ test('data saved in format 1 opens whole, is saved as format 3, and opens the sa
     for (const key of ['settings', 'launch']) {
       expect({ version: 1, ...state[key], _persist: undefined }).toEqual(JSON.parse(sample[key]));
     }
-    expect([...saved.keys()]).toEqual(['history', 'settings', 'launch', 'kept', 'keptFindings']);
+    expect([...saved.keys()]).toEqual(Object.values(STORAGE_KEYS));
   }
 });
 
@@ -62,7 +62,7 @@ test('data saved in format 2 opens whole, and its records gain what was asked', 
     ...record,
     asked: asked[at],
   }));
-  expect(Object.keys(sample2)).toEqual(Object.values(STORAGE_KEYS));
+  expect(Object.values(STORAGE_KEYS)).toEqual(expect.arrayContaining(Object.keys(sample2)));
   for (const [part, key] of Object.entries(STORAGE_KEYS)) {
     const value = key === 'history' ? { version: 3, records } : JSON.parse(sample2[key]);
     expect(omit(state[part], '_persist')).toEqual(omit(value, 'version'));

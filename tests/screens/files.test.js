@@ -204,7 +204,7 @@ test('Select all says so when the Keep list leaves it nothing, and the sheet war
   await tap('Keep');
   await tap('Add to Keep list');
   expect(button('Select all')).toBeDisabled();
-  expectTexts('All of these are on your Keep list.');
+  expectTexts('All of these are favourites or on your Keep list.');
   await hold(/^a\.pdf/);
   await tap('Delete');
   expectTexts('1 file is on your Keep list.');

@@ -115,7 +115,7 @@ test('while Clean and Safety read what came, they say so and give no all-clear',
   await settle(18_000);
   expectTexts('1 file has warning signs');
   await tap('Clean', 'tab');
-  expectTexts(/^1 MB more needs a look/);
+  expectTexts('1 file · 1 MB · 1 needs a look');
 });
 
 test('History calls a move in which every file failed a move', async () => {

@@ -21,9 +21,9 @@ function phoneWithApps(files) {
     record('Notes', 300, { lastUsedMs: ago(20) }),
   ];
   phone.appSizes = {
-    'org.Chat': { appBytes: 1e8, dataBytes: 9e8 },
-    'org.Puzzle': { appBytes: 2e9, dataBytes: 0 },
-    'org.Notes': { appBytes: 5e6, dataBytes: 0 },
+    'org.Chat': { appBytes: 1e8, dataBytes: 9e8, cacheBytes: 3e8 },
+    'org.Puzzle': { appBytes: 2e9, dataBytes: 0, cacheBytes: 0 },
+    'org.Notes': { appBytes: 5e6, dataBytes: 0, cacheBytes: 0 },
   };
   return phone;
 }
@@ -49,11 +49,12 @@ test('apps have only name and package until Usage Access is granted, and again a
   phone.hasUsageAccess = true;
   await returnToForeground();
   expect(rows()).toEqual([
-    'Puzzle, 2 GB, org.Puzzle, Used 200 days ago, Inactive',
-    'Notes, 5 MB, org.Notes, Used 20 days ago',
+    'Puzzle, 2 GB, 0 B cache, org.Puzzle, Used 200 days ago, Inactive',
+    'Notes, 5 MB, 0 B cache, org.Notes, Used 20 days ago',
     'Bank, Not available, org.Bank, Used 12 days ago',
-    'Chat, 1 GB, org.Chat, Used today · 2 h 10 min in 7 days',
+    'Chat, 1 GB, 300 MB cache, org.Chat, Used today · 2 h 10 min in 7 days',
   ]);
+  expectTexts('4 apps · 3.01 GB');
   expect([...saved.values()].join()).not.toMatch(/Puzzle|Chat/);
 
   phone.hasUsageAccess = false;
@@ -76,19 +77,52 @@ test('a tap opens the app’s page, and the list is fresh on return', async () =
   expectTexts(/^100 MB/, /may be withholding/);
 });
 
-test('sizes that come late move no row until the owner sorts again', async () => {
+async function withLateSizes() {
   const phone = Object.assign(phoneWithApps(), { hasUsageAccess: true });
   const readAppSize = name =>
     new Promise(resolve => setTimeout(resolve, 3000)).then(() => phone.storage.readAppSize(name));
   await openInsights(phone, { storage: { ...phone.storage, readAppSize } });
   await tap('Largest', 'checkbox');
   expectTexts('Reading 4 sizes…');
+}
+
+test('"Largest" sorts by itself once the sizes are in, and stays the order', async () => {
+  await withLateSizes();
+  await settle(4000);
+  expect(names()).toEqual(['Puzzle', 'Chat', 'Notes', 'Bank']);
+  await tap(/^Device/, 'tab');
+  await tap('Apps', 'tab');
+  expect(names()).toEqual(['Puzzle', 'Chat', 'Notes', 'Bank']);
+  fireEvent.changeText(screen.getByLabelText('Search apps'), 'ORG.no');
+  expect(names()).toEqual(['Notes']);
+});
+
+test('once the owner has scrolled, sizes that come late move no row until "Sort again"', async () => {
+  await withLateSizes();
+  const size = { width: 400, height: 900 };
+  fireEvent.scroll(screen.getByText('Reading 4 sizes…'), {
+    nativeEvent: { contentOffset: { x: 0, y: 30 }, contentSize: size, layoutMeasurement: size },
+  });
   await settle(4000);
   expect(names()).toEqual(['Bank', 'Chat', 'Notes', 'Puzzle']);
   await tap('Sort again');
   expect(names()).toEqual(['Puzzle', 'Chat', 'Notes', 'Bank']);
-  fireEvent.changeText(screen.getByLabelText('Search apps'), 'ORG.no');
-  expect(names()).toEqual(['Notes']);
+});
+
+test.each([
+  ['charging', true],
+  ['unplugged', false],
+])('a hot battery that is %s is told to be unplugged: %s', async (batteryState, isTold) => {
+  const phone = phoneWithApps();
+  phone.vitals.battery.temperatureC = 43;
+  const deviceInfo = {
+    getPowerState: async () => ({ batteryLevel: 0.5, batteryState }),
+    getTotalMemory: async () => 8e9,
+  };
+  await openInsights(phone, { deviceInfo });
+  await tap(/^Device/, 'tab');
+  expectTexts(/^Let the phone cool/);
+  expect(screen.queryByText(/unplug/) !== null).toBe(isTold);
 });
 
 test('an app’s shared files show beside its size, and lead to Files', async () => {

@@ -27,7 +27,7 @@ test('new thresholds are saved, and Clean follows them by itself', async () => {
   expect(JSON.parse(saved.get('settings')).largeFileMB).toBe(50);
   await tap('Back');
   await tap('Clean', 'tab');
-  expectTexts(/^60 MB more needs a look/);
+  expectTexts('1 file · 60 MB · 1 needs a look');
 });
 
 test('typed text is not lost without a question', async () => {

@@ -7,6 +7,8 @@ import { deleteFromBin, restore } from '../../src/hooks/bin/binActions';
 import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
 import * as clean from '../../src/hooks/clean/cleanActions';
 import { findSimilar } from '../../src/hooks/clean/findSimilar';
+import { COPY_CATEGORIES } from '../../src/hooks/clean/rules/categories';
+import { gainOfOriginals } from '../../src/hooks/clean/rules/duplicates/gainOfOriginals';
 import { allSections, rowsOf } from '../../src/hooks/clean/rules/Section';
 import { SUGGESTIONS, TIERS } from '../../src/hooks/clean/rules/suggestions/Suggestion';
 import { scanFiles } from '../../src/hooks/clean/scanFiles';
@@ -213,7 +215,9 @@ export class Owner {
   }
 
   keepOriginals() {
-    this.store.dispatch(clean.keepOriginals(['duplicateImage', 'duplicateFile']));
+    const gain = gainOfOriginals(this.results, { categories: COPY_CATEGORIES });
+    this.store.dispatch(clean.keepOriginals(gain?.copies ?? []));
+    return gain;
   }
 
   keepInstead(path) {

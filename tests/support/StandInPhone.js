@@ -35,6 +35,7 @@ export class StandInPhone extends RealPhone {
         JSON.stringify(this.usage.filter(({ periodStartMs }) => periodStartMs >= fromMs)),
       readAppSize: async name => JSON.stringify(this.appSizes[name]),
       openAppInfo: async name => this.openedPages.push(name) > 0,
+      clearAppCaches: async () => this.openedPages.push('caches') > 0,
       openPath: path => this.openedFiles.push(this.#below(path)) > 0,
       sharePaths: (paths, type) =>
         this.sharedFiles.push([paths.map(path => this.#below(path)), type]) > 0,

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, BackHandler, Modal } from 'react-native';
 import { App } from '../../App';
 import { headlessServices, memoryStore } from '../../desktop/HeadlessApp';
@@ -87,6 +87,8 @@ const matching = name =>
   ['Delete permanently', 'Move to bin'].includes(name) ? new RegExp(`^${name}(:|$)`) : name;
 
 export const button = name => screen.getByRole('button', { name: matching(name) });
+
+export const inSheet = () => within(screen.UNSAFE_getAllByType(Modal).at(-1));
 
 export async function tap(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name: matching(name) }));

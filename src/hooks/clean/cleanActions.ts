@@ -12,9 +12,8 @@ import type { KeepRule } from '../settings/settingRules';
 import { settingsChanged } from '../settings/settingsSlice';
 import { choicesChanged } from './cleanSlice';
 import { isCautioned, isSafe, isTakenInBulk } from './rules/bulkRules';
-import { COPY_CATEGORIES, type Category } from './rules/categories';
+import { COPY_CATEGORIES } from './rules/categories';
 import { isCleanRow, type CleanRow } from './rules/CleanRow';
-import { copiesThatCanGo } from './rules/duplicates/gainOfOriginals';
 import { allSections, itemsWhere, rowsOf, type Section } from './rules/Section';
 import type { Suggestion } from './rules/suggestions/Suggestion';
 
@@ -27,14 +26,14 @@ export const selectCautioned = (sections: readonly Section[]): AppThunk<void> =>
 export const chooseKeepRule = (keep: KeepRule): UnknownAction => settingsChanged({ keep });
 
 /**
- * Keeps the originals, and selects the copies of these categories that can go then. A choice by hand stands, and a
+ * Keeps the originals, and selects these copies, which can go then. A choice by hand stands, and a
  * group whose kept copy changes keeps its ticks, on the copies that it has then.
  */
-export function keepOriginals(categories: readonly Category[]): AppThunk<void> {
+export function keepOriginals(copies: readonly IndexedFile[]): AppThunk<void> {
   return (dispatch, getState) => {
     const { sections: before, selection } = getState().clean;
     dispatch(chooseKeepRule('originals'));
-    const { sections, results } = getState().clean;
+    const { sections } = getState().clean;
     const keptBefore = new Set(allSections(before).map(group => group.keptCopy?.id));
     const wasTicked = (row: CleanRow, { keptCopy }: Section): boolean =>
       isSelected(selection, row) ||
@@ -46,16 +45,7 @@ export function keepOriginals(categories: readonly Category[]): AppThunk<void> {
       group.items.filter(row => wasTicked(row, group)),
     );
     dispatch(ticksSet({ tab: 'clean', files, isTicked: true }));
-    if (results)
-      dispatch(
-        tickMany(
-          'clean',
-          copiesThatCanGo(
-            categories.flatMap(category => sections[category]),
-            results,
-          ),
-        ),
-      );
+    dispatch(tickMany('clean', copies));
   };
 }
 

@@ -48,7 +48,7 @@ interface CleanActions {
   selectAll(): void;
   selectCautioned(): void;
   chooseKeepRule(rule: KeepRule): void;
-  keepOriginals(categories: readonly Category[]): void;
+  keepOriginals(copies: readonly IndexedFile[]): void;
   chooseKeptCopy(group: Section, copy: CleanRow | null): void;
   deleteSelected(): void;
   deleteOffered(files: readonly IndexedFile[]): void;
@@ -61,7 +61,7 @@ export function useCleanActions(sections: readonly Section[] = []): CleanActions
     selectAll: () => dispatch(actions.selectAll(sections)),
     selectCautioned: () => dispatch(actions.selectCautioned(sections)),
     chooseKeepRule: rule => dispatch(actions.chooseKeepRule(rule)),
-    keepOriginals: categories => dispatch(actions.keepOriginals(categories)),
+    keepOriginals: copies => dispatch(actions.keepOriginals(copies)),
     chooseKeptCopy: (group, copy) => dispatch(actions.chooseKeptCopy(group, copy)),
     deleteSelected: () => dispatch(actions.deleteSelected()),
     deleteOffered: files => dispatch(actions.deleteOffered(files)),

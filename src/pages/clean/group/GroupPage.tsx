@@ -97,7 +97,10 @@ export function GroupPage({ category, onBack, onOpenSections }: Props): ReactEle
       <View style={[layout.gutter, layout.tightStack]}>
         {thresholds && <Note>{t(`category.${category}.rule`, { ...thresholds })}</Note>}
         {layoutOf(category) === 'byPair' && <KeepRuleChoice />}
-        <KeepOriginalsCard categories={useMemo(() => [category], [category])} />
+        <KeepOriginalsCard
+          categories={useMemo(() => [category], [category])}
+          isInternalOnly={false}
+        />
       </View>
       <Cautions
         sections={sections}

@@ -72,7 +72,7 @@ export function Overview({
         <CoverageBanner scanned={results.access} />
         {isRestDue && !isComparing && (
           <>
-            <KeepOriginalsCard categories={COPY_CATEGORIES} />
+            <KeepOriginalsCard categories={COPY_CATEGORIES} isInternalOnly={false} />
             <SuggestionCards
               suggestions={cards}
               similar={<SimilarCard onOpen={() => links.onOpenGroup('similarPhoto')} />}

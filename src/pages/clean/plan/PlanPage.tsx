@@ -85,9 +85,9 @@ function Suggestions({ results, ...links }: Props & { results: ScanResults }): R
       <SuggestionCards
         suggestions={suggestions}
         similar={<SimilarProgress />}
+        originals={<KeepOriginalsCard categories={COPY_CATEGORIES} isInternalOnly />}
         onOpen={links.onOpenSuggestion}
       />
-      <KeepOriginalsCard categories={COPY_CATEGORIES} />
       <MoreRoom onOpenLargestVideos={links.onOpenLargestVideos} />
     </>
   );

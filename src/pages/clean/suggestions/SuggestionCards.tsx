@@ -17,6 +17,8 @@ interface Props {
   suggestions: readonly Suggestion[];
   /** It stands before the suggestions that it adds to. */
   similar: ReactNode;
+  /** It stands after the suggestions of copies. */
+  originals?: ReactNode;
   onOpen(suggestion: Suggestion): void;
 }
 
@@ -27,7 +29,7 @@ function AppsReader(): null {
 }
 
 /** The cards under their tiers' headings, largest first, with the idle apps among them. */
-export function SuggestionCards({ suggestions, similar, onOpen }: Props): ReactElement {
+export function SuggestionCards({ suggestions, similar, originals, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const cards = inTierOrder([
     ...suggestions,
@@ -51,6 +53,7 @@ export function SuggestionCards({ suggestions, similar, onOpen }: Props): ReactE
                 <SuggestionCard key={card.key} suggestion={card} onOpen={onOpen} />
               ),
             )}
+          {tier === 'elsewhere' && originals}
         </Fragment>
       ))}
     </>

@@ -3,43 +3,55 @@ import { isSafe } from '../bulkRules';
 import type { Category } from '../categories';
 import type { CleanRow } from '../CleanRow';
 import type { ScanResults } from '../ScanResults';
-import type { Section } from '../Section';
 import { isPlainExtraCopy } from '../suggestions/fromRows';
+import type { Choices } from '../Choices';
 import { duplicateGroup } from './duplicateGroup';
 
-/** The extra copies of these groups that can go with no loss: the safe ones, and those of "Extra copies". */
-export const copiesThatCanGo = (
-  groups: readonly Section[],
-  { surroundings, classified }: ScanResults,
-): CleanRow[] =>
-  groups
+/** The copies that a page shows. */
+export interface CopyScope {
+  categories: readonly Category[];
+  isInternalOnly: boolean;
+}
+
+/** What could go with no loss under `rule`: the safe copies, and the others of "Extra copies". */
+function copiesUnder(
+  rule: Choices['rule'],
+  results: ScanResults,
+  scope: CopyScope,
+): Record<'safe' | 'extra', CleanRow[]> {
+  const { assigned, choices, surroundings, classified } = results;
+  const facts = { ...choices, ...surroundings, rule };
+  const rows = scope.categories
+    .flatMap(category => assigned.groups[category].flatMap(group => duplicateGroup(group, facts)))
     .flatMap(({ items, keptCopy }) =>
       items.filter(row => isSafe(row) || isPlainExtraCopy(row, keptCopy, surroundings)),
     )
-    .filter(({ id }) => !classified.index.favouriteIds.has(id));
+    .filter(
+      ({ id, folder }) =>
+        !classified.index.favouriteIds.has(id) &&
+        (folder.volume.isPrimary || !scope.isInternalOnly),
+    );
+  return { safe: rows.filter(isSafe), extra: rows.filter(row => !isSafe(row)) };
+}
 
 export interface Gain {
   safeBytes: number;
-  /** With the safe ones. */
-  bytes: number;
+  extraBytes: number;
+  /** What its button selects: the safe copies, or the extra ones if there is no more that is safe. */
+  copies: CleanRow[];
 }
 
-/** How much more of these categories could go if Originals were kept. Null if nothing. */
-export function gainOfOriginals(
-  results: ScanResults,
-  categories: readonly Category[],
-): Gain | null {
-  const { assigned, choices, surroundings, sections } = results;
-  if (choices.rule === 'originals') return null;
-  const facts = { ...choices, ...surroundings, rule: 'originals' as const };
-  const [now = [], then = []] = [
-    categories.flatMap(category => sections[category]),
-    categories.flatMap(category =>
-      assigned.groups[category].flatMap(group => duplicateGroup(group, facts)),
-    ),
-  ].map(groups => copiesThatCanGo(groups, results));
-  const gainIn = (test: (row: CleanRow) => boolean): number =>
-    Math.max(0, sumBy(then.filter(test), 'sizeBytes') - sumBy(now.filter(test), 'sizeBytes'));
-  const [safeBytes, bytes] = [gainIn(isSafe), gainIn(() => true)];
-  return safeBytes + bytes > 0 ? { safeBytes, bytes: Math.max(bytes, safeBytes) } : null;
+/** How much more could go if Originals were kept. Null if nothing. */
+export function gainOfOriginals(results: ScanResults, scope: CopyScope): Gain | null {
+  if (results.choices.rule === 'originals') return null;
+  const [now, then] = [
+    copiesUnder('newest', results, scope),
+    copiesUnder('originals', results, scope),
+  ];
+  const gainIn = (sort: 'safe' | 'extra'): number =>
+    Math.max(0, sumBy(then[sort], 'sizeBytes') - sumBy(now[sort], 'sizeBytes'));
+  const [safeBytes, extraBytes] = [gainIn('safe'), gainIn('extra')];
+  return safeBytes + extraBytes > 0
+    ? { safeBytes, extraBytes, copies: safeBytes > 0 ? then.safe : then.extra }
+    : null;
 }
