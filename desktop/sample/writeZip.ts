@@ -10,7 +10,7 @@ export interface PackedFile {
   sizeBytes: number;
 }
 
-const ZEROS = Buffer.alloc(1 << 20);
+const ZEROS = Buffer.alloc(1_000_000);
 
 function checksumOf({ content, sizeBytes }: PackedFile): number {
   let checksum = crc32(content);

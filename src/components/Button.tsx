@@ -61,7 +61,7 @@ function PlainButton(props: Props): ReactElement {
           variant="labelLarge"
           style={[styles.label, { color: ink }, effect !== undefined && styles.centred]}
         >
-          {label}
+          {effect === undefined ? label : `${label} `}
         </Text>
         {effect !== undefined && (
           <Text variant="bodySmall" style={[styles.centred, { color: ink }]}>

@@ -4,7 +4,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { layout } from './layout';
 import type { Tone } from './theme';
-import { Line, Note } from './Typography';
+import { Line } from './Typography';
 
 interface Props {
   icon: IconName;
@@ -20,7 +20,11 @@ export function InfoRow({ icon, tone, title, body, trailing }: Props): ReactElem
       <IconBadge icon={icon} tone={tone} />
       <View style={layout.fill}>
         <Line variant="titleMedium">{title}</Line>
-        {body && <Note>{body}</Note>}
+        {body && (
+          <Line isNote variant="bodyMedium">
+            {body}
+          </Line>
+        )}
       </View>
       {trailing}
     </View>

@@ -35,7 +35,8 @@ test('one owner walks all twelve acceptance checks', async ({ app, page, demo })
   });
 
   await test.step('a limited scan says so, and has only media', async () => {
-    await app.tap('Free up space');
+    await app.tab('Clean');
+    await app.tap('Scan');
     await app.tap('Allow');
     await app.sees('Partial coverage');
     await app.sees(/2 files checked/);

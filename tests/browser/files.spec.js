@@ -58,8 +58,9 @@ test('an owner browses, searches, previews, plays and deletes, and every total t
 
   const videos = fs
     .readdirSync(demo.root, { recursive: true })
-    .filter(path => path.endsWith('.mp4'));
-  const size = `${Math.round(videos.reduce((sum, path) => sum + fs.statSync(join(demo.root, path)).size, 0) / 1e6)} MB`;
+    .filter(path => path.endsWith('.mp4') && !path.startsWith('.'));
+  const bytes = videos.reduce((sum, path) => sum + fs.statSync(join(demo.root, path)).size, 0);
+  const size = `${Number((bytes / 1e9).toFixed(2))} GB`;
   await expect(app.button(/^Videos/)).toHaveAccessibleName(
     `Videos, ${size}, ${videos.length} files`,
   );

@@ -5,7 +5,7 @@ test('apps get their times and sizes with Usage Access, and lose them without', 
   page,
 }) => {
   await app.start({});
-  await app.sees('Apps, battery and installer facts are simulated.');
+  await app.sees('Apps, battery and other phone facts are simulated.');
   await app.tab('Insights');
   const puzzle = app.button(/^Puzzle Game/);
   await expect(puzzle).toHaveAccessibleName('Puzzle Game, com.example.puzzle');

@@ -56,12 +56,13 @@ test('a kept folder is not offered after a reload, until it is taken off the lis
 
   app.write({ 'Movies/Wedding/later.mp4': old });
   await page.reload();
-  await app.tap('Free up space');
-  await app.sees('1 MB more needs a look');
+  await app.tab('Clean');
+  await app.tap('Scan');
+  await app.sees('1 file · 1 MB · 1 needs a look');
   await app.tab('Files');
   await app.tap(/^Videos/);
   await app.tap('Select all');
-  await app.sees('2 files on your Keep list were left out.');
+  await app.sees('2 files were left out: they are favourites or on your Keep list.');
   await app.tap('Deselect all');
   await app.tap('Back');
 

@@ -24,6 +24,7 @@ test('with Originals, the oldest copy in an album stays and only its numbered tw
     'Pictures/Holiday/b (1).jpg': copy(10, B),
   });
   owner.keepOriginals();
+  owner.selectAll();
   expect(owner.selected).toEqual(['Pictures/Holiday/b (1).jpg']);
   expect(owner.state.settings.keep).toBe('originals');
 });

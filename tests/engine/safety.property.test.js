@@ -216,6 +216,7 @@ test('ticking every card of the tiers safe and elsewhere loses no content, and n
     fc.array(fc.nat(), { maxLength: 3 }),
     async (files, keepsOriginals, packed) => {
       for (const path of phone.paths()) phone.remove(path);
+      await phone.engine.call('dropIndex');
       for (const { folder, name, ...spec } of files)
         phone.write({ [`${folder}/${name}`]: { ...spec, sizeBytes: 1e6 } });
       const contentsLeft = () =>

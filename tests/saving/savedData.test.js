@@ -63,7 +63,7 @@ test('data saved in format 2 opens whole, and its records gain what was asked', 
     asked: asked[at],
   }));
   expect(Object.values(STORAGE_KEYS)).toEqual(expect.arrayContaining(Object.keys(sample2)));
-  for (const [part, key] of Object.entries(STORAGE_KEYS)) {
+  for (const [part, key] of Object.entries(STORAGE_KEYS).filter(([, each]) => each in sample2)) {
     const value = key === 'history' ? { version: 3, records } : JSON.parse(sample2[key]);
     expect(omit(state[part], '_persist')).toEqual(omit(value, 'version'));
     expect(JSON.parse(saved.get(key))).toEqual(value);

@@ -49,10 +49,10 @@ test('apps have only name and package until Usage Access is granted, and again a
   phone.hasUsageAccess = true;
   await returnToForeground();
   expect(rows()).toEqual([
-    'Puzzle, 2 GB, 0 B cache, org.Puzzle, Used 200 days ago, Inactive',
-    'Notes, 5 MB, 0 B cache, org.Notes, Used 20 days ago',
+    'Puzzle, 2 GB, org.Puzzle, 0 B cache, Used 200 days ago, Inactive',
+    'Notes, 5 MB, org.Notes, 0 B cache, Used 20 days ago',
     'Bank, Not available, org.Bank, Used 12 days ago',
-    'Chat, 1 GB, 300 MB cache, org.Chat, Used today · 2 h 10 min in 7 days',
+    'Chat, 1 GB, org.Chat, 300 MB cache, Used today · 2 h 10 min in 7 days',
   ]);
   expectTexts('4 apps · 3.01 GB');
   expect([...saved.values()].join()).not.toMatch(/Puzzle|Chat/);

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { InfoRow } from '../../components/InfoRow';
 import { useHoldTaps } from '../../components/TapGuard';
+import { isSafe } from '../../hooks/clean/rules/bulkRules';
 import {
   gainOfOriginals,
   type CopyScope,
@@ -38,7 +39,7 @@ export function KeepOriginalsCard({ categories, isInternalOnly }: CopyScope): Re
       />
       <Button
         kind="tonal"
-        label={t(safeBytes > 0 ? 'keepOriginals.selectSafe' : 'keepOriginals.selectExtra')}
+        label={t(copies.some(isSafe) ? 'keepOriginals.selectSafe' : 'keepOriginals.selectExtra')}
         onPress={() => {
           holdTaps();
           keepOriginals(copies);

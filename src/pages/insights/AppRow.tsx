@@ -65,7 +65,7 @@ function Row({ app, showsUse, appBytes, mediaBytes, onOpen, onOpenFiles }: Props
       <Touch
         role="button"
         label={compact(
-          showsUse ? [name, size, cache, packageName, used, inactive] : [name, packageName],
+          showsUse ? [name, size, packageName, cache, used, inactive] : [name, packageName],
         ).join(', ')}
         onPress={() => onOpen(packageName)}
         style={[layout.row, styles.row]}

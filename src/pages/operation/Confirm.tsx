@@ -1,11 +1,9 @@
 import compact from 'lodash/compact';
-import sortBy from 'lodash/sortBy';
+import partition from 'lodash/partition';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { cautionIcons } from '../../components/cautionIcons';
-import { Chip, ChipRow } from '../../components/Chip';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
@@ -15,6 +13,8 @@ import { useFormat } from '../../hooks/language/useFormat';
 import { hasCaution, listCautions, type Caution } from '../../hooks/operations/rules/cautions';
 import type { ConfirmedOperation } from '../../hooks/operations/rules/operations';
 import type { Plan } from '../../hooks/operations/rules/Plan';
+import { isOfPart, sheetLines } from '../../hooks/operations/rules/sheetLines';
+import { CautionChips, type CountedCaution } from './CautionChips';
 import { SheetList } from './SheetList';
 
 interface Props {
@@ -23,10 +23,13 @@ interface Props {
   onCancel(): void;
 }
 
+/** Both actions are equally wide, so that neither moves with the size that it names. */
+const ACTION_WIDTH = 140;
+
 /** So few are quicker to read than to open. */
 const FEW_FILES = 4;
 
-/** The sheet or a card says these anyway, so their chips come last, where they may be out of view. */
+/** A suggestion's card has said these already, so below a list of suggestions they come last. */
 const USUAL: Caution[] = [
   'backup',
   'inSet',
@@ -42,11 +45,21 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
   const format = useFormat();
   const { items, onlyCopyCount, cautions } = plan;
   // A chip narrows what the sheet lists, never what it deletes.
-  const [focus, setFocus] = useState<Plan['cautions'][number] | null>(null);
-  const files = useMemo(
-    () => (focus ? items.filter(item => hasCaution(item.cautions, focus.caution)) : items),
-    [items, focus],
+  const [focus, setFocus] = useState<CountedCaution | null>(null);
+  const lines = useMemo(
+    () =>
+      sheetLines(
+        focus ? items.filter(item => hasCaution(item.cautions, focus.caution)) : items,
+        plan.parts,
+      ),
+    [items, focus, plan.parts],
   );
+  const startsOpen = focus !== null || items.length <= FEW_FILES;
+  const [below, above] = partition(
+    cautions,
+    ({ caution }) => !startsOpen && USUAL.includes(caution) && lines.every(isOfPart),
+  );
+  const action = { flexGrow: 1, flexBasis: ACTION_WIDTH * useWindowDimensions().fontScale };
   const short = (caution: Caution): string => t(`caution.${caution}.short`);
   const binLeads = plan.bin === 'open' && onlyCopyCount > 0;
   const onKeepList = cautions.find(({ caution }) => caution === 'onKeepList');
@@ -67,23 +80,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
         )}
         {notes.length > 0 && <Note variant="bodySmall">{notes.join(' ')}</Note>}
       </View>
-      {cautions.length > 0 && (
-        <ChipRow>
-          {sortBy(cautions, ({ caution }) => USUAL.indexOf(caution)).map(each => (
-            <Chip
-              key={each.caution}
-              tone="caution"
-              icon={cautionIcons[each.caution]}
-              label={t('operation.cautionChip', {
-                count: each.count,
-                caution: short(each.caution),
-              })}
-              isOn={each === focus}
-              onPress={() => setFocus(each === focus ? null : each)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <CautionChips cautions={above} focus={focus} onFocus={setFocus} />
       {focus && (
         <Note style={layout.gutter}>
           {t(`caution.${focus.caution}.sheet`, { count: focus.count })}
@@ -95,9 +92,9 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
     <>
       <SheetList
         header={header}
-        files={files}
-        parts={plan.parts}
-        startsOpen={focus !== null || files.length <= FEW_FILES}
+        lines={lines}
+        startsOpen={startsOpen}
+        footer={<CautionChips cautions={below} focus={focus} onFocus={setFocus} />}
         remarkOn={item => listCautions(item.cautions).map(short).join(', ')}
       />
       <Footer>
@@ -116,7 +113,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
               effect={t('operation.bin.effect')}
               disabled={plan.bin !== 'open'}
               onPress={() => onConfirm('bin')}
-              style={layout.grow}
+              style={action}
             />
           )}
           <Button
@@ -124,7 +121,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
             label={t('operation.confirm')}
             effect={t('operation.delete.effect', { size: format.size(plan.bytes) })}
             onPress={() => onConfirm('delete')}
-            style={layout.grow}
+            style={action}
           />
         </ButtonRow>
         <View style={styles.last}>

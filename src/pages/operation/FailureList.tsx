@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import { Heading } from '../../components/Typography';
 import type { Failure } from '../../hooks/operations/OperationRun';
+import { sheetLines } from '../../hooks/operations/rules/sheetLines';
 import { SheetList } from './SheetList';
 
 /** A summary's content, followed by each file that failed, with its reason. */
@@ -19,7 +20,7 @@ export function FailureList({
     () => new Map(failures.map(({ item, outcome }) => [item, outcome])),
     [failures],
   );
-  const failed = useMemo(() => [...outcomes.keys()], [outcomes]);
+  const lines = useMemo(() => sheetLines([...outcomes.keys()], []), [outcomes]);
   const header = (
     <View style={[layout.gutter, layout.stack]}>
       {children}
@@ -29,7 +30,7 @@ export function FailureList({
   return (
     <SheetList
       header={header}
-      files={failed}
+      lines={lines}
       startsOpen
       remarkOn={item => t(`outcome.${outcomes.get(item) ?? 'system'}`)}
     />

@@ -11,31 +11,28 @@ import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useFormat } from '../../hooks/language/useFormat';
-import type { Part } from '../../hooks/operations/rules/Plan';
-import { sheetEntries, sheetLines, type SheetLine } from '../../hooks/operations/rules/sheetLines';
+import { isOfPart, sheetEntries, type SheetLine } from '../../hooks/operations/rules/sheetLines';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import { useSuggestionTitle } from '../../hooks/presenting/useSuggestionTitle';
 
 interface Props<File> {
   header: ReactElement;
-  files: readonly File[];
-  parts?: readonly Part[];
+  footer?: ReactElement;
+  lines: readonly SheetLine<File>[];
   startsOpen: boolean;
   remarkOn(file: File): string;
 }
-
-const NO_PARTS: Part[] = [];
 
 const typeOf = (entry: object): string => ('files' in entry ? 'line' : 'file');
 
 /** A sheet's content, followed by one line for each part or folder. A line opens to its files. */
 export function SheetList<File extends IndexedFile>(props: Props<File>): ReactElement {
-  const { header, files, parts = NO_PARTS, startsOpen, remarkOn } = props;
+  const { header, footer, lines, startsOpen, remarkOn } = props;
   const format = useFormat();
   const present = usePresenter();
   const titleOf = useSuggestionTitle();
   const holdTaps = useHoldTaps();
-  const lines = useMemo(() => sheetLines(files, parts), [files, parts]);
+  const hasParts = useMemo(() => lines.some(isOfPart), [lines]);
   const [toggled, setToggled] = useState<readonly SheetLine<File>[]>([]);
   const entries = useMemo(
     () => sheetEntries(lines, line => toggled.includes(line) !== startsOpen),
@@ -82,7 +79,7 @@ export function SheetList<File extends IndexedFile>(props: Props<File>): ReactEl
         <View style={layout.fill}>
           <Line variant="bodyMedium">{text.name}</Line>
           <Line isNote>
-            {[text.size, text.date, ...(parts.length > 0 ? [text.place] : [])].join(' · ')}
+            {[text.size, text.date, ...(hasParts ? [text.place] : [])].join(' · ')}
           </Line>
           {remark !== '' && <Line variant="labelMedium">{remark}</Line>}
         </View>
@@ -95,7 +92,8 @@ export function SheetList<File extends IndexedFile>(props: Props<File>): ReactEl
       <LongList
         entries={entries}
         render={render}
-        resetKey={files}
+        resetKey={lines}
+        footer={footer}
         header={header}
         typeOf={typeOf}
         isInSheet

@@ -37,7 +37,7 @@ export async function clean({ app, demo, t, system, check }) {
   await app.tap(t.common.back);
   await app.tap(t.common.back);
   await open('leftover');
-  await check('leftovers', t.folderOf.viewedStatus);
+  await check('leftovers', t.folderOf.oldChatBackup);
   await app.tap(t.common.back);
   await open('tempDownload');
   await app.tap(t.select.all);

@@ -48,3 +48,5 @@ export function sheetEntries<File extends IndexedFile>(
     ),
   );
 }
+
+export const isOfPart = ({ subject }: SheetLine<unknown>): boolean => 'files' in subject;

@@ -9,7 +9,7 @@ import { layout } from '../../../components/layout';
 import { ButtonRow } from '../../../components/ScrollBody';
 import { TOUCH_TARGET } from '../../../components/theme';
 import { Touch } from '../../../components/Touch';
-import { Heading, Line } from '../../../components/Typography';
+import { Line } from '../../../components/Typography';
 import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
 import { allSections } from '../../../hooks/clean/rules/Section';
 import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
@@ -63,7 +63,9 @@ export function Headline({ results, onOpen, onOpenPlan }: Props): ReactElement {
   const title = t('results.safe', { size: format.size(safe?.bytes ?? 0) });
   const figure = (
     <View style={safe && layout.fill}>
-      <Heading variant="headlineMedium">{title}</Heading>
+      <Line role="heading" variant="headlineMedium">
+        {title}
+      </Line>
       <Line isNote variant="bodyMedium">
         {checked}
       </Line>

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,7 @@ import {
 } from '../../../hooks/clean/rules/suggestions/Suggestion';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { sampleOf } from '../../../hooks/lists/rules/Sample';
-import { usePresenter } from '../../../hooks/presenting/usePresenter';
+import { usePresenter, type Presented } from '../../../hooks/presenting/usePresenter';
 import { useSuggestionTitle } from '../../../hooks/presenting/useSuggestionTitle';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { AgeChips } from './AgeChips';
@@ -61,18 +62,14 @@ function Checkbox({
 }
 
 /** Pictures where there are any, and otherwise a few names. */
-function Glance({ suggestion: { files, parts } }: Pick<Props, 'suggestion'>): ReactElement | null {
+function useGlance({ files, parts }: Suggestion): { pictures: Presented[]; names: string } {
   const present = usePresenter();
   const titleOf = useSuggestionTitle();
   const sample = useMemo(() => sampleOf(files, 5), [files]).map(present);
-  if (parts.length === 0 && sample.some(file => file.thumbnailUri))
-    return <Mosaic files={sample} height={56} />;
-  const names = parts.length > 0 ? parts.slice(0, 5).map(titleOf) : sample.map(file => file.name);
-  return names.length > 0 ? (
-    <Line isNote numberOfLines={1}>
-      {names.join(', ')}
-    </Line>
-  ) : null;
+  const pictures = parts.length > 0 ? [] : sample.filter(file => file.thumbnailUri);
+  const names =
+    parts.length > 0 ? parts.slice(0, 3).map(titleOf) : sample.slice(0, 3).map(file => file.name);
+  return { pictures, names: pictures.length > 0 ? '' : names.join(', ') };
 }
 
 /** Names one thing, says what losing it means, and has one size. */
@@ -82,6 +79,7 @@ export const SuggestionCard = memo(function Suggested({ suggestion, onOpen }: Pr
   const title = useSuggestionTitle()(suggestion);
   const { id, files, bytes, ageDays, subject } = suggestion;
   const total = format.tally({ count: files.length, bytes });
+  const { pictures, names } = useGlance(suggestion);
   const isOneFolder = id === 'forgottenFolders' && subject !== null;
   const loss = isOneFolder ? '' : t(`suggestion.${id}.loss`);
   return (
@@ -89,7 +87,7 @@ export const SuggestionCard = memo(function Suggested({ suggestion, onOpen }: Pr
       <View style={styles.head}>
         <Touch
           role="button"
-          label={`${title}, ${total}. ${loss}`}
+          label={compact([title, total, loss, names]).join(', ')}
           onPress={() => onOpen(suggestion)}
           style={[layout.fill, styles.body]}
         >
@@ -100,7 +98,12 @@ export const SuggestionCard = memo(function Suggested({ suggestion, onOpen }: Pr
             trailing={<Icon name="chevron-right" />}
           />
           {loss !== '' && <Line variant="bodyMedium">{loss}</Line>}
-          <Glance suggestion={suggestion} />
+          {pictures.length > 0 && <Mosaic files={pictures} height={56} />}
+          {names !== '' && (
+            <Line isNote numberOfLines={1}>
+              {names}
+            </Line>
+          )}
         </Touch>
         <Checkbox suggestion={suggestion} label={`${title}, ${total}`} />
       </View>

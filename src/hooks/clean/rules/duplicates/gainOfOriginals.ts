@@ -37,7 +37,7 @@ function copiesUnder(
 export interface Gain {
   safeBytes: number;
   extraBytes: number;
-  /** What its button selects: the safe copies, or the extra ones if there is no more that is safe. */
+  /** What its button selects: the safe copies, or the extra ones if none is safe. */
   copies: CleanRow[];
 }
 
@@ -52,6 +52,6 @@ export function gainOfOriginals(results: ScanResults, scope: CopyScope): Gain | 
     Math.max(0, sumBy(then[sort], 'sizeBytes') - sumBy(now[sort], 'sizeBytes'));
   const [safeBytes, extraBytes] = [gainIn('safe'), gainIn('extra')];
   return safeBytes + extraBytes > 0
-    ? { safeBytes, extraBytes, copies: safeBytes > 0 ? then.safe : then.extra }
+    ? { safeBytes, extraBytes, copies: then.safe.length > 0 ? then.safe : then.extra }
     : null;
 }
