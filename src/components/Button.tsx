@@ -100,6 +100,12 @@ const styles = StyleSheet.create({
   },
   textContent: { paddingHorizontal: space.md },
   label: { flexShrink: 1 },
-  twoLines: { flexDirection: 'column', gap: 0, paddingHorizontal: space.md, paddingVertical: 6 },
+  twoLines: {
+    flexGrow: 1,
+    flexDirection: 'column',
+    gap: 0,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+  },
   centred: { textAlign: 'center', maxWidth: '100%' },
 });

@@ -14,7 +14,7 @@ test('apps get their times and sizes with Usage Access, and lose them without', 
   await expect(puzzle).toHaveAccessibleName(/3.27 GB, .*, Used 142 days ago, Inactive$/);
   await puzzle.click();
   await app.tap('Uninstall');
-  await app.sees('11 apps with an icon');
+  await app.sees(/^11 apps · /);
 
   await app.tab('Dashboard');
   await app.tap('Permission Center');

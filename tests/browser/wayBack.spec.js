@@ -74,5 +74,5 @@ test('a kept folder is not offered after a reload, until it is taken off the lis
   await app.tap('Back');
   await app.tap('Back');
   await app.tab('Clean');
-  await app.sees('3 MB more needs a look');
+  await app.sees('3 files · 3 MB · 3 need a look');
 });

@@ -136,12 +136,12 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Where they do not fit side by side, the note stays directly below the action that it is about.
   last: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: space.sm,
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-end',
     marginVertical: -space.xs,
   },
-  permanent: { flexShrink: 1, textAlign: 'right', paddingEnd: space.md },
-  lead: { gap: space.sm },
+  permanent: { flexGrow: 1, flexShrink: 1, textAlign: 'right', paddingEnd: space.md },
 });
