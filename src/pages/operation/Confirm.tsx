@@ -136,6 +136,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  lead: { gap: space.sm },
   // Where they do not fit side by side, the note stays directly below the action that it is about.
   last: {
     flexDirection: 'row',
