@@ -11,6 +11,13 @@ const UNTRANSPILED = [
   'react-redux',
 ];
 
+/** By FILE_SYSTEM, which the volumes are then mounted with. fusefat loses a folder's files and a file's date in any rename. */
+const LOGIC_TESTS = {
+  own: '{engine,rules,saving,desktop,android}/*',
+  exfat: '{mounted/*,engine/{filing,bin,deleting,folders}}',
+  fat32: '{mounted/*,engine/deleting}',
+};
+
 module.exports = {
   globalSetup: './tests/support/prepareEngine.js',
   globalTeardown: './tests/support/removeEngine.js',
@@ -20,7 +27,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       transformIgnorePatterns: ['node_modules/(?!mime/)'],
-      testMatch: ['<rootDir>/tests/{engine,rules,saving,desktop,android}/*.test.js'],
+      testMatch: [`<rootDir>/tests/${LOGIC_TESTS[process.env.FILE_SYSTEM ?? 'own']}.test.js`],
     },
     {
       displayName: 'screens',

@@ -1,3 +1,4 @@
+import castArray from 'lodash/castArray';
 import type { Access, StorageModule } from 'storage-module';
 import { createStore } from '../src/hooks/app/createStore';
 import type { AppStore, AppThunk } from '../src/hooks/app/RootState';
@@ -6,7 +7,7 @@ import type { ScanResults } from '../src/hooks/clean/rules/ScanResults';
 import { scanFiles } from '../src/hooks/clean/scanFiles';
 import { indexDropped } from '../src/hooks/fileIndex/indexSlice';
 import { refreshIndex } from '../src/hooks/fileIndex/refreshIndex';
-import type { FileIndex } from '../src/hooks/fileIndex/rules/FileIndex';
+import { required, type FileIndex } from '../src/hooks/fileIndex/rules/FileIndex';
 import { reviewFiles } from '../src/hooks/safety/reviewFiles';
 import type { ReviewResults } from '../src/hooks/safety/runReview';
 import type { SimilarPhotos } from '../src/hooks/similar/rules/SimilarPhotos';
@@ -64,15 +65,17 @@ export class HeadlessApp {
   ) {}
 
   static async start(
-    root: string,
+    volumes: string | [internal: string, card: string],
     isLimited = false,
     javaOptions: string[] = [],
     phone = NO_PHONE,
   ): Promise<HeadlessApp> {
     const jar = buildEngine();
+    const roots = castArray(volumes);
+    const root = required(roots[0]);
     const access: Access = { allFiles: !isLimited, media: 'granted', photoLocations: true };
     const engine = new EngineClient({
-      connect: events => spawnEngine({ jar, roots: [root], javaOptions }, events),
+      connect: events => spawnEngine({ jar, roots, javaOptions }, events),
       access,
       favourites: phone.favourites,
       confirmDeletion: async () => false,

@@ -16,6 +16,10 @@ export function runCommand(main: () => Promise<void>): void {
 /** npm runs scripts in the project's root, and passes the caller's folder in INIT_CWD. */
 export const callerPath = (given: string): string => resolve(process.env.INIT_CWD ?? '.', given);
 
+/** Whether `path` is `folder`, or lies below it. */
+export const isWithin = (folder: string, path: string): boolean =>
+  relative(folder, path).split(sep)[0] !== '..';
+
 /** The real path of a folder named on the command line. */
 export function folderArgument(given: string): string {
   const path = callerPath(given);
@@ -59,7 +63,7 @@ function stateArgument(given: string, root: string): string {
   const path = callerPath(given);
   let existing = path;
   while (!existsSync(existing)) existing = dirname(existing);
-  if (relative(root, realpathSync(existing)).split(sep)[0] !== '..') {
+  if (isWithin(root, realpathSync(existing))) {
     throw new UsageError(`--state takes a folder outside the one that is scanned, not "${given}".`);
   }
   if (given !== '' && statSync(existing).isDirectory()) mkdirSync(path, { recursive: true });

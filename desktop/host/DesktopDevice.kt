@@ -63,8 +63,8 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
     override fun decodePicture(bytes: ByteArray, atLeastPixels: Int) =
         decode(MemoryCacheImageInputStream(bytes.inputStream()), atLeastPixels, needsColours = true)
 
-    /** The lengths of all files in internal storage, for a simulated phone's used space. */
-    fun fileBytes(): Long {
+    /** The lengths of all files on a volume, for a simulated phone's used space. */
+    fun fileBytes(root: Path): Long {
         var total = 0L
         val visitor = object : SimpleFileVisitor<Path>() {
             override fun visitFile(file: Path, attributes: BasicFileAttributes) =
@@ -72,7 +72,7 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
 
             override fun visitFileFailed(file: Path, error: IOException) = FileVisitResult.CONTINUE
         }
-        Files.walkFileTree(roots[0], visitor)
+        Files.walkFileTree(roots.first { it == root }, visitor)
         return total
     }
 

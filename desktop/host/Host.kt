@@ -57,7 +57,7 @@ class Host(roots: List<Path>, limits: Limits) {
 
     private fun call(method: String, args: List<String>): Any = when (method) {
         "pathOf" -> toJson(engine.fileToShare(args[0], args[1].toInt())?.path)
-        "readFileBytes" -> toJson(device.fileBytes())
+        "readFileBytes" -> toJson(device.fileBytes(Paths.get(args[0])))
         "dropIndex" -> engine.dropIndex()
         "setAccess" -> setAccess(args)
         "setFavourites" -> device.run { favouritePaths = args }

@@ -32,7 +32,7 @@ const APPS: Row[] = [
 /** The invented apps, battery and storage of the sample phone, and what its Android says of its installers. */
 export const sampleFacts: SimulatedPhone = v.parse(simulatedPhoneSchema, {
   battery: { percent: 64, charging: 'charging', temperatureC: 40.5, health: 'good' },
-  storage: { totalBytes: 40e9, systemBytes: 12.4e9 },
+  storage: { totalBytes: 40e9, systemBytes: 12.4e9, cardBytes: 32e9 },
   sizeDelayMs: 200,
   apps: APPS.map(([label, id, sizeMB, lastUsedDaysAgo, foregroundMinutes, role]) => ({
     label,

@@ -10,7 +10,7 @@ export function writeSparseFile(
 ): void {
   mkdirSync(dirname(path), { recursive: true });
   writeFileSync(path, start);
-  truncateSync(path, sizeBytes);
+  if (Buffer.byteLength(start) !== sizeBytes) truncateSync(path, sizeBytes);
   utimesSync(path, new Date(modifiedMs), new Date(modifiedMs));
 }
 

@@ -1,23 +1,28 @@
 import { realpath, stat } from 'node:fs/promises';
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { isAbsolute, join, relative, sep } from 'node:path';
+import { join, relative } from 'node:path';
 import send from 'send';
 import sharp from 'sharp';
+import { isWithin } from '../command';
 import { isMedia, kindOf } from '../../src/hooks/fileIndex/rules/kinds';
 import { mimeTypeOf } from '../../src/hooks/fileIndex/rules/mimeTypes';
 
-/** The regular media file that `path` really leads to, by its path below `root`, or null. */
+/** The regular media file that `path` really leads to, by its path below one of the `roots`, or null. */
 async function mediaBelow(
-  root: string,
+  roots: readonly string[],
   path: string,
-): Promise<{ below: string; type: string; sizeBytes: number } | null> {
+): Promise<{ root: string; below: string; type: string; sizeBytes: number } | null> {
   const real = await realpath(path);
-  const below = relative(root, real);
-  const isInside = below.split(sep)[0] !== '..' && !isAbsolute(below);
+  const root = roots.find(each => isWithin(each, real));
   const file = await stat(real);
   const kind = kindOf(real, file.size);
-  return isInside && isMedia(kind) && file.isFile()
-    ? { below, type: mimeTypeOf({ name: real, kind }), sizeBytes: file.size }
+  return root && isMedia(kind) && file.isFile()
+    ? {
+        root,
+        below: relative(root, real),
+        type: mimeTypeOf({ name: real, kind }),
+        sizeBytes: file.size,
+      }
     : null;
 }
 
@@ -36,12 +41,12 @@ const thumbnailOf = (path: string): Promise<Buffer> =>
 
 /** Images, video and audio only: anything else could run as a page of the demo's own origin. */
 export async function serveMedia(
-  root: string,
+  roots: readonly string[],
   query: URLSearchParams,
   request: IncomingMessage,
   response: ServerResponse,
 ): Promise<void> {
-  const media = await mediaBelow(root, query.get('path') ?? '').catch(() => null);
+  const media = await mediaBelow(roots, query.get('path') ?? '').catch(() => null);
   if (media === null) {
     response.writeHead(404).end();
     return;
@@ -52,11 +57,13 @@ export async function serveMedia(
     media.type === 'image/jpeg' &&
     media.sizeBytes > SMALL_PHOTO_BYTES
   ) {
-    thumbnailOf(join(root, media.below)).then(
+    thumbnailOf(join(media.root, media.below)).then(
       bytes => response.end(bytes),
       () => response.writeHead(415).end(),
     );
     return;
   }
-  send(request, encodeURIComponent(media.below), { root, dotfiles: 'allow' }).pipe(response);
+  send(request, encodeURIComponent(media.below), { root: media.root, dotfiles: 'allow' }).pipe(
+    response,
+  );
 }

@@ -10,7 +10,8 @@ import type { Assets } from './buildPage';
 import { serveMedia } from './serveMedia';
 
 interface ServerOptions {
-  root: string;
+  /** Internal storage, and a card if there is one. */
+  roots: string[];
   port: number;
   jar: string;
   /** Where comparisons are remembered from one page to the next. */
@@ -43,9 +44,9 @@ function isFromOwnPage({ headers, socket }: IncomingMessage): boolean {
 }
 
 /** Each page gets an engine of its own, which ends with it, as the app's process does on a phone. */
-function relay(page: WebSocket, { jar, root, state }: ServerOptions): void {
+function relay(page: WebSocket, { jar, roots, state }: ServerOptions): void {
   const engine = spawnEngine(
-    { jar, roots: [root], javaOptions: [`-Dstate=${state}`] },
+    { jar, roots, javaOptions: [`-Dstate=${state}`] },
     { onLine: line => page.send(line), onClose: () => page.close() },
   );
   page.on('message', line => engine.send(String(line)));
@@ -55,7 +56,7 @@ function relay(page: WebSocket, { jar, root, state }: ServerOptions): void {
 function respond(
   request: IncomingMessage,
   response: ServerResponse,
-  { root, assets, phone }: ServerOptions,
+  { roots, assets, phone }: ServerOptions,
 ): void {
   response.setHeaders(HEADERS);
   const url = URL.parse(request.url ?? '', 'http://localhost');
@@ -68,7 +69,7 @@ function respond(
     response.writeHead(200, { 'Content-Type': asset.type }).end(asset.body);
   } else if (url?.pathname === '/computer') {
     const computer: Computer = {
-      folder: root,
+      folder: roots.join(', '),
       ramTotalBytes: totalmem(),
       ramAvailableBytes: freemem(),
     };
@@ -76,7 +77,7 @@ function respond(
   } else if (url?.pathname === '/phone') {
     sendJson(phone);
   } else if (url?.pathname === '/media') {
-    serveMedia(root, url.searchParams, request, response);
+    serveMedia(roots, url.searchParams, request, response);
   } else {
     response.writeHead(404).end();
   }

@@ -11,7 +11,7 @@ interface Props {
   isClean: boolean;
 }
 
-/** How a deletion, a move or a restore went. */
+/** How an operation went. */
 export function ResultHeading(props: Props): ReactElement {
   return (
     <View style={layout.row}>
@@ -22,7 +22,7 @@ export function ResultHeading(props: Props): ReactElement {
       />
       <Live style={layout.fill}>
         <Heading variant="headlineSmall">{props.headline}</Heading>
-        <Note>{props.counts}</Note>
+        {props.counts !== '' && <Note>{props.counts}</Note>}
       </Live>
     </View>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Modal, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from './layout';
 import { useCountAsOpenSheet } from './OpenSheets';
@@ -23,7 +23,8 @@ function Panel({ label, onDismiss, children }: Props): ReactElement {
   // On Android a Modal drops its label.
   useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
   return (
-    <View
+    <KeyboardAvoidingView
+      behavior="padding"
       style={[
         layout.fill,
         { backgroundColor: colors.backdrop, paddingLeft: left, paddingRight: right },
@@ -43,7 +44,7 @@ function Panel({ label, onDismiss, children }: Props): ReactElement {
       >
         {children}
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,10 +1,17 @@
-import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useHoldTaps, useHoldTapsOn } from '../components/TapGuard';
 import { useAppTheme } from '../components/theme';
 import { useLaunch } from '../hooks/launch/useLaunch';
+import { useIsPicking } from '../hooks/operations/filing/useFiling';
 import { EmptyFoldersPage } from '../pages/clean/suggestions/EmptyFoldersPage';
+import { PickerPage } from '../pages/filing/PickerPage';
 import { FindingPage } from '../pages/finding/FindingPage';
 import { HistoryPage } from '../pages/history/HistoryPage';
 import { OnboardingPage } from '../pages/onboarding/OnboardingPage';
@@ -32,8 +39,15 @@ export function RootStack(): ReactElement {
   const { needsOnboarding, returnTo, setReturnTo } = useLaunch();
   const holdTaps = useHoldTaps();
   useHoldTapsOn(needsOnboarding);
+  const container = useNavigationContainerRef<StackParams>();
+  // A sheet asks for the picker, and sheets lie outside navigation.
+  const isPicking = useIsPicking();
+  useEffect(() => {
+    if (isPicking && container.isReady()) container.navigate('Picker');
+  }, [isPicking, container]);
   return (
     <NavigationContainer
+      ref={container}
       theme={{
         ...DefaultTheme,
         dark,
@@ -63,6 +77,9 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="Compare" component={CompareRoute} />
             <Stack.Screen name="FileList" component={FileListRoute} />
             <Stack.Screen name="Folder" component={FolderRoute} />
+            <Stack.Screen name="Picker">
+              {({ navigation }) => <PickerPage onClose={navigation.goBack} />}
+            </Stack.Screen>
             <Stack.Screen name="Viewer" component={ViewerRoute} />
             <Stack.Screen name="SortThrough" component={SortThroughRoute} />
             <Stack.Screen name="Bin" component={BinRoute} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageSheet } from '../components/MessageSheet';
 import { usePermissions } from '../hooks/permissions/usePermissions';
+import { FilingSheets } from '../pages/filing/FilingSheets';
 import { KeepSheet } from '../pages/keepList/KeepSheet';
 import { OperationSheet } from '../pages/operation/OperationSheet';
 
@@ -13,6 +14,7 @@ export function Sheets(): ReactElement {
     <>
       <OperationSheet />
       <KeepSheet />
+      <FilingSheets />
       {hasOpeningFailed && (
         <MessageSheet text={t('permissions.openingFailed')} onClose={dismissFailure} />
       )}

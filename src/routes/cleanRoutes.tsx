@@ -84,6 +84,7 @@ export function PlanRoute({ navigation }: RouteProps<'Plan'>): ReactElement {
     <PlanPage
       onBack={navigation.goBack}
       onOpenLargestVideos={() => openLargestVideos(navigation)}
+      onOpenList={scope => navigation.navigate('FileList', { scope })}
       onOpenSuggestion={useOpenSuggestion(navigation, true)}
     />
   );

@@ -29,6 +29,7 @@ export type StackParams = {
   Compare: { fileId: number };
   FileList: { scope: Scope };
   Folder: { folderId: number | null };
+  Picker: undefined;
   Viewer: { tab: Tab | null };
   SortThrough: { tab: Tab; onlyIds?: number[] };
   Report: { recordId: string };

@@ -4,6 +4,7 @@ import { inspector } from './inspect';
 import { aroundTheTabs } from './tours/aroundTheTabs';
 import { clean } from './tours/clean';
 import { files } from './tours/files';
+import { filing } from './tours/filing';
 import { insights } from './tours/insights';
 import { plan } from './tours/plan';
 import { safety } from './tours/safety';
@@ -28,6 +29,7 @@ for (const [locale, colorScheme, isDoubled] of [
       similar,
       plan,
       files,
+      filing,
       wayBack,
       insights,
       safety,

@@ -28,24 +28,33 @@ function doubleText() {
 }
 
 export const test = base.extend({
+  hasCard: [false, { scope: 'worker', option: true }],
+
   /** The demo command, on a folder of its own and with the sample phone's apps. */
   demo: [
-    async ({ browserName }, provide) => {
+    async ({ browserName, hasCard }, provide) => {
       const root = fs.realpathSync(fs.mkdtempSync(join(tmpdir(), `cleaner-${browserName}-`)));
       const phoneFile = `${root}.json`;
       fs.writeFileSync(phoneFile, JSON.stringify(sampleFacts));
-      const demo = await startDemo(root, '--phone', phoneFile);
-      await provide({ ...demo, root });
+      const card = `${root}-card`;
+      fs.mkdirSync(card);
+      const demo = await startDemo(
+        root,
+        '--phone',
+        phoneFile,
+        ...(hasCard ? ['--card', card] : []),
+      );
+      await provide({ ...demo, root, card });
       await demo.stop();
-      for (const path of [root, phoneFile]) fs.rmSync(path, { recursive: true });
+      for (const path of [root, card, phoneFile]) fs.rmSync(path, { recursive: true });
     },
     { scope: 'worker', timeout: 300_000 },
   ],
 
   /** A fresh install on an empty folder. Any error in the page, or request to another address, fails the test. */
   app: async ({ demo, page, context }, provide) => {
-    for (const name of fs.readdirSync(demo.root))
-      fs.rmSync(join(demo.root, name), { recursive: true });
+    for (const root of [demo.root, demo.card])
+      for (const name of fs.readdirSync(root)) fs.rmSync(join(root, name), { recursive: true });
     const errors = [];
     const urls = [];
     page.on('pageerror', error => errors.push(error.stack));

@@ -8,7 +8,9 @@ import { lastSevenDays } from '../../src/hooks/history/lastSevenDays';
 import { confirm } from '../../src/hooks/operations/confirmSheet';
 import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
 import { undo } from '../../src/hooks/operations/startOperation';
-import { many, Owner } from '../support/Owner';
+import { many } from '../support/many';
+import { Owner } from '../support/Owner';
+import { testOffCards } from '../support/RealPhone';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;
@@ -115,7 +117,7 @@ test.each(['bin', 'restore'])(
   },
 );
 
-test.each([
+testOffCards.each([
   ['a file', bin => fs.writeFileSync(bin, '')],
   ['a link', bin => fs.symlinkSync(phone.locate('SD/'), bin)],
   ['closed', bin => fs.mkdirSync(bin, 0o555)],
@@ -129,7 +131,7 @@ test.each([
   expect(Object.keys(owner.files)).toEqual(['DCIM/a.jpg']);
 });
 
-test('a move that the system refuses never becomes a deletion', async () => {
+testOffCards('a move that the system refuses never becomes a deletion', async () => {
   const owner = await scanned({ 'DCIM/a.jpg': small('A'), 'Music/b.mp3': small('B') });
   phone.protect('DCIM');
   expect((await owner.binInFiles('DCIM/a.jpg', 'Music/b.mp3')).failed).toEqual({
@@ -196,25 +198,28 @@ test('Undo brings the files back and takes them out of History', async () => {
   expect(Object.keys(owner.rows)).toHaveLength(2);
 });
 
-test('a restore steps aside from a file or a link where its folder was, and shortens a name that is full', async () => {
-  const long = `Music/${'é'.repeat(125)}.mp3`;
-  const files = { 'Trip/a.jpg': small('A'), 'Link/b.jpg': small('B'), [long]: small('C') };
-  const owner = await scanned(files);
-  await owner.binInFiles(...Object.keys(files));
-  ['Trip', 'Link'].forEach(path => phone.remove(path));
-  phone.write({ Trip: small('D'), [long]: small('E') });
-  fs.symlinkSync(phone.locate('SD/'), phone.locate('Link'));
-  expect(await owner.restore()).toMatchObject({ renamedCount: 3 });
-  expect(phone.paths()).toEqual([
-    'Link (restored)/b.jpg',
-    `Music/${'é'.repeat(120)} (restored).mp3`,
-    long,
-    'Trip',
-    'Trip (restored)/a.jpg',
-  ]);
-});
+testOffCards(
+  'a restore steps aside from a file or a link where its folder was, and shortens a name that is full',
+  async () => {
+    const long = `Music/${'é'.repeat(125)}.mp3`;
+    const files = { 'Trip/a.jpg': small('A'), 'Link/b.jpg': small('B'), [long]: small('C') };
+    const owner = await scanned(files);
+    await owner.binInFiles(...Object.keys(files));
+    ['Trip', 'Link'].forEach(path => phone.remove(path));
+    phone.write({ Trip: small('D'), [long]: small('E') });
+    fs.symlinkSync(phone.locate('SD/'), phone.locate('Link'));
+    expect(await owner.restore()).toMatchObject({ renamedCount: 3 });
+    expect(phone.paths()).toEqual([
+      'Link (restored)/b.jpg',
+      `Music/${'é'.repeat(120)} (restored).mp3`,
+      long,
+      'Trip',
+      'Trip (restored)/a.jpg',
+    ]);
+  },
+);
 
-test('a name that is not valid text comes back as it was', async () => {
+testOffCards('a name that is not valid text comes back as it was', async () => {
   phone.write({ 'DCIM/other.jpg': small('A') });
   const path = Buffer.concat([
     Buffer.from(phone.locate('DCIM/caf')),
@@ -240,14 +245,17 @@ test('the media index hears of both paths, each way', async () => {
   expect(fs.readFileSync(log, 'utf8')).toBe(`${from}\n${to}\n${to}\n${from}\n`);
 });
 
-test('a download that only reserves its length counts its room in Files and in the bin too', async () => {
-  phone.write({ 'Download/film.mkv.part': small('A') });
-  fs.truncateSync(phone.locate('Download/film.mkv.part'), 3e9);
-  const room = fs.statSync(phone.locate('Download/film.mkv.part')).blocks * 512;
-  const owner = await scanned({});
-  expect((await owner.binInFiles('Download/film.mkv.part')).record.bytesMoved).toBe(room);
-  expect((await owner.deleteFromBin()).freed).toBe(room);
-});
+testOffCards(
+  'a download that only reserves its length counts its room in Files and in the bin too',
+  async () => {
+    phone.write({ 'Download/film.mkv.part': small('A') });
+    fs.truncateSync(phone.locate('Download/film.mkv.part'), 3e9);
+    const room = fs.statSync(phone.locate('Download/film.mkv.part')).blocks * 512;
+    const owner = await scanned({});
+    expect((await owner.binInFiles('Download/film.mkv.part')).record.bytesMoved).toBe(room);
+    expect((await owner.deleteFromBin()).freed).toBe(room);
+  },
+);
 
 test.each(['.trashed-1900000000-a.jpg', '.PENDING-1900000000-a.jpg', '~.trashed-1-a.jpg'])(
   '%s has a name in the bin that Android will not expire, and comes back under its own',

@@ -6,7 +6,8 @@ import fs from 'node:fs';
 import { dirname } from 'node:path';
 import { canonical } from '../../bench/fclones';
 import { within } from '../../src/hooks/work/within';
-import { many, testPathOf } from '../support/Owner';
+import { many } from '../support/many';
+import { testPathOf } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;

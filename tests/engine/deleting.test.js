@@ -7,7 +7,9 @@ import { lastSevenDays } from '../../src/hooks/history/lastSevenDays';
 import { confirm } from '../../src/hooks/operations/confirmSheet';
 import { stopRequested } from '../../src/hooks/operations/operationSlice';
 import { afterEachStep } from '../support/afterEachStep';
-import { many, Owner } from '../support/Owner';
+import { many } from '../support/many';
+import { Owner } from '../support/Owner';
+import { testOffCards, testOffFat32 } from '../support/RealPhone';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;
@@ -67,7 +69,7 @@ test('a download that is still growing is not taken, nor deleted if ticked', asy
   expect(phone.paths()).toEqual(['Download/film.mkv.part', 'Download/set.part1.rar']);
 });
 
-test('summary, history and chart count only the copy that went', async () => {
+testOffCards('summary, history and chart count only the copy that went', async () => {
   const big = { sizeBytes: 120e6 };
   const owner = await scanned({
     'a/x.jpg': copy(3, big),
@@ -90,7 +92,7 @@ test('summary, history and chart count only the copy that went', async () => {
   expect(owner.rows).toEqual({ 'a/x.jpg': 'keptCopy', 'c/x.jpg': 'spareCopy inSet' });
 });
 
-test('odd names stay as they are, and only the ticked file goes', async () => {
+testOffCards('odd names stay as they are, and only the ticked file goes', async () => {
   const paths = ['<b>x', 'a#b c', 'a#b%20c', '🐊'].map(name => `Download/${name}.crdownload`);
   const owner = await scanned(many(4, index => paths[index]));
   expect(Object.keys(owner.rows).sort()).toEqual(paths);
@@ -102,7 +104,7 @@ test('odd names stay as they are, and only the ticked file goes', async () => {
 });
 
 // Other systems refuse such names.
-(process.platform === 'linux' ? test : test.skip)(
+(process.platform === 'linux' ? testOffCards : test.skip)(
   'a name that is not UTF-8 is deleted, and not its look-alike',
   async () => {
     phone.write({ 'Download/\uFFFD.part': { sizeBytes: 2 } });
@@ -120,7 +122,7 @@ test('odd names stay as they are, and only the ticked file goes', async () => {
   },
 );
 
-test('with limited access, declining the second dialog ends the batch', async () => {
+testOffFat32('with limited access, declining the second dialog ends the batch', async () => {
   await phone.setAccess({ allFiles: false });
   const owner = await scanned(
     many(
@@ -141,28 +143,31 @@ test('with limited access, declining the second dialog ends the batch', async ()
   expect(phone.paths()).toHaveLength(5000);
 });
 
-test('with limited access, each request is verified after the dialog before it', async () => {
-  await phone.setAccess({ allFiles: false });
-  const small = { sizeBytes: 100 };
-  const owner = await scanned({
-    'kept.jpg': copy(2, small),
-    ...many(
-      2010,
-      index => `${index}.jpg`,
-      () => copy(5, small),
-    ),
-  });
-  owner.selectAll();
-  phone.answerDialog = () => {
-    phone.write({ 'kept.jpg': copy(2, { ...small, content: 'B' }) });
-    return true;
-  };
-  const { failed } = await owner.delete();
-  expect(phone.dialogs).toEqual([2000]);
-  expect(Object.values(failed)).toEqual(Array(10).fill('keptCopyDifferent'));
-});
+testOffFat32(
+  'with limited access, each request is verified after the dialog before it',
+  async () => {
+    await phone.setAccess({ allFiles: false });
+    const small = { sizeBytes: 100 };
+    const owner = await scanned({
+      'kept.jpg': copy(2, small),
+      ...many(
+        2010,
+        index => `${index}.jpg`,
+        () => copy(5, small),
+      ),
+    });
+    owner.selectAll();
+    phone.answerDialog = () => {
+      phone.write({ 'kept.jpg': copy(2, { ...small, content: 'B' }) });
+      return true;
+    };
+    const { failed } = await owner.delete();
+    expect(phone.dialogs).toEqual([2000]);
+    expect(Object.values(failed)).toEqual(Array(10).fill('keptCopyDifferent'));
+  },
+);
 
-test.each(['spare', 'kept'])(
+testOffCards.each(['spare', 'kept'])(
   'the %s file’s folder becomes a link out of the root',
   async folder => {
     const owner = await scanned({ 'spare/a.jpg': copy(9), 'kept/a.jpg': copy(5) });
@@ -192,28 +197,32 @@ test('a folder that took a listed file’s place is not deleted', async () => {
   expect(fs.existsSync(folder)).toBe(true);
 });
 
-test('a kill halfway leaves one interrupted record that counts only what is gone', async () => {
-  const saved = new Map();
-  let steps = 0;
-  let onKilled;
-  const killed = new Promise(resolve => (onKilled = resolve));
-  const storage = pausing(
-    () =>
-      phone.paths().length < 41 && ++steps === 2 && new Promise(() => setTimeout(onKilled, 100)),
-  );
-  const owner = await scanned(slowCopies(), { storage, keyValueStore: memoryStore(saved) });
-  owner.selectAll();
-  owner.delete();
-  await killed;
-  phone.restartEngine();
+testOffFat32(
+  'a kill halfway leaves one interrupted record that counts only what is gone',
+  async () => {
+    const saved = new Map();
+    let steps = 0;
+    let onKilled;
+    const killed = new Promise(resolve => (onKilled = resolve));
+    const storage = pausing(
+      () =>
+        phone.paths().length < 41 && ++steps === 2 && new Promise(() => setTimeout(onKilled, 100)),
+    );
+    const owner = await scanned(slowCopies(), { storage, keyValueStore: memoryStore(saved) });
+    owner.selectAll();
+    owner.delete();
+    await killed;
+    phone.restartEngine();
 
-  const { records } = (await Owner.of(phone, { keyValueStore: memoryStore(saved) })).state.history;
-  const gone = 41 - phone.paths().length;
-  expect(records).toEqual([expect.objectContaining({ interrupted: true })]);
-  expect(records[0].itemsDeleted).toBeGreaterThan(0);
-  expect(records[0].itemsDeleted).toBeLessThanOrEqual(gone);
-  expect(records[0].bytesFreed).toBe(records[0].itemsDeleted * 100e6);
-});
+    const { records } = (await Owner.of(phone, { keyValueStore: memoryStore(saved) })).state
+      .history;
+    const gone = 41 - phone.paths().length;
+    expect(records).toEqual([expect.objectContaining({ interrupted: true })]);
+    expect(records[0].itemsDeleted).toBeGreaterThan(0);
+    expect(records[0].itemsDeleted).toBeLessThanOrEqual(gone);
+    expect(records[0].bytesFreed).toBe(records[0].itemsDeleted * 100e6);
+  },
+);
 
 test('the record is on disk before the first file goes', async () => {
   const saved = new Map();
@@ -232,7 +241,7 @@ test('the record is on disk before the first file goes', async () => {
   expect(savedAtStart).toEqual([expect.objectContaining({ interrupted: true, itemsDeleted: 0 })]);
 });
 
-test('Stop leaves the rest untouched, listed and ticked', async () => {
+testOffFat32('Stop leaves the rest untouched, listed and ticked', async () => {
   const owner = await scanned(slowCopies(), {
     storage: pausing(() => owner.store.dispatch(stopRequested())),
   });
@@ -248,14 +257,17 @@ test('Stop leaves the rest untouched, listed and ticked', async () => {
   expect(owner.selected).toHaveLength(untouchedCount);
 });
 
-test('an engine that dies during a deletion leaves an interrupted record, and Clean catches up', async () => {
-  const storage = pausing(() => phone.restartEngine());
-  const owner = await scanned(slowCopies(), { storage });
-  owner.selectAll();
-  const { record } = await owner.delete();
-  expect(record).toMatchObject({ interrupted: true, itemsDeleted: 41 - phone.paths().length });
-  expect(Object.keys(owner.rows)).toHaveLength(phone.paths().length);
-});
+testOffFat32(
+  'an engine that dies during a deletion leaves an interrupted record, and Clean catches up',
+  async () => {
+    const storage = pausing(() => phone.restartEngine());
+    const owner = await scanned(slowCopies(), { storage });
+    owner.selectAll();
+    const { record } = await owner.delete();
+    expect(record).toMatchObject({ interrupted: true, itemsDeleted: 41 - phone.paths().length });
+    expect(Object.keys(owner.rows)).toHaveLength(phone.paths().length);
+  },
+);
 
 test('ids from before an engine restart are all refused', async () => {
   const owner = await scanned({ 'Download/a.part': {}, 'Download/b.part': {} });

@@ -1,3 +1,4 @@
+import { testOffCards } from '../support/RealPhone';
 import { withRealPhone } from '../support/withRealPhone';
 
 let phone;
@@ -47,11 +48,14 @@ test('a hidden folder stays when its files go', async () => {
   expect(phone.folders()).toEqual(['A', 'A/B', 'A/B/.stfolder']);
 });
 
-test('a folder whose move is refused keeps its empty subfolders, and leaves nothing in the bin', async () => {
-  phone.makeFolders('A/B/empty');
-  const owner = await scanned({ 'A/B/c/x': {} });
-  const before = phone.folders();
-  phone.protect('A/B/c');
-  expect((await takeFolder(owner, 'A/B', 'bin')).failed).toEqual({ 'A/B/c/x': 'notMoved' });
-  expect(phone.folders()).toEqual(before);
-});
+testOffCards(
+  'a folder whose move is refused keeps its empty subfolders, and leaves nothing in the bin',
+  async () => {
+    phone.makeFolders('A/B/empty');
+    const owner = await scanned({ 'A/B/c/x': {} });
+    const before = phone.folders();
+    phone.protect('A/B/c');
+    expect((await takeFolder(owner, 'A/B', 'bin')).failed).toEqual({ 'A/B/c/x': 'notMoved' });
+    expect(phone.folders()).toEqual(before);
+  },
+);

@@ -13,7 +13,8 @@ import { atOnce } from '../../src/hooks/work/rules/Work';
 import { jobCancelled } from '../../src/hooks/work/workSlice';
 import { afterEachStep } from '../support/afterEachStep';
 import { DAY_MS } from '../support/fileState';
-import { many, Owner, testPathOf } from '../support/Owner';
+import { many } from '../support/many';
+import { Owner, testPathOf } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;

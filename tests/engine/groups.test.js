@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
 import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
 import { bundlesOf } from '../../src/hooks/clean/rules/Bundle';
-import { many, Owner } from '../support/Owner';
+import { many } from '../support/many';
+import { Owner } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;

@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import { closeSheet } from '../../src/hooks/operations/confirmSheet';
 import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
 import { jobCancelled } from '../../src/hooks/work/workSlice';
-import { many, Owner } from '../support/Owner';
+import { many } from '../support/many';
+import { Owner } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import { stopRequested } from '../../src/hooks/operations/operationSlice';
 import { afterEachStep } from '../support/afterEachStep';
-import { many } from '../support/Owner';
+import { many } from '../support/many';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import { within } from '../../src/hooks/work/within';
 import { jobCancelled } from '../../src/hooks/work/workSlice';
-import { many, Owner } from '../support/Owner';
+import { many } from '../support/many';
+import { Owner } from '../support/Owner';
 import { RealPhone } from '../support/RealPhone';
 import { copy } from '../support/withRealPhone';
 

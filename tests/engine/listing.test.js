@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
 import { totalOf } from '../../src/hooks/clean/rules/Section';
-import { many, Owner } from '../support/Owner';
+import { many } from '../support/many';
+import { Owner } from '../support/Owner';
 import { StandInPhone } from '../support/StandInPhone';
 import { copy, withRealPhone } from '../support/withRealPhone';
 

@@ -20,7 +20,7 @@ import { StandInPhone } from '../support/StandInPhone';
 
 // For a long run: SEED=1 SEQUENCES=5000 npx jest screensStayTrue
 const SEED = Number(process.env.SEED ?? 20270106);
-const SEQUENCES = Number(process.env.SEQUENCES ?? 40);
+const SEQUENCES = Number(process.env.SEQUENCES ?? 60);
 
 const phone = new StandInPhone();
 const freshEngine = phone.startEngine();
@@ -91,6 +91,25 @@ function changeOutside(path, pick) {
   else fs.renameSync(phone.locate(path), phone.locate(path.replace(/[^/]+$/, `${++writes}$&`)));
 }
 
+const openFolders = owner =>
+  Object.keys(owner.folders)
+    .filter(path => !path.includes('.StorageCleanerBin'))
+    .sort();
+const innerFolders = owner => openFolders(owner).filter(path => !['/', 'SD/'].includes(path));
+
+/** Some files, or one folder. Half of the moves are undone. */
+async function transfer(owner, pick, name) {
+  const to = one(openFolders(owner), Math.floor(pick / 8));
+  const folder = one(
+    innerFolders(owner).filter(path => !to.startsWith(path)),
+    Math.floor(pick / 512),
+  );
+  const paths = pick % 4 === 0 && folder ? [folder] : some(inPlace(owner), pick);
+  await owner.transfer(name, paths, to, pick % 5 ? 'keepBoth' : 'skip');
+  if (pick % 7 < 3 && name === 'move') await owner.undo();
+  owner.closeSheet();
+}
+
 /** Each takes the owner, a random number, and a random file. */
 const ACTIONS = {
   deleteInClean: (owner, pick) => takeInClean(owner, pick, 'delete'),
@@ -121,6 +140,23 @@ const ACTIONS = {
     some(owner.binned, pick).length > 0 && owner.restore(some(owner.binned, pick)),
   deleteFromBin: (owner, pick) =>
     some(owner.binned, pick).length > 0 && owner.deleteFromBin(some(owner.binned, pick)),
+  move: (owner, pick) => transfer(owner, pick, 'move'),
+  copy: (owner, pick) => transfer(owner, pick, 'copy'),
+  async rename(owner, pick, { name }) {
+    const path = one(pick % 2 ? inPlace(owner) : innerFolders(owner), Math.floor(pick / 8));
+    const names = path?.endsWith('/')
+      ? ['Camera', 'ÁLBUM', '.hidden', 'cache', '.stfolder']
+      : [name, name.toUpperCase()];
+    if (!path) return;
+    await owner.rename(path, one(names, Math.floor(pick / 512)));
+    if (pick % 7 < 2) await owner.undo();
+    owner.closeSheet();
+  },
+  makeFolder: (owner, pick) =>
+    owner.makeFolder(
+      one(openFolders(owner), pick),
+      one(['New', 'x', '.nomedia'], Math.floor(pick / 512)),
+    ),
   keep: (owner, pick) =>
     inPlace(owner).length > 0 && owner.keep([one(inPlace(owner), pick)], pick % 2 === 0),
   stopKeeping: (owner, pick) =>

@@ -13,7 +13,8 @@ import { settingsChanged } from '../../src/hooks/settings/settingsSlice';
 import { settledKeyOf } from '../../src/hooks/similar/rules/SimilarPhotos';
 import { photosSettled } from '../../src/hooks/similar/settledPhotosSlice';
 import { jobCancelled } from '../../src/hooks/work/workSlice';
-import { many, Owner } from '../support/Owner';
+import { many } from '../support/many';
+import { Owner } from '../support/Owner';
 import { shotOf, writePictures } from '../support/photos';
 import { withRealPhone } from '../support/withRealPhone';
 

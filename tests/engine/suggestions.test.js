@@ -6,7 +6,7 @@ import { resized } from '../../desktop/sample/photos/shoot';
 import { seeded } from '../../desktop/sample/seeded';
 import { writeZip } from '../../desktop/sample/writeZip';
 import { chooseAge, chooseKeepRule } from '../../src/hooks/clean/cleanActions';
-import { removeEmptyFolders } from '../../src/hooks/clean/removeEmptyFolders';
+import { removeEmptyFolders } from '../../src/hooks/operations/removeEmptyFolders';
 import { notKept } from '../../src/hooks/clean/rules/emptyFolders/emptyTrees';
 import { onInternalStorage } from '../../src/hooks/clean/rules/suggestions/Suggestion';
 import { entriesAdded } from '../../src/hooks/keepList/keepListSlice';
@@ -235,7 +235,9 @@ test('empty trees go in one pass, and no folder that is needed, unreadable or ha
   fs.chmodSync(phone.locate('Closed'), 0o777);
   const before = phone.folders();
   const offered = notKept(emptyFolders, owner.results.choices.keepList);
-  const removal = await owner.store.dispatch(removeEmptyFolders(owner.index.indexId, offered));
+  const removal = await owner.store.dispatch(
+    removeEmptyFolders(owner.index.indexId, offered, phone.nowMs - 7 * 86_400_000),
+  );
   expect(removal).toEqual({ removedCount: 3, failureCause: null });
   expect(before.filter(path => !phone.folders().includes(path))).toEqual([
     'Download/Trip',

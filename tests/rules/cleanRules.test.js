@@ -1,5 +1,6 @@
 import { settingsChanged } from '../../src/hooks/settings/settingsSlice';
-import { many, Owner } from '../support/Owner';
+import { many } from '../support/many';
+import { Owner } from '../support/Owner';
 import { RealPhone } from '../support/RealPhone';
 import { copy } from '../support/withRealPhone';
 

@@ -116,7 +116,7 @@ test.each([
 });
 
 test('in Folders, Back ends the selection, and only then the page', async () => {
-  await after([['Files', 'tab'], 'Folders by size']);
+  await after([['Files', 'tab'], 'Folders by size', /^Internal storage/]);
   fireEvent(button(/^Download, /), 'longPress');
   await settle();
   await pressBack();

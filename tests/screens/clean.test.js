@@ -13,7 +13,7 @@ import {
   tap,
 } from '../support/openApp';
 import { oneFilePerSecond } from '../support/oneFilePerSecond';
-import { many } from '../support/Owner';
+import { many } from '../support/many';
 import { copy } from '../support/withRealPhone';
 
 const PARTS = {

@@ -71,7 +71,7 @@ test('summary, chart and History agree after a refusal, and free space is read a
   await tap(/^Also select/);
   await tap('Back');
   await deleteSelected();
-  expectTexts('120 MB freed', '1 file deleted, 1 failed', 'The system refused to delete it');
+  expectTexts('120 MB freed', '1 file deleted, 1 failed', 'The system refused');
   await tap('Done');
   await tap('Dashboard', 'tab');
   expectTexts('31.8 GB free');

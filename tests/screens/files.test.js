@@ -10,7 +10,7 @@ import {
   settle,
   tap,
 } from '../support/openApp';
-import { many } from '../support/Owner';
+import { many } from '../support/many';
 import { copy } from '../support/withRealPhone';
 
 async function openFiles(phone, options) {
@@ -130,6 +130,7 @@ test('a selected folder takes its hidden files along, and the sheet leads from a
   });
   await openFiles(phone);
   await tap('Folders by size');
+  await tap(/^Internal storage/);
   await tap('A, 4 files · 4 MB');
   expect(screen.queryByText('.hidden')).toBeNull();
   await tap('Show hidden (1)', 'switch');
@@ -219,6 +220,7 @@ test('a folder that is only partly selected loses files, and no subfolder', asyn
   await tap('Add to Keep list');
   await tap('Back');
   await tap('Folders by size');
+  await tap(/^Internal storage/);
   await tap(/^A, /);
   await hold(/^B, /);
   await tap('Delete');

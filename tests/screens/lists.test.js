@@ -94,6 +94,7 @@ test('a folder lists its files among its subfolders by size, and hiding keeps th
     },
     'Folders by size',
   );
+  await tap(/^Internal storage/);
   expect(namesShown()).toEqual(['big.mp4', 'Tiny', 'small.pdf']);
   await tap(/^Show hidden/, 'switch');
   await hold(/^big\.mp4/);
@@ -111,6 +112,7 @@ test('"Hidden and bins" opens to its files', async () => {
 
 test('a notice about the Keep list stays behind in its folder', async () => {
   await openList({ 'Kept/a.pdf': {}, 'Other/b.pdf': {} }, 'Folders by size');
+  await tap(/^Internal storage/);
   await hold(/^Kept/);
   await tap('Keep');
   await tap('Add to Keep list');

@@ -13,10 +13,14 @@ import { allSections, rowsOf } from '../../src/hooks/clean/rules/Section';
 import { SUGGESTIONS, TIERS } from '../../src/hooks/clean/rules/suggestions/Suggestion';
 import { scanFiles } from '../../src/hooks/clean/scanFiles';
 import { refreshIndex } from '../../src/hooks/fileIndex/refreshIndex';
+import { presentFolders } from '../../src/hooks/fileIndex/rules/FileIndex';
 import { pathOf } from '../../src/hooks/fileIndex/rules/IndexedFile';
 import { keep, proposeKeeping } from '../../src/hooks/keepList/keepActions';
 import { closeSheet, confirm } from '../../src/hooks/operations/confirmSheet';
 import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
+import * as filing from '../../src/hooks/operations/filing/filingActions';
+import { chosenOf } from '../../src/hooks/operations/filing/rules/Chosen';
+import { undo } from '../../src/hooks/operations/startOperation';
 import { listCautions } from '../../src/hooks/operations/rules/cautions';
 import { selectFindings } from '../../src/hooks/safety/acceptedFindingsSlice';
 import { reviewFiles } from '../../src/hooks/safety/reviewFiles';
@@ -79,6 +83,59 @@ export class Owner {
 
   binInFiles(...paths) {
     return this.deleteInFiles(paths, [], 'bin');
+  }
+
+  /** Every folder of the index, by its path with a slash at the end. The volumes are `/` and `SD/`. */
+  get folders() {
+    const entries = [...presentFolders(this.index).values()].map(folder => [
+      testPathOf({ folder, name: '' }) || '/',
+      folder,
+    ]);
+    return Object.fromEntries(entries);
+  }
+
+  /** A path that ends in a slash is a folder's. */
+  choose(paths) {
+    const { files, folders } = this;
+    return chosenOf(
+      'files',
+      paths.flatMap(path => files[path] ?? []),
+      paths.flatMap(path => folders[path] ?? []),
+    );
+  }
+
+  /** Resolves to the summary, which stays open, or to `{ clashes }`. */
+  async transfer(name, paths, destination, onClash) {
+    this.closeSheet();
+    const picked = { name, destination: this.folders[destination] };
+    const clashes = await this.store.dispatch(
+      filing.transferChosen(this.choose(paths), picked, onClash),
+    );
+    await this.does(untilSettled());
+    return clashes ? { clashes } : this.summary;
+  }
+
+  move(...what) {
+    return this.transfer('move', ...what);
+  }
+
+  copy(...what) {
+    return this.transfer('copy', ...what);
+  }
+
+  async rename(path, name) {
+    this.closeSheet();
+    return (await this.does(filing.renameChosen(this.choose([path]), name))).summary;
+  }
+
+  async makeFolder(parent, name) {
+    const outcome = await this.store.dispatch(filing.makeFolder(this.folders[parent], name));
+    await this.does(untilSettled());
+    return outcome;
+  }
+
+  async undo() {
+    return (await this.does(undo())).closeSummary();
   }
 
   /** The bin's files, oldest move first. */
@@ -243,23 +300,22 @@ export class Owner {
   }
 
   closeSummary() {
-    const { run } = this.state.operation;
+    const { summary } = this;
     this.closeSheet();
+    return summary;
+  }
+
+  get summary() {
+    const { run } = this.state.operation;
     const { record, untouchedCount } = run;
     const failed = run.failures.map(({ item, outcome }) => [testPathOf(item), outcome]);
     return {
       ...run,
       record,
       untouchedCount,
+      renamedCount: run.renames.length,
       freed: record?.bytesFreed,
       failed: Object.fromEntries(failed),
     };
   }
-}
-
-/** `count` files, named by `pathAt(index)`. */
-export function many(count, pathAt, specAt = () => ({})) {
-  return Object.fromEntries(
-    Array.from({ length: count }, (_, index) => [pathAt(index), specAt(index)]),
-  );
 }

@@ -7,9 +7,17 @@ import { desktopStorage, noSystem } from '../../desktop/engine/desktopStorage';
 import { EngineClient } from '../../desktop/engine/EngineClient';
 import { spawnEngine } from '../../desktop/engine/spawnEngine';
 import { writePhoneFile } from '../../desktop/sample/writeSparseFile';
+import { mountImage } from './mountImage';
 import { fileState, FULL_ACCESS, wholeSecondNow } from './fileState';
 
 const NOBODY = 65534;
+const { FILE_SYSTEM } = process.env;
+
+/** For a test that needs links, permissions, sparse files or names that a card refuses. */
+export const testOffCards = FILE_SYSTEM ? test.skip : test;
+
+/** For a test with gigabytes or thousands of files, which take fusefat many minutes. */
+export const testOffFat32 = FILE_SYSTEM === 'fat32' ? test.skip : test;
 
 /** Real files under the real engine. Paths are below internal storage; `SD/` is a card. It starts with full access. */
 export class RealPhone {
@@ -19,12 +27,16 @@ export class RealPhone {
   home = fs.realpathSync(fs.mkdtempSync(join(tmpdir(), 'cleaner-test-')));
   roots = [join(this.home, 'internal'), join(this.home, 'SD')];
 
-  constructor(javaOptions = []) {
+  /** The mounted images, for each volume that has a `fileSystem`. By default both have the one that FILE_SYSTEM names. */
+  mounts = [];
+
+  constructor(javaOptions = [], fileSystems = [FILE_SYSTEM, FILE_SYSTEM], sizeBytes = 8e9) {
     this.javaOptions = javaOptions;
     fs.chmodSync(this.home, 0o777);
-    for (const root of this.roots) {
-      this.#makeFolder(root);
-    }
+    this.roots.forEach((root, at) => {
+      if (fileSystems[at]) this.mounts[at] = mountImage(fileSystems[at], root, sizeBytes);
+      else this.#makeFolder(root);
+    });
     this.engine = this.startEngine();
     this.storage = desktopStorage(this.engine, noSystem);
   }
@@ -53,7 +65,11 @@ export class RealPhone {
     for (const [path, spec] of Object.entries(files)) {
       const { content, sizeBytes, modifiedMs } = fileState(path, spec, this.nowMs);
       this.#makeFolder(dirname(this.locate(path)));
-      writePhoneFile(this.locate(path), content, sizeBytes, modifiedMs);
+      // fusefat can change a file's length only by writing to it.
+      if (FILE_SYSTEM === 'fat32') fs.rmSync(this.locate(path), { force: true });
+      const start =
+        FILE_SYSTEM === 'fat32' ? Buffer.concat([Buffer.from(content)], sizeBytes) : content;
+      writePhoneFile(this.locate(path), start, sizeBytes, modifiedMs);
     }
   }
 
@@ -76,12 +92,12 @@ export class RealPhone {
       .sort();
   }
 
-  /** Those of internal storage. */
-  folders() {
+  /** Those of internal storage, or with 1 those of the card. */
+  folders(volume = 0) {
     return fs
-      .readdirSync(this.roots[0], { recursive: true, withFileTypes: true })
+      .readdirSync(this.roots[volume], { recursive: true, withFileTypes: true })
       .filter(entry => entry.isDirectory())
-      .map(entry => relative(this.roots[0], join(entry.parentPath, entry.name)))
+      .map(entry => relative(this.roots[volume], join(entry.parentPath, entry.name)))
       .sort();
   }
 
@@ -112,11 +128,13 @@ export class RealPhone {
   }
 
   ejectCard() {
-    fs.renameSync(join(this.home, 'SD'), join(this.home, 'ejected'));
+    if (this.mounts[1]) this.mounts[1].unmount();
+    else fs.renameSync(join(this.home, 'SD'), join(this.home, 'ejected'));
   }
 
   insertCard() {
-    fs.renameSync(join(this.home, 'ejected'), join(this.home, 'SD'));
+    if (this.mounts[1]) this.mounts[1].mount();
+    else fs.renameSync(join(this.home, 'ejected'), join(this.home, 'SD'));
   }
 
   async setAccess(change) {
@@ -130,6 +148,7 @@ export class RealPhone {
 
   close() {
     this.engine.close();
+    this.mounts.forEach(mounted => mounted.unmount());
     execFileSync('chmod', ['-R', 'u+rwX', this.home]);
     fs.rmSync(this.home, { recursive: true });
   }
@@ -139,6 +158,6 @@ export class RealPhone {
     if (fs.existsSync(folder)) return;
     this.#makeFolder(dirname(folder));
     fs.mkdirSync(folder);
-    fs.chmodSync(folder, 0o777);
+    if (!this.mounts[Number(folder.startsWith(this.roots[1]))]) fs.chmodSync(folder, 0o777);
   }
 }

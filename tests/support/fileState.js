@@ -7,7 +7,7 @@ export function fileState(path, spec, nowMs) {
   return { content, sizeBytes, modifiedMs: spec.modifiedMs ?? nowMs - ageDays * DAY_MS };
 }
 
-/** In whole seconds, which every file system stores exactly. */
+/** In even seconds, which every file system stores exactly. */
 export function wholeSecondNow() {
-  return Math.floor(Date.now() / 1000) * 1000;
+  return Math.floor(Date.now() / 2000) * 2000;
 }

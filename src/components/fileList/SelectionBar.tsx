@@ -15,6 +15,7 @@ interface Props {
   size: string;
   /** While files are being read, nothing can be deleted. */
   lockHolder: Holder | null;
+  /** For the main action. */
   isDisabled?: boolean;
   /** Above the bar. */
   note?: string | null;
@@ -77,7 +78,7 @@ const styles = StyleSheet.create({
   },
   note: { paddingLeft: space.md, paddingBottom: space.xs },
   parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  total: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  total: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

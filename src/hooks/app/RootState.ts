@@ -10,6 +10,7 @@ import type { HistoryState } from '../history/historySlice';
 import type { KeepListState } from '../keepList/keepListSlice';
 import type { KeepSheetState } from '../keepList/keepSheetSlice';
 import type { LaunchState } from '../launch/launchSlice';
+import type { FilingState } from '../operations/filing/filingSlice';
 import type { OperationState } from '../operations/operationSlice';
 import type { PermissionsState } from '../permissions/permissionsSlice';
 import type { AcceptedFindingsState } from '../safety/acceptedFindingsSlice';
@@ -38,6 +39,7 @@ export interface RootState {
   sortThrough: SortThroughState;
   viewer: ViewerState;
   operation: OperationState;
+  filing: FilingState;
   device: DeviceState;
   permissions: PermissionsState;
   saving: Record<SavedKey, SavedStatus>;

@@ -11,6 +11,7 @@ import { historyFormat, historyReducer } from '../history/historySlice';
 import { keepListFormat, keepListReducer } from '../keepList/keepListSlice';
 import { keepSheetReducer } from '../keepList/keepSheetSlice';
 import { launchFormat, launchReducer } from '../launch/launchSlice';
+import { filingReducer } from '../operations/filing/filingSlice';
 import { operationReducer } from '../operations/operationSlice';
 import { permissionsReducer } from '../permissions/permissionsSlice';
 import { acceptedFindingsFormat, acceptedFindingsReducer } from '../safety/acceptedFindingsSlice';
@@ -94,6 +95,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     viewer: viewerReducer,
     sortThrough: sortThroughReducer,
     operation: operationReducer,
+    filing: filingReducer,
     device: deviceReducer,
     permissions: permissionsReducer,
     saving: savingReducer,

@@ -88,6 +88,7 @@ function selectedItems({ clean }: RootState, selection: Selection): PlanItem[] {
   const items: PlanItem[] = itemsWhere(allSections(clean.sections), item =>
     isSelected(selection, item),
   );
+  if (items.length === selection.reduce((count, flag) => count + flag, 0)) return items;
   const hasRow = withTicks(NO_SELECTION, items, true);
   for (const { files, id } of clean.suggestions) {
     files.forEach(file => {

@@ -1,12 +1,13 @@
 import { useCallback, useMemo } from 'react';
+import { DAY_MS } from '../fileIndex/rules/dates';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { useFileList, type FileListState } from '../lists/useFileList';
-import { useAppDispatch, useAppSelector } from '../store/useStore';
+import { removeEmptyFolders, type Removal } from '../operations/removeEmptyFolders';
+import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
 import { chooseAge } from './cleanActions';
-import { removeEmptyFolders, type Removal } from './removeEmptyFolders';
-import { notKept } from './rules/emptyFolders/emptyTrees';
+import { EMPTY_FOR_DAYS, notKept } from './rules/emptyFolders/emptyTrees';
 import { onInternalStorage, type Suggestion } from './rules/suggestions/Suggestion';
 
 export function useSuggestions(isInternalOnly: boolean): readonly Suggestion[] {
@@ -45,11 +46,13 @@ interface EmptyFolders {
 
 export function useEmptyFolders(): EmptyFolders {
   const dispatch = useAppDispatch();
+  const { now } = useServices();
   const trees = useAppSelector(({ clean }) => clean.results?.emptyFolders);
   const indexId = useAppSelector(({ clean }) => clean.results?.classified.index.indexId ?? '');
   const keepList = useAppSelector(({ clean }) => clean.choices.keepList);
   return {
     folders: useMemo(() => notKept(trees ?? [], keepList), [trees, keepList]),
-    remove: folders => dispatch(removeEmptyFolders(indexId, folders)),
+    remove: folders =>
+      dispatch(removeEmptyFolders(indexId, folders, now() - EMPTY_FOR_DAYS * DAY_MS)),
   };
 }

@@ -11,7 +11,7 @@ import { required, type FileIndex } from './rules/FileIndex';
 import { FileSet } from './rules/FileSet';
 import { childFolder, markFolders, rootFolder, type Folder } from './rules/Folder';
 import type { IndexedFile } from './rules/IndexedFile';
-import { kindOf, kindsInTurn } from './rules/kinds';
+import { kindOf, kindsInTurn, type Kind } from './rules/kinds';
 import { hasUnfinishedName } from './rules/unfinished';
 
 const USAGE_PATIENCE_MS = 1000;
@@ -33,6 +33,8 @@ export class Listing {
   private changedById: (IndexedFile | undefined)[] | null = null;
   private hasLostFiles = false;
   private hasMovedFiles = false;
+  private readonly earliestMs: number;
+  private readonly latestMs: number;
   private readonly datesAheadMs: Map<number, number>;
   /** A torrent reserves its full length long before it fills it. */
   private readonly unfinishedIds: number[] = [];
@@ -43,6 +45,7 @@ export class Listing {
     private readonly nowMs: number,
   ) {
     this.folders = earlier?.folders.slice() ?? [];
+    [this.earliestMs, this.latestMs] = knownDates(nowMs);
     this.datesAheadMs = new Map(earlier?.datesAheadMs);
   }
 
@@ -53,10 +56,7 @@ export class Listing {
       folders.push(parent ? childFolder(folders.length, parent, name) : this.rootAt(name));
     });
     if (batch.names.length > 0) this.addFiles(batch);
-    batch.movedIds.forEach((id, row) => {
-      const folder = required(folders[required(batch.movedToFolderIds[row])]);
-      this.move(id, folder, required(batch.movedToNames[row]));
-    });
+    batch.movedIds.forEach((id, row) => this.move(id, batch, row));
     for (const id of batch.goneIds) {
       this.byId[id] = undefined;
       this.datesAheadMs.delete(id);
@@ -110,32 +110,44 @@ export class Listing {
   /** The one loop that runs for every file of a listing, so it calls as little as it can. */
   private addFiles({ firstId, folderIds, names, sizesBytes, modifiedMs }: ListingBatch): void {
     const { folders, byId } = this;
-    const [earliestMs, latestMs] = knownDates(this.nowMs);
     const kindOfNext = kindsInTurn();
     let folder: Folder | undefined;
     for (let row = 0; row < names.length; row++) {
       if (!folder || folder.id !== folderIds[row]) folder = required(folders[folderIds[row] ?? -1]);
-      const id = firstId + row;
       const name = names[row] ?? '';
       const sizeBytes = sizesBytes[row] ?? 0;
-      const dateMs = modifiedMs[row] ?? 0;
       const kind = kindOfNext(name, sizeBytes);
-      const isDated = dateMs >= earliestMs && dateMs <= latestMs;
-      const file = { id, name, folder, sizeBytes, modifiedMs: isDated ? dateMs : null, kind };
-      byId.push(file);
-      if (dateMs > latestMs) this.datesAheadMs.set(id, dateMs);
-      const mayBeUnfinished = kind === 'other' || name[0] === '.' || folder.isHidden;
-      if (mayBeUnfinished && hasUnfinishedName(ownNameOf(file))) this.unfinishedIds.push(id);
+      byId.push(this.fileOf(firstId + row, name, folder, sizeBytes, modifiedMs[row] ?? 0, kind));
     }
   }
 
   /** A move can be told twice. */
-  private move(id: number, folder: Folder, name: string): void {
-    const file = this.byId[id];
-    if (!file || (file.folder === folder && file.name === name)) return;
-    const { sizeBytes, modifiedMs } = file;
-    this.byId[id] = { id, name, folder, sizeBytes, modifiedMs, kind: kindOf(name, sizeBytes) };
+  private move(id: number, batch: ListingBatch, row: number): void {
+    const folder = required(this.folders[required(batch.movedToFolderIds[row])]);
+    const name = required(batch.movedToNames[row]);
+    const earlier = this.byId[id];
+    if (!earlier || (earlier.folder === folder && earlier.name === name)) return;
+    const sizeBytes = required(batch.movedSizesBytes[row]);
+    const kind = name === earlier.name ? earlier.kind : kindOf(name, sizeBytes);
+    const dateMs = required(batch.movedModifiedMs[row]);
+    this.byId[id] = this.fileOf(id, name, folder, sizeBytes, dateMs, kind);
     this.hasMovedFiles = true;
+  }
+
+  private fileOf(
+    id: number,
+    name: string,
+    folder: Folder,
+    sizeBytes: number,
+    dateMs: number,
+    kind: Kind,
+  ): IndexedFile {
+    const isDated = dateMs >= this.earliestMs && dateMs <= this.latestMs;
+    const file = { id, name, folder, sizeBytes, modifiedMs: isDated ? dateMs : null, kind };
+    if (dateMs > this.latestMs) this.datesAheadMs.set(id, dateMs);
+    const mayBeUnfinished = kind === 'other' || name[0] === '.' || folder.isHidden;
+    if (mayBeUnfinished && hasUnfinishedName(ownNameOf(file))) this.unfinishedIds.push(id);
+    return file;
   }
 
   private *presentFiles(): Work<FileSet> {

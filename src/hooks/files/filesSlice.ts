@@ -1,4 +1,8 @@
 import { createAction, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import difference from 'lodash/difference';
+import xor from 'lodash/xor';
+import { indexChanged, indexDropped } from '../fileIndex/indexSlice';
+import { operationEnded } from '../operations/operationSlice';
 import { NO_SELECTION, type Selection } from '../selection/rules/Selection';
 import {
   selectionCleared,
@@ -9,6 +13,8 @@ import {
 
 export interface FilesState {
   selection: Selection;
+  /** Ticked folders in which no file could be ticked: they are empty, or all that they hold is protected. */
+  folderIds: readonly number[];
   /** Files on the Keep list that the last change of the selection passed over. */
   leftOutCount: number;
   showsHidden: boolean;
@@ -16,13 +22,34 @@ export interface FilesState {
 
 export const hiddenShown = createAction<boolean>('files/hiddenShown');
 
-const initialState: FilesState = { selection: NO_SELECTION, leftOutCount: 0, showsHidden: false };
+export const folderToggled = createAction<number>('files/folderToggled');
+
+const initialState: FilesState = {
+  selection: NO_SELECTION,
+  folderIds: [],
+  leftOutCount: 0,
+  showsHidden: false,
+};
+
+function folderIdsAfter(ids: readonly number[], action: UnknownAction): readonly number[] {
+  if (folderToggled.match(action)) return xor(ids, [action.payload]);
+  if (ids.length === 0) return ids;
+  if (indexChanged.match(action)) return difference(ids, action.payload.index.goneFolderIds);
+  const isOver =
+    (isAnyOf(selectionCleared, selectionLeft)(action) && action.payload === 'files') ||
+    (operationEnded.match(action) && action.payload.run.transfer !== null) ||
+    indexDropped.match(action);
+  return isOver ? [] : ids;
+}
 
 export function filesReducer(state = initialState, action: UnknownAction): FilesState {
   if (hiddenShown.match(action)) return { ...state, showsHidden: action.payload };
   const selection = selectionReducer('files', state.selection, action);
+  const folderIds = folderIdsAfter(state.folderIds, action);
   const leftOutCount = ticksSet.match(action) ? (action.payload.leftOutCount ?? 0) : 0;
   const isAsBefore =
-    selection === state.selection && !isAnyOf(ticksSet, selectionCleared, selectionLeft)(action);
-  return isAsBefore ? state : { ...state, selection, leftOutCount };
+    selection === state.selection &&
+    folderIds === state.folderIds &&
+    !isAnyOf(ticksSet, selectionCleared, selectionLeft)(action);
+  return isAsBefore ? state : { ...state, selection, folderIds, leftOutCount };
 }

@@ -5,11 +5,12 @@ import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { useKnownIndex } from '../fileIndex/useIndex';
 import { useFileList, type FileListState } from '../lists/useFileList';
+import { removeEmptyFolders, type Removal } from '../operations/removeEmptyFolders';
 import { useTabSelection, type TabSelection } from '../selection/useTabSelection';
 import { useSettings } from '../settings/useSettings';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { useSliced } from '../work/useSliced';
-import { hiddenShown } from './filesSlice';
+import { folderToggled, hiddenShown } from './filesSlice';
 import { contentsOf, type FolderContents } from './rules/FolderContents';
 import { overviewOf, type Overview } from './rules/Overview';
 import { cutOffsAt, filesIn, sortAhead, type CutOffs, type Scope } from './rules/Scope';
@@ -53,6 +54,7 @@ export function useScopeList(scope: Scope): FileListState<IndexedFile> {
   const present = index?.present ?? NO_FILES;
   const isBySize =
     'app' in scope ||
+    ('ids' in scope && scope.about === 'forCard') ||
     ('category' in scope &&
       (scope.isLargestFirst || scope.category === 'large' || scope.category === 'hidden'));
   return useFileList(
@@ -95,15 +97,27 @@ export function useFolder(openedId: number | null): FolderView {
 
 export interface FilesSelection extends TabSelection {
   leftOutCount: number;
+  /** Ticked folders in which no file could be ticked. */
+  folderIds: readonly number[];
+  toggleFolder(folder: Folder): void;
+  removeEmptyFolders(folders: readonly Folder[]): Promise<Removal>;
 }
 
 /** It starts and ends with the page that uses it, and so does its notice about the Keep list. */
 export function useFilesSelection(): FilesSelection {
+  const dispatch = useAppDispatch();
+  const indexId = useKnownIndex()?.indexId ?? '';
   const selection = useTabSelection('files');
   const { leave } = selection.ticks;
   useLayoutEffect(() => {
     leave();
     return leave;
   }, [leave]);
-  return { ...selection, leftOutCount: useAppSelector(state => state.files.leftOutCount) };
+  return {
+    ...selection,
+    leftOutCount: useAppSelector(({ files }) => files.leftOutCount),
+    folderIds: useAppSelector(({ files }) => files.folderIds),
+    toggleFolder: ({ id }) => dispatch(folderToggled(id)),
+    removeEmptyFolders: folders => dispatch(removeEmptyFolders(indexId, folders)),
+  };
 }

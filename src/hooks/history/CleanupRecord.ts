@@ -5,7 +5,8 @@ import { sumOf, type Tally } from '../fileIndex/rules/Tally';
 import { isFields, soundFields } from '../saving/SavedFormat';
 import { ORIGINS, type Origin } from './rules/Origin';
 
-const ASKED = ['delete', 'bin'] as const;
+/** A `move` is one off internal storage. */
+const ASKED = ['delete', 'bin', 'move'] as const;
 
 /** A cleanup as it is saved: totals only, never a file's name. */
 export interface CleanupRecord {
@@ -16,9 +17,11 @@ export interface CleanupRecord {
   asked: (typeof ASKED)[number];
   itemsDeleted: number;
   itemsFailed: number;
+  /** By a deletion, or on internal storage by a move off it. */
   bytesFreed: number;
-  /** What went to the bin. It is not among the deleted files or the freed bytes. */
+  /** To the bin, or off internal storage. */
   itemsMoved: number;
+  /** To the bin, which frees nothing. */
   bytesMoved: number;
   /** Only the categories that it has. */
   byCategory: Readonly<Record<string, Tally>>;
@@ -96,7 +99,10 @@ export function withFiles(
   }
   const byCategory = pickBy(totals, total => total.count > 0);
   const { count, bytes } = sumOf(Object.values(byCategory));
-  return record.asked === 'delete'
-    ? { ...record, byCategory, itemsDeleted: count, bytesFreed: bytes }
-    : { ...record, byCategory, itemsMoved: count, bytesMoved: bytes };
+  return {
+    ...record,
+    byCategory,
+    [record.asked === 'delete' ? 'itemsDeleted' : 'itemsMoved']: count,
+    [record.asked === 'bin' ? 'bytesMoved' : 'bytesFreed']: bytes,
+  };
 }

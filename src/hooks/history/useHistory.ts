@@ -2,6 +2,7 @@ import moment from 'moment';
 import { useEffect, useReducer, useState } from 'react';
 import type { AppThunk } from '../app/RootState';
 import { useAfterEachRefresh } from '../device/useDevice';
+import { placesCleared } from '../launch/launchSlice';
 import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
 import type { CleanupRecord } from './CleanupRecord';
 import { historyCleared } from './historySlice';
@@ -11,6 +12,7 @@ function clearHistory(): AppThunk<Promise<void>> {
   return async (dispatch, _, { savedData }) => {
     savedData.values.history.discard();
     dispatch(historyCleared());
+    dispatch(placesCleared());
     await savedData.flush();
   };
 }
@@ -39,6 +41,7 @@ export function useHistoryClearing(): HistoryClearing {
   const dispatch = useAppDispatch();
   const { records } = useHistory();
   const { isUnread, isUnsaved } = useAppSelector(({ saving }) => saving.history);
+  const hasPlaces = useAppSelector(({ launch }) => Boolean(launch.recentPlaces?.length));
   const [holdsDamagedData, setHoldsDamagedData] = useState(false);
   useEffect(() => {
     dispatch((_, __, { savedData }) => savedData.values.history.holdsDamagedData()).then(
@@ -46,7 +49,7 @@ export function useHistoryClearing(): HistoryClearing {
     );
   }, [dispatch]);
   return {
-    canClear: records.length > 0 || isUnread || isUnsaved || holdsDamagedData,
+    canClear: records.length > 0 || hasPlaces || isUnread || isUnsaved || holdsDamagedData,
     isUnsaved,
     async clear() {
       setHoldsDamagedData(false);

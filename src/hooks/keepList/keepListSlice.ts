@@ -6,7 +6,7 @@ import type { RootState } from '../app/RootState';
 import { indexChanged } from '../fileIndex/indexSlice';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { isFields, soundEntries, soundFields, type SavedFormat } from '../saving/SavedFormat';
-import { entriesThatFollow } from './rules/entriesThatFollow';
+import { entriesAfterRestore } from './rules/entriesAfterRestore';
 import { KeepList, keyOf, type KeepEntry } from './rules/KeepList';
 
 export interface KeepListState {
@@ -18,6 +18,9 @@ export const entriesAdded = createAction<{ entries: KeepEntry[]; files: readonly
   'keepList/added',
 );
 export const entriesRemoved = createAction<readonly KeepEntry[]>('keepList/removed');
+/** For files that the app moves. Unlike a removal, it takes back no choice of the owner's. */
+export const entriesMoved =
+  createAction<Record<'added' | 'removed', readonly KeepEntry[]>>('keepList/moved');
 
 const joined = (newer: readonly KeepEntry[], older: readonly KeepEntry[]): KeepListState => ({
   entries: unionBy(newer, older, keyOf),
@@ -30,8 +33,10 @@ export function keepListReducer(
   if (entriesAdded.match(action)) return joined(action.payload.entries, state.entries);
   if (entriesRemoved.match(action))
     return { entries: differenceBy(state.entries, action.payload, keyOf) };
+  if (entriesMoved.match(action))
+    return joined(action.payload.added, differenceBy(state.entries, action.payload.removed, keyOf));
   if (indexChanged.match(action)) {
-    const followers = entriesThatFollow(state.entries, action.payload.change?.moved ?? []);
+    const followers = entriesAfterRestore(state.entries, action.payload.change?.moved ?? []);
     if (followers.length > 0) return joined(followers, state.entries);
   }
   return state;

@@ -1,12 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import uniqWith from 'lodash/uniqWith';
 import * as v from 'valibot';
 import { flatFormat, type Sound } from '../saving/SavedFormat';
+
+const RECENT_PLACES = 4;
+
+/** A folder, named as on the Keep list. */
+const place = v.object({ volume: v.string(), path: v.string() });
 
 const schemas = {
   onboardingDone: v.boolean(),
   lastScanAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
   /** The owner has once asked for similar photos. */
   findsSimilar: v.boolean(),
+  /** The folders that files were last moved or copied to, newest first. */
+  recentPlaces: v.array(place),
   /** The screen to reopen: Android kills the app when its owner revokes access. */
   returnTo: v.nullable(v.literal('permissions')),
 };
@@ -29,13 +38,26 @@ const launchSlice = createSlice({
     similarSearchChosen(state) {
       state.findsSimilar = true;
     },
+    placeUsed(state, { payload }: PayloadAction<v.InferOutput<typeof place>>) {
+      const places = uniqWith([payload, ...(state.recentPlaces ?? [])], isEqual);
+      state.recentPlaces = places.slice(0, RECENT_PLACES);
+    },
+    placesCleared(state) {
+      state.recentPlaces = [];
+    },
     screenChanged(state, { payload }: PayloadAction<LaunchState['returnTo']>) {
       state.returnTo = payload;
     },
   },
 });
 
-export const { onboardingFinished, scanFinished, similarSearchChosen, screenChanged } =
-  launchSlice.actions;
+export const {
+  onboardingFinished,
+  scanFinished,
+  similarSearchChosen,
+  placeUsed,
+  placesCleared,
+  screenChanged,
+} = launchSlice.actions;
 export const launchReducer = launchSlice.reducer;
 export const launchFormat = flatFormat(schemas);

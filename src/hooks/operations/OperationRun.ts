@@ -1,25 +1,44 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { OperationName, OperationStep, Outcome } from 'storage-module';
+import type { OperationName, OperationStep, Outcome, Volume } from 'storage-module';
+import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { emptyRecord, withFiles, type CleanupRecord } from '../history/CleanupRecord';
 import type { Origin } from '../history/rules/Origin';
 import type { FileAtPlace } from './rules/FileAtPlace';
 import { OPERATIONS } from './rules/operations';
-import type { PlanItem } from './rules/Plan';
+import type { Plan, PlanItem } from './rules/Plan';
+import type { Transfer } from './rules/Transfer';
 
 export interface Failure {
   item: PlanItem;
   outcome: Exclude<Outcome, 'ok'>;
 }
 
+export interface Request<Name extends OperationName = OperationName> {
+  name: Name;
+  origin: Origin;
+  fileCount: number;
+  /** For an Undo, which takes its files out of that record instead of making its own. */
+  undone?: CleanupRecord | null;
+}
+
 /** What has become of an operation's files so far. */
 export class OperationRun {
-  /** The files that were deleted or moved. */
+  readonly name: OperationName;
+  readonly origin: Origin;
+  /** The files that were deleted, moved or copied. */
   readonly handled: PlanItem[] = [];
-  /** Where the moved ones went. */
+  /** Where they went. Each `item` still has the folder and the name that it had. */
   readonly arrivals: FileAtPlace[] = [];
+  /** Those of them whose name, or whose folder's, was taken. */
+  readonly renames: FileAtPlace[] = [];
   readonly failures: Failure[] = [];
+  transfer: Transfer | null = null;
+  /** What became of the folders of a transfer. */
+  folderOutcomes: Outcome[] = [];
+  fileCount: number;
   bytes = 0;
-  renamedCount = 0;
+  /** Files whose name was taken, and that the owner chose to skip. */
+  skippedCount = 0;
   /** Deleted copies whose kept copy vanished or changed while the system's dialog was open. */
   lostKeptCopyCount = 0;
   wasDeclined = false;
@@ -28,18 +47,16 @@ export class OperationRun {
   failureCause: string | null = null;
   /** A file was not as listed. */
   isListingOutdated = false;
+  private readonly undone: CleanupRecord | null;
   private counted: CleanupRecord | null;
+  private internal: Volume | undefined;
 
-  /** With `undone` it is an Undo, and takes its files out of that record instead of making its own. */
   constructor(
-    readonly name: OperationName,
-    readonly origin: Origin,
-    readonly fileCount: number,
+    { name, origin, fileCount, undone = null }: Request,
     private readonly now: () => number,
-    private readonly undone: CleanupRecord | null = null,
   ) {
-    const asked = OPERATIONS[name].recordedAs;
-    this.counted = undone ?? (asked && { ...emptyRecord(nanoid(), now()), source: origin, asked });
+    [this.name, this.origin, this.fileCount, this.undone] = [name, origin, fileCount, undone];
+    this.counted = undone;
   }
 
   /** As History should hold it, were the app killed now. */
@@ -52,29 +69,64 @@ export class OperationRun {
 
   /** Files that were not tried because the owner stopped it, or declined the system's dialog. */
   get untouchedCount(): number {
-    return this.hasEnded ? this.fileCount - this.handled.length - this.failures.length : 0;
+    const triedCount = this.handled.length + this.failures.length + this.skippedCount;
+    return this.hasEnded ? this.fileCount - triedCount : 0;
+  }
+
+  get hasDoneAnything(): boolean {
+    return this.handled.length > 0 || this.folderOutcomes.includes('ok');
+  }
+
+  begin({ items, transfer, index }: Plan): void {
+    this.transfer = transfer;
+    this.fileCount = items.length + this.failures.length;
+    this.internal = index.volumes.find(volume => volume.isPrimary);
+    const asked = OPERATIONS[this.name].recordedAs;
+    const gainsRoom = transfer?.routes.some(
+      ({ item, prefix }) => item.folder.volume.isPrimary && this.crossesInternal(item, prefix),
+    );
+    if (asked && gainsRoom !== false)
+      this.counted = { ...emptyRecord(nanoid(), this.now()), source: this.origin, asked };
   }
 
   add(step: OperationStep, itemsById: ReadonlyMap<number, PlanItem>): void {
-    const handledBefore = this.handled.length;
+    const renamedIds = new Set(step.renamedIds);
+    const recorded: PlanItem[] = [];
     step.outcomes.forEach((outcome, at) => {
       const [item, absolutePath] = [itemsById.get(step.ids[at] ?? -1), step.arrivedPaths[at]];
       if (!item) return;
       if (outcome !== 'ok') return this.refuse([item], outcome);
       this.handled.push(item);
       this.bytes += item.sizeBytes;
+      if (!this.transfer || this.crossesInternal(item, absolutePath ?? '')) recorded.push(item);
       if (absolutePath) this.arrivals.push({ absolutePath, item });
+      if (absolutePath && renamedIds.has(item.id)) this.renames.push({ absolutePath, item });
     });
     this.isListingOutdated ||= step.isListingOutdated;
-    this.renamedCount += step.renamed;
     this.lostKeptCopyCount += step.keptCopiesLost;
     this.wasDeclined = step.declined;
     if (!this.counted) return;
-    this.counted = withFiles(this.counted, this.handled.slice(handledBefore), this.undone ? -1 : 1);
+    this.counted = withFiles(this.counted, recorded, this.undone ? -1 : 1);
     if (!this.undone) this.counted.finishedAt = new Date(this.now()).toISOString();
   }
 
   refuse(items: readonly PlanItem[], outcome: Failure['outcome']): void {
-    items.forEach(item => this.failures.push({ item, outcome }));
+    if (outcome === 'nameTaken' && this.transfer?.onClash === 'skip')
+      this.skippedCount += items.length;
+    else items.forEach(item => this.failures.push({ item, outcome }));
+  }
+
+  /** An Undo knows a file by its size and date too, and a card may have rounded that date. */
+  noteArrivalsIn({ byId }: FileIndex): void {
+    for (const arrival of this.transfer ? this.arrivals : []) {
+      const { sizeBytes, modifiedMs } = byId[arrival.item.id] ?? arrival.item;
+      if (sizeBytes !== arrival.item.sizeBytes || modifiedMs !== arrival.item.modifiedMs)
+        arrival.item = { ...arrival.item, sizeBytes, modifiedMs };
+    }
+  }
+
+  /** Whether the file leaves internal storage for this path, or comes to it. */
+  private crossesInternal(item: PlanItem, absolutePath: string): boolean {
+    return item.folder.volume.isPrimary !== absolutePath.startsWith(`${this.internal?.root}/`);
   }
 }

@@ -31,7 +31,7 @@ export function confirm(name: ConfirmedOperation): AppThunk<Promise<void>> {
       name === 'bin'
         ? { ...operation.plan, items: items.filter(item => !isBinned(item)) }
         : operation.plan;
-    const run = new OperationRun(name, plan.origin, plan.items.length, now);
+    const run = new OperationRun({ name, origin: plan.origin, fileCount: plan.items.length }, now);
     dispatch(operationStarted({ name, fileCount: run.fileCount }));
     await dispatch(runOperation(run, async () => plan));
   };

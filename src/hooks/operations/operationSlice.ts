@@ -25,7 +25,7 @@ export interface RunningOperation {
 }
 
 export interface OperationSummary {
-  run: Readonly<Omit<OperationRun, 'add' | 'refuse'>>;
+  run: Readonly<Omit<OperationRun, 'begin' | 'add' | 'refuse' | 'noteArrivalsIn'>>;
   freeSpace: FreeSpace[];
 }
 

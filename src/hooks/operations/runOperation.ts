@@ -2,7 +2,7 @@ import type { VolumeUsage } from 'storage-module';
 import type { AppThunk } from '../app/RootState';
 import { listFiles, listOwnChanges } from '../fileIndex/refreshIndex';
 import { isPartOfMarker } from '../fileIndex/rules/Folder';
-import { cleanupRecorded } from '../history/historySlice';
+import { absolutePathOf, isHidden } from '../fileIndex/rules/IndexedFile';
 import { accessCovers } from '../permissions/accessRules';
 import { readAccess } from '../permissions/permissionsSlice';
 import { retrySaving } from '../saving/retrySaving';
@@ -11,15 +11,12 @@ import { ticksSet } from '../selection/selectionReducer';
 import { releaseLock } from '../work/lock';
 import { messageOf } from '../work/messageOf';
 import { answerWithin } from '../work/within';
+import { keepAhead } from './keepAhead';
 import type { OperationRun } from './OperationRun';
-import {
-  operationAdvanced,
-  operationEnded,
-  selectIsStopping,
-  type FreeSpace,
-} from './operationSlice';
+import { operationEnded, type FreeSpace } from './operationSlice';
 import { OPERATIONS } from './rules/operations';
-import type { Plan, PlanItem } from './rules/Plan';
+import type { Plan } from './rules/Plan';
+import { saveRecord, workInSteps } from './workInSteps';
 
 /** For each volume that lost a file. */
 function freeSpaceOf(
@@ -37,31 +34,15 @@ function freeSpaceOf(
   });
 }
 
-/** It flushes by itself: redux-persist writes from a timer, and Android stops timers while the app is out of sight. */
-function saveRecord({ record }: OperationRun): AppThunk<Promise<void>> {
-  return (dispatch, _, { savedData }) => {
-    if (record) dispatch(cleanupRecorded(record));
-    return savedData.flush();
-  };
-}
-
-function workInSteps(
-  run: OperationRun,
-  { index, items, folderIds }: Plan,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { storage, now } }) => {
-    const itemsById = new Map<number, PlanItem>();
-    items.forEach(item => itemsById.set(item.id, item));
-    await storage.beginOperation(index.indexId, items, run.name, now());
-    for (let done = false; !done && !selectIsStopping(getState());) {
-      const step = await storage.continueOperation();
-      run.add(step, itemsById);
-      if (step.ids.length > 0) dispatch(saveRecord(run));
-      dispatch(operationAdvanced({ checked: step.checked, bytes: run.bytes }));
-      done = step.done;
-    }
-    await storage.finishOperation(folderIds);
-  };
+function touchesMarker({ handled, arrivals, transfer }: OperationRun): boolean {
+  const { folders = [], renamedFolder } = transfer ?? {};
+  const names = renamedFolder ? [renamedFolder.from.name, renamedFolder.name] : [];
+  return (
+    handled.some(file => isHidden(file) && isPartOfMarker(absolutePathOf(file))) ||
+    arrivals.some(({ absolutePath }) => transfer && isPartOfMarker(absolutePath)) ||
+    folders.some(({ prefix }) => isPartOfMarker(prefix)) ||
+    names.some(name => isPartOfMarker(`/${name}`))
+  );
 }
 
 /** Tells the index, and through it every tab. Only a walk can tell what lies where a file was not as listed. */
@@ -70,7 +51,8 @@ function updateIndex(run: OperationRun): AppThunk<Promise<unknown>> {
     !run.hasEnded ||
     run.isListingOutdated ||
     run.failures.some(({ outcome }) => outcome === 'stale') ||
-    run.handled.some(isPartOfMarker);
+    run.folderOutcomes.some(outcome => outcome !== 'ok' && outcome !== 'notMoved') ||
+    touchesMarker(run);
   // A listing that fails says so itself.
   return dispatch => dispatch(needsWalk ? listFiles() : listOwnChanges()).catch(() => {});
 }
@@ -83,8 +65,12 @@ export function runOperation(
   return async (dispatch, getState, { services: { storage } }) => {
     const before = answerWithin(PATIENCE_MS, storage.getVolumes());
     storage.keepScreenOn(true);
+    const { indexId } = getState().fileIndex.index ?? {};
+    let settleKeepList = (): void => {};
     try {
       const plan = await makePlan();
+      run.begin(plan);
+      settleKeepList = dispatch(keepAhead(run));
       // The record is on disk before the first file goes: if the app is killed, History still knows.
       const [access] = await Promise.all([
         dispatch(readAccess()),
@@ -98,16 +84,18 @@ export function runOperation(
     } catch (error) {
       run.failureCause = messageOf(error);
     }
-    if (run.origin !== 'safety' && OPERATIONS[run.name].needsConfirm) {
-      const files = run.failures.map(({ item }) => item);
+    if (run.origin !== 'safety' && (OPERATIONS[run.name].needsConfirm || run.name === 'copy')) {
+      const files = run.name === 'copy' ? run.handled : run.failures.map(({ item }) => item);
       dispatch(ticksSet({ tab: run.origin, files, isTicked: false }));
     }
     // On a full phone, this is the first moment at which there is room to save.
     await Promise.all([dispatch(updateIndex(run)), dispatch(retrySaving())]);
     storage.keepScreenOn(false);
-    const after = getState().fileIndex.index?.usage;
-    const isMeasured = OPERATIONS[run.name].freesRoom && getState().fileIndex.hasAllThatWasSent;
-    const freeSpace = isMeasured ? freeSpaceOf(run, (await before) ?? [], after ?? []) : [];
+    const { index, hasAllThatWasSent } = getState().fileIndex;
+    if (index && index.indexId === indexId) run.noteArrivalsIn(index);
+    settleKeepList();
+    const isMeasured = OPERATIONS[run.name].freesRoom && run.record && hasAllThatWasSent;
+    const freeSpace = isMeasured ? freeSpaceOf(run, (await before) ?? [], index?.usage ?? []) : [];
     dispatch(operationEnded({ run, freeSpace }));
     dispatch(releaseLock());
   };

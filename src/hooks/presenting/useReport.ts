@@ -50,11 +50,12 @@ export function useReport(record: CleanupRecord): Report {
   const bound = (text: string): string =>
     record.interrupted ? t('report.atLeast', { text }) : text;
   const { words } = OPERATIONS[record.asked];
+  const fate = record.asked === 'delete' ? 'deleted' : 'moved';
   // A record is of one operation, so one of each pair is 0.
   const size = format.size(record.bytesFreed + record.bytesMoved, rounding);
   const headline = t(`${words}.${record.interrupted ? 'interrupted' : 'headline'}`, { size });
   const counts = [
-    t(`${words}.count`, { count: record.itemsDeleted + record.itemsMoved }),
+    t(`operation.${fate}Count`, { count: record.itemsDeleted + record.itemsMoved }),
     ...(record.itemsFailed > 0 ? [t('report.failed', { count: record.itemsFailed })] : []),
   ]
     .map(bound)
@@ -68,13 +69,13 @@ export function useReport(record: CleanupRecord): Report {
       total: bound(format.tally(total, rounding)),
     }));
 
-  const remark = record.itemsMoved > 0 ? t('report.movedNotFreed') : null;
+  const remark = record.bytesMoved > 0 ? t('report.movedNotFreed') : null;
 
   function nameLines(files: readonly IndexedFile[]): string[] {
     if (files.length === 0) return [];
     const rest = files.length - MAX_SHARED_NAMES;
     return [
-      t(`${words}.namesTitle`),
+      t(`operation.${fate}Names`),
       ...files.slice(0, MAX_SHARED_NAMES).map(({ name }) => `- ${visibleName(name)}`),
       ...(rest > 0 ? [t('report.andMore', { count: rest })] : []),
     ];

@@ -40,7 +40,11 @@ export function undoKeep(hash: string): AppThunk<void> {
 /** A finding may have been on the Keep list through an entry of the owner's own, such as its folder's. */
 export function undoKeepsThatLeft(list: KeepList, before: KeepList): AppThunk<void> {
   return (dispatch, getState) => {
-    for (const { file, fileHash } of selectFindings(getState()).accepted)
-      if (fileHash && before.has(file) && !list.has(file)) dispatch(acceptanceUndone(fileHash));
+    for (const finding of selectFindings(getState()).accepted) {
+      // The review may not have caught up with a move yet.
+      const file = getState().fileIndex.index?.byId[finding.file.id] ?? finding.file;
+      if (finding.fileHash && before.has(file) && !list.has(file))
+        dispatch(acceptanceUndone(finding.fileHash));
+    }
   };
 }

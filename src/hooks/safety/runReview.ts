@@ -6,7 +6,7 @@ import { inSlices } from '../work/inSlices';
 import { recordOf } from '../work/rules/recordOf';
 import { eachOf, filtered, sorted, type Work } from '../work/rules/Work';
 import type { JobControl, Reading } from '../work/runJob';
-import { readFacts } from './readFacts';
+import { readVerdicts } from './readVerdicts';
 import {
   highestRiskFirst,
   isFinding,
@@ -15,7 +15,6 @@ import {
   type UncheckedReason,
   type Verdict,
 } from './rules/Finding';
-import { judge } from './rules/judge';
 import { filesToReview } from './rules/reviewScope';
 
 /** A verdict also rests on the name and the place that the file had then. */
@@ -69,12 +68,13 @@ export async function runReview(request: ReviewRequest): Promise<ReviewResults> 
   const isToBeRead = (file: IndexedFile): boolean =>
     reading === 'all' || (reading === 'new' && earlierVerdictOn(file) === undefined);
   const wanted = await sliced(filtered(files, isToBeRead));
-  const { factsById, bytesRead } = await readFacts(storage, index.indexId, wanted, control);
+  const { verdicts, bytesRead } = await readVerdicts(storage, index.indexId, wanted, control);
+  // The files are asked about in the order in which they were read.
+  let readCount = 0;
 
   /** Where this review did not get to the end of a file, what an earlier one said stands. */
   function verdictOn(file: IndexedFile): Verdict {
-    const facts = factsById.get(file.id);
-    const fresh = facts ? judge(facts) : 'stopped';
+    const fresh = wanted[readCount] === file ? (verdicts[readCount++] ?? null) : 'stopped';
     if (!isCutShort(fresh)) return fresh;
     const [before, flag] = [earlierVerdictOn(file), earlierFlags.get(file.id)];
     if (before !== undefined && before !== 'stopped') return before;

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
+import { MoreButton } from '../../components/MoreButton';
 import { useCleanActions, useHasOffer } from '../../hooks/clean/useCleanActions';
 import { useScan } from '../../hooks/clean/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useFiling } from '../../hooks/operations/filing/useFiling';
 import { useTabSelection } from '../../hooks/selection/useTabSelection';
 import { useLockHolder } from '../../hooks/work/useJob';
 
@@ -14,7 +16,8 @@ export function CleanSelectionBar(): ReactElement | null {
   const format = useFormat();
   const { isAccessLost, isCatchingUp } = useScan();
   const hasOffer = useHasOffer();
-  const { ticks, total } = useTabSelection('clean');
+  const { openMore } = useFiling();
+  const { ticks, total, selected } = useTabSelection('clean');
   const { count, bytes } = total;
   const { deleteSelected, keepSelected } = useCleanActions();
   const lockHolder = useLockHolder();
@@ -35,6 +38,7 @@ export function CleanSelectionBar(): ReactElement | null {
         disabled={count === 0}
         onPress={keepSelected}
       />
+      <MoreButton disabled={count === 0} onPress={() => openMore('clean', selected())} />
     </SelectionBar>
   );
 }

@@ -32,7 +32,8 @@ export function FileListPage({ scope, onBack, links }: Props): ReactElement {
   function titleOf(): string {
     if ('app' in scope) return t('apps.filesOf', { name: visibleName(scope.app.label) });
     if ('source' in scope) return format.source(scope.source);
-    return t('category' in scope ? `category.${scope.category}.title` : 'safety.uncheckedTitle');
+    if ('category' in scope) return t(`category.${scope.category}.title`);
+    return t(scope.about === 'unchecked' ? 'safety.uncheckedTitle' : 'forCard.title');
   }
   const isUnseen = category !== null && needsAllFiles(category) && !index?.access.allFiles;
   return (

@@ -17,6 +17,8 @@ import { Heading, Note } from '../../components/Typography';
 import { VolumesUse } from '../../components/VolumesUse';
 import { useBinTotal } from '../../hooks/bin/useBin';
 import { useVolumes } from '../../hooks/device/useDevice';
+import { presentFolders } from '../../hooks/fileIndex/rules/FileIndex';
+import type { Folder } from '../../hooks/fileIndex/rules/Folder';
 import { breakdownIn, type Breakdown } from '../../hooks/files/rules/Breakdown';
 import { FILE_CATEGORIES, needsAllFiles, type Scope } from '../../hooks/files/rules/Scope';
 import { useSortedAhead, type IndexOverview } from '../../hooks/files/useFiles';
@@ -59,9 +61,7 @@ export function FilesOverview({
   const holder = useLockHolder();
   const binTotal = useBinTotal();
   useSortedAhead();
-  const roots = index.folders.filter(
-    folder => !folder.parent && overview.volumes.has(folder.volume.root),
-  );
+  const roots = (): Folder[] => [...presentFolders(index).values()].filter(({ parent }) => !parent);
   const updated = t('dashboard.updated', { time: format.time(index.listedAtMs) });
   return (
     <ScrollBody pull={pull}>
@@ -97,7 +97,7 @@ export function FilesOverview({
           kind="tonal"
           icon="folder-outline"
           label={t('files.folders')}
-          onPress={() => onOpenFolder(roots.length === 1 ? (roots[0]?.id ?? null) : null)}
+          onPress={() => onOpenFolder(index.volumes.length === 1 ? (roots()[0]?.id ?? null) : null)}
         />
       </Card>
       {overview.sources.length > 0 && <Heading>{t('files.sources')}</Heading>}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
 import { useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
 import { useOverview } from '../../hooks/files/useFiles';
@@ -11,7 +12,8 @@ import { IndexKeeper } from './IndexKeeper';
 export function FilesPage(links: FilesLinks): ReactElement {
   const { t } = useTranslation();
   const index = useKnownIndex();
-  const { isRefreshing, failureCause, refresh } = useListed();
+  const listed = useListed();
+  const { isRefreshing, failureCause, refresh } = listed;
   const overview = useOverview();
   const actions = index && (
     <>
@@ -20,7 +22,7 @@ export function FilesPage(links: FilesLinks): ReactElement {
         label={t('list.search')}
         onPress={() => links.onOpenList({ category: 'all' })}
       />
-      <IconButton icon="refresh" label={t('dashboard.refresh')} onPress={refresh} />
+      <RefreshButton {...listed} />
     </>
   );
   return (

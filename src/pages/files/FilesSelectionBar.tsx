@@ -1,13 +1,18 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
+import { MessageSheet } from '../../components/MessageSheet';
+import { MoreButton } from '../../components/MoreButton';
+import { QuestionSheet } from '../../components/QuestionSheet';
 import { SharingSheets } from '../../components/SharingSheets';
+import type { Folder } from '../../hooks/fileIndex/rules/Folder';
 import type { Subfolder } from '../../hooks/files/rules/FolderContents';
 import type { FilesSelection } from '../../hooks/files/useFiles';
 import { useProposeKeeping } from '../../hooks/keepList/useKeepList';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useFiling } from '../../hooks/operations/filing/useFiling';
 import { useDeleteFiles } from '../../hooks/operations/useOperation';
 import { useSharing } from '../../hooks/sharing/useSharing';
 import { useLockHolder } from '../../hooks/work/useJob';
@@ -18,6 +23,8 @@ interface Props {
   folders?(): Subfolder[];
 }
 
+const foldersOf = (subfolders: Subfolder[]): Folder[] => subfolders.map(({ folder }) => folder);
+
 /** Shows while anything is selected. Back then ends the selection, and not the page. */
 export function FilesSelectionBar({ selection, folders = () => [] }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -25,22 +32,43 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
   const sharing = useSharing();
   const deleteFiles = useDeleteFiles();
   const proposeKeeping = useProposeKeeping();
+  const { openMore } = useFiling();
   const lockHolder = useLockHolder();
-  const { ticks, total, leftOutCount, selected } = selection;
-  usePreventRemove(useIsFocused() && total.count > 0, ticks.leave);
-  if (total.count + leftOutCount === 0) return null;
-  const emptiedIds = (): number[] =>
-    folders()
-      .filter(({ files }) => files.every(ticks.has))
-      .map(({ folder }) => folder.id);
+  const [asked, setAsked] = useState<Folder[]>([]);
+  const [failure, setFailure] = useState<string | null>(null);
+  const { ticks, total, leftOutCount, folderIds, selected } = selection;
+  const count = total.count + folderIds.length;
+  usePreventRemove(useIsFocused() && count > 0, ticks.leave);
+  if (count + leftOutCount === 0) return null;
+  const emptied = (): Folder[] =>
+    foldersOf(folders().filter(({ files }) => files.every(ticks.has)));
+  const hasOnlyProtected = total.count === 0 && folders().some(({ files }) => files.length > 0);
+
+  async function removeAsked(): Promise<void> {
+    setAsked([]);
+    const { removedCount, failureCause } = await selection.removeEmptyFolders(asked);
+    const leftCount = asked.length - removedCount;
+    if (leftCount > 0) setFailure(failureCause ?? t('emptyFolders.left', { count: leftCount }));
+  }
+
+  function remove(): void {
+    if (total.count === 0) setAsked(emptied());
+    else
+      deleteFiles(
+        selected(),
+        emptied().map(({ id }) => id),
+      );
+  }
+
   return (
     <SelectionBar
-      count={total.count}
+      count={count}
       size={format.size(total.bytes)}
       lockHolder={lockHolder}
       note={leftOutCount > 0 ? t('select.leftOut', { count: leftOutCount }) : null}
       actionLabel={t('common.delete')}
-      onAction={() => deleteFiles(selected(), emptiedIds())}
+      isDisabled={hasOnlyProtected}
+      onAction={remove}
       onClear={ticks.clear}
     >
       <IconButton
@@ -53,14 +81,24 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
         icon="pin-outline"
         label={t('keepList.keep')}
         disabled={total.count === 0}
-        onPress={() =>
-          proposeKeeping(
-            selected(),
-            folders().map(({ folder }) => folder),
-          )
-        }
+        onPress={() => proposeKeeping(selected(), foldersOf(folders()))}
+      />
+      <MoreButton
+        disabled={count === 0}
+        onPress={() => openMore('files', selected(), foldersOf(folders()))}
       />
       <SharingSheets sharing={sharing} />
+      {asked.length > 0 && (
+        <QuestionSheet
+          title={t('emptyFolders.question', { count: asked.length })}
+          body={t('emptyFolders.terms')}
+          confirmLabel={t('operation.confirm')}
+          cancelLabel={t('common.cancel')}
+          onConfirm={removeAsked}
+          onCancel={() => setAsked([])}
+        />
+      )}
+      {failure !== null && <MessageSheet text={failure} onClose={() => setFailure(null)} />}
     </SelectionBar>
   );
 }

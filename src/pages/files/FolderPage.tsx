@@ -7,6 +7,7 @@ import { HiddenTicks } from '../../components/fileList/HiddenTicks';
 import { ListOfFiles } from '../../components/fileList/ListOfFiles';
 import { SortThroughButton } from '../../components/fileList/SortThroughButton';
 import { Hero } from '../../components/Hero';
+import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
@@ -22,6 +23,8 @@ import {
 import { useFilesSelection, useFolder } from '../../hooks/files/useFiles';
 import { useKeepList } from '../../hooks/keepList/useKeepList';
 import { useFormat } from '../../hooks/language/useFormat';
+import { isOpenFolder } from '../../hooks/operations/filing/rules/nameRules';
+import { useFiling } from '../../hooks/operations/filing/useFiling';
 import { useViewing, type ViewerLinks } from '../../hooks/viewer/useViewer';
 import { AwaitingIndex } from './AwaitingIndex';
 import { FilesSelectionBar } from './FilesSelectionBar';
@@ -50,7 +53,8 @@ export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): Re
   const { folder, isGone, contents, showsHidden, showHidden } = useFolder(folderId);
   const selection = useFilesSelection();
   const { ticks } = selection;
-  const isSelecting = selection.total.count > 0;
+  const { openSheet } = useFiling();
+  const isSelecting = selection.total.count + selection.folderIds.length > 0;
   const { open, sortThrough, viewed } = useViewing(contents?.files, links);
   const listed = useListed();
 
@@ -69,7 +73,7 @@ export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): Re
         subfolder={entry}
         totalBytes={contents?.bytes ?? 0}
         isOnKeepList={keepList.hasFolder(entry.folder)}
-        ticks={ticks}
+        selection={selection}
         isSelecting={isSelecting}
         onOpen={() => onOpenFolder(entry.folder.id)}
       />
@@ -77,16 +81,29 @@ export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): Re
 
   const wholeFolders = (): Subfolder[] =>
     (contents?.subfolders ?? []).filter(
-      ({ files }) =>
-        files.some(ticks.has) && files.every(file => ticks.has(file) || ticks.isProtected(file)),
+      ({ folder: { id }, files }) =>
+        selection.folderIds.includes(id) ||
+        (files.some(ticks.has) && files.every(file => ticks.has(file) || ticks.isProtected(file))),
     );
   const title = folder?.parent
     ? visibleName(folder.name)
     : folder
       ? format.volume(folder.volume)
       : t('files.folders');
+  const actions = (
+    <>
+      {folder && !isGone && isOpenFolder(folder) && (
+        <IconButton
+          icon="folder-plus-outline"
+          label={t('filing.newFolder')}
+          onPress={() => openSheet({ kind: 'newFolder', parent: folder })}
+        />
+      )}
+      <RefreshButton {...listed} />
+    </>
+  );
   return (
-    <Screen title={title} onBack={onBack} actions={<RefreshButton {...listed} />}>
+    <Screen title={title} onBack={onBack} actions={actions}>
       <IndexKeeper />
       {contents ? (
         <View style={layout.fill}>

@@ -12,15 +12,15 @@ import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
 import { visibleName } from '../../hooks/fileIndex/rules/names';
 import type { Subfolder } from '../../hooks/files/rules/FolderContents';
+import type { FilesSelection } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
-import type { Ticks } from '../../hooks/selection/useSelection';
 
 interface Props {
   subfolder: Subfolder;
   /** Of the folder that it lies in. */
   totalBytes: number;
   isOnKeepList: boolean;
-  ticks: Ticks;
+  selection: FilesSelection;
   isSelecting: boolean;
   onOpen(): void;
 }
@@ -29,7 +29,7 @@ export function FolderRow({
   subfolder,
   totalBytes,
   isOnKeepList,
-  ticks,
+  selection: { ticks, folderIds, toggleFolder },
   isSelecting,
   onOpen,
 }: Props): ReactElement {
@@ -38,9 +38,15 @@ export function FolderRow({
   const { colors, tints } = useAppTheme();
   const { folder, files, bytes } = subfolder;
   const name = folder.parent ? visibleName(folder.name) : format.volume(folder.volume);
-  const total = format.tally({ count: files.length, bytes });
-  const checked = checkedOf(ticks.totalOf(files).count, files.length);
-  const toggle = (): void => (checked ? ticks.set(files, false) : ticks.setMany(files));
+  const total =
+    files.length === 0 ? t('files.emptyFolder') : format.tally({ count: files.length, bytes });
+  const isTickedItself = folderIds.includes(folder.id);
+  const checked = isTickedItself || checkedOf(ticks.totalOf(files).count, files.length);
+  function toggle(): void {
+    if (isTickedItself || (!checked && files.every(ticks.isProtected))) toggleFolder(folder);
+    if (checked) ticks.set(files, false);
+    else ticks.setMany(files);
+  }
   return (
     <Touch
       {...useSelectable({ isSelecting, checked, toggle, open: onOpen })}

@@ -12,6 +12,8 @@ interface Props {
   onPress(): void;
 }
 
+const ICONS = { delete: 'check', bin: 'delete-restore', move: 'sd' } as const;
+
 export function RecordRow({ record, onPress }: Props): ReactElement {
   const { colors } = useAppTheme();
   const { headline, date, origin, counts, isClean } = useReport(record);
@@ -24,7 +26,7 @@ export function RecordRow({ record, onPress }: Props): ReactElement {
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <InfoRow
-        icon={!isClean ? 'alert-outline' : record.asked === 'bin' ? 'delete-restore' : 'check'}
+        icon={!isClean ? 'alert-outline' : ICONS[record.asked]}
         tone={isClean ? 'primary' : 'caution'}
         title={headline}
         body={`${date} · ${origin}\n${counts}`}

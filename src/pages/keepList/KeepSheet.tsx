@@ -31,7 +31,7 @@ function Asking({ choices, onKeep, onCancel }: AskingProps): ReactElement {
     const [file] = files;
     const names =
       folders.length > 5
-        ? t('keepList.folders', { count: folders.length })
+        ? t('common.folders', { count: folders.length })
         : folders.map(format.folder).join(', ');
     return compact([
       file &&

@@ -14,10 +14,9 @@ export function OperationSheet(): ReactElement | null {
   if (state.phase === 'idle') return null;
   function label(): string {
     if (state.phase === 'running') return t(`${OPERATIONS[state.name].words}.working`);
+    if (state.phase !== 'done') return t('operation.confirming');
     return t(
-      state.phase === 'done'
-        ? `${OPERATIONS[state.run.name].words}.summary`
-        : 'operation.confirming',
+      OPERATIONS[state.run.name].needsConfirm ? 'operation.cleanupSummary' : 'operation.summary',
     );
   }
   return (

@@ -9,7 +9,13 @@ import type { OperationSummary } from '../../hooks/operations/operationSlice';
 export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { failureCause, lostKeptCopyCount, renamedCount, untouchedCount, wasDeclined } = run;
+  const { failureCause, lostKeptCopyCount, renames, skippedCount, untouchedCount, wasDeclined } =
+    run;
+  // A folder that still holds a file stays, and that file has its own line.
+  const isAllGone = run.failures.length + skippedCount === 0;
+  const folderOutcome = run.folderOutcomes.find(
+    outcome => outcome !== 'ok' && (outcome !== 'notMoved' || isAllGone),
+  );
   return (
     <>
       {failureCause !== null && (
@@ -18,9 +24,15 @@ export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
       {lostKeptCopyCount > 0 && (
         <Notice tone="error" text={t('operation.keptCopyLost', { count: lostKeptCopyCount })} />
       )}
-      {renamedCount > 0 && (
-        <Notice tone="caution" text={t('bin.renamed', { count: renamedCount })} />
+      {folderOutcome && folderOutcome !== 'ok' && (
+        <Notice
+          tone="caution"
+          title={t('operation.folderStays')}
+          text={t(`outcome.${folderOutcome}`)}
+        />
       )}
+      {renames.length > 0 && <Notice text={t('operation.renamed', { count: renames.length })} />}
+      {skippedCount > 0 && <Notice text={t('operation.skipped', { count: skippedCount })} />}
       {untouchedCount > 0 && (
         <Notice
           text={t(wasDeclined ? 'operation.declined' : 'operation.stopped', {

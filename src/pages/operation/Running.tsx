@@ -38,9 +38,9 @@ export function Running({ operation, onStop }: Props): ReactElement {
         </Live>
         <Button kind="tonal" label={t('operation.stop')} disabled={isStopping} onPress={onStop} />
       </View>
-      <Meter fraction={checked / total} label={title} />
+      <Meter fraction={checked / (total || 1)} label={title} />
       <Text variant="titleMedium">
-        {t(`${words}.progress`, {
+        {t(name === 'delete' ? 'operation.delete.progress' : 'operation.progress', {
           checked: Math.floor(checked),
           total,
           size: format.size(bytes),

@@ -10,14 +10,19 @@ import { ResultHeading } from '../../components/ResultHeading';
 import { SavingNotices } from '../../components/SavingNotices';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
 import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
 import { useFormat } from '../../hooks/language/useFormat';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
-import { OPERATIONS } from '../../hooks/operations/rules/operations';
+import {
+  isDirect,
+  OPERATIONS,
+  type DirectOperation,
+} from '../../hooks/operations/rules/operations';
 import { useOperation } from '../../hooks/operations/useOperation';
 import { useReport } from '../../hooks/presenting/useReport';
 import { useSaving } from '../../hooks/saving/useSaving';
-import { FailureList } from './FailureList';
+import { ExceptionList } from './ExceptionList';
 import { GoalOutcome } from './GoalOutcome';
 import { Remarks } from './Remarks';
 
@@ -41,7 +46,7 @@ function Actions({
           />
         )}
         <ButtonRow>
-          {OPERATIONS[run.name].undoneBy && run.arrivals.length > 0 && (
+          {OPERATIONS[run.name].undoneBy && run.hasDoneAnything && (
             <Button
               kind="tonal"
               icon="undo"
@@ -68,7 +73,7 @@ function WithReport({
   const [includesNames, setIncludesNames] = useState(false);
   return (
     <>
-      <FailureList failures={failures}>
+      <ExceptionList run={summary.run}>
         <ReportView {...report}>
           <Remarks {...summary} />
           <GoalOutcome />
@@ -84,7 +89,7 @@ function WithReport({
             <Note variant="bodySmall">{t('report.noPaths')}</Note>
           </View>
         )}
-      </FailureList>
+      </ExceptionList>
       <Actions run={summary.run}>
         {handled.length + failures.length > 0 && (
           <Button
@@ -100,38 +105,47 @@ function WithReport({
   );
 }
 
-function WithoutReport(summary: OperationSummary): ReactElement {
+/** One line, where all went well. */
+function WithoutReport({
+  name,
+  ...summary
+}: OperationSummary & { name: DirectOperation }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, handled, failures, bytes, hasEnded } = summary.run;
+  const { handled, failures, bytes, hasEnded, hasDoneAnything, transfer, record } = summary.run;
   const { words } = OPERATIONS[name];
+  const count = handled.length;
+  const target = transfer?.target ?? '';
+  const result = hasDoneAnything
+    ? t(`${words}.result`, {
+        count,
+        target: typeof target === 'string' ? visibleName(target) : format.folder(target),
+      })
+    : t(`${words}.nothing`);
   return (
     <>
-      <FailureList failures={failures}>
+      <ExceptionList run={summary.run}>
         <ResultHeading
-          isClean={hasEnded && failures.length === 0}
-          headline={t(`${words}.${hasEnded ? 'headline' : 'interrupted'}`, {
-            count: handled.length,
-            size: format.size(bytes),
-          })}
+          isClean={hasEnded && hasDoneAnything && failures.length === 0}
+          headline={hasEnded ? result : t('operation.interrupted', { count })}
           counts={compact([
-            format.size(bytes),
+            count > 0 &&
+              name !== 'rename' &&
+              (name === 'restore' ? format.size(bytes) : format.tally({ count, bytes })),
             failures.length > 0 && t('report.failed', { count: failures.length }),
           ]).join(', ')}
         />
         <Remarks {...summary} />
-      </FailureList>
+        {name === 'move' && record && <GoalOutcome />}
+      </ExceptionList>
       <Actions run={summary.run} />
     </>
   );
 }
 
-/** An operation that leaves a record of its own has a report. */
-export function Summary(summary: OperationSummary): ReactElement {
+/** An operation that was confirmed has a report. */
+export function Summary(summary: OperationSummary): ReactElement | null {
   const { name, record } = summary.run;
-  return OPERATIONS[name].recordedAs && record ? (
-    <WithReport {...summary} record={record} />
-  ) : (
-    <WithoutReport {...summary} />
-  );
+  if (isDirect(name)) return <WithoutReport {...summary} name={name} />;
+  return record && <WithReport {...summary} record={record} />;
 }

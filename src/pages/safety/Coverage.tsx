@@ -30,7 +30,7 @@ export function Coverage({ results, onOpenList }: Props): ReactElement {
           key={text}
           role="button"
           label={text}
-          onPress={() => onOpenList({ unchecked: files.map(file => file.id) })}
+          onPress={() => onOpenList({ ids: files.map(file => file.id), about: 'unchecked' })}
           style={[layout.row, styles.line]}
         >
           <Line variant="bodyMedium" style={layout.fill}>

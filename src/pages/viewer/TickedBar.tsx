@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
+import { MoreButton } from '../../components/MoreButton';
 import { useFormat } from '../../hooks/language/useFormat';
 import type { TabSelection } from '../../hooks/selection/useTabSelection';
 import type { Sharing } from '../../hooks/sharing/useSharing';
@@ -18,7 +19,7 @@ interface Props {
 /** The viewer's actions while files are ticked. They take those files, and not the one on screen. */
 export function TickedBar({
   selection,
-  actions: { remove, restore },
+  actions: { remove, restore, openMore },
   sharing,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export function TickedBar({
         label={t('viewer.ticked.share', { count })}
         onPress={() => sharing.share(selected())}
       />
+      {openMore && <MoreButton onPress={() => openMore(selected())} />}
       {restore && (
         <IconButton
           icon="restore"

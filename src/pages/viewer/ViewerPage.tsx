@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '../../components/CheckMark';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
+import { MoreButton } from '../../components/MoreButton';
 import { Screen } from '../../components/Screen';
 import { SharingSheets } from '../../components/SharingSheets';
 import { space, TOUCH_TARGET } from '../../components/theme';
@@ -47,7 +48,7 @@ function Viewer({
   const holder = useLockHolder();
   const waitsFor = holder === 'operation' ? null : holder;
   const actions = useTabActions(tab);
-  const { remove, restore } = actions;
+  const { remove, restore, openMore } = actions;
   const canGo = actions.canGo(file);
   const [previous, next] = [files[position - 1], files[position + 1]];
   const neighbours = useMemo(() => [previous, next], [previous, next]);
@@ -67,6 +68,7 @@ function Viewer({
           <CheckMark checked={isTicked} />
         </Touch>
       )}
+      {openMore && !hasTicks && <MoreButton onPress={() => openMore([file])} />}
     </>
   );
   const forThisFile = (

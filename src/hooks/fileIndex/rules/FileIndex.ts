@@ -35,6 +35,20 @@ export interface FileIndex {
 export const isSameRevision = (earlier: FileIndex | undefined, later: FileIndex): boolean =>
   earlier?.indexId === later.indexId && earlier.revision === later.revision;
 
+const presentByIndex = new WeakMap<FileIndex, ReadonlyMap<string, Folder>>();
+
+/** The folders that are there, by their prefixes, parents first. */
+export function presentFolders(index: FileIndex): ReadonlyMap<string, Folder> {
+  const known = presentByIndex.get(index);
+  if (known) return known;
+  const goneIds = new Set(index.goneFolderIds);
+  const present = new Map<string, Folder>();
+  for (const folder of index.folders)
+    if (!goneIds.has(folder.id)) present.set(folder.prefix, folder);
+  presentByIndex.set(index, present);
+  return present;
+}
+
 /** Those that are still there. */
 export const filesWithIds = ({ byId }: FileIndex, ids: readonly number[]): IndexedFile[] =>
   ids.map(id => byId[id]).filter(file => file !== undefined);

@@ -1,5 +1,4 @@
 import type { ListingRules, Volume } from 'storage-module';
-import type { IndexedFile } from './IndexedFile';
 import { folderSource, sourceBelow, type Source } from './Source';
 
 const BINS = new Set(['trash', 'trashbin', 'recycle', 'recyclebin', '$recycle.bin', 'lost.dir']);
@@ -13,10 +12,10 @@ export const LISTING_RULES: ListingRules = {
   markerNames: [NO_MEDIA, ...SYNC_MARKERS],
 };
 
-/** Whether the file is a marker, or lies in one. */
-export const isPartOfMarker = ({ name, folder }: IndexedFile): boolean =>
-  (name[0] === '.' || folder.isHidden) &&
-  `${folder.path}/${name}`
+/** Whether the path is a marker's, or lies in one. */
+export const isPartOfMarker = (path: string): boolean =>
+  path.includes('/.') &&
+  path
     .toLowerCase()
     .split('/')
     .some(each => LISTING_RULES.markerNames.includes(each));
@@ -102,7 +101,8 @@ const ANDROID_FOLDERS =
   /^(alarms|android|audiobooks|bluetooth|dcim|documents|downloads?|movies|music|notifications|pictures|podcasts|recordings|ringtones|screenshots)$/i;
 
 /** One of the top folders that Android makes, and that apps expect to find. */
-export const isAndroidsOwn = (folder: Folder): boolean => ANDROID_FOLDERS.test(folder.path);
+export const isAndroidsOwn = (folder: Pick<Folder, 'path'>): boolean =>
+  ANDROID_FOLDERS.test(folder.path);
 
 /** `Download` itself, where browsers put files. Its subfolders are someone's arrangement. */
 export function isDownloadFolder(folder: Folder): boolean {

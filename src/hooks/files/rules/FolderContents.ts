@@ -20,7 +20,7 @@ export type FolderEntry = Subfolder | IndexedFile;
 export const isSubfolder = (entry: FolderEntry): entry is Subfolder => 'files' in entry;
 
 export interface FolderContents {
-  /** The subfolders and files together, largest first. Folders without a file are left out. */
+  /** The subfolders and files together, largest first. */
   entries: FolderEntry[];
   subfolders: Subfolder[];
   /** In the order of the entries. */
@@ -45,8 +45,9 @@ export function* contentsOf(
   // By folder id: the subfolder that it lies in. A parent comes before its children.
   const within: (Subfolder | undefined)[] = [];
   const subfolders: Subfolder[] = [];
+  const goneIds = new Set(index.goneFolderIds);
   yield* eachOf(index.folders, folder => {
-    const isChild = (folder.parent?.id ?? null) === folderId;
+    const isChild = (folder.parent?.id ?? null) === folderId && !goneIds.has(folder.id);
     if (isChild) subfolders.push({ folder, files: [], bytes: 0 });
     within.push(
       isChild
@@ -67,15 +68,14 @@ export function* contentsOf(
     if (subfolder) subfolder.bytes += file.sizeBytes;
   });
 
-  const filled = yield* filtered(subfolders, subfolder => subfolder.files.length > 0);
-  const visibleFolders = yield* filtered(filled, ({ folder }) => !folder.isHidden);
+  const visibleFolders = yield* filtered(subfolders, ({ folder }) => !folder.isHidden);
   const visibleFiles = yield* filtered(files, file => !isHidden(file));
   const shownFolders = yield* sorted(
-    showsHidden ? filled : visibleFolders,
+    showsHidden ? subfolders : visibleFolders,
     (a, b) => b.bytes - a.bytes || byText(a.folder.name, b.folder.name),
   );
   const shownFiles = yield* sortedBySize(showsHidden ? files : visibleFiles);
-  const hiddenFolders = yield* filtered(filled, ({ folder }) => folder.isHidden);
+  const hiddenFolders = yield* filtered(subfolders, ({ folder }) => folder.isHidden);
   const hiddenFiles = yield* filtered(files, isHidden);
   return {
     entries: yield* merged<FolderEntry>(

@@ -25,8 +25,8 @@ export type Scope =
   | { category: FileCategory | 'all'; isLargestFirst?: boolean }
   | { source: Source }
   | { app: { packageName: string; label: string } }
-  /** The ids of files that Safety could not check. */
-  | { unchecked: readonly number[] };
+  /** The files that Safety could not check, or the videos that the plan would move to a card. */
+  | { ids: readonly number[]; about: 'unchecked' | 'forCard' };
 
 export interface CutOffs {
   largeBytes: number;
@@ -54,8 +54,8 @@ export function crossTests({
 
 /** Hidden files and bins are in no scope but their own. */
 export function testOf(scope: Scope, cutOffs: CutOffs): Test {
-  if ('unchecked' in scope) {
-    const ids = new Set(scope.unchecked);
+  if ('ids' in scope) {
+    const ids = new Set(scope.ids);
     return file => ids.has(file.id);
   }
   if ('source' in scope)
@@ -89,7 +89,7 @@ const subsets = new WeakMap<FileSet, Map<string, FileSet>>();
 
 /** Remembered for as long as `all` is in use. */
 export function* filesIn(all: FileSet, scope: Scope, cutOffs: CutOffs): Work<FileSet> {
-  if ('unchecked' in scope) return yield* all.where(testOf(scope, cutOffs));
+  if ('ids' in scope) return yield* all.where(testOf(scope, cutOffs));
   const known = subsets.get(all) ?? new Map<string, FileSet>();
   subsets.set(all, known);
   const name =

@@ -15,11 +15,16 @@ export const atItsPlace = (file: IndexedFile): FileAtPlace => ({
   item: plainItem(file, 0),
 });
 
-/** The files as `index` lists them, and those that it does not list with their size and date. */
-export function* findIn(
-  index: FileIndex,
-  wanted: readonly FileAtPlace[],
-): Work<{ found: PlanItem[]; missing: PlanItem[] }> {
+export interface Lookup {
+  /** As the index lists them. */
+  found: PlanItem[];
+  /** For each of those, how it was asked for. */
+  askedAs: FileAtPlace[];
+  /** The index does not list them with their size and date. */
+  missing: PlanItem[];
+}
+
+export function* findIn(index: FileIndex, wanted: readonly FileAtPlace[]): Work<Lookup> {
   const prefixes = new Set<string>();
   yield* eachOf(wanted, ({ absolutePath }) =>
     prefixes.add(absolutePath.slice(0, absolutePath.lastIndexOf('/') + 1)),
@@ -31,16 +36,18 @@ export function* findIn(
     const path = absolutePathOf(file);
     listed.set(path, [...(listed.get(path) ?? []), file]);
   });
-  const found: PlanItem[] = [];
-  const missing: PlanItem[] = [];
-  yield* eachOf(wanted, ({ absolutePath, item }) => {
+  const lookup: Lookup = { found: [], askedAs: [], missing: [] };
+  yield* eachOf(wanted, asked => {
+    const { absolutePath, item } = asked;
     const alike = listed.get(absolutePath) ?? [];
     const at = alike.findIndex(
       file => file.sizeBytes === item.sizeBytes && file.modifiedMs === item.modifiedMs,
     );
     const [file] = at < 0 ? [] : alike.splice(at, 1);
-    if (file) found.push(plainItem(file, 0, item.category));
-    else missing.push(item);
+    if (file) {
+      lookup.found.push(plainItem(file, 0, item.category));
+      lookup.askedAs.push(asked);
+    } else lookup.missing.push(item);
   });
-  return { found, missing };
+  return lookup;
 }

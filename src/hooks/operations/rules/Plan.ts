@@ -5,6 +5,7 @@ import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import type { Origin } from '../../history/rules/Origin';
 import { CAUTIONS, hasCaution, type Caution } from './cautions';
+import type { Transfer } from './Transfer';
 
 /** A file, with what its tab knows about deleting it. */
 export interface PlanItem<Category extends string = string> extends IndexedFile {
@@ -44,11 +45,13 @@ export interface Proposal<Item extends PlanItem = PlanItem> {
   folderIds?: readonly number[];
   /** The confirm sheet lists by these, and all other files by folder. */
   parts?: readonly Part[];
+  /** For a move, a copy or a rename. */
+  transfer?: Transfer | null;
 }
 
 /** What the confirm sheet shows. The operation takes this same object, so the two cannot differ. */
 export interface Plan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> {
-  index: Pick<FileIndex, 'indexId' | 'access'>;
+  index: Pick<FileIndex, 'indexId' | 'access' | 'volumes'>;
   bytes: number;
   cautions: { caution: Caution; count: number }[];
   onlyCopyCount: number;
@@ -60,9 +63,9 @@ export interface Plan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> {
 
 export function planOf<Item extends PlanItem>(
   index: FileIndex,
-  { origin, items, mayBeOnlyCopy, folderIds = [], parts = [] }: Proposal<Item>,
+  { origin, items, mayBeOnlyCopy, folderIds = [], parts = [], transfer = null }: Proposal<Item>,
 ): Plan {
-  const { indexId, access } = index;
+  const { indexId, access, volumes } = index;
   const countByFlags = new Map<number, number>();
   let [bytes, onlyCopyCount, binnedCount] = [0, 0, 0];
   items.forEach(item => {
@@ -76,11 +79,12 @@ export function planOf<Item extends PlanItem>(
     count: sumBy([...countByFlags], ([flags, count]) => (hasCaution(flags, caution) ? count : 0)),
   })).filter(({ count }) => count > 0);
   return {
-    index: { indexId, access },
+    index: { indexId, access, volumes },
     origin,
     items,
     folderIds,
     parts,
+    transfer,
     bytes,
     cautions,
     onlyCopyCount,

@@ -1,16 +1,19 @@
 import type { OperationName } from 'storage-module';
+import type { CleanupRecord } from '../../history/CleanupRecord';
 
 interface Operation {
-  /** Whether it starts only from the confirm sheet. */
+  /** Whether it starts only from the confirm sheet. Its summary is then a report. */
   needsConfirm: boolean;
-  /** What its History record says was asked. With null it leaves no record. */
-  recordedAs: 'delete' | 'bin' | null;
-  /** Whether its summary gives the free space before and after. */
+  /** What its History record says was asked. With null it leaves no record. A move leaves one only if it gains room. */
+  recordedAs: CleanupRecord['asked'] | null;
+  /** Whether its summary gives the free space before and after, if it has a record. */
   freesRoom: boolean;
-  undoneBy: OperationName | null;
+  undoneBy: 'restore' | 'moveBack' | null;
   /** Its strings in `locales`. */
   words: `operation.${OperationName}`;
 }
+
+const DIRECT = { needsConfirm: false, recordedAs: null, freesRoom: false, undoneBy: null } as const;
 
 /** All that the app can do to a file. */
 export const OPERATIONS = {
@@ -28,13 +31,17 @@ export const OPERATIONS = {
     undoneBy: 'restore',
     words: 'operation.bin',
   },
-  restore: {
+  restore: { ...DIRECT, words: 'operation.restore' },
+  move: {
     needsConfirm: false,
-    recordedAs: null,
-    freesRoom: false,
-    undoneBy: null,
-    words: 'operation.restore',
+    recordedAs: 'move',
+    freesRoom: true,
+    undoneBy: 'moveBack',
+    words: 'operation.move',
   },
+  copy: { ...DIRECT, words: 'operation.copy' },
+  rename: { ...DIRECT, undoneBy: 'moveBack', words: 'operation.rename' },
+  moveBack: { ...DIRECT, words: 'operation.moveBack' },
 } as const satisfies Record<OperationName, Operation>;
 
 type NamesWhere<Row> = {
@@ -45,3 +52,6 @@ export type ConfirmedOperation = NamesWhere<{ needsConfirm: true }>;
 
 /** It can lose nothing, so it asks nothing. */
 export type DirectOperation = NamesWhere<{ needsConfirm: false }>;
+
+export const isDirect = (name: OperationName): name is DirectOperation =>
+  !OPERATIONS[name].needsConfirm;

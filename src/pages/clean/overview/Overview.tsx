@@ -38,7 +38,7 @@ function EmptyFoldersCard({ onPress }: { onPress(): void }): ReactElement | null
       icon="folder-off-outline"
       tone="neutral"
       title={t('emptyFolders.title')}
-      body={t('emptyFolders.count', { count })}
+      body={t('common.folders', { count })}
       onPress={onPress}
     />
   );

@@ -17,6 +17,7 @@ import { SUGGESTIONS, type Suggestion } from '../../../hooks/clean/rules/suggest
 import { useScan } from '../../../hooks/clean/useScan';
 import { useSimilarSearch, useStartSearch } from '../../../hooks/clean/useSimilarPhotos';
 import { useSuggestions } from '../../../hooks/clean/useSuggestions';
+import type { Scope } from '../../../hooks/files/rules/Scope';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { joined } from '../../../hooks/work/rules/joined';
@@ -28,11 +29,13 @@ import { SearchStatus } from '../similar/SearchStatus';
 import { MoreRoom } from '../suggestions/MoreRoom';
 import { SuggestionCards } from '../suggestions/SuggestionCards';
 import { AmountCard } from './AmountCard';
+import { CardOffer } from './CardOffer';
 import { GoalBar } from './GoalBar';
 
 interface Props {
   onBack(): void;
   onOpenLargestVideos(): void;
+  onOpenList(scope: Scope): void;
   onOpenSuggestion(suggestion: Suggestion): void;
 }
 
@@ -88,6 +91,7 @@ function Suggestions({ results, ...links }: Props & { results: ScanResults }): R
         originals={<KeepOriginalsCard categories={COPY_CATEGORIES} isInternalOnly />}
         onOpen={links.onOpenSuggestion}
       />
+      <CardOffer onOpenList={links.onOpenList} />
       <MoreRoom onOpenLargestVideos={links.onOpenLargestVideos} />
     </>
   );

@@ -1,3 +1,4 @@
+import { WORK_FOLDER } from 'storage-module';
 import { binPlaceOf } from '../../../fileIndex/rules/binPlace';
 import type { Folder } from '../../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../../fileIndex/rules/IndexedFile';
@@ -27,6 +28,13 @@ const after =
     isOlderThan(days, file, criteria) ? cautions : null;
 
 const PLACES: Place[] = [
+  {
+    // Its source stays until the copy has left this folder.
+    reason: 'unfinishedCopy',
+    paths: new RegExp(`^\\${WORK_FOLDER}$`, 'i'),
+    hasSubfolders: false,
+    cautionsOf: ({ name }) => (/^[\da-f-]{36}\.copy$/i.test(name) ? 0 : null),
+  },
   {
     reason: 'thumbnailCache',
     paths: /^(dcim|pictures|movies|music)\/\.thumbnails$/i,

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type { InstallerFacts, OnBatch, StorageModule } from 'storage-module';
 import { required } from '../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
@@ -7,7 +8,7 @@ import { eachOf, filtered, mapped, type Work } from '../work/rules/Work';
 import type { JobControl } from '../work/runJob';
 import type { JobProgress } from '../work/workSlice';
 import { secondHeaderOffset } from './rules/content';
-import { isFinding } from './rules/Finding';
+import { isFinding, type Verdict } from './rules/Finding';
 import {
   judge,
   needsSecondHeader,
@@ -20,13 +21,16 @@ import {
 /** Each reads a whole file. */
 const INSTALLERS_AT_ONCE = 3;
 
+/** The facts of all the files of a large review would not fit in memory together. */
+const FILES_AT_ONCE = 20_000;
+
 /** Reads in stages, cheapest first. Each takes only the files for which the facts so far call for it. */
-export async function readFacts(
+async function readFacts(
   storage: StorageModule,
   indexId: string,
   wanted: readonly IndexedFile[],
   { isCancelled, report }: JobControl,
-): Promise<{ factsById: ReadonlyMap<number, FileFacts>; bytesRead: number }> {
+): Promise<{ all: FileFacts[]; bytesRead: number }> {
   const sliced = <T>(work: Work<T>): Promise<T> => inSlices(work, storage.nextTask);
   const byId = new Map<number, FileFacts>();
   const all = await sliced(mapped(wanted, (file): FileFacts => ({ file })));
@@ -85,5 +89,31 @@ export async function readFacts(
     facts => isFinding(judge(facts)),
     (ids, onBatch) => storage.readHashes(indexId, ids, onBatch),
   );
-  return { factsById: byId, bytesRead };
+  return { all, bytesRead };
+}
+
+/** One verdict for each of the files, in their order. */
+export async function readVerdicts(
+  storage: StorageModule,
+  indexId: string,
+  wanted: readonly IndexedFile[],
+  control: JobControl,
+): Promise<{ verdicts: Verdict[]; bytesRead: number }> {
+  const verdicts: Verdict[] = [];
+  let bytesRead = 0;
+  for (const some of chunk(wanted, FILES_AT_ONCE)) {
+    const report = (progress: JobProgress): void =>
+      control.report(
+        progress.total === some.length
+          ? { ...progress, done: verdicts.length + progress.done, total: wanted.length }
+          : progress,
+      );
+    const facts = await readFacts(storage, indexId, some, { ...control, report });
+    await inSlices(
+      eachOf(facts.all, each => verdicts.push(judge(each))),
+      storage.nextTask,
+    );
+    bytesRead += facts.bytesRead;
+  }
+  return { verdicts, bytesRead };
 }

@@ -1,22 +1,21 @@
 import { binPlaceOf, ownNameOf } from '../../fileIndex/rules/binPlace';
 import type { BeforeAndAfter } from '../../fileIndex/rules/IndexChange';
 import { pathOf } from '../../fileIndex/rules/IndexedFile';
+import { nearest } from './entriesAfterMove';
 import { keyOf, volumeNameOf, type KeepEntry } from './KeepList';
 
 /**
  * New entries for the files on the list that have come back from the bin under another name. The old entry stays, since
  * the file that now has the old name may be the one that it was made for.
  */
-export function entriesThatFollow(
+export function entriesAfterRestore(
   entries: readonly KeepEntry[],
   moved: readonly BeforeAndAfter[],
 ): KeepEntry[] {
   if (entries.length === 0 || moved.length === 0) return [];
   const byKey = new Map(entries.map(entry => [keyOf(entry), entry]));
-  function entryCovering(volume: string, path: string): KeepEntry | undefined {
-    const above = path.slice(0, Math.max(path.lastIndexOf('/'), 0));
-    return byKey.get(keyOf({ volume, path })) ?? (path ? entryCovering(volume, above) : undefined);
-  }
+  const entryCovering = (volume: string, path: string): KeepEntry | undefined =>
+    nearest(byKey, { volume, path });
   return moved.flatMap(({ before, after }) => {
     const place = binPlaceOf(before.folder);
     if (!place) return [];

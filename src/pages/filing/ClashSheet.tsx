@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Sheet } from '../../components/Sheet';
+import { Heading, Note } from '../../components/Typography';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import type { Clashes } from '../../hooks/operations/filing/filingActions';
+import type { OnClash } from '../../hooks/operations/rules/Transfer';
+
+interface Props {
+  clashes: Clashes;
+  onChoose(onClash: OnClash): void;
+  onCancel(): void;
+}
+
+export function ClashSheet({ clashes, onChoose, onCancel }: Props): ReactElement {
+  const { t } = useTranslation();
+  const title = t('filing.clash.title', { count: clashes.count });
+  const footer = (
+    <>
+      <Button label={t('filing.clash.keepBoth')} onPress={() => onChoose('keepBoth')} />
+      <Button kind="tonal" label={t('sortThrough.skip')} onPress={() => onChoose('skip')} />
+      <Button kind="text" label={t('common.cancel')} onPress={onCancel} />
+    </>
+  );
+  return (
+    <Sheet label={title} onDismiss={onCancel}>
+      <ScrollBody isInSheet footer={footer}>
+        <Heading variant="titleLarge">{title}</Heading>
+        <Note>{visibleName(clashes.firstName) + (clashes.count > 1 ? ', …' : '')}</Note>
+        <Note>{t('filing.clash.body')}</Note>
+      </ScrollBody>
+    </Sheet>
+  );
+}

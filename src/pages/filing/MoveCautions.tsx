@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import type { CountedLoad } from '../../hooks/operations/filing/useLoad';
+
+const CAUTIONS = ['synced', 'appOwned', 'favourite'] as const;
+
+/** What else changes when these files leave their places. */
+export function MoveCautions({ counts }: Pick<CountedLoad, 'counts'>): ReactElement | null {
+  const { t } = useTranslation();
+  const lines = CAUTIONS.filter(caution => counts[caution] > 0).map(caution =>
+    t(`filing.caution.${caution}`, { count: counts[caution] }),
+  );
+  return lines.length > 0 ? <Notice isCompact tone="caution" text={lines.join(' ')} /> : null;
+}

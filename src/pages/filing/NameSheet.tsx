@@ -1,0 +1,124 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native-paper';
+import type { Outcome } from 'storage-module';
+import { Button } from '../../components/Button';
+import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { QuestionSheet } from '../../components/QuestionSheet';
+import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
+import { Sheet } from '../../components/Sheet';
+import { Heading } from '../../components/Typography';
+import {
+  endingIn,
+  MAX_NAME_BYTES,
+  problemOfName,
+  questionOn,
+  REFUSED_CHARACTERS,
+  type NameProblem,
+  type Naming,
+} from '../../hooks/operations/filing/rules/nameRules';
+import { useFiling } from '../../hooks/operations/filing/useFiling';
+
+interface Props {
+  naming: Naming;
+  onSubmit(name: string): Promise<Outcome>;
+  children?: ReactNode;
+}
+
+/** Asks for a new name, or for the name of a new folder. */
+export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { closeSheet, isNameTaken } = useFiling();
+  const oldName = naming.oldName ?? '';
+  const [text, setText] = useState(oldName);
+  // The first key replaces the name, and leaves its ending.
+  const [selection, setSelection] = useState<{ start: number; end: number } | undefined>({
+    start: 0,
+    end: oldName.length - (naming.isFolder ? 0 : endingIn(oldName).length),
+  });
+  const [error, setError] = useState<string | null>(null);
+  const [step, setStep] = useState<'typing' | 'hidden' | 'ending' | 'working' | 'leaving'>(
+    'typing',
+  );
+  const name = text.trim();
+  const title = t(naming.oldName === null ? 'filing.newFolder' : 'filing.rename');
+  const explain = (problem: NameProblem | null): string | null =>
+    problem &&
+    t(`filing.name.${problem}`, { limit: MAX_NAME_BYTES, characters: REFUSED_CHARACTERS });
+
+  function change(typed: string): void {
+    setText(typed);
+    setSelection(undefined);
+    setStep('typing');
+    const problem = problemOfName(typed.trim(), naming);
+    // A name is empty, or only a dot, on its way to being another.
+    setError(problem === 'empty' || problem === 'dots' ? null : explain(problem));
+  }
+
+  async function submit(): Promise<void> {
+    if (step === 'working') return;
+    if (name === naming.oldName) return closeSheet();
+    const question = step === 'typing' && questionOn(name, naming);
+    setStep('working');
+    const problem =
+      problemOfName(name, naming) ?? ((await isNameTaken(name, naming)) ? 'taken' : null);
+    if (!problem && question) return setStep(question);
+    const outcome = problem ? null : await onSubmit(name);
+    if (outcome === 'ok') return closeSheet();
+    setError(outcome ? t(`outcome.${outcome}`) : explain(problem));
+    setStep('typing');
+  }
+
+  if (step === 'leaving') {
+    return (
+      <QuestionSheet
+        title={t('settings.leave.title')}
+        body={name}
+        confirmLabel={t('settings.leave.discard')}
+        cancelLabel={t('settings.leave.stay')}
+        onConfirm={closeSheet}
+        onCancel={() => setStep('typing')}
+      />
+    );
+  }
+  const isAsking = step === 'hidden' || step === 'ending';
+  const action = naming.oldName === null ? 'filing.create' : 'filing.rename';
+  const buttons = (
+    <ButtonRow>
+      <Button kind="text" label={t('common.cancel')} onPress={closeSheet} style={layout.grow} />
+      <Button
+        label={t(isAsking ? 'filing.useAnyway' : action)}
+        disabled={step === 'working'}
+        onPress={submit}
+        style={layout.grow}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Sheet
+      label={isAsking ? t(`filing.question.${step}`) : title}
+      onDismiss={name === oldName ? closeSheet : () => setStep('leaving')}
+    >
+      <ScrollBody isInSheet footer={buttons}>
+        <Heading variant="titleLarge">{title}</Heading>
+        <TextInput
+          autoFocus
+          mode="outlined"
+          autoCorrect={false}
+          aria-label={t('filing.name.label')}
+          placeholder={t('filing.name.label')}
+          value={text}
+          selection={selection}
+          error={error !== null}
+          onChangeText={change}
+          onSelectionChange={({ nativeEvent }) => selection && setSelection(nativeEvent.selection)}
+          onSubmitEditing={() => isAsking || submit()}
+        />
+        {error !== null && <Notice isCompact tone="error" text={error} />}
+        {isAsking && <Notice isCompact tone="caution" text={t(`filing.question.${step}`)} />}
+        {children}
+      </ScrollBody>
+    </Sheet>
+  );
+}

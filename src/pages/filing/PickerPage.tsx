@@ -1,0 +1,160 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionRow } from '../../components/ActionRow';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout';
+import { Live } from '../../components/Live';
+import { LongList } from '../../components/LongList';
+import { Screen } from '../../components/Screen';
+import { ButtonRow, Footer } from '../../components/ScrollBody';
+import { useHoldTapsOn } from '../../components/TapGuard';
+import { Heading, Note } from '../../components/Typography';
+import { WithoutIndex } from '../../components/WithoutIndex';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { useFormat } from '../../hooks/language/useFormat';
+import type { Clashes } from '../../hooks/operations/filing/filingActions';
+import { useFiling, useIsPicking } from '../../hooks/operations/filing/useFiling';
+import { usePicker, type Picker } from '../../hooks/operations/filing/usePicker';
+import { useIndexStatus } from '../../hooks/presenting/useIndexStatus';
+import { ClashSheet } from './ClashSheet';
+import { MoveCautions } from './MoveCautions';
+import { useChosenTitle } from './useChosenTitle';
+
+function Header({ picker }: { picker: Picker }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name, chosen, load, folder, roots, recentPlaces, freeBytes, enter } = picker;
+  const title = useChosenTitle(chosen);
+  const showsPlaces = !folder.parent && recentPlaces.length > 0;
+  const changesVolume = load.items.some(item => item.folder.volume.root !== folder.volume.root);
+  const counts = { ...load.counts, favourite: changesVolume ? load.counts.favourite : 0 };
+  return (
+    <View style={layout.tightStack}>
+      <View style={[layout.gutter, layout.tightStack]}>
+        <Note>{`${title} · ${format.size(load.total.bytes)}`}</Note>
+        {name === 'move' && <MoveCautions counts={counts} />}
+      </View>
+      {showsPlaces && (
+        <View>
+          <Heading variant="titleSmall" style={layout.gutter}>
+            {t('filing.recent')}
+          </Heading>
+          {recentPlaces.map(place => (
+            <ActionRow
+              key={place.id}
+              icon="history"
+              label={format.folder(place)}
+              onPress={() => enter(place)}
+            />
+          ))}
+        </View>
+      )}
+      {roots.length > 1 && (
+        <ChipRow>
+          {roots.map(root => (
+            <Chip
+              key={root.id}
+              icon={root.volume.isPrimary ? 'cellphone' : 'sd'}
+              label={format.volume(root.volume)}
+              isOn={root.volume.root === folder.volume.root}
+              onPress={() => enter(root)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <Live style={[layout.gutter, layout.wrappingRow]}>
+        <Heading style={layout.shrink}>{format.folder(folder)}</Heading>
+        {freeBytes !== null && (
+          <Note>{t('dashboard.free', { size: format.size(freeBytes, 'down') })}</Note>
+        )}
+      </Live>
+    </View>
+  );
+}
+
+function Picking({ picker, onCancel }: { picker: Picker; onCancel(): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { openSheet } = useFiling();
+  const [clashes, setClashes] = useState<Clashes | null>(null);
+  const { name, folder, subfolders, problem, enter, start } = picker;
+  const { parent } = folder;
+  usePreventRemove(parent !== null, () => parent && enter(parent));
+  useHoldTapsOn(folder.prefix);
+  const sizes = problem?.reason === 'noRoom' && {
+    needed: format.size(problem.neededBytes),
+    free: format.size(problem.freeBytes, 'down'),
+  };
+  return (
+    <Screen
+      title={t(`filing.${name}.to`)}
+      onBack={parent ? () => enter(parent) : onCancel}
+      actions={
+        <IconButton
+          icon="folder-plus-outline"
+          label={t('filing.newFolder')}
+          onPress={() => openSheet({ kind: 'newFolder', parent: folder })}
+        />
+      }
+    >
+      <LongList
+        entries={subfolders}
+        resetKey={folder.prefix}
+        header={<Header picker={picker} />}
+        render={each => (
+          <ActionRow
+            icon="folder-outline"
+            label={visibleName(each.name)}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => enter(each)}
+          />
+        )}
+        footer={
+          subfolders.length === 0 ? (
+            <Note style={layout.gutter}>{t('filing.noFolders')}</Note>
+          ) : undefined
+        }
+      />
+      <Footer>
+        {problem && (
+          <Note variant="bodySmall">{t(`filing.problem.${problem.reason}`, { ...sizes })}</Note>
+        )}
+        <ButtonRow>
+          <Button kind="text" label={t('common.cancel')} onPress={onCancel} style={layout.grow} />
+          <Button
+            label={t(`filing.${name}.here`)}
+            disabled={problem !== null}
+            onPress={() => start().then(setClashes)}
+            style={layout.grow}
+          />
+        </ButtonRow>
+      </Footer>
+      {clashes && (
+        <ClashSheet clashes={clashes} onChoose={start} onCancel={() => setClashes(null)} />
+      )}
+    </Screen>
+  );
+}
+
+/** Where to move or copy to. It closes as the operation starts. */
+export function PickerPage({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const picker = usePicker();
+  const isPicking = useIsPicking();
+  const { pick } = useFiling();
+  const status = useIndexStatus();
+  useEffect(() => {
+    if (!isPicking) onClose();
+  }, [isPicking, onClose]);
+  if (picker) return <Picking picker={picker} onCancel={() => pick(null)} />;
+  return (
+    <Screen title={t('files.title')} onBack={onClose}>
+      {isPicking && <WithoutIndex {...status} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import findLastIndex from 'lodash/findLastIndex';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { layout } from '../../components/layout';
+import { Heading } from '../../components/Typography';
+import { ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import type { OperationSummary } from '../../hooks/operations/operationSlice';
+import type { FileAtPlace } from '../../hooks/operations/rules/FileAtPlace';
+import { sheetLines } from '../../hooks/operations/rules/sheetLines';
+import { SheetList } from './SheetList';
+
+/** With its folder's name, where it was that one which changed. */
+function newNameOf({ item, absolutePath }: FileAtPlace): string {
+  const names = absolutePath.split('/');
+  const oldNames = `${item.folder.path}/${ownNameOf(item)}`.split('/');
+  const start = findLastIndex(names, name => !oldNames.includes(name));
+  return visibleName(names.slice(start).join('/'));
+}
+
+/** A summary's content, followed by each file that failed, with its reason, and each that had to get another name. */
+export function ExceptionList({
+  run: { failures, renames },
+  children,
+}: Pick<OperationSummary, 'run'> & { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const exceptions = useMemo(
+    () => new Map([...failures, ...renames].map(each => [each.item, each])),
+    [failures, renames],
+  );
+  const lines = useMemo(() => sheetLines([...exceptions.keys()], []), [exceptions]);
+  const header = (
+    <View style={[layout.gutter, layout.stack]}>
+      {children}
+      {failures.length > 0 && renames.length === 0 && (
+        <Heading>{t('operation.failuresTitle')}</Heading>
+      )}
+    </View>
+  );
+  return (
+    <SheetList
+      header={header}
+      lines={lines}
+      startsOpen
+      remarkOn={item => {
+        const exception = exceptions.get(item);
+        return exception && 'absolutePath' in exception
+          ? t('operation.newName', { name: newNameOf(exception) })
+          : t(`outcome.${exception?.outcome ?? 'system'}`);
+      }}
+    />
+  );
+}
