@@ -8,7 +8,6 @@ import { DOUBLE_TAP_MS, TapGuard } from './src/components/TapGuard';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { useForegroundRefresh } from './src/hooks/app/useForegroundRefresh';
 import { useLoadedStore } from './src/hooks/app/useLoadedStore';
-import { useBinListed } from './src/hooks/bin/useBin';
 import { useI18n } from './src/hooks/language/useI18n';
 import type { Services } from './src/hooks/store/Services';
 import { RootStack } from './src/routes/RootStack';
@@ -16,7 +15,6 @@ import { Sheets } from './src/routes/Sheets';
 
 function Running({ children }: { children: ReactNode }): ReactElement {
   useForegroundRefresh();
-  useBinListed();
   return <I18nextProvider i18n={useI18n()}>{children}</I18nextProvider>;
 }
 

@@ -1,22 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { lookOf, type Look } from './categoryLooks';
+import type { ReportLine } from '../hooks/presenting/useReport';
+import { lookOf } from './categoryLooks';
 import { InfoRow } from './InfoRow';
 import { layout } from './layout';
 import { MessageSheet } from './MessageSheet';
 import { ResultHeading } from './ResultHeading';
-import { Note } from './Typography';
+import { Heading, Note } from './Typography';
 
 interface Props {
   headline: string;
   counts: string;
   isClean: boolean;
   remark?: string | null;
-  categories: { category: string; look: Look | null; title: string; total: string }[];
+  reasons: ReportLine[];
+  sources: ReportLine[];
   hasShareFailed: boolean;
   dismissShareFailure(): void;
-  /** What else there is to say, before the categories. */
+  /** What else there is to say, before the lines. */
   children?: ReactNode;
 }
 
@@ -28,9 +30,20 @@ export function ReportView(props: Props): ReactElement {
       <ResultHeading {...props} />
       {props.remark && <Note>{props.remark}</Note>}
       {props.children}
-      {props.categories.map(({ category, look, title, total }) => (
-        <InfoRow key={category} {...(look ?? lookOf(category))} title={title} body={total} />
+      {props.reasons.map(({ key, look, title, total }) => (
+        <InfoRow key={key} {...(look ?? lookOf(key))} title={title} body={total} />
       ))}
+      {props.sources.length > 0 && (
+        <View style={layout.tightStack}>
+          <Heading variant="titleSmall">{t('report.sources')}</Heading>
+          {props.sources.map(({ key, title, total }) => (
+            <View key={key} accessible style={layout.wrappingRow}>
+              <Note style={layout.shrink}>{title}</Note>
+              <Note style={layout.shrink}>{total}</Note>
+            </View>
+          ))}
+        </View>
+      )}
       {props.hasShareFailed && (
         <MessageSheet text={t('report.shareFailed')} onClose={props.dismissShareFailure} />
       )}

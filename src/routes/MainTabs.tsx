@@ -31,6 +31,7 @@ function DashboardTab({ navigation }: TabProps): ReactElement {
       onOpenDevice={() => navigation.navigate('Insights', { part: 'device' })}
       onOpenFiles={() => navigation.navigate('Files')}
       onOpenHistory={() => navigation.navigate('History')}
+      onOpenList={scope => navigation.navigate('FileList', { scope })}
       onOpenPermissions={() => navigation.navigate('Permissions')}
       onOpenSettings={() => navigation.navigate('Settings')}
     />

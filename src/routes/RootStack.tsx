@@ -20,6 +20,7 @@ import { ReportPage } from '../pages/report/ReportPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
 import { CleanGroupRoute, CompareRoute, PlanRoute, SuggestionRoute } from './cleanRoutes';
 import {
+  BinFilesRoute,
   BinRoute,
   FileListRoute,
   FolderRoute,
@@ -83,6 +84,7 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="Viewer" component={ViewerRoute} />
             <Stack.Screen name="SortThrough" component={SortThroughRoute} />
             <Stack.Screen name="Bin" component={BinRoute} />
+            <Stack.Screen name="BinFiles" component={BinFilesRoute} />
             <Stack.Screen name="KeepList" component={KeepListRoute} />
             <Stack.Screen name="Finding">
               {({ navigation, route }) => (
@@ -110,7 +112,11 @@ export function RootStack(): ReactElement {
             </Stack.Screen>
             <Stack.Screen name="Report">
               {({ navigation, route }) => (
-                <ReportPage recordId={route.params.recordId} onBack={navigation.goBack} />
+                <ReportPage
+                  recordId={route.params.recordId}
+                  onBack={navigation.goBack}
+                  onOpenBinned={binnedMs => navigation.navigate('BinFiles', { binnedMs })}
+                />
               )}
             </Stack.Screen>
           </>

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import type { Tab } from '../hooks/selection/selectionReducer';
 import type { ViewerLinks } from '../hooks/viewer/useViewer';
+import { BinFilesPage } from '../pages/bin/BinFilesPage';
 import { BinPage } from '../pages/bin/BinPage';
 import { FileListPage } from '../pages/files/FileListPage';
 import { FolderPage } from '../pages/files/FolderPage';
@@ -58,7 +59,22 @@ export function SortThroughRoute({ navigation, route }: RouteProps<'SortThrough'
 }
 
 export function BinRoute({ navigation }: RouteProps<'Bin'>): ReactElement {
-  return <BinPage onBack={navigation.goBack} links={useViewerLinks(navigation, 'bin')} />;
+  return (
+    <BinPage
+      onBack={navigation.goBack}
+      onOpenFiles={binnedMs => navigation.navigate('BinFiles', { binnedMs })}
+    />
+  );
+}
+
+export function BinFilesRoute({ navigation, route }: RouteProps<'BinFiles'>): ReactElement {
+  return (
+    <BinFilesPage
+      {...route.params}
+      onBack={navigation.goBack}
+      links={useViewerLinks(navigation, 'bin')}
+    />
+  );
 }
 
 export function KeepListRoute({ navigation }: RouteProps<'KeepList'>): ReactElement {

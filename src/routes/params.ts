@@ -20,6 +20,8 @@ export type StackParams = {
   Settings: undefined;
   History: undefined;
   Bin: undefined;
+  /** With null, those of every cleanup. */
+  BinFiles: { binnedMs: number | null };
   KeepList: undefined;
   Finding: { fileId: number };
   CleanGroup: { category: Category; sectionIds?: string[] };

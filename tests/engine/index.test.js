@@ -95,7 +95,7 @@ test('when Files deletes a kept copy, Clean offers neither, and the spare surviv
   const { record } = await owner.deleteInFiles(['Pictures/new.jpg']);
   expect(record).toMatchObject({
     source: 'files',
-    byCategory: { image: { count: 1, bytes: 1e6 } },
+    byReason: { image: { count: 1, bytes: 1e6 } },
   });
   expect(Object.keys(owner.rows)).toEqual(['Download/a.part']);
   await owner.delete();

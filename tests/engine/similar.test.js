@@ -261,7 +261,7 @@ describe('retakes', () => {
     const before = owner.rows;
     owner.selectCautioned();
     const { record } = await owner.delete('bin');
-    expect(record.byCategory.similarPhoto.count).toBe(3);
+    expect(record.byReason.retake.count).toBe(3);
     expect(owner.rows).toEqual({});
     await owner.restore();
     expect([owner.rows, owner.similar.bytesRead]).toEqual([before, 0]);

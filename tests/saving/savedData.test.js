@@ -1,12 +1,23 @@
+import { nanoid } from '@reduxjs/toolkit';
+import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
+import sumBy from 'lodash/sumBy';
+import times from 'lodash/times';
 import { memoryStore } from '../../desktop/HeadlessApp';
+import en from '../../locales/en.json';
+import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
+import { cleanupsOf } from '../../src/hooks/bin/rules/Cleanup';
+import { emptyRecord } from '../../src/hooks/history/CleanupRecord';
+import { cleanupRecorded } from '../../src/hooks/history/historySlice';
 import { onboardingFinished } from '../../src/hooks/launch/launchSlice';
 import { stopRequested } from '../../src/hooks/operations/operationSlice';
 import { retrySaving } from '../../src/hooks/saving/retrySaving';
 import { STORAGE_KEYS } from '../../src/hooks/saving/savingSlice';
 import { selectSettings, settingsChanged } from '../../src/hooks/settings/settingsSlice';
+import { atOnce } from '../../src/hooks/work/rules/Work';
 import { within } from '../../src/hooks/work/within';
+import oldBin from '../saved/bin-of-version-2.json';
 import sample from '../saved/version-1.json';
 import sample2 from '../saved/version-2.json';
 import { afterEachStep } from '../support/afterEachStep';
@@ -20,6 +31,8 @@ const scanned = withRealPhone(fresh => (phone = fresh));
 const YEAR = Array.from({ length: 365 }, (_, index) =>
   recordOf(`r${index}`, 1.79e12 - index * 864e5, 1000),
 );
+
+const NEW_FIELDS = { byReason: {}, bySource: {}, binnedMs: null };
 
 const recordsIn = saved => JSON.parse(saved.get('history')).records;
 
@@ -39,7 +52,7 @@ async function cleanUp(owner) {
 test('data saved in format 1 opens whole, is saved as format 3, and opens the same again', async () => {
   const saved = new Map(Object.entries(sample));
   const [killed, whole] = JSON.parse(sample.history).records;
-  const added = { source: 'clean', asked: 'delete', itemsMoved: 0, bytesMoved: 0 };
+  const added = { source: 'clean', asked: 'delete', itemsMoved: 0, bytesMoved: 0, ...NEW_FIELDS };
   for (const version of [1, 3]) {
     expect(JSON.parse(saved.get('history')).version).toBe(version);
     const { state } = await start(saved);
@@ -60,6 +73,7 @@ test('data saved in format 2 opens whole, and its records gain what was asked', 
   const asked = ['delete', 'delete', 'bin', 'delete'];
   const records = JSON.parse(sample2.history).records.map((record, at) => ({
     ...record,
+    ...NEW_FIELDS,
     asked: asked[at],
   }));
   expect(Object.values(STORAGE_KEYS)).toEqual(expect.arrayContaining(Object.keys(sample2)));
@@ -68,6 +82,62 @@ test('data saved in format 2 opens whole, and its records gain what was asked', 
     expect(omit(state[part], '_persist')).toEqual(omit(value, 'version'));
     expect(JSON.parse(saved.get(key))).toEqual(value);
   }
+});
+
+test('a bin as 0.2.0 left it opens by cleanup, and comes back whole, the newer version under the real name', async () => {
+  for (const [path, { bytes, modifiedMs }] of Object.entries(oldBin.files))
+    phone.write({ [path]: { content: bytes, sizeBytes: bytes.length, modifiedMs } });
+  const keyValueStore = memoryStore(new Map([['history', oldBin.history]]));
+  const owner = await (await Owner.of(phone, { keyValueStore })).refresh();
+  const { records } = owner.state.history;
+  const cleanups = atOnce(cleanupsOf(atOnce(binEntriesOf(owner.index)), records));
+  expect(cleanups.map(({ files, record }) => [files.length, record])).toEqual([
+    [3, records[0]],
+    [3, records[2]],
+  ]);
+  expect(await owner.restore()).toMatchObject({ failed: {}, renamedCount: 1 });
+  expect(mapValues(phone.contents(), 'bytes')).toEqual({
+    'DCIM/Camera/.trashed-1900000000-a.jpg': 'photo',
+    'Documents/Años/税.pdf': 'tax',
+    'Documents/note (restored).txt': 'first',
+    'Documents/note.txt': 'second',
+    'SD/Music/b.mp3': 'song',
+    'top.bin': 'top',
+  });
+  expect(Object.values(phone.contents())).toEqual(
+    expect.arrayContaining(Object.values(oldBin.files)),
+  );
+});
+
+test('365 of the largest possible records stay under 1 MB, and lose nothing of their totals', async () => {
+  const saved = savedWith();
+  const owner = await start(saved);
+  const most = { count: 2_000_000, bytes: 99_999_999_999_999 };
+  const linesFor = keys => Object.fromEntries(keys.map(key => [key, most]));
+  const byReason = linesFor(Object.keys(en.reason).sort((a, b) => b.length - a.length));
+  const bySource = linesFor(times(40, nth => `documents WhatsApp Business${nth}`));
+  const amounts = linesFor([
+    'itemsDeleted',
+    'itemsFailed',
+    'itemsMoved',
+    'bytesFreed',
+    'bytesMoved',
+    'binnedMs',
+  ]);
+  for (const { finishedAt } of YEAR) {
+    const record = {
+      ...emptyRecord(nanoid(), 0),
+      ...mapValues(amounts, 'bytes'),
+      finishedAt,
+      byReason,
+      bySource,
+    };
+    owner.store.dispatch(cleanupRecorded(record));
+  }
+  await owner.store.dispatch(retrySaving());
+  expect(recordsIn(saved)).toHaveLength(365);
+  expect(Buffer.byteLength(saved.get('history'))).toBeLessThan(1e6);
+  expect(sumBy(Object.values(recordsIn(saved)[0].bySource), 'count')).toBe(40 * most.count);
 });
 
 test('a field or a category that is absent gets its default, and is no damage', async () => {

@@ -89,7 +89,7 @@ test('Back neither stops nor hides a deletion', async () => {
 
 test.each([
   ['a list', [...VIDEOS, 'Select all'], 'Show as rows'],
-  ['the bin', [...TO_BIN, 'Done', 'Back', /^Bin/, 'Select all'], 'Empty bin'],
+  ['the bin', [...TO_BIN, 'Done', 'Back', /^Bin/, 'All files', 'Select all'], 'Newest first'],
   [
     'the Keep list',
     [

@@ -74,7 +74,9 @@ test('three files of 12 MB go, and the summary, the Dashboard and History say so
   await tap('Dashboard', 'tab');
   expectTexts('12 MB freed', /^Last scan: /);
   await tap('History');
-  expect(button(/^12 MB freed, .*, 3 files deleted$/)).toBeOnTheScreen();
+  expect(
+    button(/^12 MB freed, .*, 3 files deleted, Temporary downloads · Downloads$/),
+  ).toBeOnTheScreen();
 });
 
 test('the newer copy is marked keep and has no checkbox, until they are swapped', async () => {
@@ -197,7 +199,9 @@ test('the confirm sheet says that other devices may lose a synced file', async (
 });
 
 test('a scan shows its progress and keeps the screen on, and Cancel leaves results marked incomplete', async () => {
-  const phone = phoneWith(PARTS);
+  // With access from the start, the Dashboard would have listed the files already.
+  const phone = phoneWith(PARTS, { allFiles: false, media: 'denied' });
+  phone.mediaAnswer = { allFiles: true };
   let batch;
   let isCancelled = false;
   const nextListing = async indexId => {
@@ -234,10 +238,11 @@ test('a deletion shows its progress, keeps the screen on, and can be stopped', a
 
 test('a failed scan names its cause, and Scan works again', async () => {
   const phone = phoneWith(PARTS);
-  const nextListing = jest
-    .fn(phone.storage.nextListing)
-    .mockRejectedValueOnce(new Error('Out of memory'));
-  await scanned(phone, { storage: { ...phone.storage, nextListing } });
+  const nextListing = jest.fn(phone.storage.nextListing);
+  await openApp(phone, { storage: { ...phone.storage, nextListing } });
+  nextListing.mockRejectedValueOnce(new Error('Out of memory'));
+  await tap('Clean', 'tab');
+  await tap('Scan');
   expectTexts('The scanner stopped', 'Out of memory');
   await tap('Scan');
   expectTexts('12 MB safe to clear');

@@ -38,6 +38,7 @@ test('a flagged file has no preview in the bin', async () => {
   await tap('Files', 'tab');
   for (const name of [/^Other/, 'Select all', 'Delete', 'Move to bin', 'Done', 'Back', /^Bin/])
     await tap(name);
+  await tap('All files');
   await tap('View a.exe');
   expectTexts('Flagged by Safety');
 });
@@ -58,7 +59,7 @@ test('a photo that is overwritten is a new picture to the grid, the viewer and t
   }
 });
 
-test('after a video is deleted outside the app, the Dashboard’s Refresh shrinks Videos and nothing else', async () => {
+test('after a video is deleted outside the app, the Dashboard shrinks Videos by itself, and nothing else', async () => {
   const phone = phoneWith({
     'Movies/a.mp4': { sizeBytes: 5e9 },
     'Movies/b.mp4': { sizeBytes: 1e9 },
@@ -67,8 +68,6 @@ test('after a video is deleted outside the app, the Dashboard’s Refresh shrink
   await tap('Files', 'tab');
   phone.remove('Movies/a.mp4');
   await tap('Dashboard', 'tab');
-  expectTexts('Videos 6 GB', 'Apps and system 32 GB');
-  await tap('Refresh');
   expectTexts('Videos 1 GB', 'Apps and system 32 GB', '31 GB free');
 });
 

@@ -110,7 +110,7 @@ test('"Hidden and bins" opens to its files', async () => {
   expect(namesShown()).toEqual(['y.pdf']);
 });
 
-test('a notice about the Keep list stays behind in its folder', async () => {
+test('a kept folder can be selected to be moved, but not deleted, and its notice ends with the selection', async () => {
   await openList({ 'Kept/a.pdf': {}, 'Other/b.pdf': {} }, 'Folders by size');
   await tap(/^Internal storage/);
   await hold(/^Kept/);
@@ -118,7 +118,9 @@ test('a notice about the Keep list stays behind in its folder', async () => {
   await tap('Add to Keep list');
   await hold(/^Kept/);
   expectTexts(/left out/);
-  await tap(/^Other/);
+  expect(button('Delete')).toBeDisabled();
+  expect(button('More')).toBeEnabled();
+  await pressBack();
   expect(screen.queryByText(/left out/)).toBeNull();
 });
 
@@ -209,6 +211,7 @@ describe('Sort through', () => {
     const binned = (month, name) =>
       `.StorageCleanerBin/${new Date(2026, month, 9).getTime()}/${name}`;
     await openList({ [binned(6, 'a.pdf')]: {}, [binned(5, 'b.pdf')]: {} }, /^Bin/);
+    await tap('All files');
     await tap('Sort through July 2026');
     expectTexts('a.pdf', /^1 of 1/);
   });

@@ -1,16 +1,17 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Fact } from '../device/deviceFacts';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { tallyOf, type Tally } from '../fileIndex/rules/Tally';
-import { useIndexOnDemand, useKnownIndex } from '../fileIndex/useIndex';
+import { useKnownIndex } from '../fileIndex/useIndex';
 import { useFileList, type FileListState } from '../lists/useFileList';
-import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
+import { useAppDispatch, useAppSelector } from '../store/useStore';
 import type { Work } from '../work/rules/Work';
 import { useSliced } from '../work/useSliced';
 import { deleteFromBin, restore } from './binActions';
 import { binEntriesOf, type BinEntry } from './rules/BinEntry';
+import { cleanupsOf, type Cleanup } from './rules/Cleanup';
 
 const entriesByIndex = new WeakMap<FileIndex, FileSet<BinEntry>>();
 
@@ -28,10 +29,31 @@ export function useBinEntries(): readonly BinEntry[] | null {
   return (index && value?.files) ?? null;
 }
 
-export function useBinList(): FileListState<BinEntry> {
+/** Null while there is no index. */
+export function useCleanups(): readonly Cleanup[] | null {
+  const index = useKnownIndex();
+  const records = useAppSelector(({ history }) => history.records);
+  return useSliced(
+    useCallback(
+      function* () {
+        return index && (yield* cleanupsOf((yield* entriesIn(index)).files, records));
+      },
+      [index, records],
+    ),
+  ).value;
+}
+
+/** The files of one cleanup, or with null of all. */
+export function useBinList(binnedMs: number | null): FileListState<BinEntry> {
   const index = useKnownIndex();
   return useFileList(
-    useCallback(() => entriesIn(index), [index]),
+    useCallback(
+      function* () {
+        const all = yield* entriesIn(index);
+        return binnedMs === null ? all : yield* all.where(entry => entry.modifiedMs === binnedMs);
+      },
+      [index, binnedMs],
+    ),
     'date',
   );
 }
@@ -45,26 +67,15 @@ export function useBinTotal(): Fact<Tally> {
   return index?.status === 'cancelled' ? undefined : total;
 }
 
-/** Has the index built if the bin holds anything, so that its size shows before any scan. */
-export function useBinListed(): void {
-  const { storage } = useServices();
-  const canSee = useAppSelector(({ permissions }) => permissions.access?.allFiles === true);
-  const [isFilled, setIsFilled] = useState(false);
-  useEffect(() => {
-    if (canSee) storage.isBinFilled().then(setIsFilled, () => {});
-  }, [storage, canSee]);
-  useIndexOnDemand(canSee && isFilled);
-}
-
 interface BinActions {
   restore(files: readonly IndexedFile[]): void;
-  remove(files: readonly IndexedFile[]): void;
+  remove(...what: Parameters<typeof deleteFromBin>): void;
 }
 
 export function useBinActions(): BinActions {
   const dispatch = useAppDispatch();
   return {
     restore: files => dispatch(restore(files)),
-    remove: files => dispatch(deleteFromBin(files)),
+    remove: (...what) => dispatch(deleteFromBin(...what)),
   };
 }

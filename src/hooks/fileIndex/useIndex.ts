@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { RootState } from '../app/RootState';
 import { hasAnyAccess, hasSameReach } from '../permissions/accessRules';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
@@ -55,10 +55,14 @@ export function useListed(): Listed {
 /** The result refreshes the index if there is one, and no other work is about to. */
 export function useRefreshKnownIndex(): () => Promise<unknown> {
   const dispatch = useAppDispatch();
-  return () =>
-    dispatch(async (_, getState) => {
-      if (selectIndex(getState()) && !selectLockHolder(getState())) await dispatch(refreshIndex());
-    });
+  return useCallback(
+    () =>
+      dispatch(async (_, getState) => {
+        if (selectIndex(getState()) && !selectLockHolder(getState()))
+          await dispatch(refreshIndex());
+      }),
+    [dispatch],
+  );
 }
 
 export const useFavouriteIds = (): ReadonlySet<number> => useAppSelector(selectFavouriteIds);

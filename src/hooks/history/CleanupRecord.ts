@@ -1,12 +1,21 @@
 import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
+import { isBinned } from '../fileIndex/rules/binPlace';
+import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { sumOf, type Tally } from '../fileIndex/rules/Tally';
 import { isFields, soundFields } from '../saving/SavedFormat';
 import { ORIGINS, type Origin } from './rules/Origin';
+import { OTHER, sourceKeyOf } from './rules/sourceKey';
 
 /** A `move` is one off internal storage. */
 const ASKED = ['delete', 'bin', 'move'] as const;
+
+export type Totals = Readonly<Record<string, Tally>>;
+
+/** With this many lines for its reasons, and as many for its sources, a year of records stays under a megabyte. */
+const MOST_LINES = 10;
 
 /** A cleanup as it is saved: totals only, never a file's name. */
 export interface CleanupRecord {
@@ -23,14 +32,21 @@ export interface CleanupRecord {
   itemsMoved: number;
   /** To the bin, which frees nothing. */
   bytesMoved: number;
-  /** Only the categories that it has. */
-  byCategory: Readonly<Record<string, Tally>>;
+  /** By Clean's reason, or else by the kind of file. */
+  byReason: Totals;
+  bySource: Totals;
+  /** In place of those two, in the records of 0.2.0 and before. */
+  byCategory: Totals;
+  /** Names the folder in the bin that its files went to. */
+  binnedMs: number | null;
   /** True while an operation on it is under way, so it stays true if the app is killed. */
   interrupted: boolean;
 }
 
 const amount = v.pipe(v.number(), v.integer(), v.minValue(0));
 const tally = v.object({ count: amount, bytes: amount });
+
+const totals = v.record(v.string(), v.unknown());
 
 const schemas = {
   id: v.string(),
@@ -42,7 +58,10 @@ const schemas = {
   bytesFreed: amount,
   itemsMoved: amount,
   bytesMoved: amount,
-  byCategory: v.record(v.string(), v.unknown()),
+  byReason: totals,
+  bySource: totals,
+  byCategory: totals,
+  binnedMs: v.nullable(amount),
   interrupted: v.boolean(),
 };
 
@@ -57,7 +76,10 @@ export function emptyRecord(id: string, nowMs: number): CleanupRecord {
     bytesFreed: 0,
     itemsMoved: 0,
     bytesMoved: 0,
+    byReason: {},
+    bySource: {},
     byCategory: {},
+    binnedMs: null,
     interrupted: true,
   };
 }
@@ -70,39 +92,75 @@ export function isEmptyRecord(record: CleanupRecord): boolean {
 export function readRecord(saved: unknown, onDamage: () => void): CleanupRecord | null {
   const fields = soundFields(schemas, isFields(saved) ? saved : {}, onDamage);
   if (fields.id === undefined || fields.finishedAt === undefined) return null;
-  const byCategory: Record<string, Tally> = {};
-  for (const [category, total] of Object.entries(fields.byCategory ?? {})) {
-    if (v.is(tally, total)) byCategory[category] = total;
-    else onDamage();
+  function soundTotals(lines: Record<string, unknown> = {}): Totals {
+    const sound = pickBy(lines, total => v.is(tally, total)) as Totals;
+    if (Object.keys(sound).length < Object.keys(lines).length) onDamage();
+    return sound;
   }
-  const totals = fields.itemsMoved ? [] : Object.values(byCategory);
+  const [byReason, byCategory] = [soundTotals(fields.byReason), soundTotals(fields.byCategory)];
+  const deleted = fields.itemsMoved ? [] : [byReason, byCategory].flatMap(Object.values<Tally>);
   return {
     ...emptyRecord(fields.id, 0),
-    itemsDeleted: sumBy(totals, 'count'),
-    bytesFreed: sumBy(totals, 'bytes'),
+    itemsDeleted: sumBy(deleted, 'count'),
+    bytesFreed: sumBy(deleted, 'bytes'),
     interrupted: false,
     ...fields,
+    byReason,
+    bySource: soundTotals(fields.bySource),
     byCategory,
   };
+}
+
+/** A file as a record counts it. */
+export interface Counted extends IndexedFile {
+  readonly reason?: string;
+}
+
+function counted(
+  before: Totals,
+  files: readonly Counted[],
+  keyOf: (file: Counted) => string,
+  sign: 1 | -1,
+): Totals {
+  const after = { ...before };
+  for (const file of files) {
+    const key = keyOf(file);
+    const { count = 0, bytes = 0 } = after[key] ?? {};
+    after[key] = { count: count + sign, bytes: bytes + sign * file.sizeBytes };
+  }
+  return pickBy(after, total => total.count > 0);
 }
 
 /** With these files counted in, or for an Undo counted out. */
 export function withFiles(
   record: CleanupRecord,
-  items: readonly { category: string; sizeBytes: number }[],
+  files: readonly Counted[],
   sign: 1 | -1,
 ): CleanupRecord {
-  const totals = { ...record.byCategory };
-  for (const { category, sizeBytes } of items) {
-    const { count = 0, bytes = 0 } = totals[category] ?? {};
-    totals[category] = { count: count + sign, bytes: bytes + sign * sizeBytes };
-  }
-  const byCategory = pickBy(totals, total => total.count > 0);
-  const { count, bytes } = sumOf(Object.values(byCategory));
+  const reasonOf = (file: Counted): string =>
+    file.reason ?? (isBinned(file) ? 'binned' : file.kind);
+  const byReason = counted(record.byReason, files, reasonOf, sign);
+  const { count, bytes } = sumOf(Object.values(byReason));
   return {
     ...record,
-    byCategory,
+    byReason,
+    bySource: counted(record.bySource, files, sourceKeyOf, sign),
     [record.asked === 'delete' ? 'itemsDeleted' : 'itemsMoved']: count,
     [record.asked === 'bin' ? 'bytesMoved' : 'bytesFreed']: bytes,
   };
 }
+
+function shortened(all: Totals): Totals {
+  const { [OTHER]: other, ...named } = all;
+  const lines = sortBy(Object.entries(named), ([, total]) => -total.bytes);
+  if (Object.keys(all).length <= MOST_LINES) return all;
+  const rest = lines.splice(MOST_LINES - 1).map(([, total]) => total);
+  return { ...Object.fromEntries(lines), [OTHER]: sumOf(other ? [other, ...rest] : rest) };
+}
+
+/** As it is saved: its smallest lines are joined. */
+export const withFewLines = (record: CleanupRecord): CleanupRecord => ({
+  ...record,
+  byReason: shortened(record.byReason),
+  bySource: shortened(record.bySource),
+});

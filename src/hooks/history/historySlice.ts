@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import omitBy from 'lodash/omitBy';
 import unionBy from 'lodash/unionBy';
 import { isFields, soundEntries, type Fields, type SavedFormat } from '../saving/SavedFormat';
-import { isEmptyRecord, readRecord, type CleanupRecord } from './CleanupRecord';
+import { isEmptyRecord, readRecord, withFewLines, type CleanupRecord } from './CleanupRecord';
 
 const MAX_RECORDS = 365;
 
@@ -23,7 +23,7 @@ const historySlice = createSlice({
   reducers: {
     /** A run in which nothing has gone or failed pushes no record out, and leaves none when it ends. */
     cleanupRecorded({ records }, { payload: record }: PayloadAction<CleanupRecord>) {
-      if (!isEmptyRecord(record)) return joined([record], records);
+      if (!isEmptyRecord(record)) return joined([withFewLines(record)], records);
       if (record.interrupted) return joined([record], records, MAX_RECORDS + 1);
       return { records: records.filter(({ id }) => id !== record.id) };
     },

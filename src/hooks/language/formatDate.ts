@@ -10,7 +10,7 @@ const STYLES = {
   year: { year: 'numeric' },
   dateTime: { ...DAY, ...MINUTE },
   time: { ...MINUTE, second: '2-digit' },
-  shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
   longWeekday: { weekday: 'long' },
 } as const;
 

@@ -21,7 +21,7 @@ export interface Format {
   year(ms: number): string;
   dateTime(ms: number): string;
   time(ms: number): string;
-  weekday(ms: number, length: 'short' | 'long'): string;
+  weekday(ms: number, length: 'narrow' | 'long'): string;
   volume(volume: Volume): string;
   folder(folder: Pick<Folder, 'path' | 'volume'>): string;
   source(source: Source): string;

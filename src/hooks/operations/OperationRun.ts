@@ -35,6 +35,7 @@ export class OperationRun {
   transfer: Transfer | null = null;
   /** What became of the folders of a transfer. */
   folderOutcomes: Outcome[] = [];
+  binnedMs: number | null = null;
   fileCount: number;
   bytes = 0;
   /** Files whose name was taken, and that the owner chose to skip. */
@@ -77,7 +78,9 @@ export class OperationRun {
     return this.handled.length > 0 || this.folderOutcomes.includes('ok');
   }
 
-  begin({ items, transfer, index }: Plan): void {
+  /** `binnedMs` names the folder of a move to the bin. */
+  begin({ items, transfer, index }: Plan, binnedMs: number | null): void {
+    this.binnedMs = binnedMs;
     this.transfer = transfer;
     this.fileCount = items.length + this.failures.length;
     this.internal = index.volumes.find(volume => volume.isPrimary);
@@ -86,7 +89,7 @@ export class OperationRun {
       ({ item, prefix }) => item.folder.volume.isPrimary && this.crossesInternal(item, prefix),
     );
     if (asked && gainsRoom !== false)
-      this.counted = { ...emptyRecord(nanoid(), this.now()), source: this.origin, asked };
+      this.counted = { ...emptyRecord(nanoid(), this.now()), source: this.origin, asked, binnedMs };
   }
 
   add(step: OperationStep, itemsById: ReadonlyMap<number, PlanItem>): void {
@@ -98,7 +101,8 @@ export class OperationRun {
       if (outcome !== 'ok') return this.refuse([item], outcome);
       this.handled.push(item);
       this.bytes += item.sizeBytes;
-      if (!this.transfer || this.crossesInternal(item, absolutePath ?? '')) recorded.push(item);
+      if (!this.transfer || this.crossesInternal(item, absolutePath ?? ''))
+        recorded.push(item.countedAs ?? item);
       if (absolutePath) this.arrivals.push({ absolutePath, item });
       if (absolutePath && renamedIds.has(item.id)) this.renames.push({ absolutePath, item });
     });

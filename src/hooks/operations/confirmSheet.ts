@@ -1,21 +1,41 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { AppThunk } from '../app/RootState';
 import { selectIndex } from '../fileIndex/indexSlice';
-import { isBinned } from '../fileIndex/rules/binPlace';
+import { asRestored, isBinned } from '../fileIndex/rules/binPlace';
+import type { FileIndex } from '../fileIndex/rules/FileIndex';
+import { selectKeepList } from '../keepList/keepListSlice';
+import type { KeepList } from '../keepList/rules/KeepList';
 import { inSlices } from '../work/inSlices';
 import { releaseLock, takeLock, waitForLock } from '../work/lock';
 import { OperationRun } from './OperationRun';
 import { operationStarted, planProposed, sheetClosed } from './operationSlice';
+import { CAUTION } from './rules/cautions';
 import { findIn } from './rules/FileAtPlace';
 import type { ConfirmedOperation } from './rules/operations';
 import { planOf, type PlanItem, type Proposal } from './rules/Plan';
 import { runOperation } from './runOperation';
+
+/** A binned file whose own place is on the Keep list is named as kept. */
+function proposed<Item extends PlanItem>(
+  index: FileIndex,
+  proposal: Proposal<Item>,
+  list: KeepList,
+): UnknownAction {
+  const marked = (item: Item): Item =>
+    isBinned(item) && list.has(asRestored(item))
+      ? { ...item, cautions: item.cautions | CAUTION.onKeepList }
+      : item;
+  const items = list.entries.length > 0 ? proposal.items.map(marked) : proposal.items;
+  return planProposed(planOf(index, { ...proposal, items }));
+}
 
 /** It holds the lock, so that nothing changes under its plan. It does not open while files are being read. */
 export function openConfirmSheet<Item extends PlanItem>(proposal: Proposal<Item>): AppThunk<void> {
   return (dispatch, getState) => {
     const index = selectIndex(getState());
     if (!index || proposal.items.length === 0 || getState().operation.phase !== 'idle') return;
-    if (dispatch(takeLock('operation'))) dispatch(planProposed(planOf(index, proposal)));
+    if (dispatch(takeLock('operation')))
+      dispatch(proposed(index, proposal, selectKeepList(getState())));
   };
 }
 
@@ -61,12 +81,14 @@ export function freeWhatWasMoved(): AppThunk<Promise<void>> {
       index && (await inSlices(findIn(index, operation.run.arrivals), storage.nextTask));
     if (index && files?.found.length && isStillOpen())
       dispatch(
-        planProposed(
-          planOf(index, {
+        proposed(
+          index,
+          {
             origin: 'bin',
             items: files.found,
             parts: [{ id: 'ownBin', subject: null, files: files.found }],
-          }),
+          },
+          selectKeepList(getState()),
         ),
       );
     else dispatch(releaseLock());

@@ -2,6 +2,7 @@ import differenceBy from 'lodash/differenceBy';
 import type { AppThunk } from '../app/RootState';
 import { presentFolders, type FileIndex } from '../fileIndex/rules/FileIndex';
 import { absolutePathOf } from '../fileIndex/rules/IndexedFile';
+import { caseless } from '../fileIndex/rules/names';
 import { entriesMoved, selectKeepList } from '../keepList/keepListSlice';
 import {
   entriesAfterMove,
@@ -60,9 +61,9 @@ export function keepAhead(run: OperationRun): AppThunk<() => void> {
     const [list, before] = [selectKeepList(getState()), getState().fileIndex.index];
     if (!transfer || !before || run.name === 'copy' || list.entries.length === 0) return () => {};
     const moves = folderMovesOf(transfer, before, list);
-    const followersOf = (files: Relocation[]): Follower[] =>
+    const followersOf = (folders: Relocation[], files: Relocation[]): Follower[] =>
       entriesAfterMove(list.entries, {
-        ...moves,
+        folders,
         volumes: before.volumes,
         files: [...moves.files, ...files],
       });
@@ -71,7 +72,7 @@ export function keepAhead(run: OperationRun): AppThunk<() => void> {
       from: absolutePathOf(route.item),
       to: pathAfter(route),
     }));
-    const ahead = differenceBy(entriesOf(followersOf(planned)), list.entries, keyOf);
+    const ahead = differenceBy(entriesOf(followersOf(moves.folders, planned)), list.entries, keyOf);
     if (ahead.length > 0) dispatch(entriesMoved({ added: ahead, removed: [] }));
 
     return () => {
@@ -81,7 +82,11 @@ export function keepAhead(run: OperationRun): AppThunk<() => void> {
       const arrived = run.arrivals
         .filter(({ item }) => keptIds.has(item.id))
         .map(({ item, absolutePath }) => ({ from: absolutePathOf(item), to: absolutePath }));
-      const followers = run.hasDoneAnything ? followersOf(arrived) : [];
+      const prefixes = new Set(
+        moves.folders.length > 0 ? [...presentFolders(index).keys()].map(caseless) : [],
+      );
+      const folders = moves.folders.filter(({ to }) => prefixes.has(caseless(to)));
+      const followers = run.hasDoneAnything ? followersOf(folders, arrived) : [];
       if (ahead.length + followers.length === 0) return;
       const arrivedThere = entriesThere(entriesOf(followers), index);
       const standing = followers.filter(({ entry }) => arrivedThere.has(entry));

@@ -1,6 +1,7 @@
 import type { VolumeUsage } from 'storage-module';
-import type { AppThunk } from '../app/RootState';
+import type { AppThunk, RootState } from '../app/RootState';
 import { listFiles, listOwnChanges } from '../fileIndex/refreshIndex';
+import { binPlaceOf } from '../fileIndex/rules/binPlace';
 import { isPartOfMarker } from '../fileIndex/rules/Folder';
 import { absolutePathOf, isHidden } from '../fileIndex/rules/IndexedFile';
 import { accessCovers } from '../permissions/accessRules';
@@ -34,6 +35,17 @@ function freeSpaceOf(
   });
 }
 
+/** A time that names no earlier move to the bin, whatever the clock says. */
+function unusedMs({ fileIndex, history }: RootState, nowMs: number): number {
+  const used = new Set([
+    ...history.records.map(record => record.binnedMs),
+    ...(fileIndex.index?.folders ?? []).flatMap(folder => binPlaceOf(folder)?.binnedMs ?? []),
+  ]);
+  let ms = Math.floor(nowMs);
+  while (used.has(ms)) ms++;
+  return ms;
+}
+
 function touchesMarker({ handled, arrivals, transfer }: OperationRun): boolean {
   const { folders = [], renamedFolder } = transfer ?? {};
   const names = renamedFolder ? [renamedFolder.from.name, renamedFolder.name] : [];
@@ -62,14 +74,14 @@ export function runOperation(
   run: OperationRun,
   makePlan: () => Promise<Plan>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { storage } }) => {
+  return async (dispatch, getState, { services: { storage, now } }) => {
     const before = answerWithin(PATIENCE_MS, storage.getVolumes());
     storage.keepScreenOn(true);
     const { indexId } = getState().fileIndex.index ?? {};
     let settleKeepList = (): void => {};
     try {
       const plan = await makePlan();
-      run.begin(plan);
+      run.begin(plan, run.name === 'bin' ? unusedMs(getState(), now()) : null);
       settleKeepList = dispatch(keepAhead(run));
       // The record is on disk before the first file goes: if the app is killed, History still knows.
       const [access] = await Promise.all([

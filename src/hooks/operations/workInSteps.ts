@@ -34,11 +34,11 @@ function workOnFolders(run: OperationRun, transfer: Transfer): AppThunk<Promise<
 
 /** The step loop of every operation. */
 export function workInSteps(run: OperationRun, plan: Plan): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { storage, now } }) => {
+  return async (dispatch, getState, { services: { storage } }) => {
     const { index, items, folderIds, transfer } = plan;
     const itemsById = new Map<number, PlanItem>();
     items.forEach(item => itemsById.set(item.id, item));
-    const options = { atMs: now(), keepsBoth: transfer?.onClash === 'keepBoth' };
+    const options = { atMs: run.binnedMs ?? 0, keepsBoth: transfer?.onClash === 'keepBoth' };
     await storage.beginOperation(index.indexId, transfer ? [] : items, run.name, options);
     if (transfer) await storage.addRoutes(joinedRoutes(transfer.routes));
     for (let done = false; !done && !selectIsStopping(getState());) {

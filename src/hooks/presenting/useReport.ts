@@ -1,18 +1,18 @@
 import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CATEGORIES, CATEGORY_TABLE, type Category } from '../clean/rules/categories';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { visibleName } from '../fileIndex/rules/names';
 import type { CleanupRecord } from '../history/CleanupRecord';
 import { useFormat } from '../language/useFormat';
 import { OPERATIONS } from '../operations/rules/operations';
 import { useServices } from '../store/useStore';
+import { gistOf, useRecordLines, type RecordLine } from './useRecordLines';
 
 /** Android's share sheet crashes on long text. A name has at most 255 bytes. */
 const MAX_SHARED_NAMES = 100;
 
-type CleanLook = (typeof CATEGORY_TABLE)[Category]['look'];
+export type ReportLine = RecordLine & { total: string };
 
 interface Report {
   date: string;
@@ -24,17 +24,14 @@ interface Report {
   isClean: boolean;
   /** Says that a move freed nothing. */
   remark: string | null;
-  categories: { category: string; look: CleanLook | null; title: string; total: string }[];
+  /** Its largest reasons and sources, in one line. */
+  gist: string;
+  reasons: ReportLine[];
+  sources: ReportLine[];
   hasShareFailed: boolean;
   dismissShareFailure(): void;
   /** The text has names only of the files that are passed in, and never a path. */
   share(namedFiles?: readonly IndexedFile[]): void;
-}
-
-/** Saved data can name any category. Those that are not Clean's are kinds of file. */
-function lookOf(category: string): CleanLook | null {
-  const known = CATEGORIES.find(each => each === category);
-  return known ? CATEGORY_TABLE[known].look : null;
 }
 
 /** A cleanup in words, for the screen and for sharing. */
@@ -60,14 +57,13 @@ export function useReport(record: CleanupRecord): Report {
   ]
     .map(bound)
     .join(', ');
-  const categories = Object.entries(record.byCategory)
-    .sort(([, a], [, b]) => b.bytes - a.bytes)
-    .map(([category, total]) => ({
-      category,
-      look: lookOf(category),
-      title: t(`category.${category}.title`, { defaultValue: t('category.other.title') }),
-      total: bound(format.tally(total, rounding)),
-    }));
+  const lines = useRecordLines()(record);
+  const inWords = (line: RecordLine): ReportLine => ({
+    ...line,
+    total: bound(format.tally(line, rounding)),
+  });
+  const [reasons, sources] = [lines.reasons.map(inWords), lines.sources.map(inWords)];
+  const asText = ({ title, total }: ReportLine): string => `${title}: ${total}`;
 
   const remark = record.bytesMoved > 0 ? t('report.movedNotFreed') : null;
 
@@ -85,11 +81,12 @@ export function useReport(record: CleanupRecord): Report {
     const paragraphs = [
       [t('report.shareTitle'), date],
       compact([headline, counts, remark]),
-      categories.map(({ title, total }) => `${title}: ${total}`),
+      reasons.map(asText),
+      sources.length > 0 ? [t('report.sources'), ...sources.map(asText)] : [],
       nameLines(namedFiles),
-    ].filter(lines => lines.length > 0);
+    ].filter(each => each.length > 0);
     services
-      .share(paragraphs.map(lines => lines.join('\n')).join('\n\n'))
+      .share(paragraphs.map(each => each.join('\n')).join('\n\n'))
       .catch(() => setHasShareFailed(true));
   }
 
@@ -102,7 +99,9 @@ export function useReport(record: CleanupRecord): Report {
     counts,
     isClean,
     remark,
-    categories,
+    gist: gistOf(lines),
+    reasons,
+    sources,
     hasShareFailed,
     dismissShareFailure,
     share,

@@ -12,8 +12,37 @@ import { useFormat } from '../../hooks/language/useFormat';
 import { useSelection } from '../../hooks/selection/useSelection';
 import { useLockHolder } from '../../hooks/work/useJob';
 
+interface Props {
+  /** How many of the bin's files the page shows, if not all. */
+  shownCount?: number;
+}
+
+const filesOf = (entries: readonly BinEntry[]): IndexedFile[] => entries.map(entry => entry.file);
+
+export function EmptyBinButton({ shownCount }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const entries = useBinEntries() ?? [];
+  const lockHolder = useLockHolder();
+  const { remove } = useBinActions();
+  if (entries.length === 0) return null;
+  return (
+    <Footer>
+      {lockHolder && lockHolder !== 'operation' && (
+        <Note variant="bodySmall">{t(`lock.${lockHolder}`)}</Note>
+      )}
+      <Button
+        kind="tonal"
+        icon="delete-empty-outline"
+        label={t('bin.emptyIt')}
+        disabled={lockHolder !== null}
+        onPress={() => remove(filesOf(entries), entries.length - (shownCount ?? entries.length))}
+      />
+    </Footer>
+  );
+}
+
 /** "Empty bin", until something is selected. Back then ends the selection, and not the page. */
-export function BinBar(): ReactElement | null {
+export function BinBar({ shownCount }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const entries = useBinEntries() ?? [];
@@ -21,27 +50,10 @@ export function BinBar(): ReactElement | null {
   const lockHolder = useLockHolder();
   const { restore, remove } = useBinActions();
   const { count, bytes } = ticks.totalOf(entries);
-  const filesOf = (some: readonly BinEntry[]): IndexedFile[] => some.map(entry => entry.file);
   const selected = (): IndexedFile[] => filesOf(entries.filter(ticks.has));
   useEffect(() => ticks.leave, [ticks.leave]);
   usePreventRemove(useIsFocused() && count > 0, ticks.leave);
-  if (entries.length === 0) return null;
-  if (count === 0) {
-    return (
-      <Footer>
-        {lockHolder && lockHolder !== 'operation' && (
-          <Note variant="bodySmall">{t(`lock.${lockHolder}`)}</Note>
-        )}
-        <Button
-          kind="tonal"
-          icon="delete-empty-outline"
-          label={t('bin.emptyIt')}
-          disabled={lockHolder !== null}
-          onPress={() => remove(filesOf(entries))}
-        />
-      </Footer>
-    );
-  }
+  if (count === 0) return <EmptyBinButton shownCount={shownCount} />;
   return (
     <SelectionBar
       count={count}

@@ -1,113 +1,81 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import sumBy from 'lodash/sumBy';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { FileList } from '../../components/fileList/FileList';
-import { ListScreen } from '../../components/fileList/ListScreen';
 import { Hero } from '../../components/Hero';
 import { IndexNotices } from '../../components/IndexNotices';
 import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
+import { ListingNotices } from '../../components/ListingNotices';
+import { Loading } from '../../components/Loading';
+import { LongList } from '../../components/LongList';
+import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
-import { WithoutIndex } from '../../components/WithoutIndex';
-import type { BinEntry } from '../../hooks/bin/rules/BinEntry';
-import { useBinList } from '../../hooks/bin/useBin';
-import { binPlaceOf } from '../../hooks/fileIndex/rules/binPlace';
-import { useIndexOnDemand, useKnownIndex } from '../../hooks/fileIndex/useIndex';
+import { Heading, Note } from '../../components/Typography';
+import { useCleanups } from '../../hooks/bin/useBin';
+import { useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../hooks/language/useFormat';
-import type { FileListState } from '../../hooks/lists/useFileList';
-import { usePermissions } from '../../hooks/permissions/usePermissions';
-import { useIndexStatus } from '../../hooks/presenting/useIndexStatus';
-import { usePresenter } from '../../hooks/presenting/usePresenter';
-import { useSelection } from '../../hooks/selection/useSelection';
-import { useViewing, type ViewerLinks } from '../../hooks/viewer/useViewer';
-import { BinBar } from './BinBar';
+import { EmptyBinButton } from './BinBar';
+import { CleanupCard } from './CleanupCard';
+import { WithBin } from './WithBin';
 
 interface Props {
   onBack(): void;
-  links: ViewerLinks;
+  /** With null, those of every cleanup. */
+  onOpenFiles(binnedMs: number | null): void;
 }
 
-function Entries({
-  list,
-  isGrid,
-  links,
-}: {
-  list: FileListState<BinEntry>;
-  isGrid: boolean;
-  links: ViewerLinks;
-}): ReactElement {
+function Cleanups({ onOpenFiles }: Pick<Props, 'onOpenFiles'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const index = useKnownIndex();
-  const presentFile = usePresenter();
-  const present = useCallback(
-    ({ file }: BinEntry) => ({
-      ...presentFile(file),
-      place: format.folder({ ...file.folder, path: binPlaceOf(file.folder)?.originalPath ?? '' }),
-    }),
-    [presentFile, format],
-  );
-  const shownFiles = useMemo(() => list.shown?.files.map(entry => entry.file), [list.shown]);
-  const viewing = useViewing(shownFiles, links);
-  const openFile = viewing.open;
-  const open = useCallback((entry: BinEntry) => openFile(entry.file), [openFile]);
+  const listed = useListed();
+  const cleanups = useCleanups();
+  if (!cleanups) return <Loading label={t('files.listing')} />;
+  const total = { count: sumBy(cleanups, 'files.length'), bytes: sumBy(cleanups, 'bytes') };
   const header = (
-    <View style={[layout.gutter, layout.tightStack]}>
-      <Notice text={t('bin.terms')} />
-      {index && <IndexNotices {...index} />}
-    </View>
+    <>
+      <ListingNotices {...listed} />
+      <View style={[layout.gutter, layout.tightStack]}>
+        <Note>{t('bin.terms')}</Note>
+        {index && <IndexNotices {...index} />}
+        {total.count > 0 && (
+          <View style={layout.wrappingRow}>
+            <Heading style={layout.shrink}>{format.tally(total)}</Heading>
+            <Button kind="text" label={t('category.all.title')} onPress={() => onOpenFiles(null)} />
+          </View>
+        )}
+      </View>
+    </>
   );
   return (
-    <FileList
-      {...{ list, format, present, isGrid, header, viewing }}
-      isByDay
-      ticks={useSelection('bin')}
-      isSelecting
-      onOpen={open}
-      emptyText={t('bin.empty')}
-    />
+    <>
+      <LongList
+        entries={cleanups}
+        header={header}
+        render={cleanup => (
+          <CleanupCard cleanup={cleanup} onOpen={() => onOpenFiles(cleanup.binnedMs)} />
+        )}
+        footer={
+          total.count === 0 ? (
+            <Hero icon="delete-empty-outline" title={t('bin.empty')} />
+          ) : undefined
+        }
+        pull={{ refreshing: listed.isRefreshing, onRefresh: listed.refresh }}
+      />
+      <EmptyBinButton />
+    </>
   );
 }
 
-/** What was moved to the bin, by the day of its move. */
-export function BinPage({ onBack, links }: Props): ReactElement {
+/** What was moved to the bin, by cleanup. */
+export function BinPage({ onBack, onOpenFiles }: Props): ReactElement {
   const { t } = useTranslation();
-  const { access } = usePermissions();
-  const status = useIndexStatus();
-  const index = useKnownIndex();
-  const list = useBinList();
-  const isClosed = access?.allFiles === false;
-  useIndexOnDemand(!isClosed, 'whole');
-  if (isClosed) {
-    return (
-      <Screen title={t('bin.title')} onBack={onBack}>
-        <ScrollBody
-          footer={<Button label={t('permissions.grantAllFiles')} onPress={status.askForAllFiles} />}
-        >
-          <Hero
-            icon="folder-lock-outline"
-            tone="caution"
-            title={t('files.unseen')}
-            body={t('bin.unseen')}
-          />
-        </ScrollBody>
-      </Screen>
-    );
-  }
   return (
-    <ListScreen title={t('bin.title')} list={list} startsAs="rows" onBack={onBack}>
-      {isGrid =>
-        index?.access.allFiles ? (
-          <>
-            <Entries {...{ list, isGrid, links }} />
-            <BinBar />
-          </>
-        ) : (
-          <WithoutIndex {...status} />
-        )
-      }
-    </ListScreen>
+    <Screen title={t('bin.title')} onBack={onBack} actions={<RefreshButton {...useListed()} />}>
+      <WithBin>
+        <Cleanups onOpenFiles={onOpenFiles} />
+      </WithBin>
+    </Screen>
   );
 }

@@ -1,13 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { BatteryCard } from '../../components/BatteryCard';
+import { StyleSheet } from 'react-native';
 import { BinCard } from '../../components/BinCard';
 import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
 import { Live } from '../../components/Live';
-import { MemoryCard } from '../../components/MemoryCard';
 import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -16,9 +13,12 @@ import { Note } from '../../components/Typography';
 import { useBinTotal } from '../../hooks/bin/useBin';
 import { useDevice, useRefreshDevice } from '../../hooks/device/useDevice';
 import { useRefreshKnownIndex } from '../../hooks/fileIndex/useIndex';
+import type { Scope } from '../../hooks/files/rules/Scope';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useSaving } from '../../hooks/saving/useSaving';
+import { NewCard } from './NewCard';
 import { StorageCard } from './StorageCard';
+import { Vitals } from './Vitals';
 import { WeekCard } from './WeekCard';
 
 interface Props {
@@ -27,6 +27,7 @@ interface Props {
   onOpenDevice(): void;
   onOpenFiles(): void;
   onOpenHistory(): void;
+  onOpenList(scope: Scope): void;
   onOpenPermissions(): void;
   onOpenSettings(): void;
 }
@@ -34,8 +35,7 @@ interface Props {
 /** A reading takes moments, too few to show that it ran. */
 const VISIBLE_MS = 500;
 
-// These two follow each reading by themselves, so that the page is not drawn again for every one.
-
+/** It follows each reading by itself, so that the page is not drawn again for every one. */
 function Updated({ isRefreshing }: { isRefreshing: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -48,16 +48,6 @@ function Updated({ isRefreshing }: { isRefreshing: boolean }): ReactElement {
           : t('dashboard.updated', { time: format.time(takenAtMs) })}
       </Note>
     </Live>
-  );
-}
-
-function Vitals({ onPress }: { onPress(): void }): ReactElement {
-  const { battery, ram } = useDevice();
-  return (
-    <View style={layout.pair}>
-      <BatteryCard battery={battery} onPress={onPress} />
-      <MemoryCard ram={ram} format={useFormat()} onPress={onPress} />
-    </View>
   );
 }
 
@@ -109,6 +99,7 @@ export function DashboardPage(props: Props): ReactElement {
       <SavingNotices {...saving} />
       <ScrollBody>
         <StorageCard onOpenPlan={props.onOpenPlan} onOpenFiles={props.onOpenFiles} />
+        <NewCard onOpenList={props.onOpenList} />
         <BinCard total={binTotal} format={format} onPress={props.onOpenBin} />
         <WeekCard onOpenHistory={props.onOpenHistory} />
         <Vitals onPress={props.onOpenDevice} />

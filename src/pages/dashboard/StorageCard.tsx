@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Volume } from 'storage-module';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IndexNotices } from '../../components/IndexNotices';
 import { layout } from '../../components/layout';
 import { ButtonRow } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
 import { VolumesUse } from '../../components/VolumesUse';
 import { useScan } from '../../hooks/clean/useScan';
-import { useVolumes } from '../../hooks/device/useDevice';
-import { breakdownIn, type Breakdown } from '../../hooks/files/rules/Breakdown';
-import { useOverview } from '../../hooks/files/useFiles';
+import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
+import { useStorageUse } from '../../hooks/files/useStorageUse';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useLastScanMs } from '../../hooks/launch/useLaunch';
 
@@ -22,15 +21,14 @@ interface Props {
 export function StorageCard({ onOpenPlan, onOpenFiles }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const volumes = useVolumes();
-  const overview = useOverview();
-  const breakdownOf = (volume: Volume): Breakdown | null =>
-    overview && breakdownIn(overview.index, overview, volume);
+  const { volumes, breakdownOf } = useStorageUse();
+  const index = useKnownIndex();
   const scan = useScan().start;
   const lastScanMs = useLastScanMs();
   return (
     <Card>
       <VolumesUse {...{ volumes, breakdownOf, format }} leads />
+      {index?.status === 'incomplete' && <IndexNotices {...index} unreadable={0} />}
       <ButtonRow>
         <Button
           icon="broom"

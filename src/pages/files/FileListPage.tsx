@@ -31,6 +31,10 @@ export function FileListPage({ scope, onBack, links }: Props): ReactElement {
   const category = 'category' in scope ? scope.category : null;
   function titleOf(): string {
     if ('app' in scope) return t('apps.filesOf', { name: visibleName(scope.app.label) });
+    if ('sinceMs' in scope)
+      return scope.newIn
+        ? t('whatIsNew.in', { source: format.source(scope.newIn) })
+        : t('whatIsNew.files');
     if ('source' in scope) return format.source(scope.source);
     if ('category' in scope) return t(`category.${scope.category}.title`);
     return t(scope.about === 'unchecked' ? 'safety.uncheckedTitle' : 'forCard.title');

@@ -54,9 +54,10 @@ export function FilesOverview({
   const { t } = useTranslation();
   const format = useFormat();
   const present = usePresenter();
-  const volumes = useVolumes();
+  const reading = useVolumes();
   const { openSettings } = usePermissions();
   const { index } = overview;
+  const volumes = index.usage ?? reading;
   const breakdownOf = (volume: Volume): Breakdown | null => breakdownIn(index, overview, volume);
   const holder = useLockHolder();
   const binTotal = useBinTotal();

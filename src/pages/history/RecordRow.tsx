@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -16,11 +17,11 @@ const ICONS = { delete: 'check', bin: 'delete-restore', move: 'sd' } as const;
 
 export function RecordRow({ record, onPress }: Props): ReactElement {
   const { colors } = useAppTheme();
-  const { headline, date, origin, counts, isClean } = useReport(record);
+  const { headline, date, origin, counts, gist, isClean } = useReport(record);
   return (
     <TouchableRipple
       role="button"
-      aria-label={[headline, date, origin, counts].join(', ')}
+      aria-label={compact([headline, date, origin, counts, gist]).join(', ')}
       onPress={onPress}
       borderless
       style={[styles.row, { backgroundColor: colors.surface }]}
@@ -29,7 +30,7 @@ export function RecordRow({ record, onPress }: Props): ReactElement {
         icon={!isClean ? 'alert-outline' : ICONS[record.asked]}
         tone={isClean ? 'primary' : 'caution'}
         title={headline}
-        body={`${date} · ${origin}\n${counts}`}
+        body={compact([gist, `${date} · ${origin}`, counts]).join('\n')}
         trailing={<Icon name="chevron-right" />}
       />
     </TouchableRipple>

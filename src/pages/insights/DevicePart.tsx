@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BatteryCard } from '../../components/BatteryCard';
+import { BatteryCard } from './BatteryCard';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { InfoRow } from '../../components/InfoRow';
 import { layout } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
-import { MemoryCard } from '../../components/MemoryCard';
+import { MemoryCard } from './MemoryCard';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Heading, Note } from '../../components/Typography';
 import { IDLE_DAYS } from '../../hooks/apps/rules/AppInsight';

@@ -47,7 +47,7 @@ export function KeepListPage({ onBack, onShowViewer }: Props): ReactElement {
   );
   const present = useCallback(
     (row: KeepRow): RowText => {
-      const { entry, files } = row;
+      const { entry, files, binned, coveredBy } = row;
       const text = presentFile(row);
       return {
         ...text,
@@ -55,18 +55,27 @@ export function KeepListPage({ onBack, onShowViewer }: Props): ReactElement {
         icon: entry.isFolder ? 'folder-outline' : undefined,
         size:
           files.length === 0
-            ? t('keepList.notSeen')
+            ? t(binned.length > 0 ? 'keepList.inBin' : 'keepList.notSeen')
             : entry.isFolder
               ? plainFormat.tally(tallyOf(files))
               : text.size,
-        reason: entry.isFolder ? t('keepList.folder') : undefined,
+        reason: coveredBy
+          ? t('keepList.coveredBy', {
+              name: visibleName(coveredBy.path.split('/').at(-1) ?? '') || text.place,
+            })
+          : entry.isFolder
+            ? t('keepList.folder')
+            : undefined,
         thumbnailUri: files[0] && !entry.isFolder ? presentFile(files[0]).thumbnailUri : null,
       };
     },
     [presentFile, plainFormat, t],
   );
   const open = useCallback(
-    (row: KeepRow) => (row.files.length > 0 ? showFiles(row.files) : setUnseen(row.name)),
+    ({ files, binned, name }: KeepRow) =>
+      files.length + binned.length > 0
+        ? showFiles(files.length > 0 ? files : binned)
+        : setUnseen(name),
     [showFiles],
   );
 

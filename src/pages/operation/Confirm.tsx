@@ -9,6 +9,8 @@ import { Notice } from '../../components/Notice';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { space } from '../../components/theme';
 import { Heading, Note } from '../../components/Typography';
+import { isBinned, ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { useFormat } from '../../hooks/language/useFormat';
 import { hasCaution, listCautions, type Caution } from '../../hooks/operations/rules/cautions';
 import type { ConfirmedOperation } from '../../hooks/operations/rules/operations';
@@ -28,6 +30,8 @@ const ACTION_WIDTH = 140;
 
 /** So few are quicker to read than to open. */
 const FEW_FILES = 4;
+
+const FEW_NAMES = 2;
 
 /** A suggestion's card has said these already, so below a list of suggestions they come last. */
 const USUAL: Caution[] = [
@@ -63,6 +67,16 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
   const short = (caution: Caution): string => t(`caution.${caution}.short`);
   const binLeads = plan.bin === 'open' && onlyCopyCount > 0;
   const onKeepList = cautions.find(({ caution }) => caution === 'onKeepList');
+  // Nothing else on the way here has said that a binned file is kept.
+  const keptNames = useMemo(() => {
+    const kept = onKeepList
+      ? items.filter(item => isBinned(item) && hasCaution(item.cautions, 'onKeepList'))
+      : [];
+    const names = kept.slice(0, FEW_NAMES).map(item => visibleName(ownNameOf(item)));
+    return kept.length > 0
+      ? [[...names, ...(kept.length > FEW_NAMES ? ['…'] : [])].join(', ')]
+      : [];
+  }, [items, onKeepList]);
   const offersBin = plan.bin !== 'holdsAll';
   const notes = compact([
     plan.bin === 'needsAllFiles' && t('operation.binNeedsAllFiles'),
@@ -75,6 +89,9 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
         <Heading variant="titleLarge">
           {t('operation.question', { count: items.length, size: format.size(plan.bytes) })}
         </Heading>
+        {plan.unshownCount > 0 && (
+          <Notice tone="caution" text={t('bin.takesMore', { count: plan.unshownCount })} />
+        )}
         {onlyCopyCount > 0 && (
           <Notice tone="error" text={t('operation.onlyCopy', { count: onlyCopyCount })} />
         )}
@@ -102,7 +119,9 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
           <Notice
             isCompact
             tone="caution"
-            text={t('caution.onKeepList.sheet', { count: onKeepList.count })}
+            text={[t('caution.onKeepList.sheet', { count: onKeepList.count }), ...keptNames].join(
+              ' ',
+            )}
           />
         )}
         <ButtonRow>

@@ -10,14 +10,19 @@ import { Note } from '../../components/Typography';
 import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
 import { useHistory } from '../../hooks/history/useHistory';
 import { useReport } from '../../hooks/presenting/useReport';
+import { InTheBin } from './InTheBin';
 
-function Report({ record }: { record: CleanupRecord }): ReactElement {
+function Report({
+  record,
+  onOpenBinned,
+}: { record: CleanupRecord } & Pick<Props, 'onOpenBinned'>): ReactElement {
   const { t } = useTranslation();
   const report = useReport(record);
   return (
     <ScrollBody
       footer={
         <Button
+          kind="tonal"
           icon="share-variant-outline"
           label={t('report.share')}
           onPress={() => report.share()}
@@ -25,7 +30,15 @@ function Report({ record }: { record: CleanupRecord }): ReactElement {
       }
     >
       <Card>
-        <ReportView {...report} counts={`${report.date} · ${report.origin}\n${report.counts}`} />
+        <ReportView
+          {...report}
+          remark={null}
+          counts={`${report.date} · ${report.origin}\n${report.counts}`}
+        >
+          {record.asked === 'bin' && (record.itemsMoved > 0 || record.interrupted) && (
+            <InTheBin record={record} onOpenFiles={onOpenBinned} />
+          )}
+        </ReportView>
       </Card>
       <Note variant="bodySmall" style={layout.centredText}>
         {t('report.totalsOnly')}
@@ -37,14 +50,15 @@ function Report({ record }: { record: CleanupRecord }): ReactElement {
 interface Props {
   recordId: string;
   onBack(): void;
+  onOpenBinned(binnedMs: number): void;
 }
 
-export function ReportPage({ recordId, onBack }: Props): ReactElement {
+export function ReportPage({ recordId, onBack, onOpenBinned }: Props): ReactElement {
   const { t } = useTranslation();
   const record = useHistory().records.find(({ id }) => id === recordId);
   return (
     <Screen title={t('report.title')} onBack={onBack}>
-      {record && <Report record={record} />}
+      {record && <Report record={record} onOpenBinned={onOpenBinned} />}
     </Screen>
   );
 }

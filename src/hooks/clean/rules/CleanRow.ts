@@ -9,7 +9,8 @@ import type { Category } from './categories';
 export type Reason = keyof typeof en.reason;
 
 /** A file that Clean lists. */
-export interface CleanRow extends PlanItem<Category> {
+export interface CleanRow extends PlanItem {
+  readonly category: Category;
   readonly reason: Reason;
   /** For an unpacked archive. */
   readonly unpackedIn?: Folder;

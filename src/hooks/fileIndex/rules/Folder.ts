@@ -88,6 +88,13 @@ export function childFolder(id: number, parent: Folder, name: string): Folder {
   };
 }
 
+/** For a path that need not be on the disk. It has no id, and knows of no marker. */
+export const folderAt = (volume: Volume, path: string): Folder =>
+  (path ? path.split('/') : []).reduce(
+    (parent, name) => childFolder(-1, parent, name),
+    rootFolder(-1, volume),
+  );
+
 function areaBelow(parent: Folder, lowerName: string): Folder['area'] {
   if (!parent.parent) return AREAS.get(lowerName) ?? 'other';
   return parent.area === 'android' && lowerName === 'media' ? 'appMedia' : parent.area;

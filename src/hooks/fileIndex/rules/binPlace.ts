@@ -1,5 +1,5 @@
 import { BIN_FOLDER } from 'storage-module';
-import type { Folder } from './Folder';
+import { folderAt, type Folder } from './Folder';
 import type { IndexedFile } from './IndexedFile';
 
 const IN_BIN = new RegExp(`^\\${BIN_FOLDER}/(\\d{1,15})(?:/|$)`, 'i');
@@ -26,3 +26,15 @@ export function ownNameOf({ name, folder }: IndexedFile): string {
 
 export const isBinned = ({ folder }: IndexedFile): boolean =>
   folder.isHidden && binPlaceOf(folder) !== null;
+
+const homes = new WeakMap<Folder, Folder>();
+
+/** A binned file as it would be once it is restored. Any other stays as it is. */
+export function asRestored(file: IndexedFile): IndexedFile {
+  const { folder } = file;
+  const place = folder.isHidden && binPlaceOf(folder);
+  if (!place) return file;
+  const home = homes.get(folder) ?? folderAt(folder.volume, place.originalPath);
+  homes.set(folder, home);
+  return { ...file, name: ownNameOf(file), folder: home };
+}

@@ -41,3 +41,15 @@ export function breakdownIn(
   const sawAll = index.access.allFiles && index.status === 'done';
   return usage ? breakdownOf(overview, usage, sawAll) : null;
 }
+
+/** Free space moves by a little all the time, with no file of the owner's involved. */
+const DRIFT_BYTES = 10e6;
+
+/** Whether a newer reading of the volumes is no longer that of the listing. */
+export function hasDrifted({ usage }: FileIndex, reading: readonly VolumeUsage[]): boolean {
+  const differs = ({ root, freeBytes }: VolumeUsage): boolean => {
+    const listed = usage?.find(volume => volume.root === root);
+    return !listed || Math.abs((listed.freeBytes ?? 0) - (freeBytes ?? 0)) >= DRIFT_BYTES;
+  };
+  return usage !== null && (usage.length !== reading.length || reading.some(differs));
+}

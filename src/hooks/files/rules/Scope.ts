@@ -24,6 +24,8 @@ export function needsAllFiles(category: FileCategory | 'all'): boolean {
 export type Scope =
   | { category: FileCategory | 'all'; isLargestFirst?: boolean }
   | { source: Source }
+  /** What is new, in one source or with null in all. */
+  | { sinceMs: number; newIn: Source | null }
   | { app: { packageName: string; label: string } }
   /** The files that Safety could not check, or the videos that the plan would move to a card. */
   | { ids: readonly number[]; about: 'unchecked' | 'forCard' };
@@ -33,11 +35,14 @@ export interface CutOffs {
   recentAfterMs: number;
 }
 
-const RECENT_DAYS = 7;
+export const RECENT_DAYS = 7;
 
 export function cutOffsAt(nowMs: number, largeFileMB: number): CutOffs {
   return { largeBytes: largeFileMB * 1e6, recentAfterMs: nowMs - RECENT_DAYS * DAY_MS };
 }
+
+export const isNew = (file: IndexedFile, sinceMs: number): boolean =>
+  (file.modifiedMs ?? 0) > sinceMs && !isHidden(file);
 
 type Test = (file: IndexedFile) => boolean;
 
@@ -57,6 +62,10 @@ export function testOf(scope: Scope, cutOffs: CutOffs): Test {
   if ('ids' in scope) {
     const ids = new Set(scope.ids);
     return file => ids.has(file.id);
+  }
+  if ('sinceMs' in scope) {
+    const { sinceMs, newIn } = scope;
+    return file => isNew(file, sinceMs) && (!newIn || file.folder.source.key === newIn.key);
   }
   if ('source' in scope)
     return file => file.folder.source.key === scope.source.key && !isHidden(file);
@@ -78,8 +87,8 @@ export function testOf(scope: Scope, cutOffs: CutOffs): Test {
 /** Whether its files are best shown as pictures. */
 export function isPictorial(scope: Scope): boolean {
   if ('category' in scope) return scope.category === 'image' || scope.category === 'video';
-  if (!('source' in scope)) return false;
-  const { source } = scope;
+  const source = 'source' in scope ? scope.source : 'newIn' in scope && scope.newIn;
+  if (!source) return false;
   if (source.type === 'chat') return source.media === 'images' || source.media === 'videos';
   if (source.type === 'folder') return /^(pictures|movies)$/i.test(source.folder.path);
   return source.type === 'camera' || source.type === 'screenshots';
@@ -89,7 +98,7 @@ const subsets = new WeakMap<FileSet, Map<string, FileSet>>();
 
 /** Remembered for as long as `all` is in use. */
 export function* filesIn(all: FileSet, scope: Scope, cutOffs: CutOffs): Work<FileSet> {
-  if ('ids' in scope) return yield* all.where(testOf(scope, cutOffs));
+  if ('ids' in scope || 'sinceMs' in scope) return yield* all.where(testOf(scope, cutOffs));
   const known = subsets.get(all) ?? new Map<string, FileSet>();
   subsets.set(all, known);
   const name =

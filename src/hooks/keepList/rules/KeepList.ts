@@ -48,7 +48,12 @@ export class KeepList {
   has = (file: IndexedFile): boolean => this.entries.length > 0 && this.entriesOf(file).length > 0;
 
   hasFolder(folder: Folder): boolean {
-    return this.factsOf(folder).covering.length > 0;
+    return this.entriesOfFolder(folder).length > 0;
+  }
+
+  /** Its own, and those of the folders above it. */
+  entriesOfFolder(folder: Folder): readonly KeepEntry[] {
+    return this.factsOf(folder).covering;
   }
 
   entriesOf({ folder, name }: IndexedFile): readonly KeepEntry[] {

@@ -1,5 +1,6 @@
+import { asRestored, isBinned } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
-import { childFolder, rootFolder } from '../../fileIndex/rules/Folder';
+import { folderAt } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { kindOf } from '../../fileIndex/rules/kinds';
 import { tallyOf } from '../../fileIndex/rules/Tally';
@@ -11,38 +12,50 @@ export interface KeepRow extends IndexedFile {
   readonly entry: KeepEntry;
   /** The listed files that it covers. */
   readonly files: IndexedFile[];
+  /** Those that it will cover again if they are restored. */
+  readonly binned: IndexedFile[];
+  /** The entry of a folder above it, which would go on covering its files. */
+  readonly coveredBy: KeepEntry | null;
 }
 
 function rowOf(
+  list: KeepList,
   entry: KeepEntry,
   id: number,
-  files: IndexedFile[],
+  { files, binned }: Pick<KeepRow, 'files' | 'binned'>,
   index: FileIndex | null,
 ): KeepRow {
   const mounted = index?.volumes.find(volume => volumeNameOf(volume) === entry.volume);
-  const root = rootFolder(
-    -1,
-    mounted ?? { root: entry.volume, label: null, isPrimary: entry.volume === INTERNAL },
-  );
+  const volume = mounted ?? {
+    root: entry.volume,
+    label: null,
+    isPrimary: entry.volume === INTERNAL,
+  };
   const names = entry.path.split('/');
   const name = names.pop() ?? '';
+  const folder = folderAt(volume, names.join('/'));
   const { bytes } = tallyOf(files);
   return {
     id,
     name,
-    folder: names.reduce((parent, each) => childFolder(-1, parent, each), root),
+    folder,
     sizeBytes: bytes,
     modifiedMs: entry.keptAtMs || null,
     kind: entry.isFolder ? 'other' : kindOf(name, bytes),
     entry,
     files,
+    binned,
+    coveredBy: list.entriesOfFolder(folder).find(each => each !== entry) ?? null,
   };
 }
 
 export function* keepRowsOf(list: KeepList, index: FileIndex | null): Work<KeepRow[]> {
-  const covered = new Map(list.entries.map(entry => [entry, [] as IndexedFile[]]));
-  yield* eachOf(index?.present.files ?? [], file =>
-    list.entriesOf(file).forEach(entry => covered.get(entry)?.push(file)),
+  const covered = new Map<KeepEntry, Pick<KeepRow, 'files' | 'binned'>>(
+    list.entries.map(entry => [entry, { files: [], binned: [] }]),
   );
-  return yield* mapped([...covered], ([entry, files], id) => rowOf(entry, id, files, index));
+  yield* eachOf(index?.present.files ?? [], file => {
+    for (const entry of list.entriesOf(asRestored(file)))
+      covered.get(entry)?.[isBinned(file) ? 'binned' : 'files'].push(file);
+  });
+  return yield* mapped([...covered], ([entry, files], id) => rowOf(list, entry, id, files, index));
 }

@@ -16,10 +16,8 @@ export const atItsPlace = (file: IndexedFile): FileAtPlace => ({
 });
 
 export interface Lookup {
-  /** As the index lists them. */
+  /** As the index lists them, and counted as they were asked for. */
   found: PlanItem[];
-  /** For each of those, how it was asked for. */
-  askedAs: FileAtPlace[];
   /** The index does not list them with their size and date. */
   missing: PlanItem[];
 }
@@ -36,18 +34,15 @@ export function* findIn(index: FileIndex, wanted: readonly FileAtPlace[]): Work<
     const path = absolutePathOf(file);
     listed.set(path, [...(listed.get(path) ?? []), file]);
   });
-  const lookup: Lookup = { found: [], askedAs: [], missing: [] };
-  yield* eachOf(wanted, asked => {
-    const { absolutePath, item } = asked;
+  const lookup: Lookup = { found: [], missing: [] };
+  yield* eachOf(wanted, ({ absolutePath, item }) => {
     const alike = listed.get(absolutePath) ?? [];
     const at = alike.findIndex(
       file => file.sizeBytes === item.sizeBytes && file.modifiedMs === item.modifiedMs,
     );
     const [file] = at < 0 ? [] : alike.splice(at, 1);
-    if (file) {
-      lookup.found.push(plainItem(file, 0, item.category));
-      lookup.askedAs.push(asked);
-    } else lookup.missing.push(item);
+    if (file) lookup.found.push(Object.assign(plainItem(file, 0), { countedAs: item }));
+    else lookup.missing.push(item);
   });
   return lookup;
 }

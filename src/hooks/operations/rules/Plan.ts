@@ -3,29 +3,26 @@ import type { OperationTarget } from 'storage-module';
 import { isBinned } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import type { Counted } from '../../history/CleanupRecord';
 import type { Origin } from '../../history/rules/Origin';
 import { CAUTIONS, hasCaution, type Caution } from './cautions';
 import type { Transfer } from './Transfer';
 
 /** A file, with what its tab knows about deleting it. */
-export interface PlanItem<Category extends string = string> extends IndexedFile {
-  /** What History counts it under. */
-  readonly category: Category;
+export interface PlanItem extends Counted {
   /** A sum of `CAUTION` flags. */
   readonly cautions: number;
   /** The file that must survive it. */
   readonly keptCopyId: number | null;
   readonly evidence?: OperationTarget['evidence'];
+  /** The same file before an earlier operation moved it. History goes on counting it as that. */
+  readonly countedAs?: PlanItem;
 }
 
 /** For a tab that has compared nothing. Spelled out: spreading is several times slower. */
-export function plainItem(
-  file: IndexedFile,
-  cautions: number,
-  category: string = file.kind,
-): PlanItem {
+export function plainItem(file: IndexedFile, cautions: number): PlanItem {
   const { id, name, folder, sizeBytes, modifiedMs, kind } = file;
-  return { id, name, folder, sizeBytes, modifiedMs, kind, category, cautions, keptCopyId: null };
+  return { id, name, folder, sizeBytes, modifiedMs, kind, cautions, keptCopyId: null };
 }
 
 /** Files that have a name together, such as a suggestion's. It may hold more than a plan takes. */
@@ -45,6 +42,8 @@ export interface Proposal<Item extends PlanItem = PlanItem> {
   folderIds?: readonly number[];
   /** The confirm sheet lists by these, and all other files by folder. */
   parts?: readonly Part[];
+  /** Files that it takes though the page does not show them. */
+  unshownCount?: number;
   /** For a move, a copy or a rename. */
   transfer?: Transfer | null;
 }
@@ -63,7 +62,15 @@ export interface Plan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> {
 
 export function planOf<Item extends PlanItem>(
   index: FileIndex,
-  { origin, items, mayBeOnlyCopy, folderIds = [], parts = [], transfer = null }: Proposal<Item>,
+  {
+    origin,
+    items,
+    mayBeOnlyCopy,
+    folderIds = [],
+    parts = [],
+    transfer = null,
+    unshownCount = 0,
+  }: Proposal<Item>,
 ): Plan {
   const { indexId, access, volumes } = index;
   const countByFlags = new Map<number, number>();
@@ -85,6 +92,7 @@ export function planOf<Item extends PlanItem>(
     folderIds,
     parts,
     transfer,
+    unshownCount,
     bytes,
     cautions,
     onlyCopyCount,

@@ -21,9 +21,9 @@ export function* wayBack(
     const renamedFolder = from ? { from, name: done.renamedFolder.from.name } : null;
     return { transfer: { ...NO_TRANSFER, renamedFolder }, missing: [] };
   }
-  const { found, askedAs, missing } = yield* findIn(index, arrivals);
-  const routes = yield* mapped(found, (item, at) => {
-    const { folder, name } = askedAs[at]?.item ?? item;
+  const { found, missing } = yield* findIn(index, arrivals);
+  const routes = yield* mapped(found, item => {
+    const { folder, name } = item.countedAs ?? item;
     return { item, prefix: folder.prefix, name: name === item.name ? null : name };
   });
   const there = done.folders.length > 0 ? [...present.values()] : [];

@@ -2,37 +2,23 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { Fact } from '../hooks/device/deviceFacts';
-import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
-import { layout } from './layout';
-import { LinkCard } from './LinkCard';
-import { Heading, Note } from './Typography';
+import type { Fact } from '../../hooks/device/deviceFacts';
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Heading, Note } from '../../components/Typography';
 
 interface Props {
   icon: IconName;
   title: string;
   facts: { name: string; value: Fact<string> }[];
-  /** Makes the card compact: it shows `summary` alone, and leads to the facts. */
-  onPress?(): void;
-  summary: Fact<string>;
   children?: ReactNode;
 }
 
-export function FactsCard({ icon, title, facts, summary, onPress, children }: Props): ReactElement {
+export function FactsCard({ icon, title, facts, children }: Props): ReactElement {
   const { t } = useTranslation();
   const shown = (value: Fact<string>): string =>
     value ?? t(value === null ? 'common.notAvailable' : 'common.reading');
-  if (onPress)
-    return (
-      <LinkCard
-        icon={icon}
-        title={title}
-        body={shown(summary)}
-        onPress={onPress}
-        style={styles.card}
-      />
-    );
   return (
     <Card style={styles.card}>
       <View style={layout.row}>

@@ -1,0 +1,82 @@
+import compact from 'lodash/compact';
+import moment from 'moment';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { InfoRow } from '../../components/InfoRow';
+import { layout } from '../../components/layout';
+import { space } from '../../components/theme';
+import { Touch } from '../../components/Touch';
+import { Note } from '../../components/Typography';
+import type { Cleanup } from '../../hooks/bin/rules/Cleanup';
+import { useBinActions } from '../../hooks/bin/useBin';
+import { ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
+import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { useFormat } from '../../hooks/language/useFormat';
+import { gistOf, useRecordLines } from '../../hooks/presenting/useRecordLines';
+import { useServices } from '../../hooks/store/useStore';
+
+export function CleanupCard({
+  cleanup,
+  onOpen,
+}: {
+  cleanup: Cleanup;
+  onOpen(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const linesOf = useRecordLines();
+  const { restore } = useBinActions();
+  const { binnedMs, files, bytes, record } = cleanup;
+  const days = moment(useServices().now())
+    .startOf('day')
+    .diff(moment(binnedMs).startOf('day'), 'days');
+  const age = days === 0 ? t('bin.today') : days > 0 && t('bin.daysAgo', { count: days });
+  const when = compact([age, format.dateTime(binnedMs)]).join(' · ');
+  const total = format.tally({ count: files.length, bytes });
+  // A record describes the whole cleanup, and a few files say more by their names.
+  const isDescribed = record?.itemsMoved === files.length && files.length > 2;
+  const what = isDescribed
+    ? gistOf(linesOf(record))
+    : files
+        .slice(0, 2)
+        .map(file => visibleName(ownNameOf(file)))
+        .join(', ') + (files.length > 2 ? ', …' : '');
+  return (
+    <Card style={styles.card}>
+      <Touch
+        role="button"
+        label={[total, what, when].join(', ')}
+        onPress={onOpen}
+        style={styles.link}
+      >
+        <InfoRow
+          icon="delete-restore"
+          title={total}
+          body={what}
+          trailing={<Icon name="chevron-right" />}
+        />
+      </Touch>
+      <View style={layout.wrappingRow}>
+        <Note variant="bodySmall" style={layout.shrink}>
+          {when}
+        </Note>
+        <Button
+          kind="text"
+          icon="restore"
+          label={t('bin.restore')}
+          subject={`${total}, ${when}`}
+          onPress={() => restore(files)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, marginTop: space.sm, marginHorizontal: space.lg, paddingBottom: space.xs },
+  link: { minHeight: 48, justifyContent: 'center' },
+});
