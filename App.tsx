@@ -1,21 +1,33 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { Directed, DirectionContext } from './src/components/Direction';
 import { OpenSheets } from './src/components/OpenSheets';
 import { Splash } from './src/components/Splash';
 import { DOUBLE_TAP_MS, TapGuard } from './src/components/TapGuard';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { useForegroundRefresh } from './src/hooks/app/useForegroundRefresh';
 import { useLoadedStore } from './src/hooks/app/useLoadedStore';
-import { useI18n } from './src/hooks/language/useI18n';
+import { createI18n } from './src/hooks/language/createI18n';
+import { LocaleContext, useChosenLocale } from './src/hooks/language/useLocale';
+import { rowOf } from './src/hooks/settings/languages';
 import type { Services } from './src/hooks/store/Services';
 import { RootStack } from './src/routes/RootStack';
 import { Sheets } from './src/routes/Sheets';
 
 function Running({ children }: { children: ReactNode }): ReactElement {
   useForegroundRefresh();
-  return <I18nextProvider i18n={useI18n()}>{children}</I18nextProvider>;
+  const locale = useChosenLocale();
+  return (
+    <I18nextProvider i18n={useMemo(() => createI18n(locale), [locale])}>
+      <LocaleContext value={locale}>
+        <DirectionContext value={rowOf(locale.language).isRightToLeft ? 'rtl' : 'ltr'}>
+          <Directed language={locale.language}>{children}</Directed>
+        </DirectionContext>
+      </LocaleContext>
+    </I18nextProvider>
+  );
 }
 
 export function App({ services }: { services: Services }): ReactElement {

@@ -7,7 +7,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: 3,
+  workers: 4,
   use: {
     launchOptions: chromiumOptions(),
     viewport: { width: 412, height: 915 },

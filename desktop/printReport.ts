@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import chunk from 'lodash/chunk';
 import type { LimitReached } from 'storage-module';
 import { createI18n } from '../src/hooks/language/createI18n';
+import { ENGLISH } from '../src/hooks/language/localeOf';
 
 interface LongField<Item> {
   name: string;
@@ -29,7 +30,7 @@ export function printReport<Item>(
   fields: object,
   long?: LongField<Item>,
 ): Promise<void> {
-  const { t } = createI18n('en');
+  const { t } = createI18n(ENGLISH);
   for (const { kind, value } of limits) console.error(t(`results.limit.${kind}`, { value }));
   return pipeline(Readable.from(reportJson(fields, long)), process.stdout);
 }

@@ -54,3 +54,8 @@ body {
 #stage * {
   touch-action: pan-y;
 }
+
+/* As on a phone, a text starts where its language's lines do, whatever letter it begins with. */
+[dir='auto'] {
+  direction: inherit;
+}

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { VolumeUsage } from 'storage-module';
 import type { Breakdown, Slice } from '../hooks/files/rules/Breakdown';
 import type { Format } from '../hooks/language/useFormat';
 import { categoryLooks } from './categoryLooks';
 import { layout } from './layout';
 import { radius, space, useAppTheme } from './theme';
-import { Note } from './Typography';
+import { Note, Text } from './Typography';
 
 interface Props {
   breakdown: Breakdown;

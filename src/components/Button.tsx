@@ -1,10 +1,11 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { useAreTapsHeld, useFirstTap } from './TapGuard';
 import { radius, space, TOUCH_TARGET, useAppTheme, type AppTheme, type Tint } from './theme';
+import { Text } from './Typography';
 
 type Kind = 'filled' | 'tonal' | 'text' | 'danger' | 'dangerTonal' | 'dangerText';
 

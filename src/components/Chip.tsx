@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { radius, space, TOUCH_TARGET, useAppTheme, type Tone } from './theme';
 import { Touch } from './Touch';
+import { Text } from './Typography';
 
 interface Props {
   label: string;

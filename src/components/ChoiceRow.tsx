@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { radius, TOUCH_TARGET, useAppTheme } from './theme';
+import { Text } from './Typography';
 
 const ICONS = {
   radio: { on: 'radiobox-marked', off: 'radiobox-blank', size: 24 },

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 import type { ListingProgress } from '../hooks/fileIndex/indexSlice';
 import type { Format } from '../hooks/language/useFormat';
 import { layout } from './layout';
-import { Note } from './Typography';
+import { Note, Text } from './Typography';
 
 export function ListingProgressView({
   progress,

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Live } from './Live';
 import { radius, space, useAppTheme } from './theme';
+import { Text } from './Typography';
 
 const ICONS = {
   neutral: 'information-outline',

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     padding: space.xs,
   },
   lead: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', maxWidth: '100%' },
+  actions: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto', maxWidth: '100%' },
   title: { flexShrink: 1, marginHorizontal: space.xs },
-  indented: { marginLeft: space.md },
+  indented: { marginStart: space.md },
 });

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     marginHorizontal: space.lg,
-    paddingLeft: space.md,
+    paddingStart: space.md,
     borderRadius: radius.lg,
   },
   input: {

@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Directed } from './Direction';
 import { layout } from './layout';
 import { useCountAsOpenSheet } from './OpenSheets';
 import { TapGuard, useHoldTaps, useHoldTapsOn } from './TapGuard';
@@ -63,7 +64,9 @@ export function Sheet(props: Props): ReactElement {
       onRequestClose={props.onDismiss}
     >
       <TapGuard holdMs={HOLD_MS} startsHeld>
-        <Panel {...props} />
+        <Directed>
+          <Panel {...props} />
+        </Directed>
       </TapGuard>
     </Modal>
   );

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   small: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radius.sm },
-  badge: { position: 'absolute', left: space.xs, top: space.xs, borderRadius: radius.pill },
+  badge: { position: 'absolute', start: space.xs, top: space.xs, borderRadius: radius.pill },
 });

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { Text as PlainText, type TextProps } from 'react-native';
-import { Text, type MD3TypescaleKey } from 'react-native-paper';
+import type { MD3TypescaleKey } from 'react-native-paper';
 import { useAppTheme } from './theme';
 
 interface Props extends TextProps {
-  children: string;
   variant?: `${MD3TypescaleKey}`;
+}
+
+/** Paper's own costs twice as much, and takes its direction from React Native and not from the app's language. */
+export function Text({ variant = 'bodyMedium', style, ...rest }: Props): ReactElement {
+  const { colors, fonts } = useAppTheme();
+  return <PlainText style={[fonts[variant], { color: colors.onSurface }, style]} {...rest} />;
 }
 
 export function Heading({ variant = 'titleMedium', ...rest }: Props): ReactElement {
@@ -13,9 +18,9 @@ export function Heading({ variant = 'titleMedium', ...rest }: Props): ReactEleme
 }
 
 /** Secondary text. */
-export function Note({ variant = 'bodyMedium', style, ...rest }: Props): ReactElement {
+export function Note({ style, ...rest }: Props): ReactElement {
   const { colors } = useAppTheme();
-  return <Text variant={variant} style={[{ color: colors.onSurfaceVariant }, style]} {...rest} />;
+  return <Text style={[{ color: colors.onSurfaceVariant }, style]} {...rest} />;
 }
 
 /** One of several lines inside a control. It ends in a space, as assistive tools join such lines directly. */
@@ -25,8 +30,7 @@ export function Line({
   variant = 'bodySmall',
   style,
   ...rest
-}: Props & { isNote?: boolean }): ReactElement {
-  // Paper's Text costs twice as much, and every row of a list has several of these.
+}: Props & { children: string; isNote?: boolean }): ReactElement {
   const { colors, fonts } = useAppTheme();
   const color = isNote ? colors.onSurfaceVariant : colors.onSurface;
   return (

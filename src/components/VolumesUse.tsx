@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { VolumeUsage } from 'storage-module';
 import type { Fact } from '../hooks/device/deviceFacts';
 import type { Breakdown } from '../hooks/files/rules/Breakdown';
@@ -9,7 +8,7 @@ import type { Format } from '../hooks/language/useFormat';
 import { BreakdownBar } from './BreakdownBar';
 import { layout } from './layout';
 import { Meter } from './Meter';
-import { Heading, Note } from './Typography';
+import { Heading, Note, Text } from './Typography';
 
 interface Props {
   volume: VolumeUsage;

@@ -5,7 +5,8 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
+import { DirectionContext } from '../components/Direction';
 import { useHoldTaps, useHoldTapsOn } from '../components/TapGuard';
 import { useAppTheme } from '../components/theme';
 import { useLaunch } from '../hooks/launch/useLaunch';
@@ -49,6 +50,7 @@ export function RootStack(): ReactElement {
   return (
     <NavigationContainer
       ref={container}
+      direction={useContext(DirectionContext)}
       theme={{
         ...DefaultTheme,
         dark,

@@ -2,11 +2,11 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '../components/Icon';
-import { layout } from '../components/layout';
 import { TABS } from '../components/tabs';
-import { radius, space, useAppTheme } from '../components/theme';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '../components/theme';
+import { Text } from '../components/Typography';
 
 /** Material 3's navigation bar, with labels that grow with the system's font size as far as they fit. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-label={t(title)}
             aria-selected={isActive}
             onPress={() => navigation.navigate(name)}
-            style={layout.fill}
+            style={styles.target}
           >
             <View style={styles.tab}>
               <View
@@ -47,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 variant="labelMedium"
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                style={[{ color: ink }, isActive && styles.active]}
+                style={{ color: ink }}
               >
                 {t(title)}
               </Text>
@@ -61,7 +61,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
+  // A long label takes room from the short ones.
+  target: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: TOUCH_TARGET },
   tab: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm, paddingHorizontal: 1 },
-  pill: { width: 56, paddingVertical: space.xs, alignItems: 'center', borderRadius: radius.md },
-  active: { fontWeight: '700' },
+  pill: {
+    width: TOUCH_TARGET + space.xs,
+    paddingVertical: space.xs,
+    alignItems: 'center',
+    borderRadius: radius.md,
+  },
 });

@@ -3,6 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 import { name as componentName } from '../../app.json';
 import { dependencies, version } from '../../package.json';
+import { localeOf } from '../../src/hooks/language/localeOf';
+import { LANGUAGE_CODES } from '../../src/hooks/settings/languages';
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -142,4 +144,11 @@ test('the Activity that outlives a switch of theme colours the navigation bar it
   expect(text('android/app/src/main/java/app/storagecleaner/MainActivity.kt')).toMatch(
     /fun onConfigurationChanged[^}]*isAppearanceLightNavigationBars/,
   );
+});
+
+test('Android’s list of languages for the app is the registry’s, and a change of language keeps the Activity', () => {
+  expect(application).toMatchObject({ localeConfig: '@xml/locales_config', supportsRtl: 'true' });
+  const [{ locale }] = xml('android/app/src/main/res/xml/locales_config.xml')['locale-config'];
+  expect(locale.map(({ name }) => localeOf('system', name).language)).toEqual(LANGUAGE_CODES);
+  expect(application.activity[0].configChanges).toContain('layoutDirection|locale');
 });

@@ -1,6 +1,9 @@
 import { writeSamplePhone } from '../../desktop/sample/writeSamplePhone';
+import system from '../../locales/desktop/en.json';
+import t from '../../locales/en.json';
+import { LANGUAGE_CODES } from '../../src/hooks/settings/languages';
 import { test } from './fixtures';
-import { inspector } from './inspect';
+import { CLOSELY_INSPECTED, inspector } from './inspect';
 import { aroundTheTabs } from './tours/aroundTheTabs';
 import { clean } from './tours/clean';
 import { files } from './tours/files';
@@ -13,15 +16,12 @@ import { wayBack } from './tours/wayBack';
 
 test.describe.configure({ mode: 'parallel' });
 
-// Each language and each theme is seen at both sizes of text.
-for (const [locale, colorScheme, isDoubled] of [
-  ['en', 'light', false],
-  ['es', 'dark', false],
-  ['en', 'dark', true],
-  ['es', 'light', true],
+for (const [colorScheme, isDoubled, languages] of [
+  ['light', false, LANGUAGE_CODES],
+  ['dark', true, [...CLOSELY_INSPECTED, 'es']],
 ]) {
-  test.describe(`at 320 px in ${locale}, ${colorScheme}${isDoubled ? ', with doubled text' : ''}`, () => {
-    test.use({ locale, colorScheme, viewport: { width: 320, height: 640 } });
+  test.describe(`at 320 px, ${colorScheme}${isDoubled ? ', with doubled text' : ''}`, () => {
+    test.use({ colorScheme, viewport: { width: 320, height: 640 } });
 
     for (const [name, tour] of Object.entries({
       aroundTheTabs,
@@ -35,13 +35,18 @@ for (const [locale, colorScheme, isDoubled] of [
       safety,
     })) {
       test(`every screen is accessible and whole: ${name}`, async ({ app, page, demo }, info) => {
-        const t = require(`../../locales/${locale}.json`);
-        const system = require(`../../locales/desktop/${locale}.json`);
         await writeSamplePhone(demo.root, Date.now());
         await page.goto(demo.address);
         await app.sees(t.onboarding.title);
         if (isDoubled) await app.doubleText();
-        await tour({ app, page, demo, t, system, check: await inspector({ app, page }, info) });
+        await tour({
+          app,
+          page,
+          demo,
+          t,
+          system,
+          check: await inspector({ app, page }, languages, info),
+        });
       });
     }
   });

@@ -126,7 +126,7 @@ test('text stays text, however long its line, and what cannot be shown says why'
   await app.sees('Only the first 1 MB is shown.');
   expect(await page.evaluate(() => document.body.textContent.length)).toBeLessThan(100_000);
   await app.tap('Next');
-  await app.sees('not UTF-8 or UTF-16 text');
+  await app.sees('could not be read, and show as');
   for (const name of ['broken.jpg', 'broken.mp4']) {
     await app.tap('Next');
     await expect(page.getByRole('heading', { name })).toBeVisible();
@@ -149,7 +149,7 @@ for (const viewport of [
     await app.tap('Select all');
     await app.tap(/^Delete$/);
     const sheet = page.getByRole('dialog');
-    for (const text of ['a.jpg', '1: synced to other devices', 'Delete permanently'])
+    for (const text of ['a.jpg', 'Other devices may lose it too (1)', 'Delete permanently'])
       await expect(sheet.getByText(text)).toBeInViewport({ ratio: 0.9 });
     await app.tap('Delete permanently');
     for (const text of ['1 MB freed', 'free before', 'Done'])

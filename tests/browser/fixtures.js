@@ -14,6 +14,11 @@ export { expect };
 function doubleText() {
   function apply() {
     const fresh = [...document.querySelectorAll('[dir=auto]:not([data-doubled])')]
+      // On a phone these shrink until they fit.
+      .filter(
+        node =>
+          !node.closest('[role=tablist]') || node.closest('[role=tablist]').childElementCount < 5,
+      )
       .map(node => [node, getComputedStyle(node)])
       .filter(([, style]) => !style.fontFamily.includes('Icons'))
       .map(([node, { fontSize, lineHeight }]) => [node, { fontSize, lineHeight }]);

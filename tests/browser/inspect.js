@@ -10,6 +10,7 @@ function layoutFaults() {
     );
   const scrollsSideways = node =>
     node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
+  const leavesScreen = ({ left, right }) => left < -1 || right > innerWidth + 1;
   const controls = shown(
     '[role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], input',
   );
@@ -19,8 +20,8 @@ function layoutFaults() {
   const cut = shown('[dir=auto]').filter(
     node =>
       (node.scrollWidth > node.clientWidth + 1 &&
-        getComputedStyle(node).textOverflow !== 'ellipsis') ||
-      (node.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(node)),
+        (getComputedStyle(node).textOverflow !== 'ellipsis' || node.closest('[role=tab]'))) ||
+      (leavesScreen(node.getBoundingClientRect()) && !scrollsSideways(node)),
   );
   const lost = controls.filter(node => {
     const { top, bottom } = node.getBoundingClientRect();
@@ -31,18 +32,31 @@ function layoutFaults() {
   return [...small, ...cut, ...lost].map(node => node.ariaLabel ?? node.textContent);
 }
 
-/** Gives a function that checks the screen once it shows a text, and leaves a screenshot in build/browser-tests. */
-export async function inspector({ app, page }, info) {
+/** Runs in the page. As when the owner changes the system's language, and comes back to the app. */
+async function changeLanguage(language) {
+  Object.defineProperty(navigator, 'language', { value: language, configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  while (!document.querySelector(`#app [lang=${language}]`))
+    await new Promise(requestAnimationFrame);
+  // A list measures its rows after they are drawn.
+  for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
+}
+
+/** These are also checked by axe, and leave a screenshot in build/browser-tests. */
+export const CLOSELY_INSPECTED = ['en', 'de', 'ar', 'hi'];
+
+/** Gives a function that checks the screen, once it shows an English text, in each of the languages. */
+export async function inspector({ app, page }, languages, info) {
   let shots = 0;
   await page.evaluate(axe.source);
-  return async function check(name, readyText) {
-    await app.sees(readyText);
-    await page.mouse.move(0, 0);
-    await page.waitForTimeout(800);
+
+  async function lookClosely(name) {
     await page.screenshot({
-      path: info.outputPath(`${String(shots++).padStart(2, '0')}-${name}.png`),
+      path: info.outputPath(`${String(shots).padStart(2, '0')}-${name}.png`),
     });
-    const { violations } = await page.evaluate(() => window.axe.run());
+    const { violations } = await page.evaluate(() =>
+      window.axe.run({ resultTypes: ['violations'] }),
+    );
     const serious = violations.filter(
       ({ impact }) => impact === 'serious' || impact === 'critical',
     );
@@ -52,6 +66,18 @@ export async function inspector({ app, page }, info) {
         name,
       )
       .toEqual([]);
-    expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
+  }
+
+  return async function check(name, readyText) {
+    await app.sees(readyText);
+    await page.mouse.move(0, 0);
+    await page.waitForTimeout(600);
+    for (const language of languages) {
+      await page.evaluate(changeLanguage, language);
+      expect.soft(await page.evaluate(layoutFaults), `${name}-${language}`).toEqual([]);
+      if (CLOSELY_INSPECTED.includes(language)) await lookClosely(`${name}-${language}`);
+    }
+    await page.evaluate(changeLanguage, 'en');
+    shots++;
   };
 }

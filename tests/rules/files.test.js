@@ -11,6 +11,7 @@ import { breakdownOf } from '../../src/hooks/files/rules/Breakdown';
 import { overviewOf } from '../../src/hooks/files/rules/Overview';
 import { cutOffsAt, FILE_CATEGORIES, testOf } from '../../src/hooks/files/rules/Scope';
 import { createI18n } from '../../src/hooks/language/createI18n';
+import { ENGLISH } from '../../src/hooks/language/localeOf';
 import { createFormat } from '../../src/hooks/language/useFormat';
 import { show, viewBy } from '../../src/hooks/lists/rules/ListView';
 import { search as searchIn, searchWords } from '../../src/hooks/lists/rules/search';
@@ -184,11 +185,13 @@ test.each([
   ['Downloads/x/a', 'Downloads'],
   ['Android/media/com.whatsapp/WhatsApp/Media/WhatsApp Video/Sent/a', 'WhatsApp videos'],
   ['Android/media/org.chat/Voice Notes/202601/a', 'org.chat voice notes'],
-  ['Android/media/org.game/saves/a', 'Android'],
+  ['Android/media/org.game/saves/a', 'Apps’ folders'],
   ['Pictures/Trip/a', 'Pictures'],
   ['a', 'Internal storage'],
 ])('the source of %s is %s', (path, name) => {
-  expect(createFormat(createI18n('en').t, 'en').source(fileAt(path).folder.source)).toBe(name);
+  expect(createFormat(createI18n(ENGLISH).t, ENGLISH).source(fileAt(path).folder.source)).toBe(
+    name,
+  );
 });
 
 test('direction and control characters in a name show as marks', () => {

@@ -117,7 +117,7 @@ test('from the Dashboard, all that is safe goes in five taps, and the originals 
   await tap('Done');
   await tap('Back');
   await tap('Clean', 'tab');
-  await tap(/^In Android’s bin/);
+  await tap(/^Deleted in other apps, 1 file · 1 MB ·/);
   await tap(/^Camera/);
   expectTexts('old.jpg');
 });
@@ -126,7 +126,7 @@ test('the offer of cautioned rows follows the selection, and a new scan keeps th
   await scanned(phoneWith({ ...PARTS, 'Download/new.part': { ageDays: 0 } }));
   await tap(/^Temporary downloads/);
   await tap('Select all');
-  await tap('Also select 1 with a caution (1 MB)');
+  await tap('Also select 1 that you may still need (1 MB)');
   expect(button(/^Also select 0/)).toBeDisabled();
   await tap('Back');
   await tap('Scan again');
@@ -180,7 +180,7 @@ test('old photos can be selected in bulk only source by source', async () => {
   expectTexts('100 MB or more, or unchanged for over 180 days', '500 selected');
   expect(screen.queryByRole('button', { name: /^Also select/ })).toBeNull();
   await tap('Delete selected');
-  expectTexts(/^500 files may be your only copies/, '500: may be personal');
+  expectTexts(/^500 files may be your only copies/, 'May be personal (500)');
 });
 
 test('the confirm sheet says that other devices may lose a synced file', async () => {
@@ -194,7 +194,7 @@ test('the confirm sheet says that other devices may lose a synced file', async (
   await tap(/^Duplicate images/);
   await tap(/^1 extra copy within DCIM\/Camera/, 'checkbox');
   await tap('Delete selected');
-  await tap('1: synced to other devices', 'checkbox');
+  await tap('Other devices may lose it too (1)', 'checkbox');
   expectTexts('1 file is in a synced folder: other devices may lose it too.');
 });
 

@@ -138,7 +138,7 @@ test('a selected folder takes its hidden files along, and the sheet leads from a
   await hold(/^sync, 2 files/);
   await tap(/^plain/, 'checkbox');
   await tap('Delete');
-  await tap('2: synced to other devices', 'checkbox');
+  await tap('Other devices may lose it too (2)', 'checkbox');
   expect(screen.queryByText('y.txt')).toBeNull();
   expectTexts('x.txt', 'Delete 3 files (3 MB)?');
   await tap('Delete permanently');

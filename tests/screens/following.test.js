@@ -79,7 +79,7 @@ test('a refresh that fails in Files says so there, and costs Clean nothing', asy
   await tap('Files', 'tab');
   nextListing.mockRejectedValueOnce(new Error('Out of memory'));
   await tap('Refresh');
-  expectTexts('The refresh failed, so this is the earlier listing', 'Out of memory');
+  expectTexts('The refresh failed, so this may be out of date', 'Out of memory');
   await tap('Clean', 'tab');
   expectTexts('1 MB safe to clear', '1 selected');
 });

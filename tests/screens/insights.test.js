@@ -164,7 +164,7 @@ test('with nothing to advise it says so, and what it could not check', async () 
   await tap('Device', 'tab');
   expectTexts(
     /^Nothing to advise/,
-    'Not checked, for lack of a reading: battery temperature, battery health, idle apps.',
+    'Android does not tell enough to check: battery temperature, battery health, idle apps.',
   );
   expect(screen.getAllByText('Not available')).toHaveLength(4);
 });

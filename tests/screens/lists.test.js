@@ -137,7 +137,7 @@ describe('a preview', () => {
 
   test('shows a text in another encoding, and names the cause of its gaps', async () => {
     await view('towns.csv', Buffer.from('Le\xf3n;1', 'latin1'));
-    expectTexts('Le\uFFFDn;1', /not UTF-8 or UTF-16/);
+    expectTexts('Le\uFFFDn;1', /could not be read, and show as/);
   });
 
   test.each([
@@ -156,7 +156,7 @@ describe('a preview', () => {
 
   test('says why a ZIP cannot be listed', async () => {
     await view('a.zip', zipOf(['a.txt']).subarray(0, 40));
-    expectTexts('It is no ZIP, or its end is missing');
+    expectTexts('It is not a ZIP, or its end is missing');
   });
 });
 

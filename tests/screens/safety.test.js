@@ -13,7 +13,7 @@ async function reviewed(files, access, options) {
 
 test('a disguised PDF shows with its evidence; once kept it is not listed again, until that is undone', async () => {
   await reviewed({ 'Download/invoice.pdf.apk': '%PDF-1.7' });
-  expectTexts(/^This is a heuristic/, '1 file has warning signs');
+  expectTexts(/^This check can be wrong/, '1 file has warning signs');
   await tap(/^High risk, invoice.pdf.apk, Disguised name · Unreadable installer/);
   expectTexts('It ends in .apk, but its content is a PDF document.');
   await tap('Keep');

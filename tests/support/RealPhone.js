@@ -3,11 +3,11 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, relative } from 'node:path';
+import { mountImage } from '../../bench/mountImage';
 import { desktopStorage, noSystem } from '../../desktop/engine/desktopStorage';
 import { EngineClient } from '../../desktop/engine/EngineClient';
 import { spawnEngine } from '../../desktop/engine/spawnEngine';
 import { writePhoneFile } from '../../desktop/sample/writeSparseFile';
-import { mountImage } from './mountImage';
 import { fileState, FULL_ACCESS, wholeSecondNow } from './fileState';
 
 const NOBODY = 65534;

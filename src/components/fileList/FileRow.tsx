@@ -117,15 +117,15 @@ function Row<File extends IndexedFile>(
 export const FileRow = memo(Row) as typeof Row;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
+  row: { flexDirection: 'row', alignItems: 'center', paddingStart: space.lg },
   body: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     minHeight: TOUCH_TARGET,
-    paddingLeft: space.md,
-    paddingRight: space.lg,
+    paddingStart: space.md,
+    paddingEnd: space.lg,
     paddingVertical: space.sm,
   },
   last: { flexDirection: 'row' },

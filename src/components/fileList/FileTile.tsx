@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   ticked: { transform: [{ scale: 0.88 }], borderRadius: radius.sm },
   caption: {
     position: 'absolute',
-    left: space.xs,
+    start: space.xs,
     bottom: space.xs,
     maxWidth: '90%',
     flexDirection: 'row',
@@ -63,10 +63,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radius.sm,
   },
-  check: { position: 'absolute', right: space.xs, top: space.xs, borderRadius: space.xs },
+  check: { position: 'absolute', end: space.xs, top: space.xs, borderRadius: space.xs },
   expand: {
     position: 'absolute',
-    left: 0,
+    start: 0,
     top: 0,
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

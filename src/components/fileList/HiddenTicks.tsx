@@ -40,7 +40,7 @@ export function HiddenTicks({ count, onDrop }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingLeft: space.lg, paddingRight: space.xs },
+  notice: { paddingStart: space.lg, paddingEnd: space.xs },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-  button: { marginLeft: 'auto' },
+  button: { marginStart: 'auto' },
 });

@@ -50,5 +50,5 @@ export function ListTotal({
 }
 
 const styles = StyleSheet.create({
-  total: { paddingLeft: space.lg, paddingRight: space.xs, columnGap: 0 },
+  total: { paddingStart: space.lg, paddingEnd: space.xs, columnGap: 0 },
 });

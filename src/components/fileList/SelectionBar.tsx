@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Holder } from '../../hooks/work/workSlice';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { layout } from '../layout';
 import { Live } from '../Live';
 import { space, useAppTheme } from '../theme';
-import { Note } from '../Typography';
+import { Note, Text } from '../Typography';
 
 interface Props {
   count: number;
@@ -71,12 +70,12 @@ export function SelectionBar(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
-    paddingLeft: space.xs,
-    paddingRight: space.md,
+    paddingStart: space.xs,
+    paddingEnd: space.md,
     paddingVertical: space.sm,
     borderTopWidth: 1,
   },
-  note: { paddingLeft: space.md, paddingBottom: space.xs },
+  note: { paddingStart: space.md, paddingBottom: space.xs },
   parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   total: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   actions: {
@@ -84,7 +83,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
-    marginLeft: 'auto',
+    marginStart: 'auto',
     maxWidth: '100%',
   },
 });

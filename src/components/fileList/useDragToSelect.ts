@@ -5,6 +5,7 @@ import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { GestureResponderEvent, View, ViewProps } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Ticks } from '../../hooks/selection/useSelection';
+import { useIsRightToLeft } from '../Direction';
 import { filesBetween, type Spot } from './filesBetween';
 import { indexAt } from './indexAt';
 import type { EntriesOfFiles } from './useListPlace';
@@ -40,8 +41,9 @@ const FASTEST_STEP_DP = 48;
 
 /** After a long press, moving the finger ticks or unticks every file from there to where it is. */
 export function useDragToSelect<Entry>(options: Options<Entry>): DragToSelect {
-  const latest = useRef(options);
-  latest.current = options;
+  const current = { ...options, isRightToLeft: useIsRightToLeft() };
+  const latest = useRef(current);
+  latest.current = current;
   const frameView = useRef<View>(null);
   const [isDragging, setIsDragging] = useState(false);
 
@@ -57,11 +59,12 @@ export function useDragToSelect<Entry>(options: Options<Entry>): DragToSelect {
     }
 
     function spotUnderFinger(): Spot | null {
-      const { list, columns } = latest.current;
+      const { list, columns, isRightToLeft } = latest.current;
       const flashList = list.current?.flashList();
       if (!flashList || !finger) return null;
       const scrolledDp = flashList.getAbsoluteLastScrollOffset() - flashList.getFirstItemOffset();
-      const across = (finger.pageX - frame.left) / frame.width;
+      const fromLeft = (finger.pageX - frame.left) / frame.width;
+      const across = isRightToLeft ? 1 - fromLeft : fromLeft;
       return {
         index: indexAt(flashList, scrolledDp + clamp(finger.pageY - frame.top, 0, frame.height)),
         column: columns && clamp(Math.floor(across * columns), 0, columns - 1),

@@ -2,18 +2,19 @@ import union from 'lodash/union';
 import type { AppThunk } from '../app/RootState';
 import { selectIndex } from '../fileIndex/indexSlice';
 import { listFiles } from '../fileIndex/refreshIndex';
-import type { FileIndex } from '../fileIndex/rules/FileIndex';
+import { isSameRevision, type FileIndex } from '../fileIndex/rules/FileIndex';
 import { scanFinished } from '../launch/launchSlice';
 import { obtainAnyAccess } from '../permissions/permissionsSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import { inSlices } from '../work/inSlices';
-import { PAUSE, type Work } from '../work/rules/Work';
+import { PAUSE, until, type Work } from '../work/rules/Work';
 import { runJob, type JobControl, type Reading } from '../work/runJob';
-import { rowsFound, rowsReleased } from './cleanSlice';
+import { rowsFound, rowsReleased, type CleanState } from './cleanSlice';
 import { findSimilar } from './findSimilar';
 import { classify, sortRows, type Classified } from './rules/classify';
 import { criteriaAt, hasThresholds, type Criteria } from './rules/Criteria';
 import { withOffer } from './rules/offer';
+import type { ScanResults } from './rules/ScanResults';
 import { runScan, type ScanOutcome } from './runScan';
 
 function scan(
@@ -40,6 +41,12 @@ function scan(
   };
 }
 
+/** Up to this many files, the results of two scans fit in memory together. */
+const MOST_FILES_HELD = 250_000;
+
+const resultsToHold = ({ results }: CleanState): ScanResults | null =>
+  results && results.filesChecked <= MOST_FILES_HELD ? results : null;
+
 function* classifiedAhead(known: FileIndex | null, criteria: Criteria): Work<Classified | null> {
   if (!known) return null;
   yield PAUSE;
@@ -56,15 +63,24 @@ export const scanFiles = (): AppThunk<Promise<void>> =>
     run:
       control =>
       async (dispatch, getState, { services: { storage, now } }) => {
+        const { readings } = getState().clean;
+        const earlier = resultsToHold(getState().clean);
+        const givesUp = (): boolean => earlier !== null && control.isCancelled();
         dispatch(rowsReleased());
         const criteria = criteriaAt(now(), selectSettings(getState()));
         // The known files are classified while the engine looks for changes, which is most of a scan.
         const [ahead, index] = await Promise.all([
-          inSlices(classifiedAhead(getState().fileIndex.index, criteria), storage.nextTask).catch(
-            () => null,
-          ),
+          inSlices(
+            until(givesUp, classifiedAhead(getState().fileIndex.index, criteria)),
+            storage.nextTask,
+          ).catch(() => null),
           dispatch(listFiles(control.isCancelled)),
         ]);
+        // It has found nothing new, so the earlier results stand.
+        if (earlier && givesUp() && isSameRevision(earlier.classified.index, index)) {
+          dispatch(rowsFound({ results: earlier, readings }));
+          return;
+        }
         const classified = await inSlices(classify(index, criteria, ahead), storage.nextTask);
         await dispatch(scan(classified, 'all', control));
         if (control.isCancelled()) return;

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Volume } from 'storage-module';
 import { binPlaceOf } from '../fileIndex/rules/binPlace';
@@ -7,7 +7,10 @@ import type { Folder } from '../fileIndex/rules/Folder';
 import { visibleName } from '../fileIndex/rules/names';
 import type { Source } from '../fileIndex/rules/Source';
 import type { Tally } from '../fileIndex/rules/Tally';
+import { rowOf } from '../settings/languages';
 import { formatDate } from './formatDate';
+import type { Locale } from './localeOf';
+import { LocaleContext } from './useLocale';
 
 type Rounding = 'nearest' | 'down';
 
@@ -22,14 +25,29 @@ export interface Format {
   dateTime(ms: number): string;
   time(ms: number): string;
   weekday(ms: number, length: 'narrow' | 'long'): string;
+  /** A name from outside the app, so that it reads the same whatever stands around it. */
+  name(text: string): string;
   volume(volume: Volume): string;
   folder(folder: Pick<Folder, 'path' | 'volume'>): string;
+  /** As `folder`, but a chat app's goes by its source, as in "WhatsApp videos/Sent". */
+  heading(folder: Folder): string;
   source(source: Source): string;
 }
 
 const UNITS = ['B', 'kB', 'MB', 'GB', 'TB'] as const;
 
-export function createFormat(t: TFunction, locale: string): Format {
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+export function createFormat(t: TFunction, { language, tag: locale }: Locale): Format {
+  const { isRightToLeft } = rowOf(language);
+
+  /** Between these two marks it runs from left to right, so its ending stays at its end. */
+  function name(text: string): string {
+    const visible = visibleName(text);
+    const needsMarks = isRightToLeft ? text !== '' : RIGHT_TO_LEFT_LETTER.test(text);
+    return needsMarks ? `\u2066${visible}\u2069` : visible;
+  }
+
   /** Powers of 1000, as in Android's Settings, to three digits. */
   function size(bytes: number, rounding: Rounding = 'nearest'): string {
     const step = 10 ** Math.max(String(bytes).length - 3, 0);
@@ -46,8 +64,21 @@ export function createFormat(t: TFunction, locale: string): Format {
     if (binned)
       return t('bin.place', { folder: folder({ path: binned.originalPath, volume: on }) });
     if (path === '') return volume(on);
-    return visibleName(on.isPrimary ? path : `${volume(on)}/${path}`);
+    return on.isPrimary ? name(path) : `${volume(on)}/${name(path)}`;
   };
+
+  function source(named: Source): string {
+    if (named.type === 'chat') return t(`source.chat.${named.media}`, { app: name(named.app) });
+    if (named.type !== 'folder') return t(`source.${named.type}`);
+    return named.folder.path.toLowerCase() === 'android' ? t('source.apps') : folder(named.folder);
+  }
+
+  function heading(place: Folder): string {
+    if (place.source.type !== 'chat' || !place.volume.isPrimary) return folder(place);
+    return place.parent?.source === place.source
+      ? `${heading(place.parent)}/${name(place.name)}`
+      : source(place.source);
+  }
 
   return {
     size,
@@ -60,17 +91,16 @@ export function createFormat(t: TFunction, locale: string): Format {
     dateTime: ms => formatDate(ms, locale, 'dateTime'),
     time: ms => formatDate(ms, locale, 'time'),
     weekday: (ms, length) => formatDate(ms, locale, `${length}Weekday`),
+    name,
     volume,
     folder,
-    source(source) {
-      if (source.type === 'folder') return folder(source.folder);
-      if (source.type !== 'chat') return t(`source.${source.type}`);
-      return t(`source.chat.${source.media}`, { app: visibleName(source.app) });
-    },
+    heading,
+    source,
   };
 }
 
 export function useFormat(): Format {
-  const { t, i18n } = useTranslation();
-  return useMemo(() => createFormat(t, i18n.language), [t, i18n.language]);
+  const { t } = useTranslation();
+  const locale = useContext(LocaleContext);
+  return useMemo(() => createFormat(t, locale), [t, locale]);
 }

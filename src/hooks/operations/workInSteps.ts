@@ -1,6 +1,7 @@
 import type { Outcome } from 'storage-module';
 import type { AppThunk } from '../app/RootState';
 import { cleanupRecorded } from '../history/historySlice';
+import { restoredWord } from '../language/useLocale';
 import type { OperationRun } from './OperationRun';
 import { operationAdvanced, selectIsStopping } from './operationSlice';
 import type { Plan, PlanItem } from './rules/Plan';
@@ -38,7 +39,11 @@ export function workInSteps(run: OperationRun, plan: Plan): AppThunk<Promise<voi
     const { index, items, folderIds, transfer } = plan;
     const itemsById = new Map<number, PlanItem>();
     items.forEach(item => itemsById.set(item.id, item));
-    const options = { atMs: run.binnedMs ?? 0, keepsBoth: transfer?.onClash === 'keepBoth' };
+    const options = {
+      atMs: run.binnedMs ?? 0,
+      keepsBoth: transfer?.onClash === 'keepBoth',
+      restoredWord: dispatch(restoredWord()),
+    };
     await storage.beginOperation(index.indexId, transfer ? [] : items, run.name, options);
     if (transfer) await storage.addRoutes(joinedRoutes(transfer.routes));
     for (let done = false; !done && !selectIsStopping(getState());) {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ownNameOf } from '../fileIndex/rules/binPlace';
 import { absolutePathOf, type IndexedFile } from '../fileIndex/rules/IndexedFile';
 import type { Kind } from '../fileIndex/rules/kinds';
-import { visibleName } from '../fileIndex/rules/names';
 import { useFormat } from '../language/useFormat';
 import { useFlaggedIds } from '../safety/useSafety';
 import { useServices } from '../store/useStore';
@@ -32,7 +31,7 @@ export function usePresenter(): (file: IndexedFile) => Presented {
   return useCallback(
     file => {
       const { kind, modifiedMs } = file;
-      const name = visibleName(ownNameOf(file));
+      const name = format.name(ownNameOf(file));
       const path = absolutePathOf(file);
       const isFlagged = flaggedIds.has(file.id);
       const uriAt = (size: 'whole' | 'thumbnail'): string | null =>

@@ -1,7 +1,5 @@
 import { withAsciiDigits } from '../fileIndex/rules/names';
 
-export const LANGUAGE_CHOICES = ['system', 'en', 'es'] as const;
-
 /** Which copy of a duplicate group stays. */
 export const KEEP_RULES = ['newest', 'originals'] as const;
 

@@ -2,7 +2,8 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import * as v from 'valibot';
 import type { RootState } from '../app/RootState';
 import { flatFormat, type Sound } from '../saving/SavedFormat';
-import { KEEP_RULES, LANGUAGE_CHOICES, THRESHOLD_RANGES, type Range } from './settingRules';
+import { LANGUAGE_CHOICES } from './languages';
+import { KEEP_RULES, THRESHOLD_RANGES, type Range } from './settingRules';
 
 const within = ({ min, max }: Range): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { commonMimeType, mimeTypeOf } from '../fileIndex/rules/mimeTypes';
-import { visibleName } from '../fileIndex/rules/names';
 import { useKnownIndex } from '../fileIndex/useIndex';
+import { useFormat } from '../language/useFormat';
 import { useFlaggedIds } from '../safety/useSafety';
 import { useServices } from '../store/useStore';
 
@@ -31,6 +31,7 @@ const canOpen = (file: IndexedFile): boolean => file.kind !== 'installer';
 /** Hands files to other apps. */
 export function useSharing(): Sharing {
   const { t } = useTranslation();
+  const format = useFormat();
   const { storage } = useServices();
   const indexId = useKnownIndex()?.indexId ?? '';
   const [failure, setFailure] = useState<string | null>(null);
@@ -60,7 +61,7 @@ export function useSharing(): Sharing {
     canOpen,
     open(file) {
       if (!canOpen(file)) return;
-      const otherwise = t('row.cannotOpen', { name: visibleName(file.name) });
+      const otherwise = t('row.cannotOpen', { name: format.name(file.name) });
       attempt(
         'open',
         [file],

@@ -1,6 +1,6 @@
 import { PAUSE, type Work } from './rules/Work';
 
-const SLICE_MS = 20;
+const SLICE_MS = 14;
 const SHORT_MS = 5;
 
 export function runSlice<T>(work: Work<T>): ReturnType<Work<T>['next']> {

@@ -14,7 +14,6 @@ import { Note } from '../../components/Typography';
 import type { Cleanup } from '../../hooks/bin/rules/Cleanup';
 import { useBinActions } from '../../hooks/bin/useBin';
 import { ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { useFormat } from '../../hooks/language/useFormat';
 import { gistOf, useRecordLines } from '../../hooks/presenting/useRecordLines';
 import { useServices } from '../../hooks/store/useStore';
@@ -43,7 +42,7 @@ export function CleanupCard({
     ? gistOf(linesOf(record))
     : files
         .slice(0, 2)
-        .map(file => visibleName(ownNameOf(file)))
+        .map(file => format.name(ownNameOf(file)))
         .join(', ') + (files.length > 2 ? ', …' : '');
   return (
     <Card style={styles.card}>

@@ -39,8 +39,8 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
   // An app's folders lie deep, and their last two names tell them apart.
   const nameOf = (folder: Folder): string =>
     folder.area === 'appMedia'
-      ? format.folder(folder).split('/').slice(-2).join('/')
-      : format.folder(folder);
+      ? format.heading(folder).split('/').slice(-2).join('/')
+      : format.heading(folder);
 
   function describe(): [title: string, detail: string] {
     if (subject.type === 'source') return [format.source(subject.source), total];

@@ -4,7 +4,7 @@ import { cautionIcons } from '../../components/cautionIcons';
 import type { RowText } from '../../components/fileList/FileRow';
 import { isCleanRow } from '../../hooks/clean/rules/CleanRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import { untrashedName, visibleName } from '../../hooks/fileIndex/rules/names';
+import { untrashedName } from '../../hooks/fileIndex/rules/names';
 import { useFormat } from '../../hooks/language/useFormat';
 import { listCautions } from '../../hooks/operations/rules/cautions';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
@@ -21,7 +21,7 @@ export function useRowPresenter(): (file: IndexedFile) => RowText {
       return {
         ...present(file),
         ...(unpackedIn && { place: format.folder(unpackedIn) }),
-        name: visibleName(untrashedName(file.name)),
+        name: format.name(untrashedName(file.name)),
         reason: t(`reason.${reason}`),
         marks: listCautions(cautions).map(caution => ({
           icon: cautionIcons[caution],

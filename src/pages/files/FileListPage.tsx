@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileList } from '../../components/fileList/FileList';
 import { ListScreen } from '../../components/fileList/ListScreen';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
 import { isPictorial, needsAllFiles, type Scope } from '../../hooks/files/rules/Scope';
 import { useFilesSelection, useScopeList } from '../../hooks/files/useFiles';
@@ -30,7 +29,7 @@ export function FileListPage({ scope, onBack, links }: Props): ReactElement {
   const viewing = useViewing(list.shown?.files, links);
   const category = 'category' in scope ? scope.category : null;
   function titleOf(): string {
-    if ('app' in scope) return t('apps.filesOf', { name: visibleName(scope.app.label) });
+    if ('app' in scope) return t('apps.filesOf', { name: format.name(scope.app.label) });
     if ('sinceMs' in scope)
       return scope.newIn
         ? t('whatIsNew.in', { source: format.source(scope.newIn) })

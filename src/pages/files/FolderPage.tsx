@@ -13,7 +13,6 @@ import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
 import { Note } from '../../components/Typography';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { useListed } from '../../hooks/fileIndex/useIndex';
 import {
   isSubfolder,
@@ -86,7 +85,7 @@ export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): Re
         (files.some(ticks.has) && files.every(file => ticks.has(file) || ticks.isProtected(file))),
     );
   const title = folder?.parent
-    ? visibleName(folder.name)
+    ? format.name(folder.name)
     : folder
       ? format.volume(folder.volume)
       : t('files.folders');

@@ -10,7 +10,6 @@ import { layout } from '../../components/layout';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import type { Subfolder } from '../../hooks/files/rules/FolderContents';
 import type { FilesSelection } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
@@ -37,7 +36,7 @@ export function FolderRow({
   const format = useFormat();
   const { colors, tints } = useAppTheme();
   const { folder, files, bytes } = subfolder;
-  const name = folder.parent ? visibleName(folder.name) : format.volume(folder.volume);
+  const name = folder.parent ? format.name(folder.name) : format.volume(folder.volume);
   const total =
     files.length === 0 ? t('files.emptyFolder') : format.tally({ count: files.length, bytes });
   const isTickedItself = folderIds.includes(folder.id);

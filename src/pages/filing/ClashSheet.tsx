@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Sheet } from '../../components/Sheet';
 import { Heading, Note } from '../../components/Typography';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { useFormat } from '../../hooks/language/useFormat';
 import type { Clashes } from '../../hooks/operations/filing/filingActions';
 import type { OnClash } from '../../hooks/operations/rules/Transfer';
 
@@ -16,6 +16,7 @@ interface Props {
 
 export function ClashSheet({ clashes, onChoose, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const title = t('filing.clash.title', { count: clashes.count });
   const footer = (
     <>
@@ -28,7 +29,7 @@ export function ClashSheet({ clashes, onChoose, onCancel }: Props): ReactElement
     <Sheet label={title} onDismiss={onCancel}>
       <ScrollBody isInSheet footer={footer}>
         <Heading variant="titleLarge">{title}</Heading>
-        <Note>{visibleName(clashes.firstName) + (clashes.count > 1 ? ', …' : '')}</Note>
+        <Note>{format.name(clashes.firstName) + (clashes.count > 1 ? ', …' : '')}</Note>
         <Note>{t('filing.clash.body')}</Note>
       </ScrollBody>
     </Sheet>

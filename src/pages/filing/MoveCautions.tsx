@@ -9,7 +9,9 @@ const CAUTIONS = ['synced', 'appOwned', 'favourite'] as const;
 export function MoveCautions({ counts }: Pick<CountedLoad, 'counts'>): ReactElement | null {
   const { t } = useTranslation();
   const lines = CAUTIONS.filter(caution => counts[caution] > 0).map(caution =>
-    t(`filing.caution.${caution}`, { count: counts[caution] }),
+    t(caution === 'appOwned' ? 'caution.appOwned.sheet' : `filing.caution.${caution}`, {
+      count: counts[caution],
+    }),
   );
   return lines.length > 0 ? <Notice isCompact tone="caution" text={lines.join(' ')} /> : null;
 }

@@ -15,7 +15,6 @@ import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { useHoldTapsOn } from '../../components/TapGuard';
 import { Heading, Note } from '../../components/Typography';
 import { WithoutIndex } from '../../components/WithoutIndex';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { useFormat } from '../../hooks/language/useFormat';
 import type { Clashes } from '../../hooks/operations/filing/filingActions';
 import { useFiling, useIsPicking } from '../../hooks/operations/filing/useFiling';
@@ -109,7 +108,7 @@ function Picking({ picker, onCancel }: { picker: Picker; onCancel(): void }): Re
         render={each => (
           <ActionRow
             icon="folder-outline"
-            label={visibleName(each.name)}
+            label={format.name(each.name)}
             trailing={<Icon name="chevron-right" />}
             onPress={() => enter(each)}
           />

@@ -1,12 +1,13 @@
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { useFormat } from '../../hooks/language/useFormat';
 import type { Chosen } from '../../hooks/operations/filing/rules/Chosen';
 
 /** The one name, or "2 folders · 3 files". */
 export function useChosenTitle({ files, folders }: Chosen): string {
   const { t } = useTranslation();
-  if (files.length + folders.length === 1) return visibleName((files[0] ?? folders[0])?.name ?? '');
+  const format = useFormat();
+  if (files.length + folders.length === 1) return format.name((files[0] ?? folders[0])?.name ?? '');
   return compact([
     folders.length > 0 && t('common.folders', { count: folders.length }),
     files.length > 0 && t('common.files', { count: files.length }),

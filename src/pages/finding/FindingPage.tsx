@@ -2,7 +2,6 @@ import sumBy from 'lodash/sumBy';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
@@ -10,8 +9,8 @@ import { Notice } from '../../components/Notice';
 import { RiskBadge } from '../../components/RiskBadge';
 import { Screen } from '../../components/Screen';
 import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
-import { Heading, Note } from '../../components/Typography';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { Heading, Note, Text } from '../../components/Typography';
+import { useFormat } from '../../hooks/language/useFormat';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import {
   indicatorOf,
@@ -35,6 +34,7 @@ function IndicatorCard({
   evidence: readonly Evidence[];
 }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <Card style={layout.tightStack}>
       <Heading>{t(`safety.indicator.${indicator}.title`)}</Heading>
@@ -42,7 +42,7 @@ function IndicatorCard({
         <Text key={type} variant="bodyMedium">
           {t(`safety.evidence.${type}`, {
             content: t(`safety.content.${content}`),
-            names: names.map(visibleName).join(', '),
+            names: names.map(format.name).join(', '),
           })}
         </Text>
       ))}

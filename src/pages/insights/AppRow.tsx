@@ -13,7 +13,6 @@ import { FOREGROUND_DAYS, type AppInsight, type AppUse } from '../../hooks/apps/
 import type { AppBytes } from '../../hooks/apps/rules/appOrder';
 import { useAppIcon, useDaysAgo } from '../../hooks/apps/useApps';
 import type { Fact } from '../../hooks/device/deviceFacts';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { useFormat } from '../../hooks/language/useFormat';
 
@@ -51,7 +50,7 @@ function Row({ app, showsUse, appBytes, mediaBytes, onOpen, onOpenFiles }: Props
   const { colors, tints } = useAppTheme();
   const { packageName, label, use } = app;
   const uri = useAppIcon(packageName);
-  const name = visibleName(label);
+  const name = format.name(label);
   const used = useLastUse(use);
   const size = isNil(appBytes)
     ? t(appBytes === null ? 'common.notAvailable' : 'common.reading')
@@ -146,21 +145,21 @@ const styles = StyleSheet.create({
   row: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
   icon: { width: 40, height: 40 },
   size: { maxWidth: '60%' },
-  beside: { marginRight: FILES_WIDTH - space.sm },
+  beside: { marginEnd: FILES_WIDTH - space.sm },
   badge: {
     alignSelf: 'flex-start',
     marginTop: space.xs,
-    paddingLeft: space.sm,
-    paddingRight: space.xs,
+    paddingStart: space.sm,
+    paddingEnd: space.xs,
     borderRadius: radius.sm,
   },
   files: {
     position: 'absolute',
-    right: space.sm,
+    end: space.sm,
     bottom: 0,
     width: FILES_WIDTH,
     minHeight: TOUCH_TARGET,
-    paddingRight: space.xs,
+    paddingEnd: space.xs,
     alignItems: 'flex-end',
     paddingBottom: space.sm,
     justifyContent: 'flex-end',

@@ -202,5 +202,5 @@ export function AppsPart(props: Props): ReactElement {
 const styles = StyleSheet.create({
   notices: { paddingTop: space.sm, gap: space.sm },
   caches: { alignItems: 'flex-start', paddingStart: space.xs },
-  status: { minHeight: TOUCH_TARGET, paddingLeft: space.lg, paddingRight: space.xs },
+  status: { minHeight: TOUCH_TARGET, paddingStart: space.lg, paddingEnd: space.xs },
 });

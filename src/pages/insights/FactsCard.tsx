@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Fact } from '../../hooks/device/deviceFacts';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { Heading, Note } from '../../components/Typography';
+import { Heading, Note, Text } from '../../components/Typography';
 
 interface Props {
   icon: IconName;

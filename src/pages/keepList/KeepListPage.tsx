@@ -10,7 +10,6 @@ import { MessageSheet } from '../../components/MessageSheet';
 import { SavingNotices } from '../../components/SavingNotices';
 import { useHoldTaps } from '../../components/TapGuard';
 import { Note } from '../../components/Typography';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { tallyOf } from '../../hooks/fileIndex/rules/Tally';
 import { useIndexOnDemand } from '../../hooks/fileIndex/useIndex';
 import type { KeepRow } from '../../hooks/keepList/rules/KeepRow';
@@ -61,7 +60,7 @@ export function KeepListPage({ onBack, onShowViewer }: Props): ReactElement {
               : text.size,
         reason: coveredBy
           ? t('keepList.coveredBy', {
-              name: visibleName(coveredBy.path.split('/').at(-1) ?? '') || text.place,
+              name: format.name(coveredBy.path.split('/').at(-1) ?? '') || text.place,
             })
           : entry.isFolder
             ? t('keepList.folder')
@@ -106,7 +105,7 @@ export function KeepListPage({ onBack, onShowViewer }: Props): ReactElement {
           )}
           {unseen !== null && (
             <MessageSheet
-              text={t('keepList.cannotShow', { name: visibleName(unseen) })}
+              text={t('keepList.cannotShow', { name: format.name(unseen) })}
               onClose={() => setUnseen(null)}
             />
           )}

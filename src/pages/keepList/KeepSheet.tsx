@@ -10,7 +10,6 @@ import { SavingNotices } from '../../components/SavingNotices';
 import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
 import { Sheet } from '../../components/Sheet';
 import { Heading, Note } from '../../components/Typography';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import type { KeepChoice } from '../../hooks/keepList/rules/KeepChoice';
 import { MAX_KEEP_ENTRIES } from '../../hooks/keepList/rules/KeepList';
 import { useKeepSheet } from '../../hooks/keepList/useKeepList';
@@ -36,7 +35,7 @@ function Asking({ choices, onKeep, onCancel }: AskingProps): ReactElement {
     return compact([
       file &&
         (files.length === 1
-          ? visibleName(file.name)
+          ? format.name(file.name)
           : t('keepList.theseFiles', { count: files.length })),
       folders.length > 0 && t('keepList.everythingIn', { names }),
     ]).join('; ');

@@ -26,7 +26,7 @@ export function CautionChips({ cautions, focus, onFocus }: Props): ReactElement 
           icon={cautionIcons[each.caution]}
           label={t('operation.cautionChip', {
             count: each.count,
-            caution: t(`caution.${each.caution}.short`),
+            caution: t(`caution.${each.caution}.row`),
           })}
           isOn={each === focus}
           onPress={() => onFocus(each === focus ? null : each)}

@@ -10,7 +10,6 @@ import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { space } from '../../components/theme';
 import { Heading, Note } from '../../components/Typography';
 import { isBinned, ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { useFormat } from '../../hooks/language/useFormat';
 import { hasCaution, listCautions, type Caution } from '../../hooks/operations/rules/cautions';
 import type { ConfirmedOperation } from '../../hooks/operations/rules/operations';
@@ -64,7 +63,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
     ({ caution }) => !startsOpen && USUAL.includes(caution) && lines.every(isOfPart),
   );
   const action = { flexGrow: 1, flexBasis: ACTION_WIDTH * useWindowDimensions().fontScale };
-  const short = (caution: Caution): string => t(`caution.${caution}.short`);
+  const nameOf = (caution: Caution): string => t(`caution.${caution}.row`);
   const binLeads = plan.bin === 'open' && onlyCopyCount > 0;
   const onKeepList = cautions.find(({ caution }) => caution === 'onKeepList');
   // Nothing else on the way here has said that a binned file is kept.
@@ -72,11 +71,11 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
     const kept = onKeepList
       ? items.filter(item => isBinned(item) && hasCaution(item.cautions, 'onKeepList'))
       : [];
-    const names = kept.slice(0, FEW_NAMES).map(item => visibleName(ownNameOf(item)));
+    const names = kept.slice(0, FEW_NAMES).map(item => format.name(ownNameOf(item)));
     return kept.length > 0
       ? [[...names, ...(kept.length > FEW_NAMES ? ['…'] : [])].join(', ')]
       : [];
-  }, [items, onKeepList]);
+  }, [items, onKeepList, format]);
   const offersBin = plan.bin !== 'holdsAll';
   const notes = compact([
     plan.bin === 'needsAllFiles' && t('operation.binNeedsAllFiles'),
@@ -112,7 +111,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
         lines={lines}
         startsOpen={startsOpen}
         footer={<CautionChips cautions={below} focus={focus} onFocus={setFocus} />}
-        remarkOn={item => listCautions(item.cautions).map(short).join(', ')}
+        remarkOn={item => listCautions(item.cautions).map(nameOf).join(', ')}
       />
       <Footer>
         {onKeepList && (
@@ -145,9 +144,9 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
         </ButtonRow>
         <View style={styles.last}>
           <Button kind="text" label={t('common.cancel')} onPress={onCancel} />
-          <Note variant="bodySmall" style={styles.permanent}>
-            {t('operation.permanent')}
-          </Note>
+          <View style={styles.permanent}>
+            <Note variant="bodySmall">{t('operation.permanent')}</Note>
+          </View>
         </View>
       </Footer>
     </>
@@ -163,5 +162,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     marginVertical: -space.xs,
   },
-  permanent: { flexGrow: 1, flexShrink: 1, textAlign: 'right', paddingEnd: space.md },
+  permanent: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end', paddingEnd: space.md },
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import { Heading } from '../../components/Typography';
 import { ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
+import { useFormat } from '../../hooks/language/useFormat';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
 import type { FileAtPlace } from '../../hooks/operations/rules/FileAtPlace';
 import { sheetLines } from '../../hooks/operations/rules/sheetLines';
@@ -16,7 +16,7 @@ function newNameOf({ item, absolutePath }: FileAtPlace): string {
   const names = absolutePath.split('/');
   const oldNames = `${item.folder.path}/${ownNameOf(item)}`.split('/');
   const start = findLastIndex(names, name => !oldNames.includes(name));
-  return visibleName(names.slice(start).join('/'));
+  return names.slice(start).join('/');
 }
 
 /** A summary's content, followed by each file that failed, with its reason, and each that had to get another name. */
@@ -25,6 +25,7 @@ export function ExceptionList({
   children,
 }: Pick<OperationSummary, 'run'> & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const exceptions = useMemo(
     () => new Map([...failures, ...renames].map(each => [each.item, each])),
     [failures, renames],
@@ -46,7 +47,7 @@ export function ExceptionList({
       remarkOn={item => {
         const exception = exceptions.get(item);
         return exception && 'absolutePath' in exception
-          ? t('operation.newName', { name: newNameOf(exception) })
+          ? t('operation.newName', { name: format.name(newNameOf(exception)) })
           : t(`outcome.${exception?.outcome ?? 'system'}`);
       }}
     />

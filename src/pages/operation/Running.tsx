@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Live } from '../../components/Live';
 import { Meter } from '../../components/Meter';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Heading, Note } from '../../components/Typography';
+import { Heading, Note, Text } from '../../components/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
 import type { RunningOperation } from '../../hooks/operations/operationSlice';
 import { OPERATIONS } from '../../hooks/operations/rules/operations';

@@ -41,7 +41,7 @@ export function SheetList<File extends IndexedFile>(props: Props<File>): ReactEl
 
   function renderLine(line: SheetLine<File>): ReactElement {
     const { subject, bytes } = line;
-    const title = 'files' in subject ? titleOf(subject) : format.folder(subject);
+    const title = 'files' in subject ? titleOf(subject) : format.heading(subject);
     const total = format.tally({ count: line.files.length, bytes });
     const isToggled = toggled.includes(line);
     const isOpen = isToggled !== startsOpen;

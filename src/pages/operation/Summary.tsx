@@ -10,7 +10,6 @@ import { ResultHeading } from '../../components/ResultHeading';
 import { SavingNotices } from '../../components/SavingNotices';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
 import { useFormat } from '../../hooks/language/useFormat';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
@@ -119,7 +118,7 @@ function WithoutReport({
   const result = hasDoneAnything
     ? t(`${words}.result`, {
         count,
-        target: typeof target === 'string' ? visibleName(target) : format.folder(target),
+        target: typeof target === 'string' ? format.name(target) : format.folder(target),
       })
     : t(`${words}.nothing`);
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Heading } from '../../components/Typography';
-import { LANGUAGE_CHOICES } from '../../hooks/settings/settingRules';
+import { LANGUAGE_CHOICES, LANGUAGES } from '../../hooks/settings/languages';
 import { useSettings } from '../../hooks/settings/useSettings';
 
 export function LanguageCard(): ReactElement {
@@ -18,7 +18,7 @@ export function LanguageCard(): ReactElement {
           <ChoiceRow
             key={language}
             kind="radio"
-            label={t(`settings.language.${language}`)}
+            label={language === 'system' ? t('settings.language.system') : LANGUAGES[language].name}
             isOn={settings.language === language}
             onPress={() => save({ language })}
           />

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text, TextInput } from 'react-native-paper';
+import { TextInput } from 'react-native-paper';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { Note } from '../../components/Typography';
+import { Note, Text } from '../../components/Typography';
 import {
   parseThreshold,
   THRESHOLD_RANGES,

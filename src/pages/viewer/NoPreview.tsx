@@ -5,7 +5,6 @@ import { categoryLooks } from '../../components/categoryLooks';
 import { Hero } from '../../components/Hero';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import { mimeTypeOf } from '../../hooks/fileIndex/rules/mimeTypes';
 import type { Presented } from '../../hooks/presenting/usePresenter';
 import type { Sharing } from '../../hooks/sharing/useSharing';
 
@@ -24,11 +23,7 @@ export function NoPreview({
   const { t } = useTranslation();
   return (
     <ScrollBody>
-      <Hero
-        {...categoryLooks[file.kind]}
-        title={cause}
-        body={`${text.name}\n${mimeTypeOf(file)}`}
-      />
+      <Hero {...categoryLooks[file.kind]} title={cause} body={text.name} />
       {sharing.canOpen(file) && (
         <Button
           kind="tonal"

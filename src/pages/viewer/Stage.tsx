@@ -9,6 +9,7 @@ import {
   type GestureResponderEvent,
   type ImageSize,
 } from 'react-native';
+import { useIsRightToLeft } from '../../components/Direction';
 import { layout } from '../../components/layout';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
@@ -24,7 +25,8 @@ interface Props {
   zoom: Zoom;
   sharing: Sharing;
   isMuted?: boolean;
-  onSwipe(towards: 'left' | 'right'): void;
+  /** Towards the start of a line of text, which is how a page is turned. */
+  onSwipe(isTowardsStart: boolean): void;
   /** Drawn over the file. */
   children?: ReactNode;
 }
@@ -49,6 +51,7 @@ export function Stage({
   children,
 }: Props): ReactElement {
   const present = usePresenter();
+  const isRightToLeft = useIsRightToLeft();
   const screen = useWindowDimensions();
   const [frame, setFrame] = useState<ImageSize | null>(null);
   const pictureSize = usePictureSize(zoom.isZoomed ? present(file).uri : null, frame);
@@ -87,7 +90,7 @@ export function Stage({
         onShiftingEnd={(_, gesture) => {
           const { dx = 0, dy = 0 } = gesture ?? {};
           if (mayBeSwipe.current && Math.abs(dx) > Math.max(SWIPE_DP, Math.abs(dy)))
-            onSwipe(dx < 0 ? 'left' : 'right');
+            onSwipe(isRightToLeft ? dx > 0 : dx < 0);
         }}
       >
         {sortBy([file, ...ahead], 'id').map(each => (

@@ -2,12 +2,11 @@ import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 import { layout } from '../../components/layout';
 import { Loading } from '../../components/Loading';
 import { LongList } from '../../components/LongList';
 import { space } from '../../components/theme';
-import { Note } from '../../components/Typography';
+import { Note, Text } from '../../components/Typography';
 import { useText } from '../../hooks/viewer/useContent';
 import { NoPreview, type PreviewProps } from './NoPreview';
 

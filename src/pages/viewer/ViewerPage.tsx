@@ -100,7 +100,7 @@ function Viewer({
     <Screen title={text.name} isName onBack={onBack} actions={headerActions}>
       <Stage
         {...{ file, neighbours, zoom, sharing }}
-        onSwipe={towards => move(towards === 'left' ? 1 : -1)}
+        onSwipe={isTowardsStart => move(isTowardsStart ? 1 : -1)}
       />
       <FileFacts file={file} position={position + 1} count={files.length} />
       {waitsFor && !hasTicks && (

@@ -6,7 +6,6 @@ import { Loading } from '../../components/Loading';
 import { LongList } from '../../components/LongList';
 import { space } from '../../components/theme';
 import { Line, Note } from '../../components/Typography';
-import { visibleName } from '../../hooks/fileIndex/rules/names';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useZipEntries } from '../../hooks/viewer/useContent';
 import { NoPreview, type PreviewProps } from './NoPreview';
@@ -32,7 +31,7 @@ export function ZipPreview(props: PreviewProps): ReactElement {
       render={({ name, sizeBytes }) => (
         <View accessible style={[layout.row, styles.entry]}>
           <Line variant="bodyMedium" style={layout.fill}>
-            {visibleName(name)}
+            {format.name(name)}
           </Line>
           <Line isNote>{format.size(sizeBytes)}</Line>
         </View>

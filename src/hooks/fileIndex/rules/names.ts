@@ -16,14 +16,20 @@ export function withAsciiDigits(text: string): string {
   return text.replace(/(?![0-9])\p{Nd}/gu, digitValue);
 }
 
+/** Accents, the vowel marks of Hebrew and Arabic, and what takes no room. In other scripts, a mark makes another letter. */
+const IGNORED_MARKS =
+  /\p{Cf}|[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|[\ufe00-\ufe0f]|\u0640|\u0670/gu;
+
 /** Without case and accents, in any script. Upper case comes first, as it joins the dotless i with i, and ß with ss. */
 export function folded(text: string): string {
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
   const bare = text
+    .replace(/[‘’ʼ´]/g, "'")
     .normalize('NFKD')
     .toUpperCase()
     .toLowerCase()
-    .replace(/\p{Mn}/gu, '');
+    .replace(IGNORED_MARKS, '')
+    .normalize('NFC');
   return withAsciiDigits(deburr(bare).replace(/ς/g, 'σ'));
 }
 
@@ -40,9 +46,9 @@ export function naturalKey(foldedName: string): string {
 }
 
 // eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\u0000-\u001f\u007f-\u009f\u061c\u200e\u200f\u2028-\u202e\u2066-\u2069]/g;
+const INVISIBLE = /[\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069]/g;
 
-/** Direction and control characters as marks, so that no name can pass for another, or for a line of other text. */
+/** Control characters, and those that turn text around, as marks, so that no name can pass for another, or for a line of other text. */
 export function visibleName(name: string): string {
   return name.replace(
     INVISIBLE,

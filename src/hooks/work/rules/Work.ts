@@ -118,6 +118,16 @@ export function* sortedByRank<T>(
   return result;
 }
 
+/** Null if it is no longer wanted at one of its pauses. */
+export function* until<T>(isUnwanted: () => boolean, work: Work<T>): Work<T | null> {
+  while (!isUnwanted()) {
+    const step = work.next();
+    if (step.done) return step.value;
+    yield step.value;
+  }
+  return null;
+}
+
 /** For commands, which need no pauses. */
 export function atOnce<T>(work: Work<T>): T {
   for (;;) {

@@ -22,7 +22,6 @@ import { rowsOf, type Section } from '../../../hooks/clean/rules/Section';
 import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActions';
 import { useScan } from '../../../hooks/clean/useScan';
 import type { IndexedFile } from '../../../hooks/fileIndex/rules/IndexedFile';
-import { visibleName } from '../../../hooks/fileIndex/rules/names';
 import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
@@ -70,7 +69,7 @@ function GroupHeading({ group }: { group: Section }): ReactElement {
           <Button
             kind="text"
             label={t('keptCopy.takeBack')}
-            subject={visibleName(keptCopy.name)}
+            subject={format.name(keptCopy.name)}
             onPress={() => {
               holdTaps();
               chooseKeptCopy(group, null);

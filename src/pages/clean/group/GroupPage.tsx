@@ -140,5 +140,5 @@ export function GroupPage({ category, onBack, onOpenSections }: Props): ReactEle
 
 const styles = StyleSheet.create({
   rules: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  total: { paddingLeft: space.lg, paddingRight: space.xs },
+  total: { paddingStart: space.lg, paddingEnd: space.xs },
 });

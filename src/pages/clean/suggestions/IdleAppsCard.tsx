@@ -13,7 +13,6 @@ import { IDLE_DAYS } from '../../../hooks/apps/rules/AppInsight';
 import { hasTooFewRecords } from '../../../hooks/apps/rules/idleApps';
 import { useApps, useAppSizes, useIdleApps } from '../../../hooks/apps/useApps';
 import { SUGGESTIONS } from '../../../hooks/clean/rules/suggestions/Suggestion';
-import { visibleName } from '../../../hooks/fileIndex/rules/names';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { usePermissions } from '../../../hooks/permissions/usePermissions';
 
@@ -61,12 +60,12 @@ export function IdleAppsCard(): ReactElement | null {
             <Touch
               key={packageName}
               role="button"
-              label={`${visibleName(label)}, ${sizeText}`}
+              label={`${format.name(label)}, ${sizeText}`}
               onPress={() => openInfo(packageName)}
               style={[layout.row, styles.app]}
             >
               <Line variant="titleSmall" numberOfLines={1} style={layout.fill}>
-                {visibleName(label)}
+                {format.name(label)}
               </Line>
               <Line variant="labelLarge" style={layout.shrink}>
                 {sizeText}
@@ -85,7 +84,7 @@ export function IdleAppsCard(): ReactElement | null {
         {uninstalled.map(({ label, gainedBytes }, at) => (
           <Note key={at}>
             {t('suggestion.idleApps.gone', {
-              name: visibleName(label),
+              name: format.name(label),
               size: format.size(gainedBytes),
             })}
           </Note>

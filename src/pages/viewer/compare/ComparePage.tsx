@@ -74,7 +74,7 @@ function Comparison({ fileId, group, file, onShow, onBack }: ComparisonProps): R
     <Screen title={text.name} isName onBack={onBack} actions={actions}>
       <Stage
         {...{ file, neighbours, zoom, sharing }}
-        onSwipe={towards => onShow((photos[at + (towards === 'left' ? 1 : -1)] ?? file).id)}
+        onSwipe={isTowardsStart => onShow((photos[at + (isTowardsStart ? 1 : -1)] ?? file).id)}
       />
       <View style={styles.below}>
         <Note variant="bodySmall" numberOfLines={3} style={[layout.centredText, layout.gutter]}>

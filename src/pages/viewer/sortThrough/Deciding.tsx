@@ -62,11 +62,7 @@ export function Deciding({
         </>
       }
     >
-      <Stage
-        {...{ file, neighbours, zoom, sharing }}
-        isMuted
-        onSwipe={towards => decide(towards === 'left')}
-      >
+      <Stage {...{ file, neighbours, zoom, sharing }} isMuted onSwipe={decide}>
         {!zoom.isZoomed && <SwipeHints dragX={zoom.offset.x} />}
       </Stage>
       <FileFacts file={file} position={decided.length + 1} count={count} />
@@ -103,7 +99,7 @@ export function Deciding({
 }
 
 const styles = StyleSheet.create({
-  total: { paddingLeft: space.lg, paddingRight: space.xs },
+  total: { paddingStart: space.lg, paddingEnd: space.xs },
   choices: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
+import { useIsRightToLeft } from '../../../components/Direction';
 import { radius, space, useAppTheme } from '../../../components/theme';
+import { Text } from '../../../components/Typography';
 import { SWIPE_DP } from '../Stage';
 
 /** Says what a swipe will do while the finger is still down. */
 export function SwipeHints({ dragX }: { dragX: Animated.Value }): ReactElement[] {
   const { t } = useTranslation();
   const { tints } = useAppTheme();
+  const towardsEnd = useIsRightToLeft() ? -1 : 1;
   const hints = [
-    { label: t('sortThrough.discard'), tint: tints.error, side: styles.right, sign: -1 },
-    { label: t('sortThrough.skip'), tint: tints.primary, side: styles.left, sign: 1 },
+    { label: t('sortThrough.discard'), tint: tints.error, side: styles.end, sign: -towardsEnd },
+    { label: t('sortThrough.skip'), tint: tints.primary, side: styles.start, sign: towardsEnd },
   ];
   return hints.map(({ label, tint, side, sign }) => {
     const opacity = dragX.interpolate({
@@ -42,6 +44,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     pointerEvents: 'none',
   },
-  left: { left: space.lg },
-  right: { right: space.lg },
+  start: { start: space.lg },
+  end: { end: space.lg },
 });
