@@ -11,7 +11,7 @@ import { useForegroundRefresh } from './src/hooks/app/useForegroundRefresh';
 import { useLoadedStore } from './src/hooks/app/useLoadedStore';
 import { createI18n } from './src/hooks/language/createI18n';
 import { LocaleContext, useChosenLocale } from './src/hooks/language/useLocale';
-import { rowOf } from './src/hooks/settings/languages';
+import { rowOf } from './src/hooks/settings/rules/languages';
 import type { Services } from './src/hooks/store/Services';
 import { RootStack } from './src/routes/RootStack';
 import { Sheets } from './src/routes/Sheets';

@@ -1,4 +1,3 @@
-/// <reference types="vite/client" />
 import type en from '../../locales/desktop/en.json';
 import { createI18n } from '../../src/hooks/language/createI18n';
 import { localeOf } from '../../src/hooks/language/localeOf';

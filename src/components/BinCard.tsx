@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Fact } from '../hooks/device/deviceFacts';
+import type { Fact } from '../hooks/device/rules/Fact';
 import type { Tally } from '../hooks/fileIndex/rules/Tally';
 import type { Format } from '../hooks/language/useFormat';
 import { LinkCard } from './LinkCard';

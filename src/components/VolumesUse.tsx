@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VolumeUsage } from 'storage-module';
-import type { Fact } from '../hooks/device/deviceFacts';
+import type { Fact } from '../hooks/device/rules/Fact';
 import type { Breakdown } from '../hooks/files/rules/Breakdown';
 import type { Format } from '../hooks/language/useFormat';
 import { BreakdownBar } from './BreakdownBar';

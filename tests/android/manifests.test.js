@@ -4,7 +4,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { name as componentName } from '../../app.json';
 import { dependencies, version } from '../../package.json';
 import { localeOf } from '../../src/hooks/language/localeOf';
-import { LANGUAGE_CODES } from '../../src/hooks/settings/languages';
+import { LANGUAGE_CODES } from '../../src/hooks/settings/rules/languages';
 
 const parser = new XMLParser({
   ignoreAttributes: false,

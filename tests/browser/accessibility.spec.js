@@ -1,7 +1,7 @@
 import { writeSamplePhone } from '../../desktop/sample/writeSamplePhone';
 import system from '../../locales/desktop/en.json';
 import t from '../../locales/en.json';
-import { LANGUAGE_CODES } from '../../src/hooks/settings/languages';
+import { LANGUAGE_CODES } from '../../src/hooks/settings/rules/languages';
 import { test } from './fixtures';
 import { CLOSELY_INSPECTED, inspector } from './inspect';
 import { aroundTheTabs } from './tours/aroundTheTabs';

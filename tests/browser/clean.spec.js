@@ -145,7 +145,7 @@ test('when the engine dies the screen says so, and Scan works again', async ({ a
   app.signalEngine('KILL');
   await app.sees('The engine stopped unexpectedly.');
   await app.deleteSelected();
-  await app.sees('from an earlier scan');
+  await app.sees('the list was out of date');
   expect(app.names('Download')).toHaveLength(3);
 });
 

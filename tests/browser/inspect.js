@@ -55,7 +55,11 @@ export async function inspector({ app, page }, languages, info) {
       path: info.outputPath(`${String(shots).padStart(2, '0')}-${name}.png`),
     });
     const { violations } = await page.evaluate(() =>
-      window.axe.run({ resultTypes: ['violations'] }),
+      window.axe.run({
+        resultTypes: ['violations'],
+        // Otherwise axe takes a text that begins with a direction mark for an icon, and leaves it out.
+        checks: { 'label-content-name-mismatch': { options: { occurrenceThreshold: 0 } } },
+      }),
     );
     const serious = violations.filter(
       ({ impact }) => impact === 'serious' || impact === 'critical',

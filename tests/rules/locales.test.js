@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import without from 'lodash/without';
 import { readdirSync, readFileSync } from 'node:fs';
-import { LANGUAGE_CODES } from '../../src/hooks/settings/languages';
+import { LANGUAGE_CODES } from '../../src/hooks/settings/rules/languages';
 
 const COUNT = '{{count, number}}';
 

@@ -8,7 +8,7 @@ import { memoryStore } from '../../desktop/HeadlessApp';
 import en from '../../locales/en.json';
 import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
 import { cleanupsOf } from '../../src/hooks/bin/rules/Cleanup';
-import { emptyRecord } from '../../src/hooks/history/CleanupRecord';
+import { emptyRecord } from '../../src/hooks/history/rules/CleanupRecord';
 import { cleanupRecorded } from '../../src/hooks/history/historySlice';
 import { onboardingFinished } from '../../src/hooks/launch/launchSlice';
 import { stopRequested } from '../../src/hooks/operations/operationSlice';

@@ -75,7 +75,7 @@ test('three files of 12 MB go, and the summary, the Dashboard and History say so
   expectTexts('12 MB freed', /^Last scan: /);
   await tap('History');
   expect(
-    button(/^12 MB freed, .*, 3 files deleted, Temporary downloads · Downloads$/),
+    button(/^12 MB freed, Temporary downloads · Downloads, .*, 3 files deleted$/),
   ).toBeOnTheScreen();
 });
 

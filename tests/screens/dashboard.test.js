@@ -77,7 +77,7 @@ test('summary, chart and History agree after a refusal, and free space is read a
   expectTexts('31.8 GB free');
   expect(chartSizes().at(-1)).toBe('120 MB');
   await tap('History');
-  expect(button(/^120 MB freed, .*1 failed, Extra copies$/)).toBeOnTheScreen();
+  expect(button(/^120 MB freed, Extra copies, .*1 failed$/)).toBeOnTheScreen();
 });
 
 test('History is newest first, and a record shares its totals', async () => {

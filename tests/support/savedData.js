@@ -1,4 +1,4 @@
-import { emptyRecord } from '../../src/hooks/history/CleanupRecord';
+import { emptyRecord } from '../../src/hooks/history/rules/CleanupRecord';
 
 export function recordOf(id, finishedMs, bytesFreed) {
   const empty = emptyRecord(id, finishedMs);

@@ -1,5 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Fact } from '../device/deviceFacts';
+import type { Fact } from '../device/rules/Fact';
 import { usageAccessRead } from '../permissions/permissionsSlice';
 import type { AppInsight } from './rules/AppInsight';
 import type { AppOrder, AppSizes } from './rules/appOrder';

@@ -1,10 +1,7 @@
 import type { BatteryHealth } from 'storage-module';
 import type { Readings } from './deviceSlice';
-
-export type Charging = 'charging' | 'full' | 'discharging';
-
-/** Null is what the system withholds, and undefined what it has not answered yet. */
-export type Fact<T> = T | null | undefined;
+import type { Charging } from './rules/Charging';
+import type { Fact } from './rules/Fact';
 
 export interface Battery {
   percent: Fact<number>;

@@ -2,7 +2,8 @@ import isEqual from 'lodash/isEqual';
 import { useCallback } from 'react';
 import type { VolumeUsage } from 'storage-module';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { batteryOf, ramOf, type Battery, type Fact, type Ram } from './deviceFacts';
+import { batteryOf, ramOf, type Battery, type Ram } from './deviceFacts';
+import type { Fact } from './rules/Fact';
 import { refreshDevice } from './deviceSlice';
 
 interface Device {

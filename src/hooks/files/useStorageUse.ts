@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Volume, VolumeUsage } from 'storage-module';
-import type { Fact } from '../device/deviceFacts';
+import type { Fact } from '../device/rules/Fact';
 import { useVolumes } from '../device/useDevice';
 import { useIndexOnDemand, useKnownIndex, useRefreshKnownIndex } from '../fileIndex/useIndex';
 import { breakdownIn, hasDrifted, type Breakdown } from './rules/Breakdown';

@@ -2,7 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import omitBy from 'lodash/omitBy';
 import unionBy from 'lodash/unionBy';
 import { isFields, soundEntries, type Fields, type SavedFormat } from '../saving/SavedFormat';
-import { isEmptyRecord, readRecord, withFewLines, type CleanupRecord } from './CleanupRecord';
+import { readRecord } from './readRecord';
+import { isEmptyRecord, withFewLines, type CleanupRecord } from './rules/CleanupRecord';
 
 const MAX_RECORDS = 365;
 

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import moment from 'moment';
-import type { CleanupRecord } from './CleanupRecord';
+import type { CleanupRecord } from './rules/CleanupRecord';
 
 export interface DayTotal {
   startMs: number;

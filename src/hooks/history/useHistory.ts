@@ -4,7 +4,7 @@ import type { AppThunk } from '../app/RootState';
 import { useAfterEachRefresh } from '../device/useDevice';
 import { placesCleared } from '../launch/launchSlice';
 import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
-import type { CleanupRecord } from './CleanupRecord';
+import type { CleanupRecord } from './rules/CleanupRecord';
 import { historyCleared } from './historySlice';
 import { lastSevenDays, type DayTotal } from './lastSevenDays';
 

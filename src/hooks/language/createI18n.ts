@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
-import { rowOf, type Language, type Texts } from '../settings/languages';
+import { rowOf, type Language, type Texts } from '../settings/rules/languages';
 import type { Locale } from './localeOf';
 
 declare module 'i18next' {

@@ -1,4 +1,4 @@
-import { LANGUAGE_CODES, type Language, type LanguageChoice } from '../settings/languages';
+import { LANGUAGE_CODES, type Language, type LanguageChoice } from '../settings/rules/languages';
 
 export interface Locale {
   /** Of the text. */

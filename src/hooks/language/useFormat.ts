@@ -7,7 +7,7 @@ import type { Folder } from '../fileIndex/rules/Folder';
 import { visibleName } from '../fileIndex/rules/names';
 import type { Source } from '../fileIndex/rules/Source';
 import type { Tally } from '../fileIndex/rules/Tally';
-import { rowOf } from '../settings/languages';
+import { rowOf } from '../settings/rules/languages';
 import { formatDate } from './formatDate';
 import type { Locale } from './localeOf';
 import { LocaleContext } from './useLocale';

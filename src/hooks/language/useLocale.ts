@@ -1,7 +1,7 @@
 import { createContext, useMemo } from 'react';
 import type { AppThunk } from '../app/RootState';
 import { useAfterEachRefresh } from '../device/useDevice';
-import { rowOf } from '../settings/languages';
+import { rowOf } from '../settings/rules/languages';
 import { selectSettings } from '../settings/settingsSlice';
 import { useAppSelector, useServices } from '../store/useStore';
 import { ENGLISH, localeOf, type Locale } from './localeOf';

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { OperationName, OperationStep, Outcome, Volume } from 'storage-module';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
-import { emptyRecord, withFiles, type CleanupRecord } from '../history/CleanupRecord';
+import { emptyRecord, withFiles, type CleanupRecord } from '../history/rules/CleanupRecord';
 import type { Origin } from '../history/rules/Origin';
 import type { FileAtPlace } from './rules/FileAtPlace';
 import { OPERATIONS } from './rules/operations';

@@ -6,7 +6,7 @@ import type { Reason } from '../clean/rules/CleanRow';
 import { SUGGESTIONS, type SuggestionId } from '../clean/rules/suggestions/Suggestion';
 import { required } from '../fileIndex/rules/FileIndex';
 import { sumOf, type Tally } from '../fileIndex/rules/Tally';
-import type { CleanupRecord, Totals } from '../history/CleanupRecord';
+import type { CleanupRecord, Totals } from '../history/rules/CleanupRecord';
 import { OTHER } from '../history/rules/sourceKey';
 
 type Look = ((typeof CATEGORY_TABLE)[Category] | (typeof SUGGESTIONS)[SuggestionId])['look'];

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { visibleName } from '../fileIndex/rules/names';
-import type { CleanupRecord } from '../history/CleanupRecord';
+import type { CleanupRecord } from '../history/rules/CleanupRecord';
 import { useFormat } from '../language/useFormat';
 import { OPERATIONS } from '../operations/rules/operations';
 import { useServices } from '../store/useStore';

@@ -2,7 +2,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import * as v from 'valibot';
 import type { RootState } from '../app/RootState';
 import { flatFormat, type Sound } from '../saving/SavedFormat';
-import { LANGUAGE_CHOICES } from './languages';
+import { LANGUAGE_CHOICES } from './rules/languages';
 import { KEEP_RULES, THRESHOLD_RANGES, type Range } from './settingRules';
 
 const within = ({ min, max }: Range): v.GenericSchema<number> =>

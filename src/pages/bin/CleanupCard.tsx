@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,11 +11,10 @@ import { space } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Note } from '../../components/Typography';
 import type { Cleanup } from '../../hooks/bin/rules/Cleanup';
-import { useBinActions } from '../../hooks/bin/useBin';
+import { useBinActions, useDaysInBin } from '../../hooks/bin/useBin';
 import { ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
 import { useFormat } from '../../hooks/language/useFormat';
 import { gistOf, useRecordLines } from '../../hooks/presenting/useRecordLines';
-import { useServices } from '../../hooks/store/useStore';
 
 export function CleanupCard({
   cleanup,
@@ -30,9 +28,7 @@ export function CleanupCard({
   const linesOf = useRecordLines();
   const { restore } = useBinActions();
   const { binnedMs, files, bytes, record } = cleanup;
-  const days = moment(useServices().now())
-    .startOf('day')
-    .diff(moment(binnedMs).startOf('day'), 'days');
+  const days = useDaysInBin(cleanup);
   const age = days === 0 ? t('bin.today') : days > 0 && t('bin.daysAgo', { count: days });
   const when = compact([age, format.dateTime(binnedMs)]).join(' · ');
   const total = format.tally({ count: files.length, bytes });

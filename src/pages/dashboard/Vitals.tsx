@@ -8,7 +8,7 @@ import { layout } from '../../components/layout';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
-import type { Fact } from '../../hooks/device/deviceFacts';
+import type { Fact } from '../../hooks/device/rules/Fact';
 import { useDevice } from '../../hooks/device/useDevice';
 import { useFormat } from '../../hooks/language/useFormat';
 

@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '../../components/Icon';
 import { InfoRow } from '../../components/InfoRow';
 import { radius, space, useAppTheme } from '../../components/theme';
-import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
+import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useReport } from '../../hooks/presenting/useReport';
 
 interface Props {
@@ -21,7 +21,7 @@ export function RecordRow({ record, onPress }: Props): ReactElement {
   return (
     <TouchableRipple
       role="button"
-      aria-label={compact([headline, date, origin, counts, gist]).join(', ')}
+      aria-label={compact([headline, gist, date, origin, counts]).join(', ')}
       onPress={onPress}
       borderless
       style={[styles.row, { backgroundColor: colors.surface }]}

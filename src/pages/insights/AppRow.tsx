@@ -12,7 +12,7 @@ import { Line } from '../../components/Typography';
 import { FOREGROUND_DAYS, type AppInsight, type AppUse } from '../../hooks/apps/rules/AppInsight';
 import type { AppBytes } from '../../hooks/apps/rules/appOrder';
 import { useAppIcon, useDaysAgo } from '../../hooks/apps/useApps';
-import type { Fact } from '../../hooks/device/deviceFacts';
+import type { Fact } from '../../hooks/device/rules/Fact';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { useFormat } from '../../hooks/language/useFormat';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Fact } from '../../hooks/device/deviceFacts';
+import type { Fact } from '../../hooks/device/rules/Fact';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { layout } from '../../components/layout';

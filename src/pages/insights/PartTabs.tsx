@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { layout } from '../../components/layout';
 import { space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
@@ -37,8 +38,10 @@ export function PartTabs({ part, onChange }: Props): ReactElement {
           >
             <Line
               variant="titleSmall"
-              numberOfLines={1}
-              style={{ color: isOn ? colors.primary : colors.onSurfaceVariant }}
+              style={[
+                layout.centredText,
+                { color: isOn ? colors.primary : colors.onSurfaceVariant },
+              ]}
             >
               {label}
             </Line>

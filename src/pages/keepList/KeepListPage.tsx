@@ -68,7 +68,7 @@ export function KeepListPage({ onBack, onShowViewer }: Props): ReactElement {
         thumbnailUri: files[0] && !entry.isFolder ? presentFile(files[0]).thumbnailUri : null,
       };
     },
-    [presentFile, plainFormat, t],
+    [presentFile, plainFormat, format, t],
   );
   const open = useCallback(
     ({ files, binned, name }: KeepRow) =>

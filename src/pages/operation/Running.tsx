@@ -32,7 +32,7 @@ export function Running({ operation, onStop }: Props): ReactElement {
   return (
     <ScrollBody isInSheet>
       <View style={layout.wrappingRow}>
-        <Live>
+        <Live style={layout.shrink}>
           <Heading variant="headlineSmall">{title}</Heading>
         </Live>
         <Button kind="tonal" label={t('operation.stop')} disabled={isStopping} onPress={onStop} />

@@ -10,7 +10,7 @@ import { ResultHeading } from '../../components/ResultHeading';
 import { SavingNotices } from '../../components/SavingNotices';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
-import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
+import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useFormat } from '../../hooks/language/useFormat';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
 import {

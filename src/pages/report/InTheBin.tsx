@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { ButtonRow } from '../../components/ScrollBody';
 import { useBinActions, useCleanups } from '../../hooks/bin/useBin';
 import { useIndexOnDemand, useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
-import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
+import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useFormat } from '../../hooks/language/useFormat';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 

@@ -7,7 +7,7 @@ import { ReportView } from '../../components/ReportView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
-import type { CleanupRecord } from '../../hooks/history/CleanupRecord';
+import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useHistory } from '../../hooks/history/useHistory';
 import { useReport } from '../../hooks/presenting/useReport';
 import { InTheBin } from './InTheBin';

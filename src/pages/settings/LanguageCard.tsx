@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Heading } from '../../components/Typography';
-import { LANGUAGE_CHOICES, LANGUAGES } from '../../hooks/settings/languages';
+import { LANGUAGE_CHOICES, LANGUAGES } from '../../hooks/settings/rules/languages';
 import { useSettings } from '../../hooks/settings/useSettings';
 
 export function LanguageCard(): ReactElement {

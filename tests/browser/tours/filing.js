@@ -14,7 +14,7 @@ export async function filing({ app, page, t, system, check }) {
   await app.tap(words.newFolder);
   await nameField.fill('a?');
   await check('name', words.create);
-  await app.tap(t.common.cancel);
+  await page.getByRole('dialog').last().getByRole('button', { name: t.common.cancel }).click();
   await app.tap(words.copy.here);
   await check('clash', words.clash.keepBoth);
   await app.tap(words.clash.keepBoth);

@@ -1,6 +1,7 @@
 import isNil from 'lodash/isNil';
 import type { BatteryHealth, Volume, VolumeUsage } from 'storage-module';
-import type { Charging, Fact } from '../../device/deviceFacts';
+import type { Charging } from '../../device/rules/Charging';
+import type { Fact } from '../../device/rules/Fact';
 import type { AppInsight } from './AppInsight';
 
 const HOT_C = 40;

@@ -1,5 +1,5 @@
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import type { CleanupRecord } from '../../history/CleanupRecord';
+import type { CleanupRecord } from '../../history/rules/CleanupRecord';
 import { eachOf, sorted, type Work } from '../../work/rules/Work';
 import type { BinEntry } from './BinEntry';
 

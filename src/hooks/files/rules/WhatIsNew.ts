@@ -2,7 +2,7 @@ import { DAY_MS } from '../../fileIndex/rules/dates';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import type { Source } from '../../fileIndex/rules/Source';
 import { countIn, emptyTally, sumOf, type Tally } from '../../fileIndex/rules/Tally';
-import type { CleanupRecord } from '../../history/CleanupRecord';
+import type { CleanupRecord } from '../../history/rules/CleanupRecord';
 import { eachOf, type Work } from '../../work/rules/Work';
 import { isNew, RECENT_DAYS } from './Scope';
 

@@ -3,7 +3,7 @@ import type { OperationTarget } from 'storage-module';
 import { isBinned } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import type { Counted } from '../../history/CleanupRecord';
+import type { Counted } from '../../history/rules/CleanupRecord';
 import type { Origin } from '../../history/rules/Origin';
 import { CAUTIONS, hasCaution, type Caution } from './cautions';
 import type { Transfer } from './Transfer';

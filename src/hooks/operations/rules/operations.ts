@@ -1,5 +1,5 @@
 import type { OperationName } from 'storage-module';
-import type { CleanupRecord } from '../../history/CleanupRecord';
+import type { CleanupRecord } from '../../history/rules/CleanupRecord';
 
 interface Operation {
   /** Whether it starts only from the confirm sheet. Its summary is then a report. */

@@ -9,6 +9,7 @@ import { LinkCard } from '../../../components/LinkCard';
 import { ListingNotices } from '../../../components/ListingNotices';
 import { LongList } from '../../../components/LongList';
 import { Notice } from '../../../components/Notice';
+import { Pinned } from '../../../components/Pinned';
 import { RefreshButton } from '../../../components/RefreshButton';
 import { Screen } from '../../../components/Screen';
 import { useHoldTaps } from '../../../components/TapGuard';
@@ -134,7 +135,7 @@ export function SimilarPage({
     >
       <LongList {...{ entries, render, typeOf, header, footer }} />
       {lastKept && (
-        <View style={layout.gutter}>
+        <Pinned>
           <Notice
             isCompact
             text={t('similar.keptAll', { count: lastKept.count })}
@@ -150,7 +151,7 @@ export function SimilarPage({
               />
             }
           />
-        </View>
+        </Pinned>
       )}
       <CleanSelectionBar />
     </Screen>

@@ -1,16 +1,13 @@
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
-import * as v from 'valibot';
-import { isBinned } from '../fileIndex/rules/binPlace';
-import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { sumOf, type Tally } from '../fileIndex/rules/Tally';
-import { isFields, soundFields } from '../saving/SavedFormat';
-import { ORIGINS, type Origin } from './rules/Origin';
-import { OTHER, sourceKeyOf } from './rules/sourceKey';
+import { isBinned } from '../../fileIndex/rules/binPlace';
+import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
+import { sumOf, type Tally } from '../../fileIndex/rules/Tally';
+import type { Origin } from './Origin';
+import { OTHER, sourceKeyOf } from './sourceKey';
 
 /** A `move` is one off internal storage. */
-const ASKED = ['delete', 'bin', 'move'] as const;
+export const ASKED = ['delete', 'bin', 'move'] as const;
 
 export type Totals = Readonly<Record<string, Tally>>;
 
@@ -43,28 +40,6 @@ export interface CleanupRecord {
   interrupted: boolean;
 }
 
-const amount = v.pipe(v.number(), v.integer(), v.minValue(0));
-const tally = v.object({ count: amount, bytes: amount });
-
-const totals = v.record(v.string(), v.unknown());
-
-const schemas = {
-  id: v.string(),
-  finishedAt: v.pipe(v.string(), v.isoTimestamp()),
-  source: v.picklist(ORIGINS),
-  asked: v.picklist(ASKED),
-  itemsDeleted: amount,
-  itemsFailed: amount,
-  bytesFreed: amount,
-  itemsMoved: amount,
-  bytesMoved: amount,
-  byReason: totals,
-  bySource: totals,
-  byCategory: totals,
-  binnedMs: v.nullable(amount),
-  interrupted: v.boolean(),
-};
-
 export function emptyRecord(id: string, nowMs: number): CleanupRecord {
   return {
     id,
@@ -86,29 +61,6 @@ export function emptyRecord(id: string, nowMs: number): CleanupRecord {
 
 export function isEmptyRecord(record: CleanupRecord): boolean {
   return record.itemsDeleted + record.itemsMoved + record.itemsFailed === 0;
-}
-
-/** Null for a record without its id or its time. Any other bad field costs only itself. */
-export function readRecord(saved: unknown, onDamage: () => void): CleanupRecord | null {
-  const fields = soundFields(schemas, isFields(saved) ? saved : {}, onDamage);
-  if (fields.id === undefined || fields.finishedAt === undefined) return null;
-  function soundTotals(lines: Record<string, unknown> = {}): Totals {
-    const sound = pickBy(lines, total => v.is(tally, total)) as Totals;
-    if (Object.keys(sound).length < Object.keys(lines).length) onDamage();
-    return sound;
-  }
-  const [byReason, byCategory] = [soundTotals(fields.byReason), soundTotals(fields.byCategory)];
-  const deleted = fields.itemsMoved ? [] : [byReason, byCategory].flatMap(Object.values<Tally>);
-  return {
-    ...emptyRecord(fields.id, 0),
-    itemsDeleted: sumBy(deleted, 'count'),
-    bytesFreed: sumBy(deleted, 'bytes'),
-    interrupted: false,
-    ...fields,
-    byReason,
-    bySource: soundTotals(fields.bySource),
-    byCategory,
-  };
 }
 
 /** A file as a record counts it. */

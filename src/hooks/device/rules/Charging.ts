@@ -1,0 +1,1 @@
+export type Charging = 'charging' | 'full' | 'discharging';
