@@ -12,6 +12,7 @@ import { onInternalStorage } from '../../src/hooks/clean/rules/suggestions/Sugge
 import { entriesAdded } from '../../src/hooks/keepList/keepListSlice';
 import { confirm, freeWhatWasMoved } from '../../src/hooks/operations/confirmSheet';
 import { sheetEntries, sheetLines } from '../../src/hooks/operations/rules/sheetLines';
+import { atOnce } from '../../src/hooks/work/rules/Work';
 import { DAY_MS } from '../support/fileState';
 import { testPathOf } from '../support/Owner';
 import { shotOf, writePictures } from '../support/photos';
@@ -391,7 +392,7 @@ describe('the confirm sheet', () => {
     });
     owner.tick(...Object.keys(owner.rows));
     const { items, parts } = owner.openSheet();
-    const entries = sheetEntries(sheetLines(items, parts), () => true);
+    const entries = sheetEntries(atOnce(sheetLines(items, parts)), () => true);
     expect(entries.map(entry => entry.subject?.path ?? entry.subject?.id ?? entry.name)).toEqual([
       'podcasts',
       '2.mp3',

@@ -143,7 +143,8 @@ test('forgotten folders are chosen one by one, and empty ones after a question',
   await tap('Back');
   await tap('Empty folders, 1 folder');
   await tap('Select all');
-  await deleteSelected();
+  await tap(/^Delete$/);
+  await tap('Delete permanently');
   expectTexts('1 folder deleted.');
   expect(phone.folders()).not.toContain('Empty');
 });

@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
@@ -26,6 +27,9 @@ interface Props {
   children?: ReactNode;
 }
 
+const explain = (problem: NameProblem | null): ParseKeys | null =>
+  problem && `filing.name.${problem}`;
+
 /** Asks for a new name, or for the name of a new folder. */
 export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
   const { t } = useTranslation();
@@ -37,15 +41,12 @@ export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
     start: 0,
     end: oldName.length - (naming.isFolder ? 0 : endingIn(oldName).length),
   });
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useState<ParseKeys | null>(null);
   const [step, setStep] = useState<'typing' | 'hidden' | 'ending' | 'working' | 'leaving'>(
     'typing',
   );
   const name = text.trim();
   const title = t(naming.oldName === null ? 'filing.newFolder' : 'filing.rename');
-  const explain = (problem: NameProblem | null): string | null =>
-    problem &&
-    t(`filing.name.${problem}`, { limit: MAX_NAME_BYTES, characters: REFUSED_CHARACTERS });
 
   function change(typed: string): void {
     setText(typed);
@@ -66,7 +67,7 @@ export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
     if (!problem && question) return setStep(question);
     const outcome = problem ? null : await onSubmit(name);
     if (outcome === 'ok') return closeSheet();
-    setError(outcome ? t(`outcome.${outcome}`) : explain(problem));
+    setError(outcome ? `outcome.${outcome}` : explain(problem));
     setStep('typing');
   }
 
@@ -115,7 +116,13 @@ export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
           onSelectionChange={({ nativeEvent }) => selection && setSelection(nativeEvent.selection)}
           onSubmitEditing={() => isAsking || submit()}
         />
-        {error !== null && <Notice isCompact tone="error" text={error} />}
+        {error !== null && (
+          <Notice
+            isCompact
+            tone="error"
+            text={t(error, { limit: MAX_NAME_BYTES, characters: REFUSED_CHARACTERS })}
+          />
+        )}
         {isAsking && <Notice isCompact tone="caution" text={t(`filing.question.${step}`)} />}
         {children}
       </ScrollBody>

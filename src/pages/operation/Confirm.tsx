@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import partition from 'lodash/partition';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -15,6 +15,7 @@ import { hasCaution, listCautions, type Caution } from '../../hooks/operations/r
 import type { ConfirmedOperation } from '../../hooks/operations/rules/operations';
 import type { Plan } from '../../hooks/operations/rules/Plan';
 import { isOfPart, sheetLines } from '../../hooks/operations/rules/sheetLines';
+import { useSliced } from '../../hooks/work/useSliced';
 import { CautionChips, type CountedCaution } from './CautionChips';
 import { SheetList } from './SheetList';
 
@@ -31,6 +32,8 @@ const ACTION_WIDTH = 140;
 const FEW_FILES = 4;
 
 const FEW_NAMES = 2;
+
+const NO_LINES_YET = { lines: [], startsOpen: false };
 
 /** A suggestion's card has said these already, so below a list of suggestions they come last. */
 const USUAL: Caution[] = [
@@ -49,15 +52,21 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
   const { items, onlyCopyCount, cautions } = plan;
   // A chip narrows what the sheet lists, never what it deletes.
   const [focus, setFocus] = useState<CountedCaution | null>(null);
-  const lines = useMemo(
-    () =>
-      sheetLines(
-        focus ? items.filter(item => hasCaution(item.cautions, focus.caution)) : items,
-        plan.parts,
-      ),
-    [items, focus, plan.parts],
+  const listed = useSliced(
+    useCallback(
+      function* () {
+        const files = focus
+          ? items.filter(item => hasCaution(item.cautions, focus.caution))
+          : items;
+        return {
+          lines: yield* sheetLines(files, plan.parts),
+          startsOpen: focus !== null || items.length <= FEW_FILES,
+        };
+      },
+      [items, focus, plan.parts],
+    ),
   );
-  const startsOpen = focus !== null || items.length <= FEW_FILES;
+  const { lines, startsOpen } = listed.value ?? NO_LINES_YET;
   const [below, above] = partition(
     cautions,
     ({ caution }) => !startsOpen && USUAL.includes(caution) && lines.every(isOfPart),

@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/language/useFormat';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
 import type { FileAtPlace } from '../../hooks/operations/rules/FileAtPlace';
 import { sheetLines } from '../../hooks/operations/rules/sheetLines';
+import { atOnce } from '../../hooks/work/rules/Work';
 import { SheetList } from './SheetList';
 
 /** With its folder's name, where it was that one which changed. */
@@ -30,7 +31,7 @@ export function ExceptionList({
     () => new Map([...failures, ...renames].map(each => [each.item, each])),
     [failures, renames],
   );
-  const lines = useMemo(() => sheetLines([...exceptions.keys()], []), [exceptions]);
+  const lines = useMemo(() => atOnce(sheetLines([...exceptions.keys()], [])), [exceptions]);
   const header = (
     <View style={[layout.gutter, layout.stack]}>
       {children}

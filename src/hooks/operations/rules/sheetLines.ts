@@ -2,7 +2,7 @@ import { FileSet } from '../../fileIndex/rules/FileSet';
 import type { Folder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { joined } from '../../work/rules/joined';
-import { atOnce } from '../../work/rules/Work';
+import { atOnce, eachOf, type Work } from '../../work/rules/Work';
 import type { Part } from './Plan';
 
 /** One line of a sheet, which opens to its files. */
@@ -13,20 +13,19 @@ export interface SheetLine<File> {
 }
 
 /** One line for each part that has any of the files, and one for each folder of the others. Largest first. */
-export function sheetLines<File extends IndexedFile>(
+export function* sheetLines<File extends IndexedFile>(
   files: readonly File[],
   parts: readonly Part[],
-): SheetLine<File>[] {
-  const idCount =
-    parts.length === 0 ? 0 : files.reduce((most, { id }) => Math.max(most, id + 1), 0);
+): Work<SheetLine<File>[]> {
+  let idCount = 0;
+  if (parts.length > 0) yield* eachOf(files, ({ id }) => (idCount = Math.max(idCount, id + 1)));
   // By id: the part's position, counted from 1.
   const partNumbers = new Uint32Array(idCount);
-  parts.forEach((part, at) =>
-    part.files.forEach(({ id }) => id < idCount && (partNumbers[id] = at + 1)),
-  );
+  for (const [at, part] of parts.entries())
+    yield* eachOf(part.files, ({ id }) => id < idCount && (partNumbers[id] = at + 1));
   const lines = new Map<Part | Folder, SheetLine<File>>();
   let line: SheetLine<File> | undefined;
-  files.forEach(file => {
+  yield* eachOf(files, file => {
     const partNumber = file.id < idCount ? (partNumbers[file.id] ?? 0) : 0;
     const subject = (partNumber > 0 && parts[partNumber - 1]) || file.folder;
     if (line?.subject !== subject) line = lines.get(subject);

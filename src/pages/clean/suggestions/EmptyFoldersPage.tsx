@@ -96,7 +96,7 @@ export function EmptyFoldersPage({ onBack }: { onBack(): void }): ReactElement {
       {folders.length > 0 && (
         <Footer>
           <Button
-            label={t(step.phase === 'removing' ? 'operation.delete.working' : 'select.delete')}
+            label={t(step.phase === 'removing' ? 'operation.delete.working' : 'common.delete')}
             disabled={count === 0 || step.phase === 'removing'}
             onPress={() => setStep({ phase: 'asking' })}
           />

@@ -64,10 +64,10 @@ export function IdleAppsCard(): ReactElement | null {
               onPress={() => openInfo(packageName)}
               style={[layout.row, styles.app]}
             >
-              <Line variant="titleSmall" numberOfLines={1} style={layout.fill}>
+              <Line variant="titleSmall" style={layout.fill}>
                 {format.name(label)}
               </Line>
-              <Line variant="labelLarge" style={layout.shrink}>
+              <Line variant="labelLarge" style={styles.size}>
                 {sizeText}
               </Line>
               <Icon name="open-in-new" size={18} />
@@ -94,4 +94,4 @@ export function IdleAppsCard(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ app: { minHeight: TOUCH_TARGET } });
+const styles = StyleSheet.create({ app: { minHeight: TOUCH_TARGET }, size: { maxWidth: '40%' } });
