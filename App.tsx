@@ -10,7 +10,8 @@ import { ThemeProvider } from './src/components/ThemeProvider';
 import { useForegroundRefresh } from './src/hooks/app/useForegroundRefresh';
 import { useLoadedStore } from './src/hooks/app/useLoadedStore';
 import { createI18n } from './src/hooks/language/createI18n';
-import { LocaleContext, useChosenLocale } from './src/hooks/language/useLocale';
+import { createFormat, FormatContext } from './src/hooks/language/useFormat';
+import { useChosenLocale } from './src/hooks/language/useLocale';
 import { rowOf } from './src/hooks/settings/rules/languages';
 import type { Services } from './src/hooks/store/Services';
 import { RootStack } from './src/routes/RootStack';
@@ -19,13 +20,15 @@ import { Sheets } from './src/routes/Sheets';
 function Running({ children }: { children: ReactNode }): ReactElement {
   useForegroundRefresh();
   const locale = useChosenLocale();
+  const i18n = useMemo(() => createI18n(locale), [locale]);
+  const format = useMemo(() => createFormat(i18n.t, locale), [i18n, locale]);
   return (
-    <I18nextProvider i18n={useMemo(() => createI18n(locale), [locale])}>
-      <LocaleContext value={locale}>
+    <I18nextProvider i18n={i18n}>
+      <FormatContext value={format}>
         <DirectionContext value={rowOf(locale.language).isRightToLeft ? 'rtl' : 'ltr'}>
           <Directed language={locale.language}>{children}</Directed>
         </DirectionContext>
-      </LocaleContext>
+      </FormatContext>
     </I18nextProvider>
   );
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { useContext, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import memoize from 'lodash/memoize';
+import { createContext, useContext } from 'react';
 import type { Volume } from 'storage-module';
 import { binPlaceOf } from '../fileIndex/rules/binPlace';
 import type { Folder } from '../fileIndex/rules/Folder';
@@ -10,7 +10,6 @@ import type { Tally } from '../fileIndex/rules/Tally';
 import { rowOf } from '../settings/rules/languages';
 import { formatDate } from './formatDate';
 import type { Locale } from './localeOf';
-import { LocaleContext } from './useLocale';
 
 type Rounding = 'nearest' | 'down';
 
@@ -48,12 +47,15 @@ export function createFormat(t: TFunction, { language, tag: locale }: Locale): F
     return needsMarks ? `\u2066${visible}\u2069` : visible;
   }
 
+  const roundedSize = memoize((bytes: number): string => {
+    const power = Math.min(Math.floor((String(bytes).length - 1) / 3), UNITS.length - 1);
+    return t(`size.${UNITS[power] ?? 'B'}`, { value: bytes / 1000 ** power });
+  });
+
   /** Powers of 1000, as in Android's Settings, to three digits. */
   function size(bytes: number, rounding: Rounding = 'nearest'): string {
     const step = 10 ** Math.max(String(bytes).length - 3, 0);
-    const rounded = (rounding === 'down' ? Math.floor : Math.round)(bytes / step) * step;
-    const power = Math.min(Math.floor((String(rounded).length - 1) / 3), UNITS.length - 1);
-    return t(`size.${UNITS[power] ?? 'B'}`, { value: rounded / 1000 ** power });
+    return roundedSize((rounding === 'down' ? Math.floor : Math.round)(bytes / step) * step);
   }
 
   const volume = ({ isPrimary, label }: Volume): string =>
@@ -99,8 +101,10 @@ export function createFormat(t: TFunction, { language, tag: locale }: Locale): F
   };
 }
 
+export const FormatContext = createContext<Format | null>(null);
+
 export function useFormat(): Format {
-  const { t } = useTranslation();
-  const locale = useContext(LocaleContext);
-  return useMemo(() => createFormat(t, locale), [t, locale]);
+  const format = useContext(FormatContext);
+  if (!format) throw new Error('useFormat needs a FormatContext above it');
+  return format;
 }

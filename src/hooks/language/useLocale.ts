@@ -1,12 +1,10 @@
-import { createContext, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { AppThunk } from '../app/RootState';
 import { useAfterEachRefresh } from '../device/useDevice';
 import { rowOf } from '../settings/rules/languages';
 import { selectSettings } from '../settings/settingsSlice';
 import { useAppSelector, useServices } from '../store/useStore';
-import { ENGLISH, localeOf, type Locale } from './localeOf';
-
-export const LocaleContext = createContext(ENGLISH);
+import { localeOf, type Locale } from './localeOf';
 
 /** The owner's choice, or else the system's, which is also where Android's list of languages for each app shows. */
 export function useChosenLocale(): Locale {

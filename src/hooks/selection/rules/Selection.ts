@@ -9,16 +9,23 @@ export const NO_SELECTION: Selection = new Uint8Array();
 export const isSelected = (selection: Selection, file: Pick<IndexedFile, 'id'>): boolean =>
   selection[file.id] === 1;
 
+function lengthened(selection: Selection, length: number): Uint8Array<ArrayBuffer> {
+  const flags = new Uint8Array(length);
+  flags.set(selection);
+  return flags;
+}
+
 export function withTicks(
   selection: Selection,
   files: readonly Pick<IndexedFile, 'id'>[],
   isTicked: boolean,
 ): Selection {
   if (files.length === 0) return selection;
-  const length = files.reduce((most, file) => Math.max(most, file.id + 1), selection.length);
-  const flags = new Uint8Array(length);
-  flags.set(selection);
-  files.forEach(file => (flags[file.id] = Number(isTicked)));
+  let flags = selection.slice();
+  files.forEach(({ id }) => {
+    if (id >= flags.length) flags = lengthened(flags, 2 * id + 1);
+    flags[id] = Number(isTicked);
+  });
   return flags;
 }
 
