@@ -69,7 +69,7 @@ function respond(
     response.writeHead(200, { 'Content-Type': asset.type }).end(asset.body);
   } else if (url?.pathname === '/computer') {
     const computer: Computer = {
-      folder: roots.join(', '),
+      roots,
       ramTotalBytes: totalmem(),
       ramAvailableBytes: freemem(),
     };

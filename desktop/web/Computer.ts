@@ -2,7 +2,8 @@ import type { SimulatedPhone } from '../phone/SimulatedPhone';
 
 /** What the demo's server knows and a browser cannot. */
 export interface Computer {
-  folder: string;
+  /** Internal storage first, and then any card. */
+  roots: string[];
   ramTotalBytes: number;
   ramAvailableBytes: number;
 }

@@ -18,7 +18,7 @@ const ACCESS_KEY = 'simulated-access';
 const USAGE_ACCESS_KEY = 'simulated-usage-access';
 
 interface Demo {
-  folder: string;
+  roots: string[];
   phone: SimulatedPhone;
   onEngineState(isRunning: boolean): void;
 }
@@ -35,7 +35,7 @@ const savedAccess = v.fallback(
 const mediaUrl = (path: string, version = ''): string =>
   `/media?${new URLSearchParams({ path, version })}`;
 
-function browserStorage({ folder, phone, onEngineState }: Demo): StorageModule {
+function browserStorage({ roots: [root = ''], phone, onEngineState }: Demo): StorageModule {
   let hasUsageAccess = localStorage.getItem(USAGE_ACCESS_KEY) === 'true';
   const engine = new EngineClient({
     connect: connectSocket,
@@ -105,7 +105,7 @@ function browserStorage({ folder, phone, onEngineState }: Demo): StorageModule {
     },
   });
   return {
-    ...withSimulatedStorage(withSimulatedInstallers(storage, engine, phone, folder), engine, phone),
+    ...withSimulatedStorage(withSimulatedInstallers(storage, engine, phone, root), engine, phone),
     refreshIndex(...request) {
       onEngineState(true);
       return storage.refreshIndex(...request);

@@ -12,11 +12,11 @@ function element(id: string): HTMLElement {
   return found;
 }
 
-Promise.all([readComputer(), readSimulatedPhone()]).then(([{ folder }, phone]) => {
+Promise.all([readComputer(), readSimulatedPhone()]).then(([{ roots }, phone]) => {
   function showStrip(isEngineRunning: boolean): void {
     const warning = isEngineRunning ? [] : [text('engineStopped')];
     element('strip').textContent = [
-      text('folder', { folder }),
+      text('folder', { folder: roots.join(', ') }),
       ...(phone ? [text('simulatedPhone')] : []),
       ...warning,
     ].join('\n');
@@ -25,7 +25,7 @@ Promise.all([readComputer(), readSimulatedPhone()]).then(([{ folder }, phone]) =
   showStrip(true);
   createRoot(element('app')).render(
     <App
-      services={browserServices({ folder, phone: phone ?? NO_PHONE, onEngineState: showStrip })}
+      services={browserServices({ roots, phone: phone ?? NO_PHONE, onEngineState: showStrip })}
     />,
   );
 });

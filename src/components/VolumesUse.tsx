@@ -29,7 +29,7 @@ function VolumeUse({ volume, breakdown, format, isLead }: Props): ReactElement {
       <Heading>{name}</Heading>
       {isKnown && (
         <Text variant={isLead ? 'headlineLarge' : 'titleLarge'}>
-          {t('dashboard.free', { size: format.size(freeBytes) })}
+          {t('dashboard.free', { size: format.size(freeBytes, 'down') })}
         </Text>
       )}
       <Note>

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { writeSamplePhone } from '../../desktop/sample/writeSamplePhone';
 import { many } from '../support/many';
 import { expect, test } from './fixtures';
 
@@ -140,4 +141,12 @@ test('with limited access, More says what it needs', async ({ app, page, demo })
   await app.tap('Select all');
   await app.tap('More');
   await app.sees('Needs All Files Access');
+});
+
+test('with a card, the simulated phone still knows its installers', async ({ app, page, demo }) => {
+  await writeSamplePhone(demo.root, Date.now());
+  await app.start({});
+  await app.tab('Safety');
+  await app.tap('Review files');
+  await expect(page.getByRole('button', { name: /bank-update.*Risky permissions/ })).toBeVisible();
 });

@@ -10,6 +10,10 @@ import { fileState } from '../support/fileState';
 
 export { expect };
 
+/** A size has a no-break space, which Playwright takes for a space only in a string. */
+const withAnySpace = text =>
+  text instanceof RegExp ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags) : text;
+
 /** Runs in the page. */
 function doubleText() {
   function apply() {
@@ -75,7 +79,8 @@ export const test = base.extend({
       button,
       tap: name => button(name).click(),
       tab: name => page.getByRole('tab', { name }).click(),
-      sees: text => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+      sees: text =>
+        expect(page.getByText(withAnySpace(text)).filter({ visible: true }).first()).toBeVisible(),
       signalEngine: signal => execFileSync('pkill', [`-${signal}`, '-P', String(demo.pid), 'java']),
       /** As Android's largest font would, from now on. Icons keep their size. */
       doubleText: () => page.evaluate(doubleText),

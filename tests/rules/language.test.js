@@ -3,6 +3,7 @@ import { createI18n } from '../../src/hooks/language/createI18n';
 import { localeOf } from '../../src/hooks/language/localeOf';
 import { createFormat } from '../../src/hooks/language/useFormat';
 import { parseThreshold } from '../../src/hooks/settings/settingRules';
+import { plainSpaces } from '../support/plainSpaces';
 
 const i18nIn = (choice, system = '') => createI18n(localeOf(choice, system));
 const formatIn = (choice, system = '') =>
@@ -17,7 +18,10 @@ test.each([
   [1_234_567_890, '1.23 GB', '1,23 GB'],
   [2e15, '2,000 TB', '2000 TB'],
 ])('%d bytes read %s, or %s', (bytes, english, spanish) => {
-  expect([formatIn('en').size(bytes), formatIn('es').size(bytes)]).toEqual([english, spanish]);
+  expect([formatIn('en').size(bytes), formatIn('es').size(bytes)].map(plainSpaces)).toEqual([
+    english,
+    spanish,
+  ]);
 });
 
 test.each([
@@ -31,13 +35,13 @@ test.each([
 ])('in %s on a system of %j, formats follow the region', (language, system, date, size) => {
   const format = formatIn(language, system);
   const ms = new Date(2027, 0, 5, 15, 4).getTime();
-  expect([format.dateTime(ms).replace(/\s/g, ' '), format.size(1500)]).toEqual([date, size]);
+  expect([format.dateTime(ms), format.size(1500)].map(plainSpaces)).toEqual([date, size]);
 });
 
-test('a lower bound is rounded down', () => {
+test('a lower bound is rounded down, and no line ends between a size and its unit', () => {
   expect([19_990_000, 999_999].map(bytes => formatIn('en').size(bytes, 'down'))).toEqual([
-    '19.9 MB',
-    '999 kB',
+    '19.9\u00a0MB',
+    '999\u00a0kB',
   ]);
 });
 

@@ -20,6 +20,7 @@ import { within } from '../../src/hooks/work/within';
 import oldBin from '../saved/bin-of-version-2.json';
 import sample from '../saved/version-1.json';
 import sample2 from '../saved/version-2.json';
+import sample3 from '../saved/version-3.json';
 import { afterEachStep } from '../support/afterEachStep';
 import { Owner } from '../support/Owner';
 import { recordOf, savedWith } from '../support/savedData';
@@ -79,6 +80,17 @@ test('data saved in format 2 opens whole, and its records gain what was asked', 
   expect(Object.values(STORAGE_KEYS)).toEqual(expect.arrayContaining(Object.keys(sample2)));
   for (const [part, key] of Object.entries(STORAGE_KEYS).filter(([, each]) => each in sample2)) {
     const value = key === 'history' ? { version: 3, records } : JSON.parse(sample2[key]);
+    expect(omit(state[part], '_persist')).toEqual(omit(value, 'version'));
+    expect(JSON.parse(saved.get(key))).toEqual(value);
+  }
+});
+
+test('data saved in format 3 opens whole, and stays as it is', async () => {
+  const saved = new Map(Object.entries(sample3));
+  const { state } = await start(saved);
+  expect(Object.keys(sample3)).toEqual(Object.values(STORAGE_KEYS));
+  for (const [part, key] of Object.entries(STORAGE_KEYS)) {
+    const value = JSON.parse(sample3[key]);
     expect(omit(state[part], '_persist')).toEqual(omit(value, 'version'));
     expect(JSON.parse(saved.get(key))).toEqual(value);
   }

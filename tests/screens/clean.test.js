@@ -288,7 +288,7 @@ test('before a scan, Clean says what it will look for', async () => {
 test('access that is granted elsewhere ends "no access" at once', async () => {
   const phone = phoneWith({}, { allFiles: false, media: 'denied' });
   await scanned(phone);
-  expectTexts('Nothing could be checked', 'No access');
+  expectTexts('Nothing could be checked', 'Grant All Files Access');
   expect(screen.queryByText(/Limited access/)).toBeNull();
   await phone.setAccess({ allFiles: true });
   await returnToForeground();

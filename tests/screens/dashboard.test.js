@@ -12,11 +12,12 @@ import {
 } from '../support/openApp';
 import { recordOf, savedWith } from '../support/savedData';
 import { copy } from '../support/withRealPhone';
+import { plainSpaces } from '../support/plainSpaces';
 
 const noon = day => new Date(2027, 0, day, 12).getTime();
 
 function chartSizes() {
-  return screen.getByRole('img').props['aria-label'].match(/[\d.]+ \w?B/g);
+  return plainSpaces(screen.getByRole('img').props['aria-label']).match(/[\d.]+ \w?B/g);
 }
 
 test('each volume, the battery and the memory show what the system reports, and Refresh reads again', async () => {
@@ -74,7 +75,7 @@ test('summary, chart and History agree after a refusal, and free space is read a
   expectTexts('120 MB freed', '1 file deleted, 1 failed', 'The system refused');
   await tap('Done');
   await tap('Dashboard', 'tab');
-  expectTexts('31.8 GB free');
+  expectTexts('31.7 GB free');
   expect(chartSizes().at(-1)).toBe('120 MB');
   await tap('History');
   expect(button(/^120 MB freed, Extra copies, .*1 failed$/)).toBeOnTheScreen();
@@ -87,10 +88,9 @@ test('History is newest first, and a record shares its totals', async () => {
   ];
   const { shared } = await openApp(phoneWith(), { saved: savedWith(records) });
   await tap('History');
-  expect(screen.getAllByText(/MB freed$/).map(text => text.props.children.trim())).toEqual([
-    'Interrupted: at least 7.99 MB freed',
-    '12 MB freed',
-  ]);
+  expect(
+    screen.getAllByText(/MB freed$/).map(text => plainSpaces(text.props.children).trim()),
+  ).toEqual(['Interrupted: at least 7.99 MB freed', '12 MB freed']);
   expectTexts(/at least 2 files deleted/);
   await tap(/^12 MB freed/);
   await tap('Share');

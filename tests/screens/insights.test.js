@@ -9,6 +9,7 @@ import {
   settle,
   tap,
 } from '../support/openApp';
+import { plainSpaces } from '../support/plainSpaces';
 
 function phoneWithApps(files) {
   const phone = phoneWith(files);
@@ -35,7 +36,9 @@ async function openInsights(phone, options) {
 }
 
 const rows = () =>
-  screen.getAllByRole('button', { name: /, org\./ }).map(row => row.props.accessibilityLabel);
+  screen
+    .getAllByRole('button', { name: /, org\./ })
+    .map(row => plainSpaces(row.props.accessibilityLabel));
 const names = () => rows().map(row => row.split(',')[0]);
 
 test('apps have only name and package until Usage Access is granted, and again as soon as it is revoked', async () => {

@@ -39,7 +39,7 @@ async function need(amount, phone = fullPhone(), options) {
 test('the plan ticks nothing, counts only internal storage, and ends with the measured free space', async () => {
   const phone = await need('5 GB');
   expectTexts(
-    '1 GB is free, so 4 GB is missing for 5 GB.',
+    '1 GB is free, 4 GB short of your 5 GB.',
     '0 selected',
     '1 GB of 5 GB · select 4 GB more',
   );
@@ -52,7 +52,7 @@ test('the plan ticks nothing, counts only internal storage, and ends with the me
   expect(button('Delete permanently')).toHaveAccessibleName('Delete permanently: Frees 3 GB now');
   await tap('Delete permanently');
   expectTexts(
-    '4 GB is free, so 1 GB is missing for 5 GB. “Old WhatsApp videos” alone would do it, with 4 GB.',
+    '4 GB is free, 1 GB short of your 5 GB. “Old WhatsApp videos” alone would do it, with 4 GB.',
   );
   expect(phone.paths()).toContain('SD/Podcasts/d.mp3');
   await tap('Done');
@@ -69,7 +69,7 @@ test('it says when all suggestions would not do, and takes a typed amount', asyn
   await tap('Other', 'checkbox');
   const type = text => fireEvent.changeText(screen.getByLabelText('Amount in GB'), text);
   type('٢٫٥ gb');
-  expectTexts(/is missing for 2.5 GB/);
+  expectTexts(/short of your 2.5 GB/);
   type('lots');
   expectTexts(/^Type a number up to 2,000/, '1 GB is free now.');
 });
@@ -85,13 +85,13 @@ test('the scan runs while the amount is chosen, and a move to the bin leads on t
       nextListing: id => (isSlow ? nextListing(id) : phone.storage.nextListing(id)),
     },
   });
-  expectTexts('Scanning…', /is missing for 2 GB/);
+  expectTexts('Scanning…', /short of your 2 GB/);
   isSlow = false;
   await settle(4000);
   await tap(/^Old podcasts/, 'checkbox');
   await tap('Delete selected');
   await tap('Move to bin');
-  expectTexts(/^1 GB is free, so 1 GB is missing for 2 GB. “Bin” alone/);
+  expectTexts(/^1 GB is free, 1 GB short of your 2 GB. “Bin” alone/);
   await tap('Free 3 GB now');
   await tap('Delete permanently');
   expectTexts('4 GB is free. You have the 2 GB you need.');

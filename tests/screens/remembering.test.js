@@ -53,7 +53,7 @@ describe('what is new', () => {
     phone.write({ 'Download/film.mkv': { sizeBytes: 4e9, ageDays: 0 } });
     await returnToForeground();
     expect(button('Downloads, 1 file · 4 GB')).toBeOnTheScreen();
-    expectTexts('28 GB free', 'Videos 4 GB', 'Apps and system 32 GB');
+    expectTexts('27.9 GB free', 'Videos 4 GB', 'Apps and system 32 GB');
   });
 
   test('is only a lower bound after a listing that reached its limit', async () => {
@@ -75,7 +75,7 @@ describe('what is new', () => {
     refreshIndex.mockImplementation(() => new Promise(() => {}));
     phone.write({ 'Download/film.mkv': { sizeBytes: 4e9 } });
     await returnToForeground();
-    expectTexts('28 GB free');
+    expectTexts('27.9 GB free');
     expect(screen.queryByText(/^Apps and system/)).toBeNull();
   });
 });

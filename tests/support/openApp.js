@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { headlessServices, memoryStore } from '../../desktop/HeadlessApp';
 import { savedWith } from './savedData';
 import { StandInPhone } from './StandInPhone';
+import { plainSpaces } from './plainSpaces';
 
 const realSetImmediate = setImmediate;
 const phones = [];
@@ -62,7 +63,7 @@ export async function openApp(phone, { saved = savedWith(), ...overrides } = {})
       getTotalMemory: async () => 8e9,
     },
     keyValueStore: memoryStore(saved),
-    share: async text => shared.push(text),
+    share: async text => shared.push(plainSpaces(text)),
     now: () => Date.now(),
     ...overrides,
   };

@@ -11,7 +11,7 @@ import { useScan } from '../../hooks/clean/useScan';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { CleanBinCard } from './CleanBinCard';
-import { CoverageBanner } from './CoverageBanner';
+import { CoverageBanner, GrantAllFilesButton } from './CoverageBanner';
 
 /** Before the first scan, and after one that failed or had no access. */
 export function BeforeScan({ onOpenBin }: { onOpenBin(): void }): ReactElement {
@@ -51,7 +51,7 @@ export function BeforeScan({ onOpenBin }: { onOpenBin(): void }): ReactElement {
           title={t('clean.noAccess.title')}
           body={t('clean.noAccess.body')}
         />
-        <CoverageBanner />
+        <GrantAllFilesButton />
       </ScrollBody>
     );
   }

@@ -11,9 +11,21 @@ interface Props {
   scanned?: Access;
 }
 
+export function GrantAllFilesButton(): ReactElement {
+  const { t } = useTranslation();
+  const { openSettings } = usePermissions();
+  return (
+    <Button
+      kind="text"
+      label={t('permissions.grantAllFiles')}
+      onPress={() => openSettings('allFiles')}
+    />
+  );
+}
+
 export function CoverageBanner({ scanned }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { access, openSettings } = usePermissions();
+  const { access } = usePermissions();
   const shown = scanned ?? access;
   if (!shown || shown.allFiles) return null;
   if (access?.allFiles) return <Notice title={t('coverage.title')} text={t('coverage.nowFull')} />;
@@ -23,13 +35,7 @@ export function CoverageBanner({ scanned }: Props): ReactElement | null {
     <Notice
       title={t(hasAccess ? 'coverage.title' : 'permissions.level.none')}
       text={t(hasAccess ? `coverage.${reach}` : 'coverage.none')}
-      action={
-        <Button
-          kind="text"
-          label={t('permissions.grantAllFiles')}
-          onPress={() => openSettings('allFiles')}
-        />
-      }
+      action={<GrantAllFilesButton />}
     />
   );
 }

@@ -50,7 +50,7 @@ function AdviceCard({
           'harddisk',
           t('guidance.lowSpace.title', {
             volume: format.volume(advice.volume),
-            size: format.size(advice.freeBytes),
+            size: format.size(advice.freeBytes, 'down'),
             percent: advice.percent,
           }),
           onOpenLarge,

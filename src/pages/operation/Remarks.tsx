@@ -44,8 +44,8 @@ export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
         <Note key={volume.root}>
           {t('operation.freeSpace', {
             volume: format.volume(volume),
-            before: format.size(beforeBytes),
-            after: format.size(afterBytes),
+            before: format.size(beforeBytes, 'down'),
+            after: format.size(afterBytes, 'down'),
           })}
         </Note>
       ))}

@@ -22,7 +22,7 @@ import { useFormat } from '../../../hooks/language/useFormat';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { joined } from '../../../hooks/work/rules/joined';
 import { CleanSelectionBar } from '../CleanSelectionBar';
-import { CoverageBanner } from '../CoverageBanner';
+import { CoverageBanner, GrantAllFilesButton } from '../CoverageBanner';
 import { KeepOriginalsCard } from '../KeepOriginalsCard';
 import { ScanCard } from '../ScanCard';
 import { SearchStatus } from '../similar/SearchStatus';
@@ -123,7 +123,7 @@ export function PlanPage(props: Props): ReactElement {
                 }
                 action={scan}
               />
-              <CoverageBanner />
+              {phase === 'refused' && <GrantAllFilesButton />}
             </>
           )}
         </ScrollBody>
