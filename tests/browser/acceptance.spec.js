@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { plainSpaces } from '../support/plainSpaces';
 import { expect, test } from './fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -99,7 +100,15 @@ test('one owner walks all twelve acceptance checks', async ({ app, page, demo })
   await test.step('the chart has two bars and five zeros', async () => {
     await app.tab('Dashboard');
     const chart = await page.getByRole('img', { name: /^Space freed/ }).getAttribute('aria-label');
-    expect(chart.match(/\d+ M?B/g)).toEqual(['0 B', '0 B', '0 B', '0 B', '12 MB', '0 B', '2 MB']);
+    expect(plainSpaces(chart).match(/\d+ M?B/g)).toEqual([
+      '0 B',
+      '0 B',
+      '0 B',
+      '0 B',
+      '12 MB',
+      '0 B',
+      '2 MB',
+    ]);
   });
 
   await test.step('a record is shared with totals and no path', async () => {
@@ -107,7 +116,7 @@ test('one owner walks all twelve acceptance checks', async ({ app, page, demo })
     await app.tap(/^12 MB freed/);
     await app.tap('Share');
     const text = await page.getByText(/^Storage Cleaner report/).textContent();
-    expect(text).toContain('Temporary downloads: 3 files · 12 MB');
+    expect(plainSpaces(text)).toContain('Temporary downloads: 3 files · 12 MB');
     expect(text).not.toMatch(/\/|\.part/);
     await app.tap('Close');
     await app.tap('Back');

@@ -55,7 +55,7 @@ test('cleanups on two days are two bars, and follow a change of time zone', asyn
   await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Tokyo' });
   await app.tap('Refresh');
   await expect(chart).toHaveAccessibleName(
-    /Monday 0 B; Tuesday 5 MB; Wednesday 0 B; Thursday 4 MB$/,
+    /Monday 0\sB; Tuesday 5\sMB; Wednesday 0\sB; Thursday 4\sMB$/,
   );
 });
 

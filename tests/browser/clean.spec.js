@@ -4,6 +4,7 @@ import { startDemo } from '../../bench/startDemo';
 import { drawLandscape } from '../../desktop/sample/drawLandscape';
 import { writeSamplePhone } from '../../desktop/sample/writeSamplePhone';
 import en from '../../locales/en.json';
+import { plainSpaces } from '../support/plainSpaces';
 import { expect, test } from './fixtures';
 
 const PARTS = {
@@ -42,7 +43,7 @@ test('12 MB of real files go, and the cleanup outlives a reload', async ({
   await app.tap('Copy');
   await app.sees('Copied');
   const shared = await page.evaluate(() => navigator.clipboard.readText());
-  expect(shared).toContain('12 MB freed\n3 files deleted');
+  expect(plainSpaces(shared)).toContain('12 MB freed\n3 files deleted');
   expect(shared).not.toMatch(/\.part|\//);
 });
 

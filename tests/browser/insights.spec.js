@@ -11,7 +11,7 @@ test('apps get their times and sizes with Usage Access, and lose them without', 
   await expect(puzzle).toHaveAccessibleName('Puzzle Game, com.example.puzzle');
   await app.tap('Grant Usage Access');
   await app.tap('Allow');
-  await expect(puzzle).toHaveAccessibleName(/3.27 GB, .*, Used 142 days ago, Inactive$/);
+  await expect(puzzle).toHaveAccessibleName(/3.27\sGB, .*, Used 142 days ago, Inactive$/);
   await puzzle.click();
   await app.tap('Uninstall');
   await app.sees(/^11 apps · /);
