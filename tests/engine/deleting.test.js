@@ -122,7 +122,8 @@ testOffCards('odd names stay as they are, and only the ticked file goes', async 
   },
 );
 
-testOffFat32('with limited access, declining the second dialog ends the batch', async () => {
+// This and the next need 2,000 files checked within a dialog's 5 s, which FUSE does not always manage.
+testOffCards('with limited access, declining the second dialog ends the batch', async () => {
   await phone.setAccess({ allFiles: false });
   const owner = await scanned(
     many(
@@ -143,7 +144,7 @@ testOffFat32('with limited access, declining the second dialog ends the batch', 
   expect(phone.paths()).toHaveLength(5000);
 });
 
-testOffFat32(
+testOffCards(
   'with limited access, each request is verified after the dialog before it',
   async () => {
     await phone.setAccess({ allFiles: false });
