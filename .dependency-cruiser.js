@@ -35,7 +35,11 @@ module.exports = {
     forbid(
       'components-know-no-store',
       { path: '^src/components/' },
-      { path: ['^src/(pages|hooks)/', STORE_LIBRARIES], dependencyTypesNot: ['type-only'] },
+      {
+        path: ['^src/(pages|hooks)/', STORE_LIBRARIES],
+        pathNot: '/useTranslate\\.ts$',
+        dependencyTypesNot: ['type-only'],
+      },
     ),
     ...hookFolderRules,
     forbid(

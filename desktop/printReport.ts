@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import chunk from 'lodash/chunk';
 import type { LimitReached } from 'storage-module';
-import { createI18n } from '../src/hooks/language/createI18n';
+import { createTranslate } from '../src/hooks/language/createTranslate';
 import { ENGLISH } from '../src/hooks/language/localeOf';
 
 interface LongField<Item> {
@@ -30,7 +30,7 @@ export function printReport<Item>(
   fields: object,
   long?: LongField<Item>,
 ): Promise<void> {
-  const { t } = createI18n(ENGLISH);
+  const t = createTranslate(ENGLISH);
   for (const { kind, value } of limits) console.error(t(`results.limit.${kind}`, { value }));
   return pipeline(Readable.from(reportJson(fields, long)), process.stdout);
 }

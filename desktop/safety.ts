@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { parseArgs } from 'node:util';
 import { pathOf } from '../src/hooks/fileIndex/rules/IndexedFile';
-import { createI18n } from '../src/hooks/language/createI18n';
+import { createTranslate } from '../src/hooks/language/createTranslate';
 import { ENGLISH } from '../src/hooks/language/localeOf';
 import type { Finding } from '../src/hooks/safety/rules/Finding';
 import { uncheckedLines } from '../src/hooks/safety/useUncheckedLines';
@@ -21,7 +21,7 @@ runCommand(async () => {
   const { status, filesChecked, unchecked, ms, bytesRead, findings, index } = await app.review();
   app.close();
 
-  const { t } = createI18n(ENGLISH);
+  const t = createTranslate(ENGLISH);
   if (phone) console.error('What Android says of each installer is simulated.');
   for (const { text } of uncheckedLines(t, unchecked)) console.error(`Not checked: ${text}`);
   const notChecked = sumBy(Object.values(unchecked), 'length');

@@ -36,19 +36,23 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
     override fun volumes() = roots.filter { Files.isDirectory(it) }.map { Volume(it, null, it == roots[0]) }
 
     override fun listMedia(accept: (String) -> Boolean) {
+        val real = volumes().map { it.root.toRealPath() }.distinct()
+
+        // Android indexes nothing that is hidden, and no folder that holds .nomedia.
+        fun isHidden(path: Path) = path !in real && path.fileName.toString().startsWith(".")
         val visitor = object : SimpleFileVisitor<Path>() {
-            // Android does not index a folder that holds .nomedia.
-            override fun preVisitDirectory(folder: Path, attributes: BasicFileAttributes) =
-                if (Files.exists(folder.resolve(".nomedia"))) FileVisitResult.SKIP_SUBTREE else FileVisitResult.CONTINUE
+            override fun preVisitDirectory(folder: Path, attributes: BasicFileAttributes): FileVisitResult {
+                val isSkipped = isHidden(folder) || Files.exists(folder.resolve(".nomedia"))
+                return if (isSkipped) FileVisitResult.SKIP_SUBTREE else FileVisitResult.CONTINUE
+            }
 
             override fun visitFile(file: Path, attributes: BasicFileAttributes): FileVisitResult {
-                val isMedia = file.toString().substringAfterLast('.').lowercase() in mediaExtensions
+                val isMedia = !isHidden(file) && file.toString().substringAfterLast('.').lowercase() in mediaExtensions
                 return if (!isMedia || accept(file.toString())) FileVisitResult.CONTINUE else FileVisitResult.TERMINATE
             }
 
             override fun visitFileFailed(file: Path, error: IOException) = FileVisitResult.CONTINUE
         }
-        val real = volumes().map { it.root.toRealPath() }.distinct()
         // An index has each file once, however its roots overlap.
         for (root in real) if (real.none { it != root && root.startsWith(it) }) Files.walkFileTree(root, visitor)
     }

@@ -22,7 +22,11 @@ export async function buildPage(): Promise<Assets> {
     logLevel: 'error',
     define: { global: 'globalThis', __DEV__: 'false' },
     resolve: {
-      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      alias: [
+        { find: /^react-native$/, replacement: 'react-native-web' },
+        // A browser runs all that a bundle holds, and one library asks for the whole of lodash.
+        { find: /^lodash(?=$|\/)/, replacement: 'lodash-es' },
+      ],
       extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS],
     },
     oxc: { jsx: { runtime: 'automatic' } },

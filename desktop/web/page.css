@@ -49,6 +49,11 @@ body {
   content-visibility: hidden;
 }
 
+/* A phone detaches the tabs that are out of view. A browser would go on drawing them below the one in view. */
+#app [style*='z-index: -1'] {
+  content-visibility: hidden;
+}
+
 /* The viewer zooms and swipes by itself. The browser would take those gestures. */
 #stage,
 #stage * {

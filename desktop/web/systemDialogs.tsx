@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
-import { Text } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from '../../src/components/Button';
 import { ScrollBody } from '../../src/components/ScrollBody';
 import { Sheet } from '../../src/components/Sheet';
 import { ThemeProvider } from '../../src/components/ThemeProvider';
-import { Heading, Note } from '../../src/components/Typography';
+import { Heading, Note, Text } from '../../src/components/Typography';
 import { visibleName } from '../../src/hooks/fileIndex/rules/names';
 import { text } from './texts';
 
@@ -82,9 +81,7 @@ function ShareSheet({ title, report, onClose }: ShareProps): ReactElement {
       >
         <Note variant="labelLarge">{text('simulatedShare')}</Note>
         <Heading variant="headlineSmall">{title}</Heading>
-        <Text selectable variant="bodyMedium">
-          {report}
-        </Text>
+        <Text selectable>{report}</Text>
       </ScrollBody>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import type en from '../../locales/desktop/en.json';
-import { createI18n } from '../../src/hooks/language/createI18n';
+import { createTranslate } from '../../src/hooks/language/createTranslate';
 import { localeOf } from '../../src/hooks/language/localeOf';
 
 const files = import.meta.glob<object>('../../locales/desktop/*.json', {
@@ -7,10 +7,9 @@ const files = import.meta.glob<object>('../../locales/desktop/*.json', {
   import: 'default',
 });
 
-const i18n = createI18n(
-  localeOf('system', navigator.language),
-  language => files[`../../locales/desktop/${language}.json`] ?? {},
-);
+const locale = localeOf('system', navigator.language);
+const textsIn = (language: string): object => files[`../../locales/desktop/${language}.json`] ?? {};
+const t = createTranslate(locale, textsIn(locale.language), textsIn('en'));
 
 /** The words of the simulated system. Like Android's own, they follow the system's language, not the app's. */
-export const text = i18n.t as (key: keyof typeof en, values?: object) => string;
+export const text = t as (key: keyof typeof en, values?: object) => string;

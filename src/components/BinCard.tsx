@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Fact } from '../hooks/device/rules/Fact';
 import type { Tally } from '../hooks/fileIndex/rules/Tally';
 import type { Format } from '../hooks/language/useFormat';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { LinkCard } from './LinkCard';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function BinCard({ total, format, alwaysShows, onPress }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (!total?.count && !alwaysShows) return null;
   const body = total?.count
     ? t('bin.holds', { total: format.tally(total) })

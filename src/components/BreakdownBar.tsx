@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { VolumeUsage } from 'storage-module';
 import type { Breakdown, Slice } from '../hooks/files/rules/Breakdown';
 import type { Format } from '../hooks/language/useFormat';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { categoryLooks } from './categoryLooks';
 import { layout } from './layout';
 import { radius, space, useAppTheme } from './theme';
@@ -21,7 +21,7 @@ export function BreakdownBar({
   freeBytes,
   format,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, bars } = useAppTheme();
   const colourOf = ({ part }: Slice): { backgroundColor: string } => ({
     backgroundColor:

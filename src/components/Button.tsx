@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { useAreTapsHeld, useFirstTap } from './TapGuard';
+import { colorStyle } from './textStyles';
 import { radius, space, TOUCH_TARGET, useAppTheme, type AppTheme, type Tint } from './theme';
 import { Text } from './Typography';
 
@@ -60,12 +61,12 @@ function PlainButton(props: Props): ReactElement {
         {icon && <Icon name={icon} size={18} color={ink} />}
         <Text
           variant="labelLarge"
-          style={[styles.label, { color: ink }, effect !== undefined && styles.centred]}
+          style={[styles.label, colorStyle(ink), effect !== undefined && styles.centred]}
         >
           {effect === undefined ? label : `${label} `}
         </Text>
         {effect !== undefined && (
-          <Text variant="bodySmall" style={[styles.centred, { color: ink }]}>
+          <Text variant="bodySmall" style={[styles.centred, colorStyle(ink)]}>
             {effect}
           </Text>
         )}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
+import { colorStyle } from './textStyles';
 import { radius, space, TOUCH_TARGET, useAppTheme, type Tone } from './theme';
 import { Touch } from './Touch';
 import { Text } from './Typography';
@@ -32,7 +33,7 @@ export function Chip({ label, spokenLabel, icon, isOn, tone, onPress }: Props): 
     >
       <View style={[styles.chip, { backgroundColor: tint?.ground, borderColor }]}>
         {icon && <Icon name={isOn ? 'check' : icon} size={18} color={ink} />}
-        <Text variant="labelLarge" style={[layout.shrink, { color: ink }]}>
+        <Text variant="labelLarge" style={[layout.shrink, colorStyle(ink)]}>
           {label}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { Hero } from './Hero';
 import { Notice } from './Notice';
 import { ScrollBody } from './ScrollBody';
@@ -14,7 +14,7 @@ interface Props {
 
 /** A screen whose work failed. */
 export function Failed({ title, body, cause, action }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ScrollBody footer={action}>
       <Hero icon="alert-circle-outline" tone="error" title={title} body={body} />

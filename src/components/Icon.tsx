@@ -1,13 +1,11 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { useIsRightToLeft } from './Direction';
+import { colorStyle, sizeStyle } from './textStyles';
 import { useAppTheme } from './theme';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
@@ -23,14 +21,22 @@ export function Icon({ name, size = 24, color }: Props): ReactElement {
   const { colors } = useAppTheme();
   const isMirrored = useIsRightToLeft() && DIRECTED.test(name);
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      style={isMirrored && styles.mirrored}
-      color={color ?? colors.onSurfaceVariant}
-    />
+      allowFontScaling={false}
+      style={[
+        styles.icon,
+        sizeStyle(size),
+        colorStyle(color ?? colors.onSurfaceVariant),
+        isMirrored && styles.mirrored,
+      ]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'MaterialDesignIcons' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

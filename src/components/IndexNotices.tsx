@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FileIndex } from '../hooks/fileIndex/rules/FileIndex';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { Notice } from './Notice';
 
 /** What a listing, or a scan of it, did not get to see. */
@@ -9,7 +9,7 @@ export function IndexNotices({
   limits,
   unreadable,
 }: Pick<FileIndex, 'status' | 'limits' | 'unreadable'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       {status === 'cancelled' && (

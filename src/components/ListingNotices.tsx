@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Listed } from '../hooks/fileIndex/useIndex';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { layout } from './layout';
 import { Notice } from './Notice';
 import { space } from './theme';
 
 /** Above a list: what it cannot show. */
 export function ListingNotices({ isLimited, failureCause }: Listed): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (!isLimited && failureCause === null) return null;
   return (
     <View style={[layout.gutter, layout.tightStack, styles.notices]}>

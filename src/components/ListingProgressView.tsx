@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ListingProgress } from '../hooks/fileIndex/indexSlice';
 import type { Format } from '../hooks/language/useFormat';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { layout } from './layout';
 import { Note, Text } from './Typography';
 
@@ -12,7 +12,7 @@ export function ListingProgressView({
   progress: ListingProgress;
   format: Format;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Text variant="titleMedium">{t('clean.filesChecked', { count: progress.filesChecked })}</Text>

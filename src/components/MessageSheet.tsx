@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { ScrollBody } from './ScrollBody';
@@ -7,7 +7,7 @@ import { Sheet } from './Sheet';
 
 /** Says that what was just tapped did not work, wherever on the screen that was. */
 export function MessageSheet({ text, onClose }: { text: string; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Sheet label={text} onDismiss={onClose}>
       <ScrollBody isInSheet footer={<Button label={t('common.ok')} onPress={onClose} />}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../hooks/language/useTranslate';
 import type { PresentedPhoto } from '../hooks/presenting/usePhotoPresenter';
 import { cautionIcons } from './cautionIcons';
 import { CheckMark } from './CheckMark';
@@ -21,7 +21,7 @@ interface Props {
 
 /** A photo of a group. A tap compares it, and its corner ticks it. */
 export function PhotoTile({ photo, sideDp, isTicked, onPress, onTick }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, tints } = useAppTheme();
   const { name, role, caption, cautions } = photo;
   const label = [name, caption, ...cautions.map(caution => t(`caution.${caution}.row`))].join(', ');

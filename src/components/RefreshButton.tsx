@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Listed } from '../hooks/fileIndex/useIndex';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { IconButton } from './IconButton';
 
 export function RefreshButton({ isRefreshing, refresh }: Listed): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <IconButton
       icon="refresh"

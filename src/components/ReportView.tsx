@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslate } from '../hooks/language/useTranslate';
 import type { ReportLine } from '../hooks/presenting/useReport';
 import { lookOf } from './categoryLooks';
 import { InfoRow } from './InfoRow';
@@ -24,7 +24,7 @@ interface Props {
 
 /** One cleanup's totals, right after it and later in History. */
 export function ReportView(props: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={layout.stack}>
       <ResultHeading {...props} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../hooks/language/useTranslate';
 import type { RiskLevel } from '../hooks/safety/rules/Finding';
 import type { Look } from './categoryLooks';
 import { Icon } from './Icon';
@@ -16,7 +16,7 @@ const riskLooks: Record<RiskLevel, Look> = {
 };
 
 export function RiskBadge({ level }: { level: RiskLevel }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { icon, tone } = riskLooks[level];
   const { ground, ink } = useAppTheme().tints[tone];
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Pinned } from './Pinned';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function SavingNotices(props: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const retry = <Button kind="text" label={t('common.tryAgain')} onPress={props.onRetry} />;
   if (!props.isUnread && !props.isUnsaved && !props.wasDamaged) return null;
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { IconButton } from './IconButton';
-import { layout } from './layout';
+import { layout, useIsNarrow } from './layout';
 import { space, useAppTheme } from './theme';
 import { Heading } from './Typography';
 
@@ -21,8 +21,9 @@ interface Props {
 const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
 
 export function Screen({ title, isName, onBack, actions, isTab, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useAppTheme();
+  const isNarrow = useIsNarrow();
   return (
     <SafeAreaView
       edges={isTab ? TAB_EDGES : undefined}
@@ -34,7 +35,7 @@ export function Screen({ title, isName, onBack, actions, isTab, children }: Prop
             <View style={[styles.lead, isName && layout.fill]}>
               {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
               <Heading
-                variant={isName ? 'titleMedium' : 'titleLarge'}
+                variant={isName || (onBack && isNarrow) ? 'titleMedium' : 'titleLarge'}
                 numberOfLines={3}
                 style={[styles.title, !onBack && styles.indented]}
               >

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { radius, space, TOUCH_TARGET, useAppTheme } from './theme';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function SearchField({ label, text, isFocused, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, fonts } = useAppTheme();
   return (
     <View style={[styles.search, { backgroundColor: colors.surface }]}>

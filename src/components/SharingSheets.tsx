@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../hooks/language/useTranslate';
 import type { Sharing } from '../hooks/sharing/useSharing';
 import { MessageSheet } from './MessageSheet';
 import { QuestionSheet } from './QuestionSheet';
 
 /** What handing a file to another app has to ask, or to report. */
 export function SharingSheets({ sharing }: { sharing: Sharing }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { question, failure } = sharing;
   if (failure !== null) return <MessageSheet text={failure} onClose={sharing.dismissFailure} />;
   return (

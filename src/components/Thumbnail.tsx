@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Presented } from '../hooks/presenting/usePresenter';
 import { categoryLooks } from './categoryLooks';
@@ -10,8 +10,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A file's picture. Its kind's icon shows through until that loads, and stays if it cannot. */
-export function Thumbnail({
+function Picture({
   file: { kind, thumbnailUri, icon = categoryLooks[kind].icon },
   style = styles.small,
 }: Props): ReactElement {
@@ -39,6 +38,9 @@ export function Thumbnail({
     </View>
   );
 }
+
+/** A file's picture. Its kind's icon shows through until that loads, and stays if it cannot. */
+export const Thumbnail = memo(Picture);
 
 const styles = StyleSheet.create({
   // A touch that began on a picture would end when the picture is replaced.

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as PlainText, type TextProps } from 'react-native';
 import type { MD3TypescaleKey } from 'react-native-paper';
+import { colorStyle, fontStyles } from './textStyles';
 import { useAppTheme } from './theme';
 
 interface Props extends TextProps {
@@ -9,8 +10,8 @@ interface Props extends TextProps {
 
 /** Paper's own costs twice as much, and takes its direction from React Native and not from the app's language. */
 export function Text({ variant = 'bodyMedium', style, ...rest }: Props): ReactElement {
-  const { colors, fonts } = useAppTheme();
-  return <PlainText style={[fonts[variant], { color: colors.onSurface }, style]} {...rest} />;
+  const { colors } = useAppTheme();
+  return <PlainText style={[fontStyles[variant], colorStyle(colors.onSurface), style]} {...rest} />;
 }
 
 export function Heading({ variant = 'titleMedium', ...rest }: Props): ReactElement {
@@ -20,7 +21,7 @@ export function Heading({ variant = 'titleMedium', ...rest }: Props): ReactEleme
 /** Secondary text. */
 export function Note({ style, ...rest }: Props): ReactElement {
   const { colors } = useAppTheme();
-  return <Text style={[{ color: colors.onSurfaceVariant }, style]} {...rest} />;
+  return <Text style={[colorStyle(colors.onSurfaceVariant), style]} {...rest} />;
 }
 
 /** One of several lines inside a control. It ends in a space, as assistive tools join such lines directly. */
@@ -31,9 +32,12 @@ export function Line({
   style,
   ...rest
 }: Props & { children: string; isNote?: boolean }): ReactElement {
-  const { colors, fonts } = useAppTheme();
+  const { colors } = useAppTheme();
   const color = isNote ? colors.onSurfaceVariant : colors.onSurface;
   return (
-    <PlainText style={[fonts[variant], { color }, style]} {...rest}>{`${children} `}</PlainText>
+    <PlainText
+      style={[fontStyles[variant], colorStyle(color), style]}
+      {...rest}
+    >{`${children} `}</PlainText>
   );
 }

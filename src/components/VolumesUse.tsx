@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VolumeUsage } from 'storage-module';
 import type { Fact } from '../hooks/device/rules/Fact';
 import type { Breakdown } from '../hooks/files/rules/Breakdown';
 import type { Format } from '../hooks/language/useFormat';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { BreakdownBar } from './BreakdownBar';
 import { layout } from './layout';
 import { Meter } from './Meter';
@@ -20,7 +20,7 @@ interface Props {
 
 /** One volume's free and used space. */
 function VolumeUse({ volume, breakdown, format, isLead }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { totalBytes, freeBytes } = volume;
   const name = format.volume(volume);
   const isKnown = totalBytes !== null && freeBytes !== null;
@@ -29,7 +29,7 @@ function VolumeUse({ volume, breakdown, format, isLead }: Props): ReactElement {
       <Heading>{name}</Heading>
       {isKnown && (
         <Text variant={isLead ? 'headlineLarge' : 'titleLarge'}>
-          {t('dashboard.free', { size: format.size(freeBytes, 'down') })}
+          {t('dashboard.free', { size: format.free(freeBytes) })}
         </Text>
       )}
       <Note>
@@ -58,7 +58,7 @@ interface ListProps {
 }
 
 export function VolumesUse({ volumes, breakdownOf, format, leads }: ListProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (volumes?.length) {
     return volumes.map(volume => (
       <VolumeUse

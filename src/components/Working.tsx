@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListingProgress } from '../hooks/fileIndex/indexSlice';
 import type { Format } from '../hooks/language/useFormat';
+import { useTranslate } from '../hooks/language/useTranslate';
 import type { JobUnderWay } from '../hooks/work/useJob';
 import { Button } from './Button';
 import { layout } from './layout';
@@ -26,7 +26,7 @@ interface Props {
 
 /** A scan or a review under way. */
 export function Working({ job, firstLabel, listing, format }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { waitsFor, progress, isCancelling } = job;
   const label = progress ? t(`job.stage.${progress.stage}`) : firstLabel;
   const title = isCancelling ? t('job.stopping') : label;

@@ -1,5 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MAX_CONTENT_WIDTH, space } from './theme';
+
+/** On such a phone, a line that wraps takes the room of the first files. */
+export const useIsNarrow = (): boolean => useWindowDimensions().width < 400;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MessageSheet } from '../components/MessageSheet';
+import { useTranslate } from '../hooks/language/useTranslate';
 import { usePermissions } from '../hooks/permissions/usePermissions';
 import { FilingSheets } from '../pages/filing/FilingSheets';
 import { KeepSheet } from '../pages/keepList/KeepSheet';
@@ -8,7 +8,7 @@ import { OperationSheet } from '../pages/operation/OperationSheet';
 
 /** Above every screen. Navigation starts afresh when Android recreates the Activity, and a deletion goes on. */
 export function Sheets(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { hasOpeningFailed, dismissFailure } = usePermissions();
   return (
     <>

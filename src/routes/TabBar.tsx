@@ -1,16 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '../components/Icon';
 import { TABS } from '../components/tabs';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '../components/theme';
 import { Text } from '../components/Typography';
+import { useTranslate } from '../hooks/language/useTranslate';
 
 /** Material 3's navigation bar, with labels that grow with the system's font size as far as they fit. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useAppTheme();
   return (
     <View

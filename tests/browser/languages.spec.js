@@ -1,4 +1,6 @@
 import ar from '../../locales/ar.json';
+import de from '../../locales/de.json';
+import en from '../../locales/en.json';
 import { expect, test } from './fixtures';
 
 const NAMES = ['דוח 2026 (1).pdf', 'IMG_تقرير.jpg'];
@@ -67,5 +69,26 @@ test.describe('on a Swedish system', () => {
   test('the text is English, and the numbers are Swedish', async ({ app }) => {
     await app.scan({ 'Download/a.part': { sizeBytes: 1.5e6 } });
     await app.sees('1,5 MB safe to clear');
+  });
+});
+
+test.describe('on a German system', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('no other language is loaded, and English stands in if German cannot be', async ({
+    app,
+    page,
+    demo,
+  }) => {
+    const loaded = [];
+    page.on('request', request =>
+      loaded.push(...(request.url().match(/(?<=assets\/)\w\w(?=-)/) ?? [])),
+    );
+    await page.goto(demo.address);
+    await app.sees(de.onboarding.title);
+    expect(loaded).toEqual(['de']);
+    await page.route('**/assets/de-*', route => route.abort());
+    await page.reload();
+    await app.sees(en.onboarding.title);
   });
 });

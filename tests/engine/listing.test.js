@@ -125,6 +125,16 @@ test('empty marker files are not temporary downloads', async () => {
   expect(owner.rows).toEqual({ 'Download/empty.pdf': 'emptyDownload' });
 });
 
+test('with limited access nothing hidden is listed, as on a phone', async () => {
+  await phone.setAccess({ allFiles: false });
+  const owner = await scanned({
+    'DCIM/a.jpg': {},
+    'DCIM/.trashed-1800000000-b.jpg': {},
+    'Chat/.Statuses/c.jpg': {},
+  });
+  expect(owner.results.filesChecked).toBe(1);
+});
+
 test('Select all takes installers that the installed app has caught up with', async () => {
   const versions = {
     'Download/v19.apk': 19,

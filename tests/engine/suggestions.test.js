@@ -391,8 +391,8 @@ describe('the confirm sheet', () => {
       'Podcasts/3.mp3': OLD,
     });
     owner.tick(...Object.keys(owner.rows));
-    const { items, parts } = owner.openSheet();
-    const entries = sheetEntries(atOnce(sheetLines(items, parts)), () => true);
+    const plan = owner.openSheet();
+    const entries = sheetEntries(atOnce(sheetLines(plan.items, plan)), () => true);
     expect(entries.map(entry => entry.subject?.path ?? entry.subject?.id ?? entry.name)).toEqual([
       'podcasts',
       '2.mp3',

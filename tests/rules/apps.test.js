@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
 import { insightsOf } from '../../src/hooks/apps/rules/AppInsight';
-import { packagesInOrder, searchApps } from '../../src/hooks/apps/rules/appOrder';
+import { appsByName, packagesInOrder, searchApps } from '../../src/hooks/apps/rules/appOrder';
 import { guidanceOf } from '../../src/hooks/apps/rules/guidance';
 import { appRecords } from '../support/appRecords';
 
@@ -86,10 +86,10 @@ test('apps are found and ordered as files are', () => {
     packageName: label.slice(-2),
     use: null,
   }));
-  expect(packagesInOrder(apps, new Map(), 'name')).toEqual([' 2', '10', 'ir']);
+  expect(packagesInOrder(appsByName(apps), new Map(), 'name')).toEqual([' 2', '10', 'ir']);
   expect(
     packagesInOrder(
-      apps,
+      appsByName(apps),
       new Map([
         ['ir', { bytes: 5 }],
         ['10', null],

@@ -10,7 +10,7 @@ import { sortedByName } from '../../src/hooks/fileIndex/rules/sortedByName';
 import { breakdownOf } from '../../src/hooks/files/rules/Breakdown';
 import { overviewOf } from '../../src/hooks/files/rules/Overview';
 import { cutOffsAt, FILE_CATEGORIES, testOf } from '../../src/hooks/files/rules/Scope';
-import { createI18n } from '../../src/hooks/language/createI18n';
+import { createTranslate } from '../../src/hooks/language/createTranslate';
 import { ENGLISH } from '../../src/hooks/language/localeOf';
 import { createFormat } from '../../src/hooks/language/useFormat';
 import { show, viewBy } from '../../src/hooks/lists/rules/ListView';
@@ -189,7 +189,7 @@ test.each([
   ['Pictures/Trip/a', 'Pictures'],
   ['a', 'Internal storage'],
 ])('the source of %s is %s', (path, name) => {
-  expect(createFormat(createI18n(ENGLISH).t, ENGLISH).source(fileAt(path).folder.source)).toBe(
+  expect(createFormat(createTranslate(ENGLISH), ENGLISH).source(fileAt(path).folder.source)).toBe(
     name,
   );
 });

@@ -1,13 +1,16 @@
 import { folded } from '../../src/hooks/fileIndex/rules/names';
-import { createI18n } from '../../src/hooks/language/createI18n';
+import { createTranslate } from '../../src/hooks/language/createTranslate';
 import { localeOf } from '../../src/hooks/language/localeOf';
 import { createFormat } from '../../src/hooks/language/useFormat';
 import { parseThreshold } from '../../src/hooks/settings/settingRules';
 import { plainSpaces } from '../support/plainSpaces';
 
-const i18nIn = (choice, system = '') => createI18n(localeOf(choice, system));
+function translateIn(choice, system = '') {
+  const locale = localeOf(choice, system);
+  return createTranslate(locale, require(`../../locales/${locale.language}.json`));
+}
 const formatIn = (choice, system = '') =>
-  createFormat(i18nIn(choice, system).t, localeOf(choice, system));
+  createFormat(translateIn(choice, system), localeOf(choice, system));
 
 test.each([
   [0, '0 B', '0 B'],
@@ -47,7 +50,7 @@ test('a lower bound is rounded down, and no line ends between a size and its uni
 
 test('3,000 different numbers make one number formatter', () => {
   const made = jest.spyOn(Intl, 'NumberFormat');
-  const { t } = i18nIn('en');
+  const t = translateIn('en');
   for (let count = 0; count < 3000; count++) t('clean.filesChecked', { count });
   expect(made).toHaveBeenCalledTimes(1);
   made.mockRestore();
@@ -58,9 +61,9 @@ test('plurals are right without Intl.PluralRules and Intl.Locale, which Hermes l
   delete Intl.PluralRules;
   delete Intl.Locale;
   jest.isolateModules(() => {
-    const create = require('../../src/hooks/language/createI18n').createI18n;
+    const create = require('../../src/hooks/language/createTranslate').createTranslate;
     const formsIn = (language, counts) => {
-      const { t } = create({ language, tag: 'en' });
+      const t = create({ language, tag: 'en' }, require(`../../locales/${language}.json`));
       return counts.map(count =>
         t('common.files', { count, returnDetails: true }).exactUsedKey.slice(12),
       );
@@ -82,17 +85,13 @@ test('plurals are right without Intl.PluralRules and Intl.Locale, which Hermes l
   Object.assign(Intl, { PluralRules, Locale });
 });
 
-test('a missing string falls back to English, and only that and the chosen language are loaded', () => {
-  const load = jest.fn(language =>
-    language === 'en' ? require('../../locales/en.json') : { common: { ok: 'Gut' } },
-  );
-  const { t } = createI18n({ language: 'de', tag: 'de' }, load);
+test('a missing string falls back to English', () => {
+  const t = createTranslate({ language: 'de', tag: 'de' }, { common: { ok: 'Gut' } });
   expect([t('common.ok'), t('common.files', { count: 1000 })]).toEqual(['Gut', '1.000 files']);
-  expect(load.mock.calls.flat()).toEqual(['en', 'de']);
 });
 
 test('English on a Ukrainian system keeps English plurals', () => {
-  expect(i18nIn('system', 'uk-UA').t('common.files', { count: 21 })).toBe('21 files');
+  expect(translateIn('system', 'uk-UA')('common.files', { count: 21 })).toBe('21 files');
 });
 
 test('a name runs from left to right wherever that is in doubt, and shows no harmless mark', () => {
@@ -120,7 +119,7 @@ test.each([
 
 test('a file name is never read as a template', () => {
   const name = '<b>$t(common.back) {{name}} $& &amp;';
-  expect(i18nIn('en').t('row.open', { name })).toBe(`View ${name}`);
+  expect(translateIn('en')('row.open', { name })).toBe(`View ${name}`);
 });
 
 test.each([

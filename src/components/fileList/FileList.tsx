@@ -1,9 +1,9 @@
 import difference from 'lodash/difference';
 import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { FileListState } from '../../hooks/lists/useFileList';
 import type { Ticks } from '../../hooks/selection/useSelection';
 import type { Viewing } from '../../hooks/viewer/useViewer';
@@ -26,7 +26,10 @@ import { PeriodHeader } from './PeriodHeader';
 import { TileLine } from './TileLine';
 import { useMonthInView } from './useMonthInView';
 
-interface Props<File> extends Pick<FileCellProps<File>, 'present' | 'isSelecting' | 'onOpen'> {
+export interface FileListProps<File> extends Pick<
+  FileCellProps<File>,
+  'present' | 'isSelecting' | 'onOpen'
+> {
   list: FileListState<File>;
   ticks: Ticks;
   format: Format;
@@ -54,8 +57,8 @@ const [Controls, InUse, Months, Total] = [
 ];
 
 /** The one list of files: rows or a picture grid, with its order, filters and bulk selection. */
-export function FileList<File extends IndexedFile>(props: Props<File>): ReactElement {
-  const { t } = useTranslation();
+export function FileList<File extends IndexedFile>(props: FileListProps<File>): ReactElement {
+  const t = useTranslate();
   const {
     list,
     ticks,

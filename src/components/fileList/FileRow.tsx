@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Presented } from '../../hooks/presenting/usePresenter';
@@ -45,6 +45,9 @@ function labelOf(text: RowText): string {
   );
 }
 
+export const useRowText = <File,>({ file, present }: FileCellProps<File>): RowText =>
+  useMemo(() => present(file), [file, present]);
+
 /** The props of the target that opens or ticks a file. */
 export function useTarget<File>(
   props: FileCellProps<File>,
@@ -60,38 +63,50 @@ export function useTarget<File>(
   return { ...target, label: labelOf(text) };
 }
 
-export function RowLines({ text }: { text: RowText }): ReactElement {
+function Lines({ text }: { text: RowText }): ReactElement {
   const { tints } = useAppTheme();
   const { name, size, date, place, reason, marks = [] } = text;
+  const facts = <Line isNote style={layout.shrink}>{`${size} · ${date}`}</Line>;
+  const folder = (
+    <Line isNote numberOfLines={1} ellipsizeMode="head" style={reason ? layout.fill : undefined}>
+      {place}
+    </Line>
+  );
   return (
     <View style={layout.fill}>
       <Line variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">
         {name}
       </Line>
-      <View style={styles.facts}>
-        {marks.map(({ icon, tone, label }) => (
-          <Icon key={label} name={icon} size={16} color={tints[tone].ink} />
-        ))}
-        <Line isNote style={layout.fill}>
-          {`${size} · ${date}`}
-        </Line>
-      </View>
-      <View style={styles.last}>
-        {reason && <Line style={styles.reason}>{`${reason} ·`}</Line>}
-        <Line isNote numberOfLines={1} ellipsizeMode="head" style={layout.fill}>
-          {place}
-        </Line>
-      </View>
+      {marks.length === 0 ? (
+        facts
+      ) : (
+        <View style={styles.facts}>
+          {marks.map(({ icon, tone, label }) => (
+            <Icon key={label} name={icon} size={16} color={tints[tone].ink} />
+          ))}
+          {facts}
+        </View>
+      )}
+      {reason ? (
+        <View style={styles.last}>
+          <Line style={styles.reason}>{`${reason} ·`}</Line>
+          {folder}
+        </View>
+      ) : (
+        folder
+      )}
     </View>
   );
 }
+
+export const RowLines = memo(Lines);
 
 function Row<File extends IndexedFile>(
   props: FileCellProps<File> & { trailing?: ReactNode },
 ): ReactElement {
   const { tints } = useAppTheme();
   const { file, isSelecting, isTicked, trailing } = props;
-  const text = props.present(file);
+  const text = useRowText(props);
   const target = useTarget(props, text);
   return (
     <View style={[styles.row, isTicked && { backgroundColor: tints.primary.ground }]}>

@@ -8,12 +8,12 @@ import { radius, space, TOUCH_TARGET, useAppTheme } from '../theme';
 import { Thumbnail } from '../Thumbnail';
 import { Touch } from '../Touch';
 import { Line } from '../Typography';
-import { useTarget, type FileCellProps } from './FileRow';
+import { useRowText, useTarget, type FileCellProps } from './FileRow';
 
 function Tile<File extends IndexedFile>(props: FileCellProps<File>): ReactElement {
   const { colors, tints } = useAppTheme();
   const { file, isSelecting, isTicked } = props;
-  const text = props.present(file);
+  const text = useRowText(props);
   const plate = { backgroundColor: colors.surface };
   return (
     <View style={[layout.fill, isTicked && { backgroundColor: tints.primary.ground }]}>

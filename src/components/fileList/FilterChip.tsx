@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Filter } from '../../hooks/lists/rules/Filters';
 import type { FileListState } from '../../hooks/lists/useFileList';
 import { Chip } from '../Chip';
@@ -11,7 +11,7 @@ interface Props extends Pick<FileListState<unknown>, 'change'> {
 }
 
 export function FilterChip({ filter, isOn, change }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const holdTaps = useHoldTaps();
   function labelOf({ name, value }: Filter): string {
     if (name !== 'olderThanMonths') return t(`list.only.${value}`);

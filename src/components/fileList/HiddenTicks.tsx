@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { Button } from '../Button';
 import { layout } from '../layout';
 import { Live } from '../Live';
@@ -15,7 +15,7 @@ interface Props {
 
 /** Directly above the selection bar: how many of the ticked files the page does not show. */
 export function HiddenTicks({ count, onDrop }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { ground, ink } = useAppTheme().tints.caution;
   const holdTaps = useHoldTaps();
   if (count === 0) return null;

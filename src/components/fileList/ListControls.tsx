@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Filter } from '../../hooks/lists/rules/Filters';
 import type { FileListState } from '../../hooks/lists/useFileList';
 import { Chip, ChipRow } from '../Chip';
@@ -16,7 +16,7 @@ interface Props extends Pick<FileListState<unknown>, 'view' | 'orders' | 'change
 
 /** The order, and the chips that are not in use. */
 export function ListControls({ view, orders, filters, change, expect }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isSorting, setIsSorting] = useState(false);
   const nameOf = ({ order, isDescending }: Props['orders'][number]): string =>
     t(`list.order.${order}.${isDescending ? 'descending' : 'ascending'}`);

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { FileListState } from '../../hooks/lists/useFileList';
 import { IconButton } from '../IconButton';
 import { layout } from '../layout';
@@ -18,7 +18,7 @@ interface Props {
 
 /** The frame of a page of files, with its search and its switch between rows and pictures. */
 export function ListScreen({ title, list, startsAs, onBack, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isGrid, setIsGrid] = useState(startsAs === 'grid');
   const [isSearching, setIsSearching] = useState(startsAs === 'search');
 

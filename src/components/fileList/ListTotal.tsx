@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Shown } from '../../hooks/lists/rules/ListView';
 import { layout } from '../layout';
 import { Live } from '../Live';
@@ -31,7 +31,7 @@ export function ListTotal({
   tickMany,
   onSortThrough,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const obstacle = useMemo(() => {
     if (files.length === 0) return null;
     if (isSafe && !files.some(isSafe)) return t('select.noneSafe');

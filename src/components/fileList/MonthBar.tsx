@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Period } from '../../hooks/lists/rules/Period';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
@@ -41,7 +41,7 @@ export function MonthBar({
   onSortThrough,
   ref,
 }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [shownNth, show] = useState(0);
   const [isChoosing, setIsChoosing] = useState(false);
   useImperativeHandle(ref, () => ({ show }), []);

@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Period } from '../../hooks/lists/rules/Period';
 import { CheckMark, type Checked } from '../CheckMark';
 import { layout } from '../layout';
@@ -25,7 +25,7 @@ function Header<File extends IndexedFile>({
   checked,
   onCheck,
 }: Props<File>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { files, span, startMs } = period;
   const bytes = useMemo(() => sumBy(files, 'sizeBytes'), [files]);
   const title =

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { Button } from '../Button';
 import { space } from '../theme';
 import { Note } from '../Typography';
@@ -15,7 +15,7 @@ interface Props {
 
 /** For a wrapping row, in which the obstacle gets a line of its own. */
 export function SelectAll({ obstacle, disabled, ...button }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Button

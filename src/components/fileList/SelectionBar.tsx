@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Holder } from '../../hooks/work/workSlice';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function SelectionBar(props: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useAppTheme();
   const { count, lockHolder } = props;
   const waitsFor = lockHolder === 'operation' ? null : lockHolder;

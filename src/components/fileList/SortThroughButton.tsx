@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { Button } from '../Button';
+import { useIsNarrow } from '../layout';
 
 export function SortThroughButton({
   disabled,
@@ -9,11 +10,12 @@ export function SortThroughButton({
   disabled: boolean;
   onPress(): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
+  const isNarrow = useIsNarrow();
   return (
     <Button
       kind="text"
-      icon="gesture-swipe-horizontal"
+      icon={isNarrow ? undefined : 'gesture-swipe-horizontal'}
       label={t('sortThrough.title')}
       disabled={disabled}
       onPress={() => onPress()}

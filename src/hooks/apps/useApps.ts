@@ -69,14 +69,18 @@ const iconsOf = memoize((storage: AppCalls) =>
   memoize((packageName: string) => storage.readAppIcon(packageName).catch(() => null)),
 );
 
-/** For one app: mount anew for another. Null until it has come, and if it cannot. */
+/** Null until it has come, and if it cannot. */
 export function useAppIcon(packageName: string): string | null {
   const { storage } = useServices();
-  const [uri, setUri] = useState<string | null>(null);
+  const [icon, setIcon] = useState<{ packageName: string; uri: string } | null>(null);
   useEffect(() => {
-    iconsOf(storage)(packageName).then(setUri);
+    let isWanted = true;
+    iconsOf(storage)(packageName).then(uri => isWanted && uri && setIcon({ packageName, uri }));
+    return () => {
+      isWanted = false;
+    };
   }, [storage, packageName]);
-  return uri;
+  return icon?.packageName === packageName ? icon.uri : null;
 }
 
 export function useGuidance(): Guidance {

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { useMemo, useState } from 'react';
 import type { AppInsight } from './rules/AppInsight';
-import { packagesInOrder, type AppOrder, type AppSizes } from './rules/appOrder';
+import { appsByName, packagesInOrder, type AppOrder, type AppSizes } from './rules/appOrder';
 
 interface SteadyOrder {
   sorted: AppInsight[];
@@ -17,9 +17,10 @@ export function useSteadyOrder(
   order: AppOrder,
 ): SteadyOrder {
   const sortSizes = order === 'size' ? sizes : null;
+  const byName = useMemo(() => appsByName(apps), [apps]);
   const fresh = useMemo(
-    () => packagesInOrder(apps, sortSizes ?? new Map(), order),
-    [apps, sortSizes, order],
+    () => packagesInOrder(byName, sortSizes ?? new Map(), order),
+    [byName, sortSizes, order],
   );
   const [held, hold] = useState({ order, packages: fresh });
   const sortAgain = (): void => hold({ order, packages: fresh });

@@ -5,7 +5,13 @@ import { proposeKeeping } from '../keepList/keepActions';
 import { openConfirmSheet } from '../operations/confirmSheet';
 import { CAUTION, cautionsOfPlace } from '../operations/rules/cautions';
 import { plainItem, type PlanItem } from '../operations/rules/Plan';
-import { isSelected, NO_SELECTION, withTicks, type Selection } from '../selection/rules/Selection';
+import {
+  isSelected,
+  NO_SELECTION,
+  selectedCount,
+  withTicks,
+  type Selection,
+} from '../selection/rules/Selection';
 import { ticksSet } from '../selection/selectionReducer';
 import { tickMany } from '../selection/tickMany';
 import type { KeepRule } from '../settings/settingRules';
@@ -88,7 +94,7 @@ function selectedItems({ clean }: RootState, selection: Selection): PlanItem[] {
   const items: PlanItem[] = itemsWhere(allSections(clean.sections), item =>
     isSelected(selection, item),
   );
-  if (items.length === selection.reduce((count, flag) => count + flag, 0)) return items;
+  if (items.length === selectedCount(selection)) return items;
   const hasRow = withTicks(NO_SELECTION, items, true);
   for (const { files, id } of clean.suggestions) {
     files.forEach(file => {

@@ -15,6 +15,8 @@ type Rounding = 'nearest' | 'down';
 
 export interface Format {
   size(bytes: number, rounding?: Rounding): string;
+  /** Free space is rounded down, so that it never promises more room than there is. */
+  free(bytes: number): string;
   /** "3 files · 12 MB" */
   tally(tally: Tally, rounding?: Rounding): string;
   date(ms: number): string;
@@ -84,6 +86,7 @@ export function createFormat(t: TFunction, { language, tag: locale }: Locale): F
 
   return {
     size,
+    free: bytes => size(bytes, 'down'),
     tally: ({ count, bytes }, rounding) =>
       t('common.tally', { count, size: size(bytes, rounding) }),
     date: ms => formatDate(ms, locale, 'date'),

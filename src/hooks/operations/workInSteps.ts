@@ -1,7 +1,7 @@
 import type { Outcome } from 'storage-module';
 import type { AppThunk } from '../app/RootState';
 import { cleanupRecorded } from '../history/historySlice';
-import { restoredWord } from '../language/useLocale';
+import { restoredWord } from '../language/useWording';
 import type { OperationRun } from './OperationRun';
 import { operationAdvanced, selectIsStopping } from './operationSlice';
 import type { Plan, PlanItem } from './rules/Plan';
@@ -42,7 +42,7 @@ export function workInSteps(run: OperationRun, plan: Plan): AppThunk<Promise<voi
     const options = {
       atMs: run.binnedMs ?? 0,
       keepsBoth: transfer?.onClash === 'keepBoth',
-      restoredWord: dispatch(restoredWord()),
+      restoredWord: await dispatch(restoredWord()),
     };
     await storage.beginOperation(index.indexId, transfer ? [] : items, run.name, options);
     if (transfer) await storage.addRoutes(joinedRoutes(transfer.routes));

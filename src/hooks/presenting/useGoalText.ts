@@ -1,6 +1,5 @@
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
-import { useTranslation } from 'react-i18next';
 import { useIdleApps } from '../apps/useApps';
 import { hasCheckbox } from '../clean/rules/suggestions/Suggestion';
 import { useScan } from '../clean/useScan';
@@ -8,6 +7,7 @@ import { useSimilarSearch } from '../clean/useSimilarPhotos';
 import { useSuggestions } from '../clean/useSuggestions';
 import { useGoal } from '../goal/useGoal';
 import { useFormat } from '../language/useFormat';
+import { useTranslate } from '../language/useTranslate';
 import { useSuggestionTitle } from './useSuggestionTitle';
 
 interface GoalText {
@@ -20,7 +20,7 @@ interface GoalText {
 }
 
 export function useGoalText(): GoalText {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const titleOf = useSuggestionTitle();
   const { bytes, freeBytes } = useGoal();
@@ -30,7 +30,7 @@ export function useGoalText(): GoalText {
   const idleBytes = useIdleApps().bytes;
   const text = { hasGoal: bytes !== null, isReached: false, advice: null };
   if (freeBytes === null) return { ...text, standing: t('plan.freeUnknown') };
-  const free = format.size(freeBytes, 'down');
+  const free = format.free(freeBytes);
   if (bytes === null) return { ...text, standing: t('plan.free', { free }) };
   const goal = format.size(bytes);
   if (freeBytes >= bytes)

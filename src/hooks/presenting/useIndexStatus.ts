@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { ListingProgress } from '../fileIndex/indexSlice';
 import { useListed, useListingProgress } from '../fileIndex/useIndex';
 import { useFormat, type Format } from '../language/useFormat';
+import { useTranslate } from '../language/useTranslate';
 import { hasAnyAccess } from '../permissions/accessRules';
 import { usePermissions } from '../permissions/usePermissions';
 
@@ -17,7 +17,7 @@ export interface IndexStatus {
 }
 
 export function useIndexStatus(): IndexStatus {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { failureCause, refresh } = useListed();
   const progress = useListingProgress();
   const { access, hasReadingFailed, askForMedia, openSettings } = usePermissions();

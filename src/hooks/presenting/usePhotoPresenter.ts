@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { PhotoSection } from '../clean/rules/photos/photoSections';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
+import { useTranslate } from '../language/useTranslate';
 import { listCautions, type Caution } from '../operations/rules/cautions';
 import { usePresenter, type Presented } from './usePresenter';
 
@@ -15,7 +15,7 @@ export interface PresentedPhoto extends Presented {
 }
 
 export function usePhotoPresenter(): (group: PhotoSection, file: IndexedFile) => PresentedPhoto {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const present = usePresenter();
   return ({ set, items }, file) => {
     const text = present(file);

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ownNameOf } from '../fileIndex/rules/binPlace';
 import { absolutePathOf, type IndexedFile } from '../fileIndex/rules/IndexedFile';
 import type { Kind } from '../fileIndex/rules/kinds';
 import { useFormat } from '../language/useFormat';
+import { useTranslate } from '../language/useTranslate';
 import { useFlaggedIds } from '../safety/useSafety';
 import { useServices } from '../store/useStore';
 
@@ -24,7 +24,7 @@ export interface Presented {
 }
 
 export function usePresenter(): (file: IndexedFile) => Presented {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { storage } = useServices();
   const flaggedIds = useFlaggedIds();

@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import { useTranslation } from 'react-i18next';
 import { CATEGORY_TABLE, type Category } from '../clean/rules/categories';
 import type { Reason } from '../clean/rules/CleanRow';
 import { SUGGESTIONS, type SuggestionId } from '../clean/rules/suggestions/Suggestion';
@@ -8,6 +7,7 @@ import { required } from '../fileIndex/rules/FileIndex';
 import { sumOf, type Tally } from '../fileIndex/rules/Tally';
 import type { CleanupRecord, Totals } from '../history/rules/CleanupRecord';
 import { OTHER } from '../history/rules/sourceKey';
+import { useTranslate } from '../language/useTranslate';
 
 type Look = ((typeof CATEGORY_TABLE)[Category] | (typeof SUGGESTIONS)[SuggestionId])['look'];
 
@@ -63,7 +63,7 @@ function linesOf(
 export function useRecordLines(): (
   record: CleanupRecord,
 ) => Record<'reasons' | 'sources', RecordLine[]> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   function reasonNamed(reason: string): Omit<RecordLine, keyof Tally> {
     const key = offeredAs.get(reason) ?? reason;
     const table = suggestions.has(key) ? 'suggestion' : 'category';

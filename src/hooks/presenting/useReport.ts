@@ -1,10 +1,10 @@
 import compact from 'lodash/compact';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { visibleName } from '../fileIndex/rules/names';
 import type { CleanupRecord } from '../history/rules/CleanupRecord';
 import { useFormat } from '../language/useFormat';
+import { useTranslate } from '../language/useTranslate';
 import { OPERATIONS } from '../operations/rules/operations';
 import { useServices } from '../store/useStore';
 import { gistOf, useRecordLines, type RecordLine } from './useRecordLines';
@@ -36,7 +36,7 @@ interface Report {
 
 /** A cleanup in words, for the screen and for sharing. */
 export function useReport(record: CleanupRecord): Report {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const services = useServices();
   const [hasShareFailed, setHasShareFailed] = useState(false);

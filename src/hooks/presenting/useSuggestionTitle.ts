@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../language/useFormat';
+import { useTranslate } from '../language/useTranslate';
 import type { Part } from '../operations/rules/Plan';
 
 /** The name of a suggestion, or of one forgotten folder. */
 export function useSuggestionTitle(): (suggestion: Pick<Part, 'id' | 'subject'>) => string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   return ({ id, subject }) => {
     const name = format.name(subject ?? '');

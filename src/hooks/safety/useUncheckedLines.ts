@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
+import { useTranslate } from '../language/useTranslate';
 import { UNCHECKED_REASONS } from './rules/Finding';
 import { ZIP_QUERY } from './rules/judge';
 import type { ReviewResults } from './runReview';
@@ -23,5 +23,5 @@ export function uncheckedLines(
 }
 
 export function useUncheckedLines({ unchecked }: ReviewResults): UncheckedLine[] {
-  return uncheckedLines(useTranslation().t, unchecked);
+  return uncheckedLines(useTranslate(), unchecked);
 }

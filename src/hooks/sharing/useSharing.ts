@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { commonMimeType, mimeTypeOf } from '../fileIndex/rules/mimeTypes';
 import { useKnownIndex } from '../fileIndex/useIndex';
 import { useFormat } from '../language/useFormat';
+import { useTranslate } from '../language/useTranslate';
 import { useFlaggedIds } from '../safety/useSafety';
 import { useServices } from '../store/useStore';
 
@@ -30,7 +30,7 @@ const canOpen = (file: IndexedFile): boolean => file.kind !== 'installer';
 
 /** Hands files to other apps. */
 export function useSharing(): Sharing {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { storage } = useServices();
   const indexId = useKnownIndex()?.indexId ?? '';

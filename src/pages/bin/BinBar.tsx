@@ -1,6 +1,5 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { Footer } from '../../components/ScrollBody';
@@ -9,6 +8,7 @@ import type { BinEntry } from '../../hooks/bin/rules/BinEntry';
 import { useBinActions, useBinEntries } from '../../hooks/bin/useBin';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useSelection } from '../../hooks/selection/useSelection';
 import { useLockHolder } from '../../hooks/work/useJob';
 
@@ -20,7 +20,7 @@ interface Props {
 const filesOf = (entries: readonly BinEntry[]): IndexedFile[] => entries.map(entry => entry.file);
 
 export function EmptyBinButton({ shownCount }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const entries = useBinEntries() ?? [];
   const lockHolder = useLockHolder();
   const { remove } = useBinActions();
@@ -43,7 +43,7 @@ export function EmptyBinButton({ shownCount }: Props): ReactElement | null {
 
 /** "Empty bin", until something is selected. Back then ends the selection, and not the page. */
 export function BinBar({ shownCount }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const entries = useBinEntries() ?? [];
   const ticks = useSelection('bin');

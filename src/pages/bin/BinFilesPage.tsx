@@ -1,5 +1,4 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FileList } from '../../components/fileList/FileList';
 import { ListScreen } from '../../components/fileList/ListScreen';
@@ -11,6 +10,7 @@ import { useBinList } from '../../hooks/bin/useBin';
 import { asRestored } from '../../hooks/fileIndex/rules/binPlace';
 import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { FileListState } from '../../hooks/lists/useFileList';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import { useSelection } from '../../hooks/selection/useSelection';
@@ -35,7 +35,7 @@ function Entries({
   isGrid: boolean;
   links: ViewerLinks;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const index = useKnownIndex();
   const presentFile = usePresenter();
@@ -70,7 +70,7 @@ function Entries({
 
 /** The files of one cleanup or of all, by the day of their move. */
 export function BinFilesPage({ binnedMs, onBack, links }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const list = useBinList(binnedMs);
   const title =

@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
@@ -15,6 +14,7 @@ import { Heading, Note } from '../../components/Typography';
 import { useCleanups } from '../../hooks/bin/useBin';
 import { useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { EmptyBinButton } from './BinBar';
 import { CleanupCard } from './CleanupCard';
 import { WithBin } from './WithBin';
@@ -26,7 +26,7 @@ interface Props {
 }
 
 function Cleanups({ onOpenFiles }: Pick<Props, 'onOpenFiles'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const index = useKnownIndex();
   const listed = useListed();
@@ -70,7 +70,7 @@ function Cleanups({ onOpenFiles }: Pick<Props, 'onOpenFiles'>): ReactElement {
 
 /** What was moved to the bin, by cleanup. */
 export function BinPage({ onBack, onOpenFiles }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('bin.title')} onBack={onBack} actions={<RefreshButton {...useListed()} />}>
       <WithBin>

@@ -1,6 +1,5 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,6 +13,7 @@ import type { Cleanup } from '../../hooks/bin/rules/Cleanup';
 import { useBinActions, useDaysInBin } from '../../hooks/bin/useBin';
 import { ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { gistOf, useRecordLines } from '../../hooks/presenting/useRecordLines';
 
 export function CleanupCard({
@@ -23,7 +23,7 @@ export function CleanupCard({
   cleanup: Cleanup;
   onOpen(): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const linesOf = useRecordLines();
   const { restore } = useBinActions();

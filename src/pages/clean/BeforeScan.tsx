@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Failed } from '../../components/Failed';
@@ -8,6 +7,7 @@ import { InfoRow } from '../../components/InfoRow';
 import { ScrollBody } from '../../components/ScrollBody';
 import { CATEGORY_TABLE, SHOWN_CATEGORIES } from '../../hooks/clean/rules/categories';
 import { useScan } from '../../hooks/clean/useScan';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { CleanBinCard } from './CleanBinCard';
@@ -15,7 +15,7 @@ import { CoverageBanner, GrantAllFilesButton } from './CoverageBanner';
 
 /** Before the first scan, and after one that failed or had no access. */
 export function BeforeScan({ onOpenBin }: { onOpenBin(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { phase, failureCause, start } = useScan();
   const { openSettings } = usePermissions();
   const { largeFileMB, oldFileDays } = useSettings().settings;

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { cautionIcons } from '../../components/cautionIcons';
 import { CheckMark, type Checked } from '../../components/CheckMark';
@@ -14,6 +13,7 @@ import type { Bundle } from '../../hooks/clean/rules/Bundle';
 import { useScan } from '../../hooks/clean/useScan';
 import type { Folder } from '../../hooks/fileIndex/rules/Folder';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 
 interface Props {
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const present = usePresenter();
   const { ink } = useAppTheme().tints.caution;

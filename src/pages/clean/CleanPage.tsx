@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { useHoldTapsOn } from '../../components/TapGuard';
 import { useScan } from '../../hooks/clean/useScan';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { BeforeScan } from './BeforeScan';
 import { Overview, type CleanLinks } from './overview/Overview';
 import { Scanning } from './Scanning';
 
 export function CleanPage(links: CleanLinks): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { phase, isCatchingUp, results, start } = useScan();
   const isScanning = phase === 'running' && !(isCatchingUp && results);
   useHoldTapsOn(`${isScanning} ${results?.status}`);

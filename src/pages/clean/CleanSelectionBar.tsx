@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
 import { MoreButton } from '../../components/MoreButton';
 import { useCleanActions, useHasOffer } from '../../hooks/clean/useCleanActions';
 import { useScan } from '../../hooks/clean/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useFiling } from '../../hooks/operations/filing/useFiling';
 import { useTabSelection } from '../../hooks/selection/useTabSelection';
 import { useLockHolder } from '../../hooks/work/useJob';
 
 /** The same on every page of Clean: it counts, and deletes, what is selected in all groups. */
 export function CleanSelectionBar(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { isAccessLost, isCatchingUp } = useScan();
   const hasOffer = useHasOffer();

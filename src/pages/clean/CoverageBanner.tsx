@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Access } from 'storage-module';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { hasAnyAccess } from '../../hooks/permissions/accessRules';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function GrantAllFilesButton(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openSettings } = usePermissions();
   return (
     <Button
@@ -24,7 +24,7 @@ export function GrantAllFilesButton(): ReactElement {
 }
 
 export function CoverageBanner({ scanned }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { access } = usePermissions();
   const shown = scanned ?? access;
   if (!shown || shown.allFiles) return null;

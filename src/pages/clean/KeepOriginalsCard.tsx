@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { InfoRow } from '../../components/InfoRow';
@@ -12,10 +11,11 @@ import {
 import { useCleanActions } from '../../hooks/clean/useCleanActions';
 import { useScan } from '../../hooks/clean/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 /** Shows while keeping the newest copies holds back some that could go, and says how much. */
 export function KeepOriginalsCard({ categories, isInternalOnly }: CopyScope): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { keepOriginals } = useCleanActions();
   const holdTaps = useHoldTaps();

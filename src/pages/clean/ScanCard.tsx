@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Live } from '../../components/Live';
 import { Meter } from '../../components/Meter';
 import { Heading } from '../../components/Typography';
 import { fractionOf } from '../../components/Working';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useJobUnderWay } from '../../hooks/work/useJob';
 
 /** A scan under way, on a page that shows other things too. */
 export function ScanCard(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scan = useJobUnderWay('scan');
   if (!scan) return null;
   const stage = scan.progress ? t(`job.stage.${scan.progress.stage}`) : t('clean.scanning');

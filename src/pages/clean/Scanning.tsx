@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Working } from '../../components/Working';
 import { useListingProgress } from '../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useJobUnderWay } from '../../hooks/work/useJob';
 
 export function Scanning(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const job = useJobUnderWay('scan');
   const listing = useListingProgress();

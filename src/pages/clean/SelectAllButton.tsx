@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { checkedOf, type Checked } from '../../components/CheckMark';
@@ -14,6 +13,7 @@ import { layoutOf, type Category } from '../../hooks/clean/rules/categories';
 import type { CleanRow } from '../../hooks/clean/rules/CleanRow';
 import type { Section } from '../../hooks/clean/rules/Section';
 import { useCleanActions } from '../../hooks/clean/useCleanActions';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useSelection } from '../../hooks/selection/useSelection';
 import { BundleRow } from './BundleRow';
 
@@ -27,7 +27,7 @@ function SourcesSheet({
   sections,
   onClose,
 }: Pick<Props, 'sections'> & { onClose(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const ticks = useSelection('clean');
   const bundles = useMemo(() => bundlesOf(sections), [sections]);
   // What was tapped on the sheet. Any other source stays as it is.
@@ -80,7 +80,7 @@ function SourcesSheet({
 
 /** Takes a group's safe rows. In a group that never has any, it asks which sources to take. */
 export function SelectAllButton({ category, sections, hasSafeRows }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { selectAll } = useCleanActions(sections);
   const [isAsking, setIsAsking] = useState(false);
   const asks = layoutOf(category) === 'bySource';

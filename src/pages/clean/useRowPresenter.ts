@@ -1,17 +1,17 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { cautionIcons } from '../../components/cautionIcons';
 import type { RowText } from '../../components/fileList/FileRow';
 import { isCleanRow } from '../../hooks/clean/rules/CleanRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { untrashedName } from '../../hooks/fileIndex/rules/names';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { listCautions } from '../../hooks/operations/rules/cautions';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 
 /** A row of Clean also has its reason and its cautions. A file that is only suggested has neither. */
 export function useRowPresenter(): (file: IndexedFile) => RowText {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const present = usePresenter();
   return useCallback(

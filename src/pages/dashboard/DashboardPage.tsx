@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BinCard } from '../../components/BinCard';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +14,7 @@ import { useDevice, useRefreshDevice } from '../../hooks/device/useDevice';
 import { useRefreshKnownIndex } from '../../hooks/fileIndex/useIndex';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useSaving } from '../../hooks/saving/useSaving';
 import { NewCard } from './NewCard';
 import { StorageCard } from './StorageCard';
@@ -37,7 +37,7 @@ const VISIBLE_MS = 500;
 
 /** It follows each reading by itself, so that the page is not drawn again for every one. */
 function Updated({ isRefreshing }: { isRefreshing: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { takenAtMs } = useDevice();
   return (
@@ -52,7 +52,7 @@ function Updated({ isRefreshing }: { isRefreshing: boolean }): ReactElement {
 }
 
 export function DashboardPage(props: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const binTotal = useBinTotal();
   const saving = useSaving();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -13,12 +12,13 @@ import { useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { useWhatIsNew } from '../../hooks/files/useWhatIsNew';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 const SOURCES_SHOWN = 3;
 
 /** What has come since the last cleanup, by source. Without any access it does not show. */
 export function NewCard({ onOpenList }: { onOpenList(scope: Scope): void }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const index = useKnownIndex();
   const { isRefreshing, isLimited, failureCause } = useListed();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IndexNotices } from '../../components/IndexNotices';
@@ -11,6 +10,7 @@ import { useScan } from '../../hooks/clean/useScan';
 import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
 import { useStorageUse } from '../../hooks/files/useStorageUse';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useLastScanMs } from '../../hooks/launch/useLaunch';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function StorageCard({ onOpenPlan, onOpenFiles }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { volumes, breakdownOf } = useStorageUse();
   const index = useKnownIndex();

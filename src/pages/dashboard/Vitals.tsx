@@ -1,7 +1,6 @@
 import compact from 'lodash/compact';
 import isNil from 'lodash/isNil';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { layout } from '../../components/layout';
@@ -11,12 +10,13 @@ import { Line } from '../../components/Typography';
 import type { Fact } from '../../hooks/device/rules/Fact';
 import { useDevice } from '../../hooks/device/useDevice';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 const HALF_WIDTH = 120;
 
 /** Battery and RAM in one row. It follows each reading by itself, so that the page is not drawn again for every one. */
 export function Vitals({ onPress }: { onPress(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();

@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -8,10 +7,11 @@ import { layout } from '../../components/layout';
 import { Heading, Note } from '../../components/Typography';
 import { useHistory, useLastSevenDays } from '../../hooks/history/useHistory';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { WeekChart } from './WeekChart';
 
 export function WeekCard({ onOpenHistory }: { onOpenHistory(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { records, isUnread } = useHistory();
   const days = useLastSevenDays();

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../components/theme';
 import { Note } from '../../components/Typography';
 import type { DayTotal } from '../../hooks/history/lastSevenDays';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 /** A column for each day. One on which nothing was freed has a grey line. */
 export function WeekChart({ days }: { days: DayTotal[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useAppTheme();
   const format = useFormat();
   const most = Math.max(...days.map(day => day.bytesFreed));

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FileList } from '../../components/fileList/FileList';
 import { ListScreen } from '../../components/fileList/ListScreen';
 import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
 import { isPictorial, needsAllFiles, type Scope } from '../../hooks/files/rules/Scope';
 import { useFilesSelection, useScopeList } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useViewing, type ViewerLinks } from '../../hooks/viewer/useViewer';
 import { AwaitingIndex } from './AwaitingIndex';
 import { FilesSelectionBar } from './FilesSelectionBar';
@@ -20,7 +20,7 @@ interface Props {
 
 /** A category, a source, or all files. */
 export function FileListPage({ scope, onBack, links }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const present = useFilePresenter();
   const index = useKnownIndex();

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Volume } from 'storage-module';
 import { BinCard } from '../../components/BinCard';
@@ -23,6 +22,7 @@ import { breakdownIn, type Breakdown } from '../../hooks/files/rules/Breakdown';
 import { FILE_CATEGORIES, needsAllFiles, type Scope } from '../../hooks/files/rules/Scope';
 import { useSortedAhead, type IndexOverview } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import { useLockHolder } from '../../hooks/work/useJob';
@@ -51,7 +51,7 @@ export function FilesOverview({
   onOpenList,
   onOpenFolder,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const present = usePresenter();
   const reading = useVolumes();

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
 import { useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
 import { useOverview } from '../../hooks/files/useFiles';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { AwaitingIndex } from './AwaitingIndex';
 import { FilesOverview, type FilesLinks } from './FilesOverview';
 import { IndexKeeper } from './IndexKeeper';
 
 export function FilesPage(links: FilesLinks): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const index = useKnownIndex();
   const listed = useListed();
   const { isRefreshing, failureCause, refresh } = listed;

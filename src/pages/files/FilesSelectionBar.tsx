@@ -1,6 +1,5 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
 import { MessageSheet } from '../../components/MessageSheet';
@@ -12,6 +11,7 @@ import type { Subfolder } from '../../hooks/files/rules/FolderContents';
 import type { FilesSelection } from '../../hooks/files/useFiles';
 import { useProposeKeeping } from '../../hooks/keepList/useKeepList';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useFiling } from '../../hooks/operations/filing/useFiling';
 import { useDeleteFiles } from '../../hooks/operations/useOperation';
 import { useSharing } from '../../hooks/sharing/useSharing';
@@ -27,7 +27,7 @@ const foldersOf = (subfolders: Subfolder[]): Folder[] => subfolders.map(({ folde
 
 /** Shows while anything is selected. Back then ends the selection, and not the page. */
 export function FilesSelectionBar({ selection, folders = () => [] }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const sharing = useSharing();
   const deleteFiles = useDeleteFiles();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { FileRow } from '../../components/fileList/FileRow';
@@ -22,6 +21,7 @@ import {
 import { useFilesSelection, useFolder } from '../../hooks/files/useFiles';
 import { useKeepList } from '../../hooks/keepList/useKeepList';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { isOpenFolder } from '../../hooks/operations/filing/rules/nameRules';
 import { useFiling } from '../../hooks/operations/filing/useFiling';
 import { useViewing, type ViewerLinks } from '../../hooks/viewer/useViewer';
@@ -45,7 +45,7 @@ const filesOf = (entry: FolderEntry): IndexedFile[] => (isSubfolder(entry) ? ent
 
 /** One folder: its subfolders and its files, largest first. */
 export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const present = useFilePresenter();
   const keepList = useKeepList();

@@ -1,6 +1,5 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { cautionIcons } from '../../components/cautionIcons';
 import { checkedOf, CheckMark } from '../../components/CheckMark';
@@ -13,6 +12,7 @@ import { Line } from '../../components/Typography';
 import type { Subfolder } from '../../hooks/files/rules/FolderContents';
 import type { FilesSelection } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 interface Props {
   subfolder: Subfolder;
@@ -32,7 +32,7 @@ export function FolderRow({
   isSelecting,
   onOpen,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { colors, tints } = useAppTheme();
   const { folder, files, bytes } = subfolder;

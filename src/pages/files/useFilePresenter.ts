@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { cautionIcons } from '../../components/cautionIcons';
 import type { Mark, RowText } from '../../components/fileList/FileRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useFavouriteIds } from '../../hooks/fileIndex/useIndex';
 import { useKeepList } from '../../hooks/keepList/useKeepList';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 
 /** A row of Files also shows that it is flagged, a favourite, or on the Keep list. */
 export function useFilePresenter(): (file: IndexedFile) => RowText {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const present = usePresenter();
   const keepList = useKeepList();
   const favouriteIds = useFavouriteIds();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Sheet } from '../../components/Sheet';
 import { Heading, Note } from '../../components/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Clashes } from '../../hooks/operations/filing/filingActions';
 import type { OnClash } from '../../hooks/operations/rules/Transfer';
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function ClashSheet({ clashes, onChoose, onCancel }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const title = t('filing.clash.title', { count: clashes.count });
   const footer = (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useFiling, useFilingSheet } from '../../hooks/operations/filing/useFiling';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { Button } from '../../components/Button';
@@ -12,7 +12,7 @@ import { NameSheet } from './NameSheet';
 import { useLoad } from '../../hooks/operations/filing/useLoad';
 
 function NeedsAllFiles({ onClose }: { onClose(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openSettings } = usePermissions();
   const footer = (
     <>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
@@ -8,13 +7,14 @@ import { MessageSheet } from '../../components/MessageSheet';
 import { Footer } from '../../components/ScrollBody';
 import { Sheet } from '../../components/Sheet';
 import { Heading } from '../../components/Typography';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Chosen } from '../../hooks/operations/filing/rules/Chosen';
 import { hasFixedName, isOpenFolder } from '../../hooks/operations/filing/rules/nameRules';
 import { useFiling } from '../../hooks/operations/filing/useFiling';
 import { useChosenTitle } from './useChosenTitle';
 
 export function MoreSheet({ chosen }: { chosen: Chosen }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pick, openSheet, closeSheet } = useFiling();
   const title = useChosenTitle(chosen);
   const { files, folders } = chosen;

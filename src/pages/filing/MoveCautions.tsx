@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { CountedLoad } from '../../hooks/operations/filing/useLoad';
 
 const CAUTIONS = ['synced', 'appOwned', 'favourite'] as const;
 
 /** What else changes when these files leave their places. */
 export function MoveCautions({ counts }: Pick<CountedLoad, 'counts'>): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const lines = CAUTIONS.filter(caution => counts[caution] > 0).map(caution =>
     t(caution === 'appOwned' ? 'caution.appOwned.sheet' : `filing.caution.${caution}`, {
       count: counts[caution],

@@ -1,6 +1,5 @@
 import type { ParseKeys } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
 import type { Outcome } from 'storage-module';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { QuestionSheet } from '../../components/QuestionSheet';
 import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
 import { Sheet } from '../../components/Sheet';
 import { Heading } from '../../components/Typography';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import {
   endingIn,
   MAX_NAME_BYTES,
@@ -32,7 +32,7 @@ const explain = (problem: NameProblem | null): ParseKeys | null =>
 
 /** Asks for a new name, or for the name of a new folder. */
 export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { closeSheet, isNameTaken } = useFiling();
   const oldName = naming.oldName ?? '';
   const [text, setText] = useState(oldName);

@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
@@ -16,6 +15,7 @@ import { useHoldTapsOn } from '../../components/TapGuard';
 import { Heading, Note } from '../../components/Typography';
 import { WithoutIndex } from '../../components/WithoutIndex';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Clashes } from '../../hooks/operations/filing/filingActions';
 import { useFiling, useIsPicking } from '../../hooks/operations/filing/useFiling';
 import { usePicker, type Picker } from '../../hooks/operations/filing/usePicker';
@@ -25,7 +25,7 @@ import { MoveCautions } from './MoveCautions';
 import { useChosenTitle } from './useChosenTitle';
 
 function Header({ picker }: { picker: Picker }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { name, chosen, load, folder, roots, recentPlaces, freeBytes, enter } = picker;
   const title = useChosenTitle(chosen);
@@ -68,16 +68,14 @@ function Header({ picker }: { picker: Picker }): ReactElement {
       )}
       <Live style={[layout.gutter, layout.wrappingRow]}>
         <Heading style={layout.shrink}>{format.folder(folder)}</Heading>
-        {freeBytes !== null && (
-          <Note>{t('dashboard.free', { size: format.size(freeBytes, 'down') })}</Note>
-        )}
+        {freeBytes !== null && <Note>{t('dashboard.free', { size: format.free(freeBytes) })}</Note>}
       </Live>
     </View>
   );
 }
 
 function Picking({ picker, onCancel }: { picker: Picker; onCancel(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { openSheet } = useFiling();
   const [clashes, setClashes] = useState<Clashes | null>(null);
@@ -87,7 +85,7 @@ function Picking({ picker, onCancel }: { picker: Picker; onCancel(): void }): Re
   useHoldTapsOn(folder.prefix);
   const sizes = problem?.reason === 'noRoom' && {
     needed: format.size(problem.neededBytes),
-    free: format.size(problem.freeBytes, 'down'),
+    free: format.free(problem.freeBytes),
   };
   return (
     <Screen
@@ -142,7 +140,7 @@ function Picking({ picker, onCancel }: { picker: Picker; onCancel(): void }): Re
 
 /** Where to move or copy to. It closes as the operation starts. */
 export function PickerPage({ onClose }: { onClose(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const picker = usePicker();
   const isPicking = useIsPicking();
   const { pick } = useFiling();

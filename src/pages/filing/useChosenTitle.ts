@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Chosen } from '../../hooks/operations/filing/rules/Chosen';
 
 /** The one name, or "2 folders · 3 files". */
 export function useChosenTitle({ files, folders }: Chosen): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   if (files.length + folders.length === 1) return format.name((files[0] ?? folders[0])?.name ?? '');
   return compact([

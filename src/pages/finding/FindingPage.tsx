@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
 import { Heading, Note, Text } from '../../components/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import {
   indicatorOf,
@@ -33,7 +33,7 @@ function IndicatorCard({
   indicator: Indicator;
   evidence: readonly Evidence[];
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   return (
     <Card style={layout.tightStack}>
@@ -60,7 +60,7 @@ function Details({
   isAccepted: boolean;
   onBack(): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { keep, undoKeep, remove } = useDecisions();
   const holder = useLockHolder();
   const { file, fileHash } = finding;
@@ -127,7 +127,7 @@ function Details({
 
 /** It never opens its file, and closes when that has gone. */
 export function FindingPage({ fileId, onBack }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { results, accepted } = useSafety();
   const finding = results?.findings.find(({ file }) => file.id === fileId);
   const isGone = !finding;

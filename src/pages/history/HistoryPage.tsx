@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Hero } from '../../components/Hero';
 import { LongList } from '../../components/LongList';
 import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useHistory } from '../../hooks/history/useHistory';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useSaving } from '../../hooks/saving/useSaving';
 import { RecordRow } from './RecordRow';
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function HistoryPage({ onBack, onOpenRecord }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { records, isUnread } = useHistory();
   return (
     <Screen title={t('history.title')} onBack={onBack}>

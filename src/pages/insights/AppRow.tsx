@@ -1,7 +1,6 @@
 import compact from 'lodash/compact';
 import isNil from 'lodash/isNil';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
@@ -15,6 +14,7 @@ import { useAppIcon, useDaysAgo } from '../../hooks/apps/useApps';
 import type { Fact } from '../../hooks/device/rules/Fact';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 interface Props {
   app: AppInsight;
@@ -28,7 +28,7 @@ interface Props {
 }
 
 function useLastUse(use: AppUse | null): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const daysAgo = useDaysAgo();
   if (!use) return t('apps.useUnknown');
   if (use.lastUsedMs === null) return t('apps.noUse');
@@ -45,7 +45,7 @@ function useLastUse(use: AppUse | null): string {
 }
 
 function Row({ app, showsUse, appBytes, mediaBytes, onOpen, onOpenFiles }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { colors, tints } = useAppTheme();
   const { packageName, label, use } = app;

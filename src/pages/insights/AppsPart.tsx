@@ -1,7 +1,6 @@
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
-import { useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -24,6 +23,7 @@ import { useAppMedia, useApps, useAppSizes } from '../../hooks/apps/useApps';
 import { useSteadyOrder } from '../../hooks/apps/useSteadyOrder';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { AppRow } from './AppRow';
 
@@ -47,7 +47,7 @@ function List({
   onFilter,
   onOpenFiles,
 }: Props & { apps: readonly AppInsight[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { hasUsageAccess, access, openSettings } = usePermissions();
   const format = useFormat();
   const { openInfo, clearCaches, order: chosenOrder, chooseOrder } = useApps();
@@ -70,6 +70,8 @@ function List({
   // Once the sizes are in, "Largest" sorts by itself, unless that would move rows that the owner has scrolled to.
   const sortsItself = order === 'size' && waiting === 0 && isBehind && !hasScrolled.current;
   if (sortsItself) sortAgain();
+  // The line keeps its height when it comes to say less, so that the rows below do not move.
+  const [countHeight, setCountHeight] = useState(0);
   const totalBytes = sumBy(shown, app => sizes.get(app.packageName)?.bytes ?? 0);
 
   const header = (
@@ -117,9 +119,11 @@ function List({
           <ClearCachesButton onPress={clearCaches} />
         </View>
       )}
-      {/* Of one height, whatever it says: the rows below must not move. */}
-      <View style={[layout.row, styles.status]}>
-        <Note numberOfLines={1} style={layout.fill}>
+      <View style={[layout.wrappingRow, styles.status]}>
+        <Note
+          style={[styles.count, { minHeight: countHeight }]}
+          onLayout={event => setCountHeight(event.nativeEvent.layout.height)}
+        >
           {waiting > 0
             ? t('apps.measuring', { count: waiting })
             : compact([
@@ -158,7 +162,6 @@ function List({
         footer={shown.length === 0 ? <Hero icon="magnify" title={t('apps.noMatch')} /> : undefined}
         render={app => (
           <AppRow
-            key={app.packageName}
             app={app}
             showsUse={hasUsageAccess === true}
             appBytes={sizes.get(app.packageName)}
@@ -173,7 +176,7 @@ function List({
 }
 
 export function AppsPart(props: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { apps, failureCause, refresh } = useApps();
   if (failureCause !== null)
     return (
@@ -202,5 +205,6 @@ export function AppsPart(props: Props): ReactElement {
 const styles = StyleSheet.create({
   notices: { paddingTop: space.sm, gap: space.sm },
   caches: { alignItems: 'flex-start', paddingStart: space.xs },
+  count: { flexGrow: 1, flexBasis: 150 },
   status: { minHeight: TOUCH_TARGET, paddingStart: space.lg, paddingEnd: space.xs },
 });

@@ -1,12 +1,12 @@
 import isNil from 'lodash/isNil';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Battery } from '../../hooks/device/deviceFacts';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { FactsCard } from './FactsCard';
 import { Meter } from '../../components/Meter';
 
 export function BatteryCard({ battery }: { battery: Battery }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { percent, charging, temperatureC, health } = battery;
   const facts = [
     {

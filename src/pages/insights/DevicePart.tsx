@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { BatteryCard } from './BatteryCard';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
@@ -27,7 +27,7 @@ function AdviceCard({
   onShowInactive,
   onOpenLarge,
 }: Props & { advice: Advice }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { openSettings } = usePermissions();
   const openBattery = (): void => openSettings('battery');
@@ -50,7 +50,7 @@ function AdviceCard({
           'harddisk',
           t('guidance.lowSpace.title', {
             volume: format.volume(advice.volume),
-            size: format.size(advice.freeBytes, 'down'),
+            size: format.free(advice.freeBytes),
             percent: advice.percent,
           }),
           onOpenLarge,
@@ -79,7 +79,7 @@ function AdviceCard({
 
 /** Guidance, then the battery and the memory. */
 export function DevicePart(links: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { battery, ram } = useDevice();
   const { advice, unchecked } = useGuidance();

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Fact } from '../../hooks/device/rules/Fact';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Heading, Note, Text } from '../../components/Typography';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 interface Props {
   icon: IconName;
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function FactsCard({ icon, title, facts, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const shown = (value: Fact<string>): string =>
     value ?? t(value === null ? 'common.notAvailable' : 'common.reading');
   return (

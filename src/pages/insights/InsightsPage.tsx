@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
@@ -10,6 +9,7 @@ import { useApps, useAppsOnDemand } from '../../hooks/apps/useApps';
 import { useRefreshDevice } from '../../hooks/device/useDevice';
 import { useIndexOnDemand } from '../../hooks/fileIndex/useIndex';
 import type { Scope } from '../../hooks/files/rules/Scope';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { AppsPart, type AppFilter } from './AppsPart';
 import { DevicePart } from './DevicePart';
 import { PartTabs, type InsightPart } from './PartTabs';
@@ -33,7 +33,7 @@ function Reader(): null {
 }
 
 export function InsightsPage({ part, onChangePart, onOpenFiles }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const refreshApps = useApps().refresh;
   const refreshDevice = useRefreshDevice();
   const [filter, setFilter] = useState<AppFilter>({ search: '', isInactiveOnly: false });

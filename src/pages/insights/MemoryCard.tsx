@@ -1,8 +1,8 @@
 import isNil from 'lodash/isNil';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Ram } from '../../hooks/device/deviceFacts';
 import type { Format } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { FactsCard } from './FactsCard';
 import { Meter } from '../../components/Meter';
 
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function MemoryCard({ ram, format }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { totalBytes: total, availableBytes: available, usedBytes: used } = ram;
   const facts = Object.entries({
     [t('memory.used')]: used,

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../components/layout';
 import { space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
 import { useGuidance } from '../../hooks/apps/useApps';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 const INSIGHT_PARTS = ['apps', 'device'] as const;
 export type InsightPart = (typeof INSIGHT_PARTS)[number];
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function PartTabs({ part, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useAppTheme();
   const count = useGuidance().advice.length;
   return (

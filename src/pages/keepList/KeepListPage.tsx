@@ -1,6 +1,5 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FileList } from '../../components/fileList/FileList';
 import type { RowText } from '../../components/fileList/FileRow';
 import { ListScreen } from '../../components/fileList/ListScreen';
@@ -15,6 +14,7 @@ import { useIndexOnDemand } from '../../hooks/fileIndex/useIndex';
 import type { KeepRow } from '../../hooks/keepList/rules/KeepRow';
 import { useIsKeepListUnread } from '../../hooks/keepList/useKeepList';
 import { useFormat, type Format } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import { useSaving } from '../../hooks/saving/useSaving';
 import { useKeepRows } from '../../hooks/selection/useKeepRows';
@@ -27,7 +27,7 @@ interface Props {
 
 /** The Keep list. Sizes and pictures come from the index, where there is one. */
 export function KeepListPage({ onBack, onShowViewer }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const plainFormat = useFormat();
   const presentFile = usePresenter();
   const holdTaps = useHoldTaps();

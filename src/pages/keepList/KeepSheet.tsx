@@ -1,6 +1,5 @@
 import compact from 'lodash/compact';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -14,6 +13,7 @@ import type { KeepChoice } from '../../hooks/keepList/rules/KeepChoice';
 import { MAX_KEEP_ENTRIES } from '../../hooks/keepList/rules/KeepList';
 import { useKeepSheet } from '../../hooks/keepList/useKeepList';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useSaving } from '../../hooks/saving/useSaving';
 
 interface AskingProps {
@@ -23,7 +23,7 @@ interface AskingProps {
 }
 
 function Asking({ choices, onKeep, onCancel }: AskingProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const [chosen, choose] = useState(choices[0]);
   function nameOf({ folders, files }: KeepChoice): string {
@@ -74,7 +74,7 @@ function Asking({ choices, onKeep, onCancel }: AskingProps): ReactElement {
 
 /** Asks what to keep, or says why the Keep list stood in the way. */
 export function KeepSheet(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { state, isInDoubt, keep, close } = useKeepSheet();
   const saving = useSaving();
   if (state.phase === 'asking')

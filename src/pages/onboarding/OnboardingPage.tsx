@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TABS } from '../../components/tabs';
 import { space } from '../../components/theme';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useLaunch } from '../../hooks/launch/useLaunch';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 
@@ -21,7 +21,7 @@ const PROMISES = [
 const LOW_SCREEN_DP = 480;
 
 export function OnboardingPage(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { finishOnboarding } = useLaunch();
   const { askForMedia, openSettings } = usePermissions();
 

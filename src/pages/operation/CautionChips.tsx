@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { cautionIcons } from '../../components/cautionIcons';
 import { Chip } from '../../components/Chip';
 import { space } from '../../components/theme';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Plan } from '../../hooks/operations/rules/Plan';
 
 export type CountedCaution = Plan['cautions'][number];
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function CautionChips({ cautions, focus, onFocus }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={styles.chips}>
       {cautions.map(each => (

@@ -1,7 +1,6 @@
 import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
@@ -11,6 +10,7 @@ import { space } from '../../components/theme';
 import { Heading, Note } from '../../components/Typography';
 import { isBinned, ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { hasCaution, listCautions, type Caution } from '../../hooks/operations/rules/cautions';
 import type { ConfirmedOperation } from '../../hooks/operations/rules/operations';
 import type { Plan } from '../../hooks/operations/rules/Plan';
@@ -47,7 +47,7 @@ const USUAL: Caution[] = [
 ];
 
 export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { items, onlyCopyCount, cautions } = plan;
   // A chip narrows what the sheet lists, never what it deletes.
@@ -59,11 +59,11 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
           ? items.filter(item => hasCaution(item.cautions, focus.caution))
           : items;
         return {
-          lines: yield* sheetLines(files, plan.parts),
+          lines: yield* sheetLines(files, plan),
           startsOpen: focus !== null || items.length <= FEW_FILES,
         };
       },
-      [items, focus, plan.parts],
+      [items, focus, plan],
     ),
   );
   const { lines, startsOpen } = listed.value ?? NO_LINES_YET;

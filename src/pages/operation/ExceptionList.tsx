@@ -1,11 +1,11 @@
 import findLastIndex from 'lodash/findLastIndex';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import { Heading } from '../../components/Typography';
 import { ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
 import type { FileAtPlace } from '../../hooks/operations/rules/FileAtPlace';
 import { sheetLines } from '../../hooks/operations/rules/sheetLines';
@@ -25,13 +25,13 @@ export function ExceptionList({
   run: { failures, renames },
   children,
 }: Pick<OperationSummary, 'run'> & { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const exceptions = useMemo(
     () => new Map([...failures, ...renames].map(each => [each.item, each])),
     [failures, renames],
   );
-  const lines = useMemo(() => atOnce(sheetLines([...exceptions.keys()], [])), [exceptions]);
+  const lines = useMemo(() => atOnce(sheetLines([...exceptions.keys()])), [exceptions]);
   const header = (
     <View style={[layout.gutter, layout.stack]}>
       {children}

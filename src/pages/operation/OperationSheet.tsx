@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { OPERATIONS } from '../../hooks/operations/rules/operations';
 import { useOperation } from '../../hooks/operations/useOperation';
 import { Confirm } from './Confirm';
@@ -9,7 +9,7 @@ import { Summary } from './Summary';
 
 /** The confirm, the progress and the summary of every operation. */
 export function OperationSheet(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { state, confirm, stop, close } = useOperation();
   if (state.phase === 'idle') return null;
   function label(): string {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Note } from '../../components/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
 
 /** What a summary says beyond its totals. */
 export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { failureCause, lostKeptCopyCount, renames, skippedCount, untouchedCount, wasDeclined } =
     run;
@@ -44,8 +44,8 @@ export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
         <Note key={volume.root}>
           {t('operation.freeSpace', {
             volume: format.volume(volume),
-            before: format.size(beforeBytes, 'down'),
-            after: format.size(afterBytes, 'down'),
+            before: format.free(beforeBytes),
+            after: format.free(afterBytes),
           })}
         </Note>
       ))}

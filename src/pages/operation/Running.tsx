@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
@@ -8,6 +7,7 @@ import { Meter } from '../../components/Meter';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Heading, Note, Text } from '../../components/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { RunningOperation } from '../../hooks/operations/operationSlice';
 import { OPERATIONS } from '../../hooks/operations/rules/operations';
 import { useLockHolder } from '../../hooks/work/useJob';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function Running({ operation, onStop }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const holder = useLockHolder();
   const {

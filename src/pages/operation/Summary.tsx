@@ -1,6 +1,5 @@
 import compact from 'lodash/compact';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -12,6 +11,7 @@ import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
 import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
 import {
   isDirect,
@@ -29,7 +29,7 @@ function Actions({
   run,
   children,
 }: Pick<OperationSummary, 'run'> & { children?: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { undo, freeWhatWasMoved, close } = useOperation();
   const hasMovedToBin = run.name === 'bin' && run.arrivals.length > 0;
@@ -66,7 +66,7 @@ function WithReport({
   record,
   ...summary
 }: OperationSummary & { record: CleanupRecord }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { handled, failures } = summary.run;
   const report = useReport(record);
   const [includesNames, setIncludesNames] = useState(false);
@@ -109,7 +109,7 @@ function WithoutReport({
   name,
   ...summary
 }: OperationSummary & { name: DirectOperation }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { handled, failures, bytes, hasEnded, hasDoneAnything, transfer, record } = summary.run;
   const { words } = OPERATIONS[name];

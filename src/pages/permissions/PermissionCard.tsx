@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MediaAccess, Permission } from 'storage-module';
 import { Card } from '../../components/Card';
 import { InfoRow } from '../../components/InfoRow';
 import { Note } from '../../components/Typography';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 const LOOKS = {
   granted: { icon: 'check', tone: 'primary' },
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function PermissionCard({ permission, status, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Card>
       <InfoRow

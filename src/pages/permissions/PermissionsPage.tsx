@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Hero } from '../../components/Hero';
@@ -9,6 +8,7 @@ import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { levelOf } from '../../hooks/permissions/accessRules';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { PermissionCard } from './PermissionCard';
@@ -20,7 +20,7 @@ const LOOKS = {
 } as const;
 
 export function PermissionsPage({ onBack }: { onBack(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { access, hasUsageAccess, hasReadingFailed, refresh, askForMedia, openSettings } =
     usePermissions();
   const level = access && levelOf(access);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -8,6 +7,7 @@ import { useBinActions, useCleanups } from '../../hooks/bin/useBin';
 import { useIndexOnDemand, useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
 import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 
 /** Whether the files of a move to the bin are still there, and the way back. */
 export function InTheBin({ record, onOpenFiles }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { restore } = useBinActions();
   const isClosed = usePermissions().access?.allFiles === false;

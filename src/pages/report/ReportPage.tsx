@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
@@ -9,6 +8,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { Note } from '../../components/Typography';
 import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useHistory } from '../../hooks/history/useHistory';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useReport } from '../../hooks/presenting/useReport';
 import { InTheBin } from './InTheBin';
 
@@ -16,7 +16,7 @@ function Report({
   record,
   onOpenBinned,
 }: { record: CleanupRecord } & Pick<Props, 'onOpenBinned'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const report = useReport(record);
   return (
     <ScrollBody
@@ -54,7 +54,7 @@ interface Props {
 }
 
 export function ReportPage({ recordId, onBack, onOpenBinned }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const record = useHistory().records.find(({ id }) => id === recordId);
   return (
     <Screen title={t('report.title')} onBack={onBack}>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Access } from 'storage-module';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { hasAnyAccess } from '../../hooks/permissions/accessRules';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 
 /** `reviewed` is the access that the findings on screen were found with. Without findings, today's counts. */
 export function AccessNotice({ reviewed }: { reviewed?: Access }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { access, openSettings } = usePermissions();
   const shown = reviewed ?? access;
   if (!shown || shown.allFiles) return null;

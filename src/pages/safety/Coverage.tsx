@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -8,6 +7,7 @@ import { space, TOUCH_TARGET } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Heading, Line, Note } from '../../components/Typography';
 import type { Scope } from '../../hooks/files/rules/Scope';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { ReviewResults } from '../../hooks/safety/runReview';
 import { useUncheckedLines } from '../../hooks/safety/useUncheckedLines';
 
@@ -18,7 +18,7 @@ interface Props {
 
 /** What a review checked, and what it did not. */
 export function Coverage({ results, onOpenList }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const lines = useUncheckedLines(results);
   return (
     <Card style={styles.card}>

@@ -1,7 +1,6 @@
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Icon } from '../../components/Icon';
@@ -16,6 +15,7 @@ import { Touch } from '../../components/Touch';
 import { Heading, Line, Note } from '../../components/Typography';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import type { Finding } from '../../hooks/safety/rules/Finding';
 import type { ReviewResults } from '../../hooks/safety/runReview';
@@ -34,7 +34,7 @@ interface Props extends SafetyLinks {
 }
 
 function FindingRow({ finding, onPress }: { finding: Finding; onPress(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useAppTheme();
   const { name, size, place } = usePresenter()(finding.file);
   const indicators = finding.indicators
@@ -60,7 +60,7 @@ function FindingRow({ finding, onPress }: { finding: Finding; onPress(): void })
 }
 
 export function FindingList({ results, onOpenFinding, onOpenList }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { pending, accepted, isCatchingUp } = useSafety();
   const [showsAccepted, setShowsAccepted] = useState(false);

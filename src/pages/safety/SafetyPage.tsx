@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Failed } from '../../components/Failed';
 import { Hero } from '../../components/Hero';
@@ -12,13 +11,14 @@ import { useHoldTapsOn } from '../../components/TapGuard';
 import { Working } from '../../components/Working';
 import { useListingProgress } from '../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useSafety } from '../../hooks/safety/useSafety';
 import { useJobUnderWay } from '../../hooks/work/useJob';
 import { AccessNotice } from './AccessNotice';
 import { FindingList, type SafetyLinks } from './FindingList';
 
 function Reviewing(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const job = useJobUnderWay('review');
   const listing = useListingProgress();
@@ -26,7 +26,7 @@ function Reviewing(): ReactElement | null {
 }
 
 export function SafetyPage(links: SafetyLinks): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { phase, isCatchingUp, results, failureCause, start } = useSafety();
   const isReviewing = phase === 'running' && !(isCatchingUp && results);
   useHoldTapsOn(`${isReviewing} ${failureCause}`);

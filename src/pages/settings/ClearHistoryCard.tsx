@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { QuestionSheet } from '../../components/QuestionSheet';
 import { Heading, Note } from '../../components/Typography';
 import { useHistory, useHistoryClearing } from '../../hooks/history/useHistory';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 export function ClearHistoryCard(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { records, isUnread } = useHistory();
   const { canClear, isUnsaved, clear } = useHistoryClearing();
   const [isAsking, setIsAsking] = useState(false);

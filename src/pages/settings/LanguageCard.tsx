@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Heading } from '../../components/Typography';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { LANGUAGE_CHOICES, LANGUAGES } from '../../hooks/settings/rules/languages';
 import { useSettings } from '../../hooks/settings/useSettings';
 
 export function LanguageCard(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { settings, save } = useSettings();
   return (
     <Card>

@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QuestionSheet } from '../../components/QuestionSheet';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 /** Asks before the screen closes on text that was typed and not saved. */
 export function LeaveGuard({ hasUnsavedText }: { hasUnsavedText: boolean }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedText, ({ data }) => setLeaving(data.action));

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { layout } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
@@ -7,6 +6,7 @@ import { SavingNotices } from '../../components/SavingNotices';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useIsKeepListUnread, useKeepList } from '../../hooks/keepList/useKeepList';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useSaving } from '../../hooks/saving/useSaving';
 import { ClearHistoryCard } from './ClearHistoryCard';
 import { LanguageCard } from './LanguageCard';
@@ -19,7 +19,7 @@ export function SettingsPage({
   onBack(): void;
   onOpenKeepList(): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const count = useKeepList().entries.length;
   const isUnread = useIsKeepListUnread();
   return (

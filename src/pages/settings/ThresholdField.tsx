@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Note, Text } from '../../components/Typography';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import {
   parseThreshold,
   THRESHOLD_RANGES,
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function ThresholdField({ control, name, onSubmit }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const range = THRESHOLD_RANGES[name];
   const { field, fieldState } = useController({
     control,

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Live } from '../../components/Live';
 import { Heading, Note } from '../../components/Typography';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { parseThreshold, THRESHOLD_RANGES } from '../../hooks/settings/settingRules';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { LeaveGuard } from './LeaveGuard';
 import { ThresholdField, type ThresholdTexts } from './ThresholdField';
 
 export function ThresholdsForm(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { settings, save } = useSettings();
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, reset, formState } = useForm<ThresholdTexts>({

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { layout } from '../../components/layout';
 import { Live } from '../../components/Live';
@@ -7,6 +6,7 @@ import { space, useAppTheme } from '../../components/theme';
 import { Note } from '../../components/Typography';
 import { isCleanRow } from '../../hooks/clean/rules/CleanRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { listCautions } from '../../hooks/operations/rules/cautions';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 
@@ -19,7 +19,7 @@ interface Props {
 
 /** Below the stage: where the file is in its list, its size, date and place, and a row's cautions. */
 export function FileFacts({ file, position, count }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tints } = useAppTheme();
   const { size, date, place } = usePresenter()(file);
   const cautions = listCautions(isCleanRow(file) ? file.cautions : 0);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useKeepList, useProposeKeeping } from '../../hooks/keepList/useKeepList';
+import { useTranslate } from '../../hooks/language/useTranslate';
 
 interface Props {
   file: IndexedFile;
@@ -11,7 +11,7 @@ interface Props {
 
 /** For a file that is on the Keep list already, it leads to that list: the entry may be a folder's. */
 export function KeepButton({ file, onOpenKeepList }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const proposeKeeping = useProposeKeeping();
   return useKeepList().has(file) ? (
     <IconButton icon="pin" label={t('caution.onKeepList.row')} onPress={onOpenKeepList} />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { categoryLooks } from '../../components/categoryLooks';
 import { Hero } from '../../components/Hero';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Presented } from '../../hooks/presenting/usePresenter';
 import type { Sharing } from '../../hooks/sharing/useSharing';
 
@@ -20,7 +20,7 @@ export function NoPreview({
   sharing,
   cause,
 }: PreviewProps & { cause: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ScrollBody>
       <Hero {...categoryLooks[file.kind]} title={cause} body={text.name} />

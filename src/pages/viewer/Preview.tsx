@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { categoryLooks } from '../../components/categoryLooks';
 import { IconBadge } from '../../components/IconBadge';
 import { useAppTheme } from '../../components/theme';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { previewOf } from '../../hooks/viewer/rules/previewOf';
 import { NoPreview, type PreviewProps } from './NoPreview';
 import { Picture } from './Picture';
@@ -18,7 +18,7 @@ interface Props extends PreviewProps {
 
 /** One file's content, or why it cannot be shown. Mount it anew for each. */
 export function Preview({ isMuted, isZoomed, ...props }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useAppTheme();
   const [status, setStatus] = useState<'loading' | 'shown' | 'failed'>('loading');
   const { file, text } = props;

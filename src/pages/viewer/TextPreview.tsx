@@ -1,17 +1,17 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { layout } from '../../components/layout';
 import { Loading } from '../../components/Loading';
 import { LongList } from '../../components/LongList';
 import { space } from '../../components/theme';
 import { Note, Text } from '../../components/Typography';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useText } from '../../hooks/viewer/useContent';
 import { NoPreview, type PreviewProps } from './NoPreview';
 
 export function TextPreview(props: PreviewProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const shown = useText(props.file);
   if (shown === 'loading') return <Loading label={t('common.reading')} />;
   if (shown === 'unreadable') return <NoPreview {...props} cause={t('viewer.unreadable')} />;

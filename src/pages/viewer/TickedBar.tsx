@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
 import { IconButton } from '../../components/IconButton';
 import { MoreButton } from '../../components/MoreButton';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { TabSelection } from '../../hooks/selection/useTabSelection';
 import type { Sharing } from '../../hooks/sharing/useSharing';
 import { useViewer } from '../../hooks/viewer/useViewer';
@@ -22,7 +22,7 @@ export function TickedBar({
   actions: { remove, restore, openMore },
   sharing,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const {
     ticks,

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '../../components/CheckMark';
 import { IconButton } from '../../components/IconButton';
@@ -11,6 +10,7 @@ import { space, TOUCH_TARGET } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Note } from '../../components/Typography';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useIsOperationSheetOpen } from '../../hooks/operations/useOperation';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import type { Tab } from '../../hooks/selection/selectionReducer';
@@ -39,7 +39,7 @@ function Viewer({
   onBack,
   onOpenKeepList,
 }: Props & { file: IndexedFile }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { files, position, move } = useViewer();
   const text = usePresenter()(file);
   const selection = useTabSelection(tab ?? 'files');

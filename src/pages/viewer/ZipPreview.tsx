@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../components/layout';
 import { Loading } from '../../components/Loading';
@@ -7,11 +6,12 @@ import { LongList } from '../../components/LongList';
 import { space } from '../../components/theme';
 import { Line, Note } from '../../components/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import { useZipEntries } from '../../hooks/viewer/useContent';
 import { NoPreview, type PreviewProps } from './NoPreview';
 
 export function ZipPreview(props: PreviewProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const zip = useZipEntries(props.file);
   if (zip === 'loading') return <Loading label={t('common.reading')} />;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Zoom } from './useZoom';
 
 export function ZoomButton({ zoom }: { zoom: Zoom }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <IconButton
       icon={zoom.isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}

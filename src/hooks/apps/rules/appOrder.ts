@@ -15,7 +15,10 @@ export interface AppBytes {
 /** By package. Null is a size that the system withholds; one that is absent has not come yet. */
 export type AppSizes = ReadonlyMap<string, AppBytes | null>;
 
-/** Longest unused first, largest first, or from A to Z. */
+export const appsByName = (apps: readonly AppInsight[]): AppInsight[] =>
+  sortBy(apps, app => naturalKey(folded(app.label)), 'packageName');
+
+/** Longest unused first, or largest first. Ties keep their order, as all do for 'name'. */
 export function packagesInOrder(
   apps: readonly AppInsight[],
   sizes: AppSizes,
@@ -26,13 +29,12 @@ export function packagesInOrder(
     // An app that is merely never opened, such as a keyboard, must not lead the idle ones.
     return order === 'lastUse' ? (use?.lastUsedMs ?? (use?.isInactive ? 0 : Infinity)) : 0;
   };
-  return sortBy(apps, rankOf, app => naturalKey(folded(app.label)), 'packageName').map(
-    app => app.packageName,
-  );
+  return sortBy(apps, rankOf).map(app => app.packageName);
 }
 
 /** Those whose name or package holds every word of `text`. */
 export function searchApps(apps: readonly AppInsight[], text: string): readonly AppInsight[] {
+  if (text === '') return apps;
   const words = searchWords(text);
   return apps.filter(({ label, packageName }) => hasAll(folded(`${label} ${packageName}`), words));
 }

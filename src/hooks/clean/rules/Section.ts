@@ -1,6 +1,8 @@
 import sumBy from 'lodash/sumBy';
 import { byPath } from '../../fileIndex/rules/IndexedFile';
+import { summaryOf } from '../../fileIndex/rules/ListSummary';
 import type { Tally } from '../../fileIndex/rules/Tally';
+import { atOnce } from '../../work/rules/Work';
 import { SHOWN_CATEGORIES, type Category } from './categories';
 import type { CleanRow } from './CleanRow';
 
@@ -23,7 +25,7 @@ export function sectionOf(
   keptCopy: CleanRow | null = null,
 ): Section[] {
   if (items.length === 0) return [];
-  const bytes = items.reduce((sum, item) => sum + item.sizeBytes, 0);
+  const { bytes } = atOnce(summaryOf(items));
   return [{ id, items: items as Section['items'], bytes, keptCopy }];
 }
 

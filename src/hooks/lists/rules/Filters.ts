@@ -1,9 +1,8 @@
 import memoize from 'lodash/memoize';
 import moment from 'moment';
-import type { FileSet } from '../../fileIndex/rules/FileSet';
 import type { Folder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, type Work } from '../../work/rules/Work';
+import type { ListSummary } from '../../fileIndex/rules/ListSummary';
 
 export interface Filters {
   olderThanMonths: number | null;
@@ -37,29 +36,16 @@ const chatAppOf = ({ source }: Folder): string | null =>
 const isSent = ({ source, path }: Folder): boolean =>
   source.type === 'chat' && /\/sent(\/|$)/i.test(path);
 
-const offeredBySet = new WeakMap<FileSet, OfferedFilters>();
-
 /** A pair of chips is offered where the files are of both its sorts. */
-export function* filtersOffered(set: FileSet): Work<OfferedFilters> {
-  const known = offeredBySet.get(set);
-  if (known) return known;
-  let [hasImages, hasVideos] = [false, false];
-  const chatFolders = new Set<Folder>();
-  yield* eachOf(set.files, ({ kind, folder }) => {
-    if (kind === 'image') hasImages = true;
-    else if (kind === 'video') hasVideos = true;
-    if (folder.source.type === 'chat') chatFolders.add(folder);
-  });
-  const twoWayApps = new Set([...chatFolders].filter(isSent).map(chatAppOf));
-  const hasReceived = [...chatFolders].some(
-    folder => twoWayApps.has(chatAppOf(folder)) && !isSent(folder),
-  );
+export function filtersOffered({ hasImages, hasVideos, chatFolders }: ListSummary): OfferedFilters {
+  const folders = [...(chatFolders ?? [])];
+  const twoWayApps = new Set(folders.filter(isSent).map(chatAppOf));
+  const hasReceived = folders.some(folder => twoWayApps.has(chatAppOf(folder)) && !isSent(folder));
   const chips = [
     ...(hasImages && hasVideos ? BY_KIND : []),
     ...(hasReceived ? BY_DIRECTION : []),
     ...BY_AGE,
   ];
-  offeredBySet.set(set, { chips, twoWayApps });
   return { chips, twoWayApps };
 }
 

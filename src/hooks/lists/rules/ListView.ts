@@ -1,6 +1,7 @@
 import { startsDescending, type FileSet, type Order } from '../../fileIndex/rules/FileSet';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, filtered, type Work } from '../../work/rules/Work';
+import { summaryOf } from '../../fileIndex/rules/ListSummary';
+import { filtered, type Work } from '../../work/rules/Work';
 import { filtersOffered, NO_FILTERS, testOf, type Filters, type OfferedFilters } from './Filters';
 import { monthsOf, type Month } from './Period';
 import { search } from './search';
@@ -27,28 +28,23 @@ export interface Shown<File> {
   months: Month<File>[];
 }
 
-const bytesByList = new WeakMap<readonly IndexedFile[], number>();
-
-function* bytesOf(files: readonly IndexedFile[]): Work<number> {
-  let bytes = bytesByList.get(files) ?? 0;
-  if (bytes === 0) yield* eachOf(files, file => (bytes += file.sizeBytes));
-  bytesByList.set(files, bytes);
-  return bytes;
-}
-
 export function* show<File extends IndexedFile>(
   set: FileSet<File>,
   view: ListView,
   nowMs: number,
 ): Work<Shown<File>> {
   const allFiles = yield* set.inOrder(view.order);
-  const offered = yield* filtersOffered(set);
+  const summary = yield* summaryOf(set.files);
+  const offered = filtersOffered(summary);
   let files = allFiles;
-  let bytes: number | null = null;
+  let { bytes } = summary;
   if (view.search.trim() !== '') ({ files, bytes } = yield* search(files, view.search));
   const test = testOf(view, offered, nowMs);
-  if (test) [files, bytes] = [yield* filtered(files, test), null];
+  if (test) {
+    files = yield* filtered(files, test);
+    ({ bytes } = yield* summaryOf(files));
+  }
   if (view.isDescending !== startsDescending(view.order)) files = files.slice().reverse();
   const months = view.order === 'date' ? yield* monthsOf(files) : [];
-  return { view, files, bytes: bytes ?? (yield* bytesOf(files)), allFiles, offered, months };
+  return { view, files, bytes, allFiles, offered, months };
 }

@@ -51,6 +51,8 @@ export interface Proposal<Item extends PlanItem = PlanItem> {
 /** What the confirm sheet shows. The operation takes this same object, so the two cannot differ. */
 export interface Plan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> {
   index: Pick<FileIndex, 'indexId' | 'access' | 'volumes'>;
+  /** Every file's id is below it. */
+  idCount: number;
   bytes: number;
   cautions: { caution: Caution; count: number }[];
   onlyCopyCount: number;
@@ -87,6 +89,7 @@ export function planOf<Item extends PlanItem>(
   })).filter(({ count }) => count > 0);
   return {
     index: { indexId, access, volumes },
+    idCount: index.byId.length,
     origin,
     items,
     folderIds,

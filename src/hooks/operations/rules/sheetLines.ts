@@ -3,7 +3,7 @@ import type { Folder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { joined } from '../../work/rules/joined';
 import { atOnce, eachOf, type Work } from '../../work/rules/Work';
-import type { Part } from './Plan';
+import type { Part, Plan } from './Plan';
 
 /** One line of a sheet, which opens to its files. */
 export interface SheetLine<File> {
@@ -15,18 +15,16 @@ export interface SheetLine<File> {
 /** One line for each part that has any of the files, and one for each folder of the others. Largest first. */
 export function* sheetLines<File extends IndexedFile>(
   files: readonly File[],
-  parts: readonly Part[],
+  { parts, idCount }: Pick<Plan, 'parts' | 'idCount'> = { parts: [], idCount: 0 },
 ): Work<SheetLine<File>[]> {
-  let idCount = 0;
-  if (parts.length > 0) yield* eachOf(files, ({ id }) => (idCount = Math.max(idCount, id + 1)));
   // By id: the part's position, counted from 1.
   const partNumbers = new Uint32Array(idCount);
   for (const [at, part] of parts.entries())
-    yield* eachOf(part.files, ({ id }) => id < idCount && (partNumbers[id] = at + 1));
+    yield* eachOf(part.files, ({ id }) => (partNumbers[id] = at + 1));
   const lines = new Map<Part | Folder, SheetLine<File>>();
   let line: SheetLine<File> | undefined;
   yield* eachOf(files, file => {
-    const partNumber = file.id < idCount ? (partNumbers[file.id] ?? 0) : 0;
+    const partNumber = partNumbers[file.id] ?? 0;
     const subject = (partNumber > 0 && parts[partNumber - 1]) || file.folder;
     if (line?.subject !== subject) line = lines.get(subject);
     if (!line) lines.set(subject, (line = { subject, files: [], bytes: 0 }));

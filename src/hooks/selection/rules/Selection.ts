@@ -9,6 +9,12 @@ export const NO_SELECTION: Selection = new Uint8Array();
 export const isSelected = (selection: Selection, file: Pick<IndexedFile, 'id'>): boolean =>
   selection[file.id] === 1;
 
+export function selectedCount(selection: Selection): number {
+  let count = 0;
+  for (let id = 0; id < selection.length; id++) count += selection[id] ?? 0;
+  return count;
+}
+
 function lengthened(selection: Selection, length: number): Uint8Array<ArrayBuffer> {
   const flags = new Uint8Array(length);
   flags.set(selection);

@@ -1,33 +1,31 @@
-import type en from '../../../../locales/en.json';
-
-export type Texts = typeof en;
+import en from '../../../../locales/en.json';
 
 interface LanguageRow {
   /** In that language. */
   name: string;
   /** Only the language that is in use is ever loaded. */
-  load(): Partial<Texts>;
+  load(): Promise<{ default: object }>;
   isRightToLeft?: boolean;
 }
 
 /** Every language of the app, by its code. */
 export const LANGUAGES = {
-  en: { name: 'English', load: () => require('../../../../locales/en.json') },
-  es: { name: 'Español', load: () => require('../../../../locales/es.json') },
-  pt: { name: 'Português (Brasil)', load: () => require('../../../../locales/pt.json') },
-  fr: { name: 'Français', load: () => require('../../../../locales/fr.json') },
-  de: { name: 'Deutsch', load: () => require('../../../../locales/de.json') },
-  it: { name: 'Italiano', load: () => require('../../../../locales/it.json') },
-  pl: { name: 'Polski', load: () => require('../../../../locales/pl.json') },
-  ru: { name: 'Русский', load: () => require('../../../../locales/ru.json') },
-  tr: { name: 'Türkçe', load: () => require('../../../../locales/tr.json') },
-  ar: { name: 'العربية', load: () => require('../../../../locales/ar.json'), isRightToLeft: true },
-  hi: { name: 'हिन्दी', load: () => require('../../../../locales/hi.json') },
-  id: { name: 'Bahasa Indonesia', load: () => require('../../../../locales/id.json') },
-  vi: { name: 'Tiếng Việt', load: () => require('../../../../locales/vi.json') },
-  ja: { name: '日本語', load: () => require('../../../../locales/ja.json') },
-  ko: { name: '한국어', load: () => require('../../../../locales/ko.json') },
-  zh: { name: '简体中文', load: () => require('../../../../locales/zh.json') },
+  en: { name: 'English', load: async () => ({ default: en }) },
+  es: { name: 'Español', load: () => import('../../../../locales/es.json') },
+  pt: { name: 'Português (Brasil)', load: () => import('../../../../locales/pt.json') },
+  fr: { name: 'Français', load: () => import('../../../../locales/fr.json') },
+  de: { name: 'Deutsch', load: () => import('../../../../locales/de.json') },
+  it: { name: 'Italiano', load: () => import('../../../../locales/it.json') },
+  pl: { name: 'Polski', load: () => import('../../../../locales/pl.json') },
+  ru: { name: 'Русский', load: () => import('../../../../locales/ru.json') },
+  tr: { name: 'Türkçe', load: () => import('../../../../locales/tr.json') },
+  ar: { name: 'العربية', load: () => import('../../../../locales/ar.json'), isRightToLeft: true },
+  hi: { name: 'हिन्दी', load: () => import('../../../../locales/hi.json') },
+  id: { name: 'Bahasa Indonesia', load: () => import('../../../../locales/id.json') },
+  vi: { name: 'Tiếng Việt', load: () => import('../../../../locales/vi.json') },
+  ja: { name: '日本語', load: () => import('../../../../locales/ja.json') },
+  ko: { name: '한국어', load: () => import('../../../../locales/ko.json') },
+  zh: { name: '简体中文', load: () => import('../../../../locales/zh.json') },
 } satisfies Record<string, LanguageRow>;
 
 export type Language = keyof typeof LANGUAGES;

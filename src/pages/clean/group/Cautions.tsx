@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { cautionIcons } from '../../../components/cautionIcons';
@@ -11,6 +10,7 @@ import { isCautioned, type RowCounts } from '../../../hooks/clean/rules/bulkRule
 import { itemsWhere, type Section } from '../../../hooks/clean/rules/Section';
 import { useCleanActions } from '../../../hooks/clean/useCleanActions';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSelection } from '../../../hooks/selection/useSelection';
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 
 /** It counts what is not selected now, and stays in its place when that is nothing. */
 function RestButton({ sections, counts }: Omit<Props, 'offersRest'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { totalOf } = useSelection('clean');
   const { selectCautioned } = useCleanActions(sections);
@@ -44,7 +44,7 @@ function RestButton({ sections, counts }: Omit<Props, 'offersRest'>): ReactEleme
 
 /** Says each caution of a page once, beside the icon that marks its rows. */
 export function Cautions({ sections, counts, offersRest }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { ground, ink } = useAppTheme().tints.caution;
   if (counts.cautions.length === 0) return null;
   return (

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FileRow, RowLines } from '../../../components/fileList/FileRow';
@@ -24,6 +23,7 @@ import { useScan } from '../../../hooks/clean/useScan';
 import type { IndexedFile } from '../../../hooks/fileIndex/rules/IndexedFile';
 import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { useViewing } from '../../../hooks/viewer/useViewer';
 import { CleanSelectionBar } from '../CleanSelectionBar';
@@ -53,7 +53,7 @@ const isDraggable = (file: IndexedFile): boolean =>
 
 function GroupHeading({ group }: { group: Section }): ReactElement {
   const { items, bytes, keptCopy } = group;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { chooseKeptCopy } = useCleanActions();
   const holdTaps = useHoldTaps();
@@ -83,7 +83,7 @@ function GroupHeading({ group }: { group: Section }): ReactElement {
 
 /** The duplicate groups of a pair of folders. Each has its kept copy first, without a checkbox. */
 export function CopiesPage({ category, sectionIds, onBack, links }: SectionsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useAppTheme();
   const present = useRowPresenter();
   const ticks = useSelection('clean');

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { checkedOf } from '../../../components/CheckMark';
 import { Chip } from '../../../components/Chip';
@@ -20,6 +19,7 @@ import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActio
 import { useScan } from '../../../hooks/clean/useScan';
 import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { KEEP_RULES } from '../../../hooks/settings/settingRules';
 import { BundleRow } from '../BundleRow';
@@ -36,7 +36,7 @@ interface Props {
 }
 
 function KeepRuleChoice(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { chooseKeepRule } = useCleanActions();
   const holdTaps = useHoldTaps();
   const rule = useScan().results?.choices.rule;
@@ -83,7 +83,7 @@ function SelectableBundle({ bundle, onOpen }: { bundle: Bundle; onOpen(): void }
 
 /** A group by its sources, its folders, or its pairs of folders. */
 export function GroupPage({ category, onBack, onOpenSections }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const sections = useSections(category);
   const thresholds = useScan().results?.classified.criteria.thresholds;

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FileList } from '../../../components/fileList/FileList';
+import { FileList, type FileListProps } from '../../../components/fileList/FileList';
 import { ListScreen } from '../../../components/fileList/ListScreen';
 import { isSafe, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
 import { layoutOf, type Category } from '../../../hooks/clean/rules/categories';
 import type { CleanRow } from '../../../hooks/clean/rules/CleanRow';
 import { useSectionList, useSections } from '../../../hooks/clean/useCleanActions';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { useViewing, type ViewerLinks } from '../../../hooks/viewer/useViewer';
 import { CleanSelectionBar } from '../CleanSelectionBar';
@@ -24,12 +24,16 @@ export interface SectionsProps {
 
 const NO_ITEMS: readonly CleanRow[] = [];
 
+/** A tick draws this again, and not the page around it. */
+function TickedList(props: Omit<FileListProps<CleanRow>, 'ticks'>): ReactElement {
+  return <FileList {...props} ticks={useSelection('clean')} />;
+}
+
 /** The rows of one section, on the shared list. */
 export function SectionPage({ category, sectionIds, onBack, links }: SectionsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const present = useRowPresenter();
-  const ticks = useSelection('clean');
   const sections = useSections(category, sectionIds);
   const emptyText = useEmptyText();
   const counts = useMemo(() => rowCountsOf(sections), [sections]);
@@ -47,8 +51,8 @@ export function SectionPage({ category, sectionIds, onBack, links }: SectionsPro
     <ListScreen title={title} list={list} startsAs="rows" onBack={onBack}>
       {isGrid => (
         <>
-          <FileList
-            {...{ list, ticks, format, present, isGrid, viewing }}
+          <TickedList
+            {...{ list, format, present, isGrid, viewing }}
             isSafe={isTakenWhole ? undefined : isSafe}
             isSelecting
             onOpen={viewing.open}

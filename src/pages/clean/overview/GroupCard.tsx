@@ -1,5 +1,4 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -13,6 +12,7 @@ import { CATEGORY_TABLE, type Category } from '../../../hooks/clean/rules/catego
 import { totalOf, type Section } from '../../../hooks/clean/rules/Section';
 import { useSelectedTotal } from '../../../hooks/clean/useCleanActions';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { SelectAllButton } from '../SelectAllButton';
 
 interface Props {
@@ -22,13 +22,13 @@ interface Props {
 }
 
 function SelectedNote({ sections }: Pick<Props, 'sections'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { count } = useSelectedTotal(sections);
   return <Note variant="labelLarge">{t('select.count', { count })}</Note>;
 }
 
 export const GroupCard = memo(function Group({ category, sections, onOpen }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { safe } = useMemo(() => rowCountsOf(sections), [sections]);
   const total = totalOf(sections);

@@ -1,7 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading, Note } from '../../../components/Typography';
 import {
   CATEGORY_TABLE,
@@ -10,6 +9,7 @@ import {
   type Category,
 } from '../../../hooks/clean/rules/categories';
 import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { GroupCard } from './GroupCard';
 
 interface Props {
@@ -41,7 +41,7 @@ export const Groups = memo(function AllGroups({
   isCatchingUp,
   onOpen,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [filled, empty] = partition(
     SHOWN_CATEGORIES.filter(category => category !== 'similarPhoto'),
     category => results.sections[category].length > 0,

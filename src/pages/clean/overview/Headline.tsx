@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -15,6 +14,7 @@ import { allSections } from '../../../hooks/clean/rules/Section';
 import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
 import { useScan } from '../../../hooks/clean/useScan';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSelection } from '../../../hooks/selection/useSelection';
 
 interface Props {
@@ -31,7 +31,7 @@ function emptyVerdict(results: ScanResults): 'nothing' | 'nothingSeen' | 'nothin
 }
 
 function SelectSafeButton({ safe: { files } }: { safe: Suggestion }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { setMany } = useSelection('clean');
   return (
     <Button
@@ -45,7 +45,7 @@ function SelectSafeButton({ safe: { files } }: { safe: Suggestion }): ReactEleme
 
 /** The one large figure: what is safe to clear, with the button that selects exactly that. */
 export function Headline({ results, onOpen, onOpenPlan }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { isCatchingUp } = useScan();
   const checked = t('clean.filesChecked', { count: results.filesChecked });

@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IndexNotices } from '../../../components/IndexNotices';
 import { LinkCard } from '../../../components/LinkCard';
 import { ScrollBody } from '../../../components/ScrollBody';
@@ -9,6 +8,7 @@ import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
 import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
 import { useScan } from '../../../hooks/clean/useScan';
 import { useEmptyFolders } from '../../../hooks/clean/useSuggestions';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useJobHasProgress } from '../../../hooks/work/useJob';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { CoverageBanner } from '../CoverageBanner';
@@ -30,7 +30,7 @@ export interface CleanLinks {
 }
 
 function EmptyFoldersCard({ onPress }: { onPress(): void }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const count = useEmptyFolders().folders.length;
   if (count === 0) return null;
   return (
@@ -49,7 +49,7 @@ export function Overview({
   results,
   ...links
 }: CleanLinks & { results: ScanResults }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isCatchingUp } = useScan();
   const isReading = useJobHasProgress('scan');
   const { status, suggestions } = results;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { Card } from '../../../components/Card';
@@ -11,10 +10,11 @@ import { Heading, Line, Note } from '../../../components/Typography';
 import { BYTES_PER_GB, MAX_GB, parseAmount, USUAL_GB } from '../../../hooks/goal/rules/amounts';
 import { useGoal } from '../../../hooks/goal/useGoal';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useGoalText } from '../../../hooks/presenting/useGoalText';
 
 function TypedAmount(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { set } = useGoal();
   const [text, setText] = useState('');
   const isInvalid = !/^\s*0?[.,]?0?\s*$/.test(text) && parseAmount(text) === null;
@@ -40,7 +40,7 @@ function TypedAmount(): ReactElement {
 
 /** "I need", and how the measured free space stands against that. */
 export function AmountCard(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { bytes, set } = useGoal();
   const { standing, advice } = useGoalText();

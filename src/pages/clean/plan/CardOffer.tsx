@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { InfoRow } from '../../../components/InfoRow';
@@ -10,12 +9,13 @@ import { tallyOf } from '../../../hooks/fileIndex/rules/Tally';
 import type { Scope } from '../../../hooks/files/rules/Scope';
 import { useVideosForCard } from '../../../hooks/goal/useVideosForCard';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { chosenOf } from '../../../hooks/operations/filing/rules/Chosen';
 import { useFiling } from '../../../hooks/operations/filing/useFiling';
 
 /** The one way to gain room that loses nothing. */
 export function CardOffer({ onOpenList }: { onOpenList(scope: Scope): void }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { pick } = useFiling();
   const offer = useVideosForCard();

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../../components/layout';
 import { Meter } from '../../../components/Meter';
@@ -8,11 +7,12 @@ import { Line } from '../../../components/Typography';
 import { useKnownIndex } from '../../../hooks/fileIndex/useIndex';
 import { useGoal } from '../../../hooks/goal/useGoal';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSelection } from '../../../hooks/selection/useSelection';
 
 /** Fills as files on internal storage are ticked. It shows while there is a goal that has not been reached. */
 export function GoalBar(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { bytes, freeBytes } = useGoal();
   const index = useKnownIndex();
@@ -23,7 +23,7 @@ export function GoalBar(): ReactElement | null {
   const afterBytes = (freeBytes ?? 0) + useSelection('clean').totalOf(internal).bytes;
   if (bytes === null || (freeBytes ?? 0) >= bytes) return null;
   const text = t(afterBytes >= bytes ? 'plan.enough' : 'plan.notEnough', {
-    size: format.size(afterBytes, 'down'),
+    size: format.free(afterBytes),
     goal: format.size(bytes),
     rest: format.size(Math.max(0, bytes - afterBytes)),
   });

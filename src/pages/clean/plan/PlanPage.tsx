@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -19,6 +18,7 @@ import { useSimilarSearch, useStartSearch } from '../../../hooks/clean/useSimila
 import { useSuggestions } from '../../../hooks/clean/useSuggestions';
 import type { Scope } from '../../../hooks/files/rules/Scope';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { joined } from '../../../hooks/work/rules/joined';
 import { CleanSelectionBar } from '../CleanSelectionBar';
@@ -40,7 +40,7 @@ interface Props {
 }
 
 function SimilarProgress(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (useSimilarSearch().phase === 'done') return null;
   return (
     <Card>
@@ -56,7 +56,7 @@ function NoLossButton({
 }: {
   suggestions: readonly Suggestion[];
 }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const ticks = useSelection('clean');
   const cards = suggestions.filter(({ id }) =>
@@ -74,7 +74,7 @@ function NoLossButton({
 }
 
 function Suggestions({ results, ...links }: Props & { results: ScanResults }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const suggestions = useSuggestions(true);
   return (
     <>
@@ -99,7 +99,7 @@ function Suggestions({ results, ...links }: Props & { results: ScanResults }): R
 
 /** "I need 10 GB": the suggestions for internal storage, against a goal. The scan runs while the amount is chosen. */
 export function PlanPage(props: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { results, phase, failureCause, start } = useScan();
   const startSearch = useStartSearch();
   useEffect(startSearch, [startSearch]);

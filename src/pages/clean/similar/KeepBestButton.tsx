@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { isTakenInBulk } from '../../../hooks/clean/rules/bulkRules';
 import { itemsWhere, type Section } from '../../../hooks/clean/rules/Section';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import type { Ticks } from '../../../hooks/selection/useSelection';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 
 /** Ticks all but the best of each group. It stays in its place once they are ticked. */
 export function KeepBestButton({ groups, ticks, ...button }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const rest = useMemo(() => itemsWhere(groups, isTakenInBulk), [groups]);
   const isDone = rest.every(ticks.has);
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Note } from '../../../components/Typography';
 import { useSimilarSearch } from '../../../hooks/clean/useSimilarPhotos';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { MAX_PICTURES } from '../../../hooks/similar/rules/candidates';
 import type { NotComparedReason } from '../../../hooks/similar/rules/SimilarPhotos';
 
 /** How many pictures were left out, for each reason. */
 export function NotCompared(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const lines = Object.entries(useSimilarSearch().found?.notCompared ?? {})
     .filter(([, count]) => count > 0)
     .map(([reason, count]) =>

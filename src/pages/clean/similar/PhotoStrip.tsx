@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { layout } from '../../../components/layout';
@@ -8,6 +7,7 @@ import { space } from '../../../components/theme';
 import { Line } from '../../../components/Typography';
 import type { PhotoSection } from '../../../hooks/clean/rules/photos/photoSections';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { usePhotoPresenter } from '../../../hooks/presenting/usePhotoPresenter';
 import type { Ticks } from '../../../hooks/selection/useSelection';
 import { KeepBestButton } from './KeepBestButton';
@@ -22,7 +22,7 @@ interface Props {
 
 /** One group: its photos side by side, and what to do with them. */
 export function PhotoStrip({ group, ticks, tileDp, onCompare, onKeepAll }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const present = usePhotoPresenter();
   const { kind, best, photos } = group.set;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { layout } from '../../../components/layout';
@@ -8,10 +7,11 @@ import { Notice } from '../../../components/Notice';
 import { useHoldTapsOn } from '../../../components/TapGuard';
 import { Note } from '../../../components/Typography';
 import { useSimilarSearch } from '../../../hooks/clean/useSimilarPhotos';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useJobUnderWay } from '../../../hooks/work/useJob';
 
 function Progress(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { found, stop } = useSimilarSearch();
   const { done = found?.checkedCount ?? 0, total = found?.candidateCount ?? 0 } =
     useJobUnderWay('similar')?.progress ?? {};
@@ -33,7 +33,7 @@ function Progress(): ReactElement {
 
 /** How far the search for similar photos is, with the button that starts or stops it. Nothing once it has ended. */
 export function SearchStatus(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { phase, failureCause, start } = useSimilarSearch();
   useHoldTapsOn(phase === 'notStarted' || phase === 'stopped');
   if (phase === 'done') return null;

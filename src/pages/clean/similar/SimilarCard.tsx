@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -11,11 +10,12 @@ import { totalOf } from '../../../hooks/clean/rules/Section';
 import { useSections } from '../../../hooks/clean/useCleanActions';
 import { useSimilarSearch } from '../../../hooks/clean/useSimilarPhotos';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { NotCompared } from './NotCompared';
 import { SearchStatus } from './SearchStatus';
 
 export function SimilarCard({ onOpen }: { onOpen(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const sections = useSections('similarPhoto');
   const { phase, found } = useSimilarSearch();

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SortThroughButton } from '../../../components/fileList/SortThroughButton';
@@ -26,6 +25,7 @@ import { useSections } from '../../../hooks/clean/useCleanActions';
 import { usePhotoActions, useSimilarSearch } from '../../../hooks/clean/useSimilarPhotos';
 import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import type { PhotoSet } from '../../../hooks/similar/rules/SimilarPhotos';
 import { useViewing, type ViewerLinks } from '../../../hooks/viewer/useViewer';
@@ -56,7 +56,7 @@ export function SimilarPage({
   onCompare,
   onOpenSections,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const all = useSections('similarPhoto');
   const sections = useMemo(

@@ -1,7 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { useHoldTaps } from '../../../components/TapGuard';
@@ -9,6 +8,7 @@ import { space } from '../../../components/theme';
 import { Line } from '../../../components/Typography';
 import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
 import { useChooseAge } from '../../../hooks/clean/useSuggestions';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSettings } from '../../../hooks/settings/useSettings';
 
 const USUAL_DAYS = [30, 180, 365, 730];
@@ -21,7 +21,7 @@ export function AgeChips({
   suggestion: Suggestion;
   title: string;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const chooseAge = useChooseAge();
   const holdTaps = useHoldTaps();
   const { oldFileDays } = useSettings().settings;

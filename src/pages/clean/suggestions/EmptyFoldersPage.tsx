@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CheckMark } from '../../../components/CheckMark';
@@ -17,6 +16,7 @@ import { Line, Note } from '../../../components/Typography';
 import { useEmptyFolders } from '../../../hooks/clean/useSuggestions';
 import type { Folder } from '../../../hooks/fileIndex/rules/Folder';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useEmptyText } from '../group/useEmptyText';
 
 type Step =
@@ -25,7 +25,7 @@ type Step =
 
 /** Trees with nothing in them. They free no room, so they have a selection and a question of their own. */
 export function EmptyFoldersPage({ onBack }: { onBack(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const emptyText = useEmptyText();
   const { folders, remove } = useEmptyFolders();

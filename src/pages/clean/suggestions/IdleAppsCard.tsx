@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -14,13 +13,14 @@ import { hasTooFewRecords } from '../../../hooks/apps/rules/idleApps';
 import { useApps, useAppSizes, useIdleApps } from '../../../hooks/apps/useApps';
 import { SUGGESTIONS } from '../../../hooks/clean/rules/suggestions/Suggestion';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { usePermissions } from '../../../hooks/permissions/usePermissions';
 
 const FIRST_APPS = 3;
 
 /** The apps that have had no use, each with a way to Android's page. Nothing if there are none, and none has gone. */
 export function IdleAppsCard(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { hasUsageAccess, openSettings } = usePermissions();
   const { apps: all, uninstalled, openInfo } = useApps();

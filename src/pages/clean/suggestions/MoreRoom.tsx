@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ClearCachesButton } from '../../../components/ClearCachesButton';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ScrollBody';
 import { useApps } from '../../../hooks/apps/useApps';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { usePermissions } from '../../../hooks/permissions/usePermissions';
 
 /** Plain ways to more room, with no figure promised. */
 export function MoreRoom({ onOpenLargestVideos }: { onOpenLargestVideos(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { apps, clearCaches } = useApps();
   const hasAllFiles = usePermissions().access?.allFiles === true;
   return (

@@ -1,6 +1,5 @@
 import compact from 'lodash/compact';
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { checkedOf, CheckMark } from '../../../components/CheckMark';
@@ -17,6 +16,7 @@ import {
   type Suggestion,
 } from '../../../hooks/clean/rules/suggestions/Suggestion';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { sampleOf } from '../../../hooks/lists/rules/Sample';
 import { usePresenter, type Presented } from '../../../hooks/presenting/usePresenter';
 import { useSuggestionTitle } from '../../../hooks/presenting/useSuggestionTitle';
@@ -36,7 +36,7 @@ function Checkbox({
   suggestion: Suggestion;
   label: string;
 }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const ticks = useSelection('clean');
   const { files } = suggestion;
   const { count } = ticks.totalOf(files);
@@ -74,7 +74,7 @@ function useGlance({ files, parts }: Suggestion): { pictures: Presented[]; names
 
 /** Names one thing, says what losing it means, and has one size. */
 export const SuggestionCard = memo(function Suggested({ suggestion, onOpen }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const title = useSuggestionTitle()(suggestion);
   const { id, files, bytes, ageDays, subject } = suggestion;

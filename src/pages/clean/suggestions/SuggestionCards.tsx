@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading } from '../../../components/Typography';
 import { useAppsOnDemand, useIdleApps } from '../../../hooks/apps/useApps';
 import {
@@ -10,6 +9,7 @@ import {
   type Suggestion,
   type Tier,
 } from '../../../hooks/clean/rules/suggestions/Suggestion';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { IdleAppsCard } from './IdleAppsCard';
 import { SuggestionCard } from './SuggestionCard';
 
@@ -30,7 +30,7 @@ function AppsReader(): null {
 
 /** The cards under their tiers' headings, largest first, with the idle apps among them. */
 export function SuggestionCards({ suggestions, similar, originals, onOpen }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const cards = inTierOrder([
     ...suggestions,
     { id: 'idleApps' as const, bytes: useIdleApps().bytes },

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FileList } from '../../../components/fileList/FileList';
 import { ListScreen } from '../../../components/fileList/ListScreen';
@@ -12,6 +11,7 @@ import { Note } from '../../../components/Typography';
 import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
 import { useSuggestion, useSuggestionList } from '../../../hooks/clean/useSuggestions';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSuggestionTitle } from '../../../hooks/presenting/useSuggestionTitle';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { useViewing, type ViewerLinks } from '../../../hooks/viewer/useViewer';
@@ -39,7 +39,7 @@ const PICTORIAL = new Set<Suggestion['id']>([
 ]);
 
 function Loss({ id }: Pick<Suggestion, 'id'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <Note style={[layout.gutter, styles.below]}>{t(`suggestion.${id}.loss`)}</Note>;
 }
 

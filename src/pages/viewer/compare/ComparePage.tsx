@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CheckMark } from '../../../components/CheckMark';
@@ -15,6 +14,7 @@ import { isPhotoSection, type PhotoSection } from '../../../hooks/clean/rules/ph
 import { useSections } from '../../../hooks/clean/useCleanActions';
 import { usePhotoActions } from '../../../hooks/clean/useSimilarPhotos';
 import type { IndexedFile } from '../../../hooks/fileIndex/rules/IndexedFile';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { usePhotoPresenter } from '../../../hooks/presenting/usePhotoPresenter';
 import { useSelection } from '../../../hooks/selection/useSelection';
 import { useSharing } from '../../../hooks/sharing/useSharing';
@@ -35,7 +35,7 @@ interface ComparisonProps extends Props {
 }
 
 function Comparison({ fileId, group, file, onShow, onBack }: ComparisonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useAppTheme();
   const present = usePhotoPresenter();
   const ticks = useSelection('clean');

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -9,6 +8,7 @@ import { SharingSheets } from '../../../components/SharingSheets';
 import { space } from '../../../components/theme';
 import { Note } from '../../../components/Typography';
 import type { IndexedFile } from '../../../hooks/fileIndex/rules/IndexedFile';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { usePresenter } from '../../../hooks/presenting/usePresenter';
 import { useSharing } from '../../../hooks/sharing/useSharing';
 import type { SortThrough } from '../../../hooks/sortThrough/useSortThrough';
@@ -39,7 +39,7 @@ export function Deciding({
   onFinish,
   onBack,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const sharing = useSharing();
   const zoom = useZoom(file.id);
   const { upcoming, decided, latest, decide } = sorting;

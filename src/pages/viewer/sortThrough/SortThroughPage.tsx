@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Hero } from '../../../components/Hero';
@@ -10,6 +9,7 @@ import { useHoldTapsOn } from '../../../components/TapGuard';
 import { Note } from '../../../components/Typography';
 import { tallyOf } from '../../../hooks/fileIndex/rules/Tally';
 import { useFormat } from '../../../hooks/language/useFormat';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useIsOperationSheetOpen } from '../../../hooks/operations/useOperation';
 import type { Tab } from '../../../hooks/selection/selectionReducer';
 import { useSelection } from '../../../hooks/selection/useSelection';
@@ -28,7 +28,7 @@ interface Props {
 
 /** Goes through the viewer's list one file at a time. It passes over the Keep list, favourites and Clean's kept copies. */
 export function SortThroughPage({ tab, onlyIds, onBack }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { canGo, remove } = useTabActions(tab);
   const { isProtected } = useSelection(tab);

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { useIsRightToLeft } from '../../../components/Direction';
 import { radius, space, useAppTheme } from '../../../components/theme';
 import { Text } from '../../../components/Typography';
+import { useTranslate } from '../../../hooks/language/useTranslate';
 import { SWIPE_DP } from '../Stage';
 
 /** Says what a swipe will do while the finger is still down. */
 export function SwipeHints({ dragX }: { dragX: Animated.Value }): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tints } = useAppTheme();
   const towardsEnd = useIsRightToLeft() ? -1 : 1;
   const hints = [

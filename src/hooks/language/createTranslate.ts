@@ -1,24 +1,26 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
-import { createInstance, type i18n } from 'i18next';
-import { rowOf, type Language, type Texts } from '../settings/rules/languages';
+import { createInstance, type TFunction } from 'i18next';
+import memoize from 'lodash/memoize';
+import en from '../../../locales/en.json';
 import type { Locale } from './localeOf';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Texts };
+    resources: { translation: typeof en };
   }
 }
 
 /** In the locale files, a plural's form for 100 has no suffix. It also serves the forms that some languages have for millions. */
-export function createI18n(
+export function createTranslate(
   { language, tag }: Locale,
-  load: (language: Language) => object = each => rowOf(each).load(),
-): i18n {
+  texts: object = en,
+  english: object = en,
+): TFunction {
   const instance = createInstance({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: load('en') }, [language]: { translation: load(language) } },
+    resources: { en: { translation: english }, [language]: { translation: texts } },
     initAsync: false,
     // React shows strings as text, and file names must appear as they are.
     interpolation: { escapeValue: false },
@@ -27,5 +29,9 @@ export function createI18n(
   // i18next's own formatter keeps one of these for each value, and on Android each is a Java object.
   const numbers = new Intl.NumberFormat(tag);
   instance.services.formatter?.add('number', (value: number) => numbers.format(value));
-  return instance;
+  const translate = instance.t as (key: string, values?: object) => string;
+  // Most texts have no values, and every row of a list asks for the same ones.
+  const plain = memoize(translate);
+  return ((key: string, values?: object) =>
+    values ? translate(key, values) : plain(key)) as TFunction;
 }
