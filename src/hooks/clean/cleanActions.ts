@@ -8,6 +8,7 @@ import { plainItem, type PlanItem } from '../operations/rules/Plan';
 import {
   isSelected,
   NO_SELECTION,
+  selectedAmong,
   selectedCount,
   withTicks,
   type Selection,
@@ -16,6 +17,7 @@ import { ticksSet } from '../selection/selectionReducer';
 import { tickMany } from '../selection/tickMany';
 import type { KeepRule } from '../settings/settingRules';
 import { settingsChanged } from '../settings/settingsSlice';
+import { joined } from '../work/rules/joined';
 import { choicesChanged } from './cleanSlice';
 import { isCautioned, isSafe, isTakenInBulk } from './rules/bulkRules';
 import { COPY_CATEGORIES } from './rules/categories';
@@ -91,8 +93,8 @@ function mayBeOnlyCopy(item: PlanItem): boolean {
 
 /** Each selected file as its row. One that is only suggested gets a plain one. A kept copy is neither, so nothing can put it there. */
 function selectedItems({ clean }: RootState, selection: Selection): PlanItem[] {
-  const items: PlanItem[] = itemsWhere(allSections(clean.sections), item =>
-    isSelected(selection, item),
+  const items: PlanItem[] = joined(
+    allSections(clean.sections).map(section => selectedAmong(selection, section.items)),
   );
   if (items.length === selectedCount(selection)) return items;
   const hasRow = withTicks(NO_SELECTION, items, true);

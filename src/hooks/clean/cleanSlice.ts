@@ -3,7 +3,7 @@ import type { RootState } from '../app/RootState';
 import { indexDropped, selectIndex } from '../fileIndex/indexSlice';
 import { isSameRevision } from '../fileIndex/rules/FileIndex';
 import { EMPTY_KEEP_LIST } from '../keepList/rules/KeepList';
-import { isSelected, NO_SELECTION, type Selection } from '../selection/rules/Selection';
+import { selectedAmong, NO_SELECTION, type Selection } from '../selection/rules/Selection';
 import { selectionReducer } from '../selection/selectionReducer';
 import { DEFAULT_SETTINGS, selectSettings } from '../settings/settingsSlice';
 import { atOnce } from '../work/rules/Work';
@@ -65,11 +65,7 @@ const initialState: CleanState = {
 function onlyTicked({ sections, selection }: CleanState): Sections {
   return byCategory(category =>
     (selection === NO_SELECTION ? [] : sections[category]).flatMap(({ id, items, keptCopy }) =>
-      sectionOf(
-        id,
-        items.filter(row => isSelected(selection, row)),
-        keptCopy,
-      ),
+      sectionOf(id, selectedAmong(selection, items), keptCopy),
     ),
   );
 }

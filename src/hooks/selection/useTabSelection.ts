@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import type { Tally } from '../fileIndex/rules/Tally';
 import { useAppSelector } from '../store/useStore';
+import { selectedAmong } from './rules/Selection';
 import type { Tab } from './selectionReducer';
 import { useSelection, type Ticks } from './useSelection';
 
@@ -18,5 +19,5 @@ export function useTabSelection(tab: Tab): TabSelection {
   const ticks = useSelection(tab);
   const files = useAppSelector(({ fileIndex }) => fileIndex.index?.present.files ?? NO_FILES);
   const total = useMemo(() => ticks.totalOf(files), [ticks, files]);
-  return { ticks, total, selected: () => files.filter(ticks.has) };
+  return { ticks, total, selected: () => selectedAmong(ticks.selection, files) };
 }

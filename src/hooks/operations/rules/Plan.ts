@@ -75,17 +75,23 @@ export function planOf<Item extends PlanItem>(
   }: Proposal<Item>,
 ): Plan {
   const { indexId, access, volumes } = index;
-  const countByFlags = new Map<number, number>();
+  const groups = new Map<number, { flags: number; count: number }>();
+  // Neighbours mostly have the same cautions.
+  let group: { flags: number; count: number } | undefined;
   let [bytes, onlyCopyCount, binnedCount] = [0, 0, 0];
   items.forEach(item => {
     bytes += item.sizeBytes;
     if (isBinned(item)) binnedCount++;
     if (mayBeOnlyCopy?.(item) ?? true) onlyCopyCount++;
-    if (item.cautions) countByFlags.set(item.cautions, (countByFlags.get(item.cautions) ?? 0) + 1);
+    if (group?.flags !== item.cautions) group = groups.get(item.cautions);
+    if (!group) groups.set(item.cautions, (group = { flags: item.cautions, count: 0 }));
+    group.count++;
   });
   const cautions = CAUTIONS.map(caution => ({
     caution,
-    count: sumBy([...countByFlags], ([flags, count]) => (hasCaution(flags, caution) ? count : 0)),
+    count: sumBy([...groups.values()], ({ flags, count }) =>
+      hasCaution(flags, caution) ? count : 0,
+    ),
   })).filter(({ count }) => count > 0);
   return {
     index: { indexId, access, volumes },

@@ -9,6 +9,11 @@ export const NO_SELECTION: Selection = new Uint8Array();
 export const isSelected = (selection: Selection, file: Pick<IndexedFile, 'id'>): boolean =>
   selection[file.id] === 1;
 
+export const selectedAmong = <File extends IndexedFile>(
+  selection: Selection,
+  files: readonly File[],
+): File[] => files.filter(file => selection[file.id] === 1);
+
 export function selectedCount(selection: Selection): number {
   let count = 0;
   for (let id = 0; id < selection.length; id++) count += selection[id] ?? 0;
