@@ -200,7 +200,10 @@ test('the confirm sheet says that other devices may lose a synced file', async (
 
 test('a scan shows its progress and keeps the screen on, and Cancel leaves results marked incomplete', async () => {
   // With access from the start, the Dashboard would have listed the files already.
-  const phone = phoneWith(PARTS, { allFiles: false, media: 'denied' });
+  const phone = phoneWith(
+    { ...PARTS, 'Download/a.part': { sizeBytes: 2e6 }, 'Download/c.part': { sizeBytes: 6e6 } },
+    { allFiles: false, media: 'denied' },
+  );
   phone.mediaAnswer = { allFiles: true };
   let batch;
   let isCancelled = false;
@@ -220,6 +223,9 @@ test('a scan shows its progress and keeps the screen on, and Cancel leaves resul
     /: Not checked: the scan stopped early$/,
   );
   expect(phone.isScreenKeptOn).toBe(false);
+  await tap(/^Temporary downloads/);
+  const rows = screen.getAllByRole('checkbox', { name: /\.part, / });
+  expect(rows.map(row => row.props.accessibilityLabel[0])).toEqual(['c', 'b', 'a']);
 });
 
 test('a deletion shows its progress, keeps the screen on, and can be stopped', async () => {

@@ -5,7 +5,12 @@ import { inSlices } from '../work/inSlices';
 import type { Work } from '../work/rules/Work';
 import type { JobControl, Reading } from '../work/runJob';
 import { readEmptyFolders, readUnpacked } from './readFolders';
-import { assignEarly, withLateCategories } from './rules/assignRows';
+import {
+  assignEarly,
+  EARLY_CATEGORIES,
+  withLateCategories,
+  type Assigned,
+} from './rules/assignRows';
 import { CATEGORIES, FILE_FINDERS } from './rules/categories';
 import { sortRows, type Classified } from './rules/classify';
 import { areAllMarkedIn, idsMarkedIn } from './rules/marks';
@@ -52,8 +57,14 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
   let readings: Readings = { ...request.earlier, installers };
   let emptyFolderReading: Promise<Folder[]> | undefined;
   let bytesRead = 0;
+  await sliced(sortRows(classified, control.isCancelled, EARLY_CATEGORIES));
   const early = await sliced(assignEarly(classified, readings));
   const isAllCompared = (): boolean => areAllMarkedIn(early.isCandidate, readings.isCompared);
+
+  function* assignAll(): Work<Assigned> {
+    yield* sortRows(classified, control.isCancelled);
+    return yield* withLateCategories(early, classified, readings);
+  }
 
   async function outcomeOf(status: Found['status']): Promise<ScanOutcome> {
     const [withCompanion, emptyFolders, assigned] = await Promise.all([
@@ -63,12 +74,13 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
         readings.identical.flatMap(set => set.ids),
       ),
       (emptyFolderReading ??= readEmptyFolders(storage, classified)),
-      status === 'comparing' ? early : sliced(withLateCategories(early, classified, readings)),
+      status === 'comparing' ? early : sliced(assignAll()),
     ]);
     const found: Found = {
       status,
       classified,
       assigned,
+      isLargestFirst: !control.isCancelled(),
       surroundings: {
         locationsHidden: !access.allFiles && !access.photoLocations,
         withCompanion,
@@ -96,7 +108,7 @@ export async function runScan(request: ScanRequest): Promise<ScanOutcome> {
       if (wasCancelled) await storage.cancelComparison();
       const [batch] = await Promise.all([
         storage.nextComparison(),
-        (sorting ??= sliced(sortRows(classified))),
+        (sorting ??= sliced(sortRows(classified, control.isCancelled))),
       ]);
       identicalIds.push(...batch.groups);
       bytesRead = batch.bytesRead;

@@ -47,11 +47,15 @@ const MOST_FILES_HELD = 250_000;
 const resultsToHold = ({ results }: CleanState): ScanResults | null =>
   results && results.filesChecked <= MOST_FILES_HELD ? results : null;
 
-function* classifiedAhead(known: FileIndex | null, criteria: Criteria): Work<Classified | null> {
+function* classifiedAhead(
+  known: FileIndex | null,
+  criteria: Criteria,
+  control: JobControl,
+): Work<Classified | null> {
   if (!known) return null;
   yield PAUSE;
   const classified = yield* classify(known, criteria, null);
-  yield* sortRows(classified);
+  yield* sortRows(classified, control.isCancelled);
   return classified;
 }
 
@@ -71,7 +75,7 @@ export const scanFiles = (): AppThunk<Promise<void>> =>
         // The known files are classified while the engine looks for changes, which is most of a scan.
         const [ahead, index] = await Promise.all([
           inSlices(
-            until(givesUp, classifiedAhead(getState().fileIndex.index, criteria)),
+            until(givesUp, classifiedAhead(getState().fileIndex.index, criteria, control)),
             storage.nextTask,
           ).catch(() => null),
           dispatch(listFiles(control.isCancelled)),

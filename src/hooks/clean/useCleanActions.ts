@@ -26,14 +26,15 @@ export const useHasOffer = (): boolean =>
       suggestions.length > 0 || CATEGORIES.some(category => sections[category].length > 0),
   );
 
-/** One section's rows for the shared list. They are largest first already. */
+/** One section's rows for the shared list. */
 export function useSectionList(items: readonly CleanRow[]): FileListState<CleanRow> {
+  const isLargestFirst = useAppSelector(({ clean }) => clean.results?.isLargestFirst);
   return useFileList(
     useCallback(
       function* () {
-        return new FileSet(items, new Map([['size', items]]));
+        return new FileSet(items, new Map(isLargestFirst ? [['size', items]] : []));
       },
-      [items],
+      [items, isLargestFirst],
     ),
     'size',
   );

@@ -15,6 +15,8 @@ export interface Found {
   status: FileIndex['status'] | 'comparing';
   classified: Classified;
   assigned: Assigned;
+  /** Of each section's rows. A cancelled scan leaves their sorting to the page that shows them. */
+  isLargestFirst: boolean;
   surroundings: Surroundings;
   emptyFolders: readonly Folder[];
   access: Access;

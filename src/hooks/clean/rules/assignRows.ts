@@ -31,6 +31,8 @@ export interface Assigned {
 /** By id: 1 for a file that an earlier category has. */
 type Taken = Uint8Array;
 
+export const EARLY_CATEGORIES = CATEGORIES.filter(each => !needsComparison(each));
+
 /** The categories that need no comparison. The others are empty. */
 export interface EarlyAssigned extends Assigned {
   taken: Taken;
@@ -46,8 +48,7 @@ function* sectionsOf(
 ): Work<Section[]> {
   const facts = { ...readings, criteria: classified.criteria };
   const sections: Section[] = [];
-  for (const [key, set] of classified.rows[category]) {
-    const all = yield* set.onlyInOrder('size');
+  for (const [key, { files: all }] of classified.rows[category]) {
     const free = yield* filtered(all, row => taken[row.id] === 0);
     const rows = free.length === all.length ? all : free;
     const settled = FILE_FINDERS.get(category)?.settle?.(rows, facts) ?? rows;
@@ -85,7 +86,7 @@ function* groupsOf(
 export function* assignEarly(classified: Classified, readings: Readings): Work<EarlyAssigned> {
   const taken = new Uint8Array(classified.index.byId.length);
   const sections = byCategory((): Section[] => []);
-  for (const category of CATEGORIES.filter(each => !needsComparison(each)))
+  for (const category of EARLY_CATEGORIES)
     sections[category] = yield* sectionsOf(category, classified, readings, taken);
   const isCandidate = classified.isPossibleCopy.slice();
   for (const { items } of allSections(sections)) items.forEach(row => (isCandidate[row.id] = 0));

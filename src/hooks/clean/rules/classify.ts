@@ -3,8 +3,15 @@ import { FileSet } from '../../fileIndex/rules/FileSet';
 import type { Folder } from '../../fileIndex/rules/Folder';
 import { arrivedIn, changeBetween, leftIn } from '../../fileIndex/rules/IndexChange';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, type Work } from '../../work/rules/Work';
-import { byCategory, COPY_FINDERS, FILE_FINDERS, layoutOf, type Category } from './categories';
+import { eachOf, until, type Work } from '../../work/rules/Work';
+import {
+  byCategory,
+  CATEGORIES,
+  COPY_FINDERS,
+  FILE_FINDERS,
+  layoutOf,
+  type Category,
+} from './categories';
 import type { CleanRow } from './CleanRow';
 import type { Criteria } from './Criteria';
 import { isOrdinaryFile, isOrdinaryFolder, type FileFinder } from './Finder';
@@ -98,8 +105,12 @@ export function* classify(
   return { index, criteria, rows, isPossibleCopy };
 }
 
-/** Sorts ahead of need, for a time in which the engine is busy. */
-export function* sortRows({ rows }: Classified): Work<void> {
-  for (const sections of Object.values(rows))
-    for (const set of sections.values()) yield* set.onlyInOrder('size');
+/** Puts the rows of these categories largest first. After Cancel it gives up: sorting is the longest part of what is left. */
+export function* sortRows(
+  { rows }: Classified,
+  isCancelled: () => boolean,
+  categories: readonly Category[] = CATEGORIES,
+): Work<void> {
+  for (const category of categories)
+    for (const set of rows[category].values()) yield* until(isCancelled, set.onlyInOrder('size'));
 }

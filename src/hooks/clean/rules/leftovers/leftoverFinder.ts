@@ -13,7 +13,7 @@ function backupOrder({ name }: IndexedFile): string {
 /** Only beside the current backup. The newest dated one stays too, in case the current one is bad. */
 function olderBackups(rows: readonly CleanRow[]): CleanRow[] {
   const dated = rows.filter(({ name }) => DATED_BACKUP.test(name));
-  const newest = sortBy(dated, backupOrder).at(-1);
+  const newest = sortBy(dated, backupOrder, 'name').at(-1);
   return dated.length < rows.length ? dated.filter(row => row !== newest) : [];
 }
 
