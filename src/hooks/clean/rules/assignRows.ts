@@ -1,6 +1,6 @@
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import { byPath, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, filtered, sorted, type Work } from '../../work/rules/Work';
+import { eachOf, inPieces, sorted, type Work } from '../../work/rules/Work';
 import {
   byCategory,
   CATEGORIES,
@@ -10,6 +10,7 @@ import {
   type Category,
 } from './categories';
 import type { Classified } from './classify';
+import type { CleanRow } from './CleanRow';
 import { newestFirst, type CopyGroup } from './duplicates/duplicateGroup';
 import type { CopyFinder } from './Finder';
 import type { Readings } from './Readings';
@@ -40,6 +41,18 @@ export interface EarlyAssigned extends Assigned {
   isCandidate: Uint8Array;
 }
 
+/** The same list if none is taken. */
+function* notTaken(rows: readonly CleanRow[], taken: Taken): Work<readonly CleanRow[]> {
+  const free: CleanRow[] = [];
+  yield* inPieces(rows.length, (start, end) => {
+    for (let at = start; at < end; at++) {
+      const row = rows[at] as CleanRow;
+      if (taken[row.id] === 0) free.push(row);
+    }
+  });
+  return free.length === rows.length ? rows : free;
+}
+
 function* sectionsOf(
   category: Category,
   classified: Classified,
@@ -49,8 +62,7 @@ function* sectionsOf(
   const facts = { ...readings, criteria: classified.criteria };
   const sections: Section[] = [];
   for (const [key, { files: all }] of classified.rows[category]) {
-    const free = yield* filtered(all, row => taken[row.id] === 0);
-    const rows = free.length === all.length ? all : free;
+    const rows = yield* notTaken(all, taken);
     const settled = FILE_FINDERS.get(category)?.settle?.(rows, facts) ?? rows;
     if (category !== CATEGORIES.at(-1)) yield* eachOf(settled, row => (taken[row.id] = 1));
     sections.push(...sectionOf(`${category} ${key}`, settled));

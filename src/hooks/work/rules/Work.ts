@@ -10,7 +10,7 @@ const PIECE = 2048;
 const FEW = 64;
 
 /** `visit` gets the positions from `start` up to `end`. Its own loop over them is quicker than a call for each. */
-function* inPieces(count: number, visit: (start: number, end: number) => void): Work<void> {
+export function* inPieces(count: number, visit: (start: number, end: number) => void): Work<void> {
   for (let start = 0; start < count; start += PIECE) {
     if (start > 0) yield;
     visit(start, Math.min(start + PIECE, count));
