@@ -97,6 +97,16 @@ test.each([
   expect(owner.results.filesChecked).toBeLessThanOrEqual(20);
 });
 
+test('a listing that is cut short calls no piece of a download safe, as it may have missed the running one', async () => {
+  const owner = await scanWith(['-Dlimit.files=3'], {
+    'Download/film.mkv': { sizeBytes: 0 },
+    'Download/film.mkv.ytdl': {},
+    'Download/film.mkv.part-Frag1': {},
+    'Download/film.mkv.part-Frag2': {},
+  });
+  expect(Object.values(owner.rows)).toEqual(Array(3).fill(expect.stringMatching(/ recent$/)));
+});
+
 test('exactly as many files as the limit is a complete scan', async () => {
   const owner = await scanWith(
     ['-Dlimit.files=30'],

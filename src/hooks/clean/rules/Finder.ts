@@ -7,6 +7,8 @@ import type { Readings } from './Readings';
 
 export interface SettlingFacts {
   criteria: Criteria;
+  /** Otherwise a folder may hold files that have no row because they were not listed. */
+  isListingWhole: boolean;
   /** By id. Null is a file that the system cannot read as an installer, and one that is absent has not been read. */
   installers: ReadonlyMap<number, InstallerVersions | null>;
   unpacked: Readings['unpacked'];

@@ -59,7 +59,8 @@ function* sectionsOf(
   readings: Readings,
   taken: Taken,
 ): Work<Section[]> {
-  const facts = { ...readings, criteria: classified.criteria };
+  const { criteria, index } = classified;
+  const facts = { ...readings, criteria, isListingWhole: index.status === 'done' };
   const sections: Section[] = [];
   for (const [key, { files: all }] of classified.rows[category]) {
     const rows = yield* notTaken(all, taken);

@@ -21,6 +21,10 @@ const downloadOf = ({ folder, name }: IndexedFile): string =>
 
 const mayBeRunning = (row: CleanRow): boolean => hasCaution(row.cautions, 'recent');
 
+/** A placeholder or a piece. Only the other files of its download show whether that still runs. */
+const isOneOfSeveral = ({ name, reason }: CleanRow): boolean =>
+  reason === 'emptyDownload' || /\.(ytdl|part-frag\d+)$/i.test(name);
+
 /** Finds unfinished and empty downloads. */
 export const downloadFinder: FileFinder = {
   looksIn: folder => folder.area === 'download' && !folder.isHidden,
@@ -37,11 +41,14 @@ export const downloadFinder: FileFinder = {
   },
 
   /** A download that is still running needs all of its files, also the placeholder and the pieces that it wrote earlier. */
-  settle(rows) {
+  settle(rows, { isListingWhole }) {
     const running = new Set(rows.filter(mayBeRunning).map(downloadOf));
-    if (running.size === 0) return rows;
+    if (running.size === 0 && isListingWhole) return rows;
+    const mayBeNeeded = (row: CleanRow): boolean =>
+      (!isListingWhole && isOneOfSeveral(row)) ||
+      (running.size > 0 && running.has(downloadOf(row)));
     return rows.map(row =>
-      !mayBeRunning(row) && running.has(downloadOf(row))
+      !mayBeRunning(row) && mayBeNeeded(row)
         ? { ...row, cautions: row.cautions | CAUTION.recent }
         : row,
     );
