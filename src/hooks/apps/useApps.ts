@@ -1,5 +1,4 @@
 import memoize from 'lodash/memoize';
-import moment from 'moment';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { AppCalls } from 'storage-module';
 import { useDevice } from '../device/useDevice';
@@ -86,10 +85,4 @@ export function useAppIcon(packageName: string): string | null {
 export function useGuidance(): Guidance {
   const { battery, volumes } = useDevice();
   return guidanceOf({ ...battery, volumes, apps: useApps().apps ?? null });
-}
-
-/** Calendar days in the phone's time zone, 0 for today. */
-export function useDaysAgo(): (ms: number) => number {
-  const { now } = useServices();
-  return ms => moment(now()).startOf('day').diff(moment(ms).startOf('day'), 'days');
 }

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useCallback, useMemo } from 'react';
 import type { Fact } from '../device/rules/Fact';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
@@ -7,7 +6,7 @@ import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { tallyOf, type Tally } from '../fileIndex/rules/Tally';
 import { useKnownIndex } from '../fileIndex/useIndex';
 import { useFileList, type FileListState } from '../lists/useFileList';
-import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
+import { useAppDispatch, useAppSelector } from '../store/useStore';
 import type { Work } from '../work/rules/Work';
 import { useSliced } from '../work/useSliced';
 import { deleteFromBin, restore } from './binActions';
@@ -42,12 +41,6 @@ export function useCleanups(): readonly Cleanup[] | null {
       [index, records],
     ),
   ).value;
-}
-
-/** In calendar days. Below zero where the clock was set back. */
-export function useDaysInBin({ binnedMs }: Cleanup): number {
-  const { now } = useServices();
-  return moment(now()).startOf('day').diff(moment(binnedMs).startOf('day'), 'days');
 }
 
 /** The files of one cleanup, or with null of all. */

@@ -7,6 +7,7 @@ import { required } from '../fileIndex/rules/FileIndex';
 import { sumOf, type Tally } from '../fileIndex/rules/Tally';
 import type { CleanupRecord, Totals } from '../history/rules/CleanupRecord';
 import { OTHER } from '../history/rules/sourceKey';
+import { firstTwo } from '../language/rules/firstTwo';
 import { useTranslate } from '../language/useTranslate';
 
 type Look = ((typeof CATEGORY_TABLE)[Category] | (typeof SUGGESTIONS)[SuggestionId])['look'];
@@ -96,12 +97,6 @@ export function gistOf({ reasons, sources }: Record<'reasons' | 'sources', Recor
   const named = sources.filter(({ key }) => key !== OTHER);
   return [reasons, named]
     .filter(lines => lines.length > 0)
-    .map(
-      lines =>
-        lines
-          .slice(0, 2)
-          .map(line => line.title)
-          .join(', ') + (lines.length > 2 ? ', …' : ''),
-    )
+    .map(lines => firstTwo(lines, line => line.title))
     .join(' · ');
 }

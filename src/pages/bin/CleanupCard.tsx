@@ -10,8 +10,10 @@ import { space } from '../../components/theme';
 import { Touch } from '../../components/Touch';
 import { Note } from '../../components/Typography';
 import type { Cleanup } from '../../hooks/bin/rules/Cleanup';
-import { useBinActions, useDaysInBin } from '../../hooks/bin/useBin';
+import { useBinActions } from '../../hooks/bin/useBin';
 import { ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
+import { firstTwo } from '../../hooks/language/rules/firstTwo';
+import { useDaysAgo } from '../../hooks/language/useDaysAgo';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { gistOf, useRecordLines } from '../../hooks/presenting/useRecordLines';
@@ -28,7 +30,7 @@ export function CleanupCard({
   const linesOf = useRecordLines();
   const { restore } = useBinActions();
   const { binnedMs, files, bytes, record } = cleanup;
-  const days = useDaysInBin(cleanup);
+  const days = useDaysAgo()(binnedMs);
   const age = days === 0 ? t('bin.today') : days > 0 && t('bin.daysAgo', { count: days });
   const when = compact([age, format.dateTime(binnedMs)]).join(' · ');
   const total = format.tally({ count: files.length, bytes });
@@ -36,10 +38,7 @@ export function CleanupCard({
   const isDescribed = record?.itemsMoved === files.length && files.length > 2;
   const what = isDescribed
     ? gistOf(linesOf(record))
-    : files
-        .slice(0, 2)
-        .map(file => format.name(ownNameOf(file)))
-        .join(', ') + (files.length > 2 ? ', …' : '');
+    : firstTwo(files, file => format.name(ownNameOf(file)));
   return (
     <Card style={styles.card}>
       <Touch

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import isNil from 'lodash/isNil';
 import { memo, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import { layout } from '../../components/layout';
@@ -10,9 +10,10 @@ import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
 import { FOREGROUND_DAYS, type AppInsight, type AppUse } from '../../hooks/apps/rules/AppInsight';
 import type { AppBytes } from '../../hooks/apps/rules/appOrder';
-import { useAppIcon, useDaysAgo } from '../../hooks/apps/useApps';
+import { useAppIcon } from '../../hooks/apps/useApps';
 import type { Fact } from '../../hooks/device/rules/Fact';
 import type { Scope } from '../../hooks/files/rules/Scope';
+import { useDaysAgo } from '../../hooks/language/useDaysAgo';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 
@@ -48,6 +49,7 @@ function Row({ app, showsUse, appBytes, mediaBytes, onOpen, onOpenFiles }: Props
   const t = useTranslate();
   const format = useFormat();
   const { colors, tints } = useAppTheme();
+  const filesWidth = FILES_WIDTH * useWindowDimensions().fontScale;
   const { packageName, label, use } = app;
   const uri = useAppIcon(packageName);
   const name = format.name(label);
@@ -98,7 +100,7 @@ function Row({ app, showsUse, appBytes, mediaBytes, onOpen, onOpenFiles }: Props
             )}
           </View>
           {showsUse && (
-            <Line isNote style={styles.beside}>
+            <Line isNote style={{ marginEnd: filesWidth - space.sm }}>
               {used}
             </Line>
           )}
@@ -120,7 +122,7 @@ function Row({ app, showsUse, appBytes, mediaBytes, onOpen, onOpenFiles }: Props
           role="button"
           label={`${files}: ${name}`}
           onPress={() => onOpenFiles({ app: { packageName, label } })}
-          style={styles.files}
+          style={[styles.files, { width: filesWidth }]}
         >
           <Icon name="folder-outline" size={16} color={colors.primary} />
           <Line
@@ -145,7 +147,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
   icon: { width: 40, height: 40 },
   size: { maxWidth: '60%' },
-  beside: { marginEnd: FILES_WIDTH - space.sm },
   badge: {
     alignSelf: 'flex-start',
     marginTop: space.xs,
@@ -157,7 +158,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     end: space.sm,
     bottom: 0,
-    width: FILES_WIDTH,
     minHeight: TOUCH_TARGET,
     paddingEnd: space.xs,
     alignItems: 'flex-end',

@@ -9,6 +9,7 @@ import { ButtonRow, Footer } from '../../components/ScrollBody';
 import { space } from '../../components/theme';
 import { Heading, Note } from '../../components/Typography';
 import { isBinned, ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
+import { firstTwo } from '../../hooks/language/rules/firstTwo';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { hasCaution, listCautions, type Caution } from '../../hooks/operations/rules/cautions';
@@ -30,8 +31,6 @@ const ACTION_WIDTH = 140;
 
 /** So few are quicker to read than to open. */
 const FEW_FILES = 4;
-
-const FEW_NAMES = 2;
 
 const NO_LINES_YET = { lines: [], startsOpen: false };
 
@@ -80,10 +79,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
     const kept = onKeepList
       ? items.filter(item => isBinned(item) && hasCaution(item.cautions, 'onKeepList'))
       : [];
-    const names = kept.slice(0, FEW_NAMES).map(item => format.name(ownNameOf(item)));
-    return kept.length > 0
-      ? [[...names, ...(kept.length > FEW_NAMES ? ['…'] : [])].join(', ')]
-      : [];
+    return firstTwo(kept, item => format.name(ownNameOf(item)));
   }, [items, onKeepList, format]);
   const offersBin = plan.bin !== 'holdsAll';
   const notes = compact([
@@ -127,9 +123,10 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
           <Notice
             isCompact
             tone="caution"
-            text={[t('caution.onKeepList.sheet', { count: onKeepList.count }), ...keptNames].join(
-              ' ',
-            )}
+            text={compact([
+              t('caution.onKeepList.sheet', { count: onKeepList.count }),
+              keptNames,
+            ]).join(' ')}
           />
         )}
         <ButtonRow>

@@ -132,3 +132,7 @@ export function markFolders(
 export function mediaOwnerOf({ area, path }: Folder): string | null {
   return area === 'appMedia' ? (path.split('/', 3)[2]?.toLowerCase() ?? null) : null;
 }
+
+/** An app expects to find these files where they are. */
+export const isUsedByApp = ({ area, source }: Folder): boolean =>
+  area === 'appMedia' || source.type === 'chat';

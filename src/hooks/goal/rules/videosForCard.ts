@@ -1,3 +1,4 @@
+import { isUsedByApp } from '../../fileIndex/rules/Folder';
 import { isHidden, sortedBySize, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { filtered, type Work } from '../../work/rules/Work';
 
@@ -17,8 +18,7 @@ export function* videosForCard(files: readonly IndexedFile[], terms: Terms): Wor
   const videos = yield* filtered(files, file => {
     const { kind, sizeBytes, folder } = file;
     if (kind !== 'video' || sizeBytes < terms.largeBytes || !folder.volume.isPrimary) return false;
-    const isAnApps = folder.area === 'appMedia' || folder.source.type === 'chat';
-    return !isAnApps && !folder.isSynced && !isHidden(file) && !terms.isProtected(file);
+    return !isUsedByApp(folder) && !folder.isSynced && !isHidden(file) && !terms.isProtected(file);
   });
   let bytes = 0;
   return (yield* sortedBySize(videos)).filter(({ sizeBytes }) => {

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { isUsedByApp } from '../../fileIndex/rules/Folder';
 import { tallyOf, type Tally } from '../../fileIndex/rules/Tally';
 import { useKnownIndex } from '../../fileIndex/useIndex';
 import { useSliced } from '../../work/useSliced';
@@ -21,10 +22,7 @@ export function useLoad(chosen: Chosen | null): CountedLoad | null {
         const { items } = load;
         const counts = {
           synced: tallyOf(items, ({ folder }) => folder.isSynced).count,
-          appOwned: tallyOf(
-            items,
-            ({ folder }) => folder.area === 'appMedia' || folder.source.type === 'chat',
-          ).count,
+          appOwned: tallyOf(items, ({ folder }) => isUsedByApp(folder)).count,
           favourite: tallyOf(items, ({ id }) => index.favouriteIds.has(id)).count,
         };
         return { ...load, total: tallyOf(items), counts };

@@ -79,14 +79,15 @@ export function planOf<Item extends PlanItem>(
   // Neighbours mostly have the same cautions.
   let group: { flags: number; count: number } | undefined;
   let [bytes, onlyCopyCount, binnedCount] = [0, 0, 0];
-  items.forEach(item => {
+  for (let at = 0; at < items.length; at++) {
+    const item = items[at] as Item;
     bytes += item.sizeBytes;
     if (isBinned(item)) binnedCount++;
     if (mayBeOnlyCopy?.(item) ?? true) onlyCopyCount++;
     if (group?.flags !== item.cautions) group = groups.get(item.cautions);
     if (!group) groups.set(item.cautions, (group = { flags: item.cautions, count: 0 }));
     group.count++;
-  });
+  }
   const cautions = CAUTIONS.map(caution => ({
     caution,
     count: sumBy([...groups.values()], ({ flags, count }) =>

@@ -9,10 +9,17 @@ export const NO_SELECTION: Selection = new Uint8Array();
 export const isSelected = (selection: Selection, file: Pick<IndexedFile, 'id'>): boolean =>
   selection[file.id] === 1;
 
-export const selectedAmong = <File extends IndexedFile>(
+export function selectedAmong<File extends IndexedFile>(
   selection: Selection,
   files: readonly File[],
-): File[] => files.filter(file => selection[file.id] === 1);
+): File[] {
+  const selected: File[] = [];
+  for (let at = 0; at < files.length; at++) {
+    const file = files[at] as File;
+    if (selection[file.id] === 1) selected.push(file);
+  }
+  return selected;
+}
 
 export function selectedCount(selection: Selection): number {
   let count = 0;
@@ -33,10 +40,12 @@ export function withTicks(
 ): Selection {
   if (files.length === 0) return selection;
   let flags = selection.slice();
-  files.forEach(({ id }) => {
+  const flag = Number(isTicked);
+  for (let at = 0; at < files.length; at++) {
+    const id = files[at]?.id ?? 0;
     if (id >= flags.length) flags = lengthened(flags, 2 * id + 1);
-    flags[id] = Number(isTicked);
-  });
+    flags[id] = flag;
+  }
   return flags;
 }
 
