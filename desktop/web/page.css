@@ -64,3 +64,8 @@ body {
 [dir='auto'] {
   direction: inherit;
 }
+
+/* A file's own text does not, as it can be in any language. */
+[data-testid='paragraph'] {
+  unicode-bidi: plaintext;
+}

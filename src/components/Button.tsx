@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'column',
     gap: 0,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: 6,
   },
   centred: { textAlign: 'center', maxWidth: '100%' },

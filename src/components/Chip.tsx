@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
+    paddingVertical: space.xs,
     justifyContent: 'center',
   },
   chip: {

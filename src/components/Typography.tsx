@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as PlainText, type TextProps } from 'react-native';
 import type { MD3TypescaleKey } from 'react-native-paper';
-import { colorStyle, fontStyles } from './textStyles';
+import { colorStyle, fontStyles, mostScaleOf } from './textStyles';
 import { useAppTheme } from './theme';
 
 interface Props extends TextProps {
@@ -11,7 +11,13 @@ interface Props extends TextProps {
 /** Paper's own costs twice as much, and takes its direction from React Native and not from the app's language. */
 export function Text({ variant = 'bodyMedium', style, ...rest }: Props): ReactElement {
   const { colors } = useAppTheme();
-  return <PlainText style={[fontStyles[variant], colorStyle(colors.onSurface), style]} {...rest} />;
+  return (
+    <PlainText
+      maxFontSizeMultiplier={mostScaleOf(variant)}
+      style={[fontStyles[variant], colorStyle(colors.onSurface), style]}
+      {...rest}
+    />
+  );
 }
 
 export function Heading({ variant = 'titleMedium', ...rest }: Props): ReactElement {

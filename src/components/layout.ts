@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MAX_CONTENT_WIDTH, space } from './theme';
 
-/** On such a phone, a line that wraps takes the room of the first files. */
+/** On such a phone, decoration gives way to words and files. */
 export const useIsNarrow = (): boolean => useWindowDimensions().width < 400;
 
 export const layout = StyleSheet.create({

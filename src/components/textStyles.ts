@@ -13,6 +13,12 @@ export const fontStyles = mapValues<Record<`${MD3TypescaleKey}`, TextStyle>, Tex
   registered,
 );
 
+/** With the system's largest font, a heading grows to this and no further, so that its words still fit a line. */
+const LARGEST_SCALED_FONT = 32;
+
+export const mostScaleOf = (variant: `${MD3TypescaleKey}`): number =>
+  Math.max(1, LARGEST_SCALED_FONT / lightTheme.fonts[variant].fontSize);
+
 export const colorStyle = memoize((color: string) => registered({ color }));
 
 export const sizeStyle = memoize((fontSize: number) => registered({ fontSize }));

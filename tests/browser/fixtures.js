@@ -28,8 +28,10 @@ function doubleText() {
       .map(([node, { fontSize, lineHeight }]) => [node, { fontSize, lineHeight }]);
     for (const [node, sizes] of fresh) {
       node.dataset.doubled = '';
+      // A browser ignores the limit that the app sets for large headings.
+      const scale = Math.max(1, Math.min(2, 32 / parseFloat(sizes.fontSize)));
       for (const [name, size] of Object.entries(sizes))
-        node.style[name] = `${parseFloat(size) * 2}px`;
+        node.style[name] = `${parseFloat(size) * scale}px`;
     }
   }
   apply();

@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 import { expect } from '@playwright/test';
 
-/** Runs in the page. Controls under 48 px or without a name, and text that is cut or leaves the screen. */
+/** Runs in the page. Controls under 48 px or without a name, and text that is cut, breaks inside a word or leaves the screen. */
 function layoutFaults() {
   const scope = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
   const shown = selector =>
@@ -29,7 +29,20 @@ function layoutFaults() {
       each && (getComputedStyle(each).overflowY === 'auto' ? each : scrolls(each.parentElement));
     return scrolls(node) ? scrolls(node).clientHeight < 40 : top < 0 || bottom > innerHeight + 1;
   });
-  return [...small, ...cut, ...lost].map(node => node.ariaLabel ?? node.textContent);
+  function breaksWord({ firstChild: text }) {
+    // The tours have file names that no line can hold.
+    if (/\S{30}/.test(text?.data)) return false;
+    const words = text?.data?.matchAll(/[\p{sc=Latn}\p{sc=Cyrl}\p{sc=Arab}]+/gu) ?? [];
+    return [...words].some(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      const tops = [...range.getClientRects()].map(({ top }) => top);
+      return Math.max(...tops) - Math.min(...tops) > 10;
+    });
+  }
+  const broken = shown('[dir=auto]:not([data-doubled])').filter(breaksWord);
+  return [...small, ...cut, ...broken, ...lost].map(node => node.ariaLabel ?? node.textContent);
 }
 
 /** Runs in the page. As when the owner changes the system's language, and comes back to the app. */

@@ -41,6 +41,6 @@ export function HiddenTicks({ count, onDrop }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   notice: { paddingStart: space.lg, paddingEnd: space.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: space.xs },
   button: { marginStart: 'auto' },
 });

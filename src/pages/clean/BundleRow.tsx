@@ -70,7 +70,7 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
     <View style={styles.row}>
       <Touch
         {...(onOpen ? { role: 'button', label, onPress: onOpen } : box)}
-        style={[layout.row, layout.fill, styles.body]}
+        style={[layout.row, layout.fill, styles.body, !onOpen && styles.withoutBox]}
       >
         {first && <Thumbnail file={present(first)} />}
         <View style={layout.fill}>
@@ -104,6 +104,7 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   body: { paddingStart: space.md, gap: space.sm, paddingVertical: space.xs, minHeight: 64 },
+  withoutBox: { paddingEnd: space.md },
   facts: { flexDirection: 'row', gap: space.xs },
   box: {
     width: TOUCH_TARGET,

@@ -26,7 +26,7 @@ export function TextPreview(props: PreviewProps): ReactElement {
       entries={shown.paragraphs}
       header={remark === '' ? undefined : <Note style={styles.remark}>{remark}</Note>}
       render={text => (
-        <Text variant="bodyMedium" style={[layout.gutter, styles.text]}>
+        <Text testID="paragraph" style={[layout.gutter, styles.text]}>
           {text || ' '}
         </Text>
       )}

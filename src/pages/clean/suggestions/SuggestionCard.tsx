@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { checkedOf, CheckMark } from '../../../components/CheckMark';
 import { Icon } from '../../../components/Icon';
 import { InfoRow } from '../../../components/InfoRow';
-import { layout } from '../../../components/layout';
+import { layout, useIsNarrow } from '../../../components/layout';
 import { Mosaic } from '../../../components/Mosaic';
 import { space, TOUCH_TARGET } from '../../../components/theme';
 import { Touch } from '../../../components/Touch';
@@ -80,6 +80,7 @@ export const SuggestionCard = memo(function Suggested({ suggestion, onOpen }: Pr
   const { id, files, bytes, ageDays, subject } = suggestion;
   const total = format.tally({ count: files.length, bytes });
   const { pictures, names } = useGlance(suggestion);
+  const isNarrow = useIsNarrow();
   const isOneFolder = id === 'forgottenFolders' && subject !== null;
   const loss = isOneFolder ? '' : t(`suggestion.${id}.loss`);
   return (
@@ -95,7 +96,7 @@ export const SuggestionCard = memo(function Suggested({ suggestion, onOpen }: Pr
             {...SUGGESTIONS[id].look}
             title={title}
             body={total}
-            trailing={<Icon name="chevron-right" />}
+            trailing={isNarrow ? undefined : <Icon name="chevron-right" />}
           />
           {loss !== '' && <Line variant="bodyMedium">{loss}</Line>}
           {pictures.length > 0 && <Mosaic files={pictures} height={56} />}
