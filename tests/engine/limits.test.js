@@ -53,6 +53,16 @@ test('inside one folder of 70,000 files, progress moves and Cancel answers at on
   expect(owner.state.launch.lastScanAt).toBeUndefined();
 });
 
+test('a cancel before the first batch waits for none, and the next scan finds every file', async () => {
+  phone = new RealPhone();
+  phone.write({ 'a.jpg': copy(5), 'b.jpg': copy(6) });
+  const { owner } = await cancelling('refreshIndex', (_, number) => number === 1);
+  expect(owner.results).toMatchObject({ status: 'cancelled', filesChecked: 0 });
+  await owner.scan();
+  expect(owner.results.status).toBe('done');
+  expect(owner.rows).toEqual({ 'a.jpg': 'keptCopy', 'b.jpg': 'spareCopy' });
+});
+
 test('a cancel while comparing keeps the finished groups and no half-compared one', async () => {
   phone = new RealPhone();
   const huge = { sizeBytes: 200e9 };

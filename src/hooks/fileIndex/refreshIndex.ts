@@ -1,4 +1,4 @@
-import type { KnownIndex, ListingEnd } from 'storage-module';
+import type { KnownIndex, ListingBatch, ListingEnd } from 'storage-module';
 import type { AppThunk } from '../app/RootState';
 import { accessRead } from '../permissions/permissionsSlice';
 import { inSlices } from '../work/inSlices';
@@ -67,15 +67,18 @@ export function listFiles(isCancelled = (): boolean => false): AppThunk<Promise<
       dispatch(listingAdvanced(progress)),
     );
     let wasCancelled = false;
-
-    let batch = await storage.nextListing(indexId);
-    while (!batch.end) {
+    async function nextBatch(): Promise<ListingBatch> {
       if (!wasCancelled && isCancelled()) {
         wasCancelled = true;
         await storage.cancelRefresh(indexId);
       }
+      return storage.nextListing(indexId);
+    }
+
+    let batch = await nextBatch();
+    while (!batch.end) {
       // The engine prepares the next batch while this one is read.
-      const next = storage.nextListing(indexId);
+      const next = nextBatch();
       listing.add(batch);
       report({ filesChecked: batch.filesChecked, folder: listing.folders[batch.folderId] ?? null });
       batch = await next;
