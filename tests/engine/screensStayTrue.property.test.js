@@ -61,9 +61,12 @@ const file = fc.record({
 let writes = 0;
 /** Each with a date of its own, as on a phone. Videos are large enough to count as copies. */
 function write({ folder, name, content, ageDays }) {
+  const path = `${folder}/${name}`;
+  // The owner may have given a folder this name.
+  if (fs.statSync(phone.locate(path), { throwIfNoEntry: false })?.isDirectory()) return;
   const sizeBytes = name.endsWith('.mov') ? 100_000 : 9;
   phone.write({
-    [`${folder}/${name}`]: { content, sizeBytes, ageDays: ageDays + (++writes % 40_000) / 86_400 },
+    [path]: { content, sizeBytes, ageDays: ageDays + (++writes % 40_000) / 86_400 },
   });
 }
 
