@@ -7,8 +7,9 @@ const OUTSIDE_THE_FOUR_FOLDERS = '^src/(?!(components|pages|hooks|routes)/)';
 const HOOK_FOLDERS = [
   ['store', 'work', 'saving', 'permissions'],
   ['fileIndex', 'device', 'settings', 'launch', 'language', 'lists'],
-  ['keepList', 'selection', 'history', 'operations'],
-  ['bin', 'safety', 'similar', 'clean', 'files', 'apps', 'goal', 'viewer', 'sortThrough'],
+  ['keepList', 'decisions', 'selection', 'history', 'operations'],
+  ['scan', 'similar', 'suggestions', 'clean'],
+  ['bin', 'safety', 'files', 'apps', 'viewer', 'sortThrough'],
   ['presenting', 'sharing'],
 ].flat();
 
@@ -75,7 +76,7 @@ module.exports = {
           'Rules\\.ts$',
           '^modules/storage/contract/',
           '^locales/',
-          'node_modules/(@types/)?(lodash|moment|mime)/',
+          'node_modules/(@types/)?(lodash|moment|mime|@emotion/hash)/',
         ],
       },
     ),

@@ -33,7 +33,7 @@ module.exports = [
   },
   {
     // Cautions are bit flags.
-    files: ['src/hooks/{clean,operations}/**'],
+    files: ['src/hooks/{scan,similar,suggestions,clean,operations}/**'],
     rules: { 'no-bitwise': 'off' },
   },
   {

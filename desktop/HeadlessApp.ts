@@ -2,7 +2,7 @@ import castArray from 'lodash/castArray';
 import type { Access, StorageModule } from 'storage-module';
 import { createStore } from '../src/hooks/app/createStore';
 import type { AppStore, AppThunk } from '../src/hooks/app/RootState';
-import { findSimilar } from '../src/hooks/clean/findSimilar';
+import { findSimilar } from '../src/hooks/similar/findSimilar';
 import type { ScanResults } from '../src/hooks/clean/rules/ScanResults';
 import { scanFiles } from '../src/hooks/clean/scanFiles';
 import { indexDropped } from '../src/hooks/fileIndex/indexSlice';

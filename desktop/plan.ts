@@ -3,7 +3,8 @@ import sumBy from 'lodash/sumBy';
 import { parseArgs } from 'node:util';
 import { refreshApps } from '../src/hooks/apps/refreshApps';
 import { idleAppsOf } from '../src/hooks/apps/rules/idleApps';
-import { inTierOrder, SUGGESTIONS } from '../src/hooks/clean/rules/suggestions/Suggestion';
+import { innermostOf } from '../src/hooks/suggestions/rules/Suggestion';
+import { inTierOrder, SUGGESTIONS } from '../src/hooks/suggestions/rules/suggestionTable';
 import { pathOf } from '../src/hooks/fileIndex/rules/IndexedFile';
 import { KEEP_RULES } from '../src/hooks/settings/settingRules';
 import { settingsChanged } from '../src/hooks/settings/settingsSlice';
@@ -41,7 +42,12 @@ runCommand(async () => {
   app.close();
 
   // The screens have a card for each chat app, and this has one entry for all of them.
-  const ofFiles = Object.values(groupBy(suggestions, 'id')).flatMap(cards =>
+  const ofFiles = Object.values(
+    groupBy(
+      suggestions.filter(card => card.files.length > 0),
+      'id',
+    ),
+  ).flatMap(cards =>
     cards.slice(0, 1).map(({ id }) => ({
       id,
       bytes: sumBy(cards, 'bytes'),
@@ -49,6 +55,7 @@ runCommand(async () => {
       packages: [] as string[],
     })),
   );
+  const apart = innermostOf(suggestions).filter(part => part.standsApart);
   const idle = idleAppsOf(apps ?? [], sizes);
   const packages = idle.apps.map(each => each.packageName);
   const ofApps =
@@ -57,7 +64,13 @@ runCommand(async () => {
       : [];
   await printReport(
     limits,
-    { status, ms, bytesRead, emptyFolders: emptyFolders.map(folder => folder.path) },
+    {
+      status,
+      ms,
+      bytesRead,
+      emptyFolders: emptyFolders.map(folder => folder.path),
+      standsApart: apart.flatMap(part => part.files.map(pathOf)).sort(),
+    },
     {
       name: 'suggestions',
       items: inTierOrder([...ofFiles, ...ofApps]),

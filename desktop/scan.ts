@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { allSections, rowsOf } from '../src/hooks/clean/rules/Section';
+import { allSections, rowsOf } from '../src/hooks/scan/rules/Section';
 import { pathOf } from '../src/hooks/fileIndex/rules/IndexedFile';
 import { listCautions } from '../src/hooks/operations/rules/cautions';
 import { KEEP_RULES } from '../src/hooks/settings/settingRules';

@@ -21,6 +21,8 @@ const SETS: [path: string, count: number, sizeMB: number, ageDays: number, stepD
   [`${CHAT}/.Shared/tmp#`, 3, 140, 40, 9],
   ['Podcasts/The Long Walk/Episode #.wav', 28, 115, 130, 14],
   ['VideoMaker/exports/Export #.mp4', 3, 420, 500, 20],
+  ['VideoMaker/music/Loop #.mp3', 2, 6, 520, 10],
+  ['VideoMaker/clips/VID_20#.mp4', 2, 45, 560, 3],
   ['PhotoEditor/.cache/layer#', 2, 60, 90, 5],
   ['PhotoEditor/settings.json', 1, 0.01, 3, 0],
 ];

@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { backdateFolders } from './backdateFolders';
 import { drawLandscape } from './drawLandscape';
 import { APP_ENTRIES, writeSparseZip } from './harmlessFiles';
 import { tone } from './tone';
@@ -91,4 +92,5 @@ export async function writeSamplePhone(root: string, nowMs: number): Promise<voi
   await writeSamplePhotos(root, nowMs);
   const list = Buffer.from(SHOPPING_LIST);
   writePhoneFile(join(root, 'Documents/shopping-list.txt'), list, list.length, nowMs - 2 * DAY_MS);
+  backdateFolders(root);
 }

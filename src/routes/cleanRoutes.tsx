@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
-import { layoutOf } from '../hooks/clean/rules/categories';
-import type { Suggestion } from '../hooks/clean/rules/suggestions/Suggestion';
+import { layoutOf } from '../hooks/scan/rules/categories';
+import type { Suggestion } from '../hooks/suggestions/rules/Suggestion';
 import { CopiesPage } from '../pages/clean/group/CopiesPage';
 import { GroupPage } from '../pages/clean/group/GroupPage';
 import { SectionPage } from '../pages/clean/group/SectionPage';
@@ -52,16 +52,19 @@ export function useOpenSuggestion(
   isInternalOnly: boolean,
 ): (suggestion: Suggestion) => void {
   return useCallback(
-    ({ id, key, subject }) => {
+    ({ id, key, subject, isPart, standsApart, parts }) => {
+      const name = { id, key, subject, isPart, standsApart };
+      // A page with one subfolder would only be in the way.
+      const showsParts = parts.length > Number(isPart) || parts.some(part => part.standsApart);
       if (id === 'ownBin') navigation.navigate('Bin');
-      else navigation.push('Suggestion', { name: { id, key, subject }, isInternalOnly });
+      else navigation.push('Suggestion', { name, isInternalOnly, showsParts });
     },
     [navigation, isInternalOnly],
   );
 }
 
 export function SuggestionRoute({ navigation, route }: RouteProps<'Suggestion'>): ReactElement {
-  const { id, subject } = route.params.name;
+  const { id } = route.params.name;
   const props = {
     ...route.params,
     links: useViewerLinks(navigation, 'clean'),
@@ -72,11 +75,7 @@ export function SuggestionRoute({ navigation, route }: RouteProps<'Suggestion'>)
     const onCompare = (fileId: number): void => navigation.navigate('Compare', { fileId });
     return <SimilarPage {...props} kind={id} onCompare={onCompare} />;
   }
-  return id === 'forgottenFolders' && subject === null ? (
-    <PartsPage {...props} />
-  ) : (
-    <SuggestionPage {...props} />
-  );
+  return route.params.showsParts ? <PartsPage {...props} /> : <SuggestionPage {...props} />;
 }
 
 export function PlanRoute({ navigation }: RouteProps<'Plan'>): ReactElement {

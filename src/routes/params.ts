@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Category } from '../hooks/clean/rules/categories';
+import type { Category } from '../hooks/scan/rules/categories';
 import type { Scope } from '../hooks/files/rules/Scope';
 import type { Tab } from '../hooks/selection/selectionReducer';
 import type { SuggestionProps } from '../pages/clean/suggestions/SuggestionPage';
@@ -25,7 +25,7 @@ export type StackParams = {
   KeepList: undefined;
   Finding: { fileId: number };
   CleanGroup: { category: Category; sectionIds?: string[] };
-  Suggestion: Pick<SuggestionProps, 'name' | 'isInternalOnly'>;
+  Suggestion: Pick<SuggestionProps, 'name' | 'isInternalOnly'> & { showsParts: boolean };
   EmptyFolders: undefined;
   Plan: undefined;
   Compare: { fileId: number };

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { memoryStore } from '../../desktop/HeadlessApp';
 import { deleteOffered } from '../../src/hooks/clean/cleanActions';
-import { totalOf } from '../../src/hooks/clean/rules/Section';
+import { totalOf } from '../../src/hooks/scan/rules/Section';
 import { lastSevenDays } from '../../src/hooks/history/lastSevenDays';
 import { confirm } from '../../src/hooks/operations/confirmSheet';
 import { stopRequested } from '../../src/hooks/operations/operationSlice';

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { writeSparseFile } from '../../desktop/sample/writeSparseFile';
 import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
-import { bundlesOf } from '../../src/hooks/clean/rules/Bundle';
+import { bundlesOf } from '../../src/hooks/scan/rules/Bundle';
 import { many } from '../support/many';
 import { Owner } from '../support/Owner';
 import { copy, withRealPhone } from '../support/withRealPhone';
@@ -46,8 +46,9 @@ test('copies of any kind form groups, and one tap keeps the camera’s video', a
   });
   expect(keptIn(owner)).toEqual(['Download/tax (2).pdf', 'Movies/Shared/v.mp4']);
   expect(owner.rows['DCIM/Camera/v.mp4']).toBe('spareCopy original filed');
-  owner.keepOriginals();
+  owner.selectWhatLosesNothing();
   expect(owner.selected).toEqual(['Download/tax (1).pdf', 'Download/tax (2).pdf']);
+  owner.tickCards();
   expect(owner.rows['Movies/Shared/v.mp4']).toBe('spareCopy filed');
 });
 

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
-import { totalOf } from '../../src/hooks/clean/rules/Section';
+import { totalOf } from '../../src/hooks/scan/rules/Section';
 import { many } from '../support/many';
 import { Owner } from '../support/Owner';
 import { StandInPhone } from '../support/StandInPhone';

@@ -238,9 +238,7 @@ test(
       fc.array(file, { minLength: 8, maxLength: 20 }),
       fc.array(step, { minLength: 6, maxLength: 12 }),
       async (files, steps) => {
-        for (const root of phone.roots)
-          for (const name of fs.readdirSync(root))
-            fs.rmSync(`${root}/${name}`, { recursive: true });
+        phone.clear();
         files.forEach(write);
         const saved = new Map();
         const owner = await Owner.of(phone, { keyValueStore: memoryStore(saved), now });

@@ -7,11 +7,10 @@ import * as draw from '../../desktop/sample/photos/drawings';
 import { resized, STEADY } from '../../desktop/sample/photos/shoot';
 import { withExif } from '../../desktop/sample/photos/withExif';
 import { seeded } from '../../desktop/sample/seeded';
-import { findSimilar } from '../../src/hooks/clean/findSimilar';
+import { findSimilar } from '../../src/hooks/similar/findSimilar';
 import { retrySaving } from '../../src/hooks/saving/retrySaving';
 import { settingsChanged } from '../../src/hooks/settings/settingsSlice';
-import { settledKeyOf } from '../../src/hooks/similar/rules/SimilarPhotos';
-import { photosSettled } from '../../src/hooks/similar/settledPhotosSlice';
+import { keepFiles } from '../../src/hooks/decisions/decisionActions';
 import { jobCancelled } from '../../src/hooks/work/workSlice';
 import { many } from '../support/many';
 import { Owner } from '../support/Owner';
@@ -278,7 +277,7 @@ describe('retakes', () => {
   test('“Keep all” holds after a restart and a rename, and saves no name', async () => {
     const saved = new Map();
     const owner = await searched(fourRetakes(), { keyValueStore: memoryStore(saved) });
-    await owner.does(photosSettled(owner.items.map(settledKeyOf)));
+    await owner.does(keepFiles(owner.items));
     await owner.does(retrySaving());
     expect(saved.get('settledPhotos')).not.toMatch(/jpg|Camera/);
     fs.renameSync(phone.locate(`${CAMERA}/1.jpg`), phone.locate(`${CAMERA}/other.jpg`));

@@ -83,6 +83,7 @@ test('no album and no camera roll loses a photo under either rule', async () => 
   owner.selectAll();
   expect(owner.selected).toEqual([]);
   owner.keepOriginals();
+  owner.selectAll();
   expect(owner.selected).toEqual(['Download/c.jpg']);
   expect(owner.rows['DCIM/Chat/f.jpg']).toBe('spareCopy filed');
 });

@@ -1,4 +1,4 @@
-import { parseAmount } from '../../src/hooks/goal/rules/amounts';
+import { parseAmount } from '../../src/hooks/suggestions/rules/amounts';
 
 test.each([
   ['10', 10e9],

@@ -1,5 +1,5 @@
 import { childFolder, rootFolder } from '../../src/hooks/fileIndex/rules/Folder';
-import { videosForCard } from '../../src/hooks/goal/rules/videosForCard';
+import { videosForCard } from '../../src/hooks/suggestions/rules/videosForCard';
 import { problemOfName, questionOn } from '../../src/hooks/operations/filing/rules/nameRules';
 import { problemOf } from '../../src/hooks/operations/filing/rules/transferTo';
 import { atOnce } from '../../src/hooks/work/rules/Work';

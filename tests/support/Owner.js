@@ -6,11 +6,15 @@ import { createStore } from '../../src/hooks/app/createStore';
 import { deleteFromBin, restore } from '../../src/hooks/bin/binActions';
 import { binEntriesOf } from '../../src/hooks/bin/rules/BinEntry';
 import * as clean from '../../src/hooks/clean/cleanActions';
-import { findSimilar } from '../../src/hooks/clean/findSimilar';
-import { COPY_CATEGORIES } from '../../src/hooks/clean/rules/categories';
-import { gainOfOriginals } from '../../src/hooks/clean/rules/duplicates/gainOfOriginals';
-import { allSections, rowsOf } from '../../src/hooks/clean/rules/Section';
-import { SUGGESTIONS, TIERS } from '../../src/hooks/clean/rules/suggestions/Suggestion';
+import { findSimilar } from '../../src/hooks/similar/findSimilar';
+import { allSections, rowsOf } from '../../src/hooks/scan/rules/Section';
+import {
+  losesNothing,
+  SUGGESTIONS,
+  TIERS,
+} from '../../src/hooks/suggestions/rules/suggestionTable';
+import { keptCopyChosen } from '../../src/hooks/clean/cleanSlice';
+import { clearSelection } from '../../src/hooks/selection/clearSelection';
 import { scanFiles } from '../../src/hooks/clean/scanFiles';
 import { refreshIndex } from '../../src/hooks/fileIndex/refreshIndex';
 import { presentFolders } from '../../src/hooks/fileIndex/rules/FileIndex';
@@ -25,7 +29,7 @@ import { listCautions } from '../../src/hooks/operations/rules/cautions';
 import { selectFindings } from '../../src/hooks/safety/acceptedFindingsSlice';
 import { reviewFiles } from '../../src/hooks/safety/reviewFiles';
 import { isSelected } from '../../src/hooks/selection/rules/Selection';
-import { selectionCleared, ticksSet } from '../../src/hooks/selection/selectionReducer';
+import { ticksSet } from '../../src/hooks/selection/selectionReducer';
 import { tickMany } from '../../src/hooks/selection/tickMany';
 import { atOnce } from '../../src/hooks/work/rules/Work';
 
@@ -164,7 +168,7 @@ export class Owner {
   /** Select all, on a list of every file. Returns what is selected then. */
   selectAllInFiles() {
     const { files } = this.index.present;
-    this.store.dispatch(selectionCleared('files'));
+    this.store.dispatch(clearSelection('files'));
     this.store.dispatch(tickMany('files', files));
     return files
       .filter(file => isSelected(this.state.files.selection, file))
@@ -172,8 +176,15 @@ export class Owner {
       .sort();
   }
 
+  /** The best of similar photos can be in a duplicate group too, and is then listed as that group's. */
   get items() {
-    return allSections(this.results.sections).flatMap(rowsOf);
+    const rows = allSections(this.results.sections).flatMap(rowsOf);
+    const copyIds = new Set(
+      rows.filter(row => row.category === 'duplicateImage').map(row => row.id),
+    );
+    return rows.filter(
+      row => !(row.category === 'similarPhoto' && row.reason === 'keptCopy' && copyIds.has(row.id)),
+    );
   }
 
   /** Each row as "reason caution caution", by its path. */
@@ -199,17 +210,31 @@ export class Owner {
     return this.items.find(item => testPathOf(item) === path);
   }
 
+  get cards() {
+    return this.state.clean.suggestions;
+  }
+
   /** The paths of each suggestion, by its key. */
   get suggested() {
     return Object.fromEntries(
-      this.results.suggestions.map(({ key, files }) => [key, files.map(testPathOf).sort()]),
+      this.cards.map(({ key, files }) => [key, files.map(testPathOf).sort()]),
     );
   }
 
   /** Ticks every card, or those of some tiers. */
   tickCards(tiers = TIERS) {
-    for (const { id, files } of this.results.suggestions)
+    for (const { id, files } of this.cards)
       if (tiers.includes(SUGGESTIONS[id].tier)) this.store.dispatch(tickMany('clean', files));
+  }
+
+  /** Presses "Select what loses nothing". */
+  selectWhatLosesNothing() {
+    this.store.dispatch(
+      tickMany(
+        'clean',
+        this.cards.filter(losesNothing).flatMap(card => card.files),
+      ),
+    );
   }
 
   closeSheet() {
@@ -271,16 +296,15 @@ export class Owner {
     this.store.dispatch(clean.selectCautioned(allSections(this.results.sections)));
   }
 
+  /** Taps the chip "Originals". */
   keepOriginals() {
-    const gain = gainOfOriginals(this.results, { categories: COPY_CATEGORIES });
-    this.store.dispatch(clean.keepOriginals(gain?.copies ?? []));
-    return gain;
+    this.store.dispatch(clean.chooseKeepRule('originals'));
   }
 
   keepInstead(path) {
     const copy = this.item(path);
     const group = allSections(this.results.sections).find(({ items }) => items.includes(copy));
-    this.store.dispatch(clean.chooseKeptCopy(group, copy));
+    this.store.dispatch(keptCopyChosen({ group, copy }));
   }
 
   openSheet() {

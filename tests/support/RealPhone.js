@@ -7,6 +7,7 @@ import { mountImage } from '../../bench/mountImage';
 import { desktopStorage, noSystem } from '../../desktop/engine/desktopStorage';
 import { EngineClient } from '../../desktop/engine/EngineClient';
 import { spawnEngine } from '../../desktop/engine/spawnEngine';
+import { backdateFolders } from '../../desktop/sample/backdateFolders';
 import { writePhoneFile } from '../../desktop/sample/writeSparseFile';
 import { fileState, FULL_ACCESS, wholeSecondNow } from './fileState';
 
@@ -82,6 +83,11 @@ export class RealPhone {
     fs.rmSync(this.locate(path), { recursive: true });
   }
 
+  clear() {
+    for (const root of this.roots)
+      for (const name of fs.readdirSync(root)) fs.rmSync(join(root, name), { recursive: true });
+  }
+
   paths() {
     return fs
       .readdirSync(this.home, { recursive: true, withFileTypes: true })
@@ -103,6 +109,11 @@ export class RealPhone {
 
   makeFolders(...paths) {
     for (const path of paths) this.#makeFolder(this.locate(path));
+  }
+
+  /** Makes each folder as old as the newest file in it. */
+  backdateFolders() {
+    this.roots.forEach(backdateFolders);
   }
 
   /** Each file's bytes and date, by its path. */

@@ -5,7 +5,7 @@ import type { CleanState } from '../clean/cleanSlice';
 import type { DeviceState } from '../device/deviceSlice';
 import type { IndexState } from '../fileIndex/indexSlice';
 import type { FilesState } from '../files/filesSlice';
-import type { GoalState } from '../goal/goalSlice';
+import type { GoalState } from '../suggestions/goalSlice';
 import type { HistoryState } from '../history/historySlice';
 import type { KeepListState } from '../keepList/keepListSlice';
 import type { KeepSheetState } from '../keepList/keepSheetSlice';
@@ -18,7 +18,7 @@ import type { SafetyState } from '../safety/safetySlice';
 import type { SavedStatus, SavedValue } from '../saving/SavedValue';
 import type { SavedKey } from '../saving/savingSlice';
 import type { SettingsState } from '../settings/settingsSlice';
-import type { SettledPhotosState } from '../similar/settledPhotosSlice';
+import type { DecisionKeys } from '../decisions/rules/Decisions';
 import type { SimilarState } from '../similar/similarSlice';
 import type { SortThroughState } from '../sortThrough/sortThroughSlice';
 import type { Services } from '../store/Services';
@@ -36,7 +36,6 @@ export interface RootState {
   safety: SafetyState;
   bin: BinState;
   keepSheet: KeepSheetState;
-  sortThrough: SortThroughState;
   viewer: ViewerState;
   operation: OperationState;
   filing: FilingState;
@@ -48,7 +47,8 @@ export interface RootState {
   launch: LaunchState;
   keepList: KeepListState;
   acceptedFindings: AcceptedFindingsState;
-  settledPhotos: SettledPhotosState;
+  decisions: DecisionKeys;
+  sortThrough: SortThroughState;
 }
 
 export interface SavedData {

@@ -6,7 +6,7 @@ import { cleanReducer } from '../clean/cleanSlice';
 import { deviceReducer } from '../device/deviceSlice';
 import { indexReducer } from '../fileIndex/indexSlice';
 import { filesReducer } from '../files/filesSlice';
-import { goalReducer } from '../goal/goalSlice';
+import { goalReducer } from '../suggestions/goalSlice';
 import { historyFormat, historyReducer } from '../history/historySlice';
 import { keepListFormat, keepListReducer } from '../keepList/keepListSlice';
 import { keepSheetReducer } from '../keepList/keepSheetSlice';
@@ -20,9 +20,9 @@ import type { SavedFormat } from '../saving/SavedFormat';
 import { SavedValue } from '../saving/SavedValue';
 import { savingReducer, statusChanged, STORAGE_KEYS, type SavedKey } from '../saving/savingSlice';
 import { settingsFormat, settingsReducer } from '../settings/settingsSlice';
-import { settledPhotosFormat, settledPhotosReducer } from '../similar/settledPhotosSlice';
+import { decisionsFormat, decisionsReducer } from '../decisions/decisionsSlice';
 import { similarReducer } from '../similar/similarSlice';
-import { sortThroughReducer } from '../sortThrough/sortThroughSlice';
+import { sortThroughFormat, sortThroughReducer } from '../sortThrough/sortThroughSlice';
 import type { Services } from '../store/Services';
 import { viewerReducer } from '../viewer/viewerSlice';
 import { workReducer } from '../work/workSlice';
@@ -65,7 +65,8 @@ export async function createStore(services: Services): Promise<AppStore> {
     launch: saved('launch', launchFormat),
     keepList: saved('keepList', keepListFormat),
     acceptedFindings: saved('acceptedFindings', acceptedFindingsFormat),
-    settledPhotos: saved('settledPhotos', settledPhotosFormat),
+    decisions: saved('decisions', decisionsFormat),
+    sortThrough: saved('sortThrough', sortThroughFormat),
   };
   const savedData: SavedData = {
     values,
@@ -93,7 +94,6 @@ export async function createStore(services: Services): Promise<AppStore> {
     bin: binReducer,
     keepSheet: keepSheetReducer,
     viewer: viewerReducer,
-    sortThrough: sortThroughReducer,
     operation: operationReducer,
     filing: filingReducer,
     device: deviceReducer,
@@ -108,7 +108,8 @@ export async function createStore(services: Services): Promise<AppStore> {
       values.acceptedFindings,
       acceptedFindingsReducer,
     ),
-    settledPhotos: persisted('settledPhotos', values.settledPhotos, settledPhotosReducer),
+    decisions: persisted('decisions', values.decisions, decisionsReducer),
+    sortThrough: persisted('sortThrough', values.sortThrough, sortThroughReducer),
   };
   const store: AppStore = configureStore({
     reducer,

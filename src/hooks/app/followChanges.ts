@@ -1,6 +1,9 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { choicesChanged, selectIsScanBehind } from '../clean/cleanSlice';
-import { continueSearch, selectIsSearchDue } from '../clean/findSimilar';
+import { choicesChanged, keepRuleChanged } from '../clean/cleanSlice';
+import { showPhotos } from '../clean/showPhotos';
+import { selectDecisions } from '../decisions/decisionsSlice';
+import { selectIsScanBehind } from '../scan/selectIsScanBehind';
+import { continueSearch, selectIsSearchDue } from '../similar/findSimilar';
 import { catchUpScan } from '../clean/scanFiles';
 import { selectKeepList } from '../keepList/keepListSlice';
 import { undoKeepsThatLeft } from '../safety/acceptFinding';
@@ -44,18 +47,10 @@ function keepUp(
 /** Makes the features follow what others change. */
 export function followChanges(store: AppStore): void {
   announce(store, selectKeepList, keepList => choicesChanged({ keepList }));
-  announce(
-    store,
-    state => selectSettings(state).keep,
-    rule => choicesChanged({ rule }),
-  );
-  announce(
-    store,
-    state => state.settledPhotos.keys,
-    keys => choicesChanged({ settledKeys: new Set(keys) }),
-  );
+  announce(store, state => selectSettings(state).keep, keepRuleChanged);
+  announce(store, selectDecisions, decisions => choicesChanged({ decisions }));
   announce(store, selectKeepList, undoKeepsThatLeft);
   keepUp(store, 'review', selectIsReviewBehind, catchUpReview);
   keepUp(store, 'scan', selectIsScanBehind, catchUpScan);
-  keepUp(store, 'similar', selectIsSearchDue, continueSearch);
+  keepUp(store, 'similar', selectIsSearchDue, () => continueSearch(showPhotos));
 }

@@ -10,12 +10,12 @@ import { inSlices } from '../work/inSlices';
 import { PAUSE, until, type Work } from '../work/rules/Work';
 import { runJob, type JobControl, type Reading } from '../work/runJob';
 import { rowsFound, rowsReleased, type CleanState } from './cleanSlice';
-import { findSimilar } from './findSimilar';
-import { classify, sortRows, type Classified } from './rules/classify';
-import { criteriaAt, hasThresholds, type Criteria } from './rules/Criteria';
-import { withOffer } from './rules/offer';
+import { findSimilar } from '../similar/findSimilar';
+import { classify, sortRows, type Classified } from '../scan/rules/classify';
+import { criteriaAt, hasThresholds, type Criteria } from '../scan/rules/Criteria';
+import { resultsOf } from './rules/resultsOf';
 import type { ScanResults } from './rules/ScanResults';
-import { runScan, type ScanOutcome } from './runScan';
+import { runScan, type ScanOutcome } from '../scan/runScan';
 
 function scan(
   classified: Classified,
@@ -26,8 +26,9 @@ function scan(
     const foundBefore = getState().clean.results?.foundIn;
     async function publish({ found, readings }: ScanOutcome): Promise<void> {
       const foundIn = union(found.foundIn, foundBefore);
+      const { choices, handKeptIds } = getState().clean;
       const results = await inSlices(
-        withOffer({ ...found, foundIn }, getState().clean.choices),
+        resultsOf({ ...found, foundIn }, choices, handKeptIds),
         storage.nextTask,
       );
       // Drawing the results is a long task by itself.

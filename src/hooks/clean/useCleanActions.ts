@@ -7,9 +7,10 @@ import { useSelection } from '../selection/useSelection';
 import type { KeepRule } from '../settings/settingRules';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import * as actions from './cleanActions';
-import { CATEGORIES, type Category } from './rules/categories';
-import type { CleanRow } from './rules/CleanRow';
-import type { Section } from './rules/Section';
+import { keptCopyChosen } from './cleanSlice';
+import { CATEGORIES, type Category } from '../scan/rules/categories';
+import type { CleanRow } from '../scan/rules/CleanRow';
+import type { Section } from '../scan/rules/Section';
 
 /** A category's sections, or those of them with these ids. */
 export function useSections(category: Category, ids?: readonly string[]): readonly Section[] {
@@ -49,7 +50,6 @@ interface CleanActions {
   selectAll(): void;
   selectCautioned(): void;
   chooseKeepRule(rule: KeepRule): void;
-  keepOriginals(copies: readonly IndexedFile[]): void;
   chooseKeptCopy(group: Section, copy: CleanRow | null): void;
   deleteSelected(): void;
   deleteOffered(files: readonly IndexedFile[]): void;
@@ -62,8 +62,7 @@ export function useCleanActions(sections: readonly Section[] = []): CleanActions
     selectAll: () => dispatch(actions.selectAll(sections)),
     selectCautioned: () => dispatch(actions.selectCautioned(sections)),
     chooseKeepRule: rule => dispatch(actions.chooseKeepRule(rule)),
-    keepOriginals: copies => dispatch(actions.keepOriginals(copies)),
-    chooseKeptCopy: (group, copy) => dispatch(actions.chooseKeptCopy(group, copy)),
+    chooseKeptCopy: (group, copy) => dispatch(keptCopyChosen({ group, copy })),
     deleteSelected: () => dispatch(actions.deleteSelected()),
     deleteOffered: files => dispatch(actions.deleteOffered(files)),
     keepSelected: () => dispatch(actions.keepSelected()),

@@ -1,10 +1,11 @@
 import { createAction, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import difference from 'lodash/difference';
 import xor from 'lodash/xor';
-import { indexChanged, indexDropped } from '../fileIndex/indexSlice';
+import { indexChanged } from '../fileIndex/indexSlice';
 import { operationEnded } from '../operations/operationSlice';
 import { NO_SELECTION, type Selection } from '../selection/rules/Selection';
 import {
+  endsSelection,
   selectionCleared,
   selectionLeft,
   selectionReducer,
@@ -36,9 +37,8 @@ function folderIdsAfter(ids: readonly number[], action: UnknownAction): readonly
   if (ids.length === 0) return ids;
   if (indexChanged.match(action)) return difference(ids, action.payload.index.goneFolderIds);
   const isOver =
-    (isAnyOf(selectionCleared, selectionLeft)(action) && action.payload === 'files') ||
-    (operationEnded.match(action) && action.payload.run.transfer !== null) ||
-    indexDropped.match(action);
+    endsSelection('files', action) ||
+    (operationEnded.match(action) && action.payload.run.transfer !== null);
   return isOver ? [] : ids;
 }
 

@@ -1,32 +1,70 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import difference from 'lodash/difference';
 import type { AppThunk } from '../app/RootState';
 import { selectIndex } from '../fileIndex/indexSlice';
+import { noteFavourites } from '../fileIndex/noteFavourites';
 import { asRestored, isBinned } from '../fileIndex/rules/binPlace';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { selectKeepList } from '../keepList/keepListSlice';
 import type { KeepList } from '../keepList/rules/KeepList';
+import { ticksSet } from '../selection/selectionReducer';
 import { inSlices } from '../work/inSlices';
 import { releaseLock, takeLock, waitForLock } from '../work/lock';
+import { answerWithin, SYSTEM_PATIENCE_MS } from '../work/within';
 import { OperationRun } from './OperationRun';
 import { operationStarted, planProposed, sheetClosed } from './operationSlice';
 import { CAUTION } from './rules/cautions';
+import { withEvidenceStaying } from './rules/evidence';
 import { findIn } from './rules/FileAtPlace';
 import type { ConfirmedOperation } from './rules/operations';
-import { planOf, type PlanItem, type Proposal } from './rules/Plan';
+import { planOf, type Plan, type PlanItem, type Proposal } from './rules/Plan';
 import { runOperation } from './runOperation';
 
-/** A binned file whose own place is on the Keep list is named as kept. */
-function proposed<Item extends PlanItem>(
+/** It leaves out what cannot go. A binned file whose own place is on the Keep list is named as kept. */
+function planFor<Item extends PlanItem>(
   index: FileIndex,
   proposal: Proposal<Item>,
   list: KeepList,
-): UnknownAction {
+  newFavourites: readonly Item[] = [],
+): Plan {
   const marked = (item: Item): Item =>
     isBinned(item) && list.has(asRestored(item))
       ? { ...item, cautions: item.cautions | CAUTION.onKeepList }
       : item;
-  const items = list.entries.length > 0 ? proposal.items.map(marked) : proposal.items;
-  return planProposed(planOf(index, { ...proposal, items }));
+  const wanted =
+    newFavourites.length > 0 ? difference(proposal.items, newFavourites) : proposal.items;
+  const items = withEvidenceStaying(wanted);
+  return planOf(index, {
+    ...proposal,
+    items: list.entries.length > 0 ? items.map(marked) : items,
+    leftOut: { withEvidence: wanted.length - items.length, favourites: newFavourites.length },
+  });
+}
+
+/** Shows the sheet at once, and then takes out the files that have become favourites since they were listed. */
+function propose<Item extends PlanItem>(
+  index: FileIndex,
+  proposal: Proposal<Item>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const list = selectKeepList(getState());
+    const plan = planFor(index, proposal, list);
+    dispatch(planProposed({ plan, isReadingFavourites: true }));
+    const shown = getState().operation;
+    // If the system does not answer, the favourites of the listing hold.
+    const ids = await answerWithin(SYSTEM_PATIENCE_MS, storage.readFavourites(index.indexId));
+    if (getState().operation !== shown) return;
+    const newIds = new Set(ids?.filter(id => !index.favouriteIds.has(id)));
+    const files = newIds.size > 0 ? proposal.items.filter(({ id }) => newIds.has(id)) : [];
+    if (ids) dispatch(noteFavourites(ids));
+    if (files.length > 0 && proposal.origin !== 'safety')
+      dispatch(ticksSet({ tab: proposal.origin, files, isTicked: false }));
+    dispatch(
+      planProposed({
+        plan: files.length > 0 ? planFor(index, proposal, list, files) : plan,
+        isReadingFavourites: false,
+      }),
+    );
+  };
 }
 
 /** It holds the lock, so that nothing changes under its plan. It does not open while files are being read. */
@@ -34,17 +72,20 @@ export function openConfirmSheet<Item extends PlanItem>(proposal: Proposal<Item>
   return (dispatch, getState) => {
     const index = selectIndex(getState());
     if (!index || proposal.items.length === 0 || getState().operation.phase !== 'idle') return;
-    if (dispatch(takeLock('operation')))
-      dispatch(proposed(index, proposal, selectKeepList(getState())));
+    if (dispatch(takeLock('operation'))) dispatch(propose(index, proposal));
   };
 }
 
-/** Carries out the plan on the sheet. */
+/** Carries out the plan that was on the sheet at the tap, and no other. */
 export function confirm(name: ConfirmedOperation): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { now } }) => {
+  return async (dispatch, getState, { services: { now }, nextChange }) => {
+    const tapped = getState().operation;
+    if (tapped.phase !== 'confirming') return;
+    while (tapped.isReadingFavourites && getState().operation === tapped) await nextChange();
     const { operation } = getState();
-    // The phase moves on before anything is awaited, so a second tap finds nothing to confirm.
-    if (operation.phase !== 'confirming') return;
+    // From here the phase moves on before anything is awaited, so a second tap finds nothing to confirm.
+    if (operation.phase !== 'confirming' || operation.plan !== tapped.plan) return;
+    if (operation.plan.items.length === 0) return;
     if (name === 'bin' && operation.plan.bin !== 'open') return;
     const { items } = operation.plan;
     const plan =
@@ -80,16 +121,12 @@ export function freeWhatWasMoved(): AppThunk<Promise<void>> {
     const files =
       index && (await inSlices(findIn(index, operation.run.arrivals), storage.nextTask));
     if (index && files?.found.length && isStillOpen())
-      dispatch(
-        proposed(
-          index,
-          {
-            origin: 'bin',
-            items: files.found,
-            parts: [{ id: 'ownBin', subject: null, files: files.found }],
-          },
-          selectKeepList(getState()),
-        ),
+      await dispatch(
+        propose(index, {
+          origin: 'bin',
+          items: files.found,
+          parts: [{ id: 'ownBin', subject: null, files: files.found }],
+        }),
       );
     else dispatch(releaseLock());
   };

@@ -31,11 +31,14 @@ export interface OperationSummary {
 
 export type OperationState =
   | { phase: 'idle' }
-  | { phase: 'confirming'; plan: Plan }
+  // The plan can still lose files while the favourites are being read.
+  | { phase: 'confirming'; plan: Plan; isReadingFavourites: boolean }
   | RunningOperation
   | ({ phase: 'done' } & OperationSummary);
 
-export const planProposed = createAction<Plan>('operation/proposed');
+export const planProposed = createAction<{ plan: Plan; isReadingFavourites: boolean }>(
+  'operation/proposed',
+);
 export const operationStarted =
   createAction<Pick<RunningOperation, 'name' | 'fileCount'>>('operation/started');
 export const operationAdvanced = createAction<OperationProgress>('operation/advanced');
@@ -53,7 +56,7 @@ export function operationReducer(
     if (stopRequested.match(action)) return { ...state, isStopping: true };
     return operationEnded.match(action) ? { phase: 'done', ...action.payload } : state;
   }
-  if (planProposed.match(action)) return { phase: 'confirming', plan: action.payload };
+  if (planProposed.match(action)) return { phase: 'confirming', ...action.payload };
   if (operationStarted.match(action)) {
     const progress = { checked: 0, bytes: 0 };
     return { phase: 'running', ...action.payload, progress, isStopping: false };

@@ -1,11 +1,11 @@
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import { useIdleApps } from '../apps/useApps';
-import { hasCheckbox } from '../clean/rules/suggestions/Suggestion';
+import { hasCheckbox } from '../suggestions/rules/Suggestion';
 import { useScan } from '../clean/useScan';
-import { useSimilarSearch } from '../clean/useSimilarPhotos';
-import { useSuggestions } from '../clean/useSuggestions';
-import { useGoal } from '../goal/useGoal';
+import { useSimilarSearch } from '../similar/useSimilarPhotos';
+import { useSuggestions } from '../suggestions/useSuggestions';
+import { useGoal } from '../suggestions/useGoal';
 import { useFormat } from '../language/useFormat';
 import { useTranslate } from '../language/useTranslate';
 import { useSuggestionTitle } from './useSuggestionTitle';

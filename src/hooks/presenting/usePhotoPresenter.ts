@@ -1,4 +1,4 @@
-import type { PhotoSection } from '../clean/rules/photos/photoSections';
+import type { PhotoSection } from '../similar/rules/photoSections';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { useTranslate } from '../language/useTranslate';
 import { listCautions, type Caution } from '../operations/rules/cautions';

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import { CATEGORY_TABLE, type Category } from '../clean/rules/categories';
-import type { Reason } from '../clean/rules/CleanRow';
-import { SUGGESTIONS, type SuggestionId } from '../clean/rules/suggestions/Suggestion';
+import { CATEGORY_TABLE, type Category } from '../scan/rules/categories';
+import type { Reason } from '../scan/rules/CleanRow';
+import { SUGGESTIONS, type SuggestionId } from '../suggestions/rules/suggestionTable';
 import { required } from '../fileIndex/rules/FileIndex';
 import { sumOf, type Tally } from '../fileIndex/rules/Tally';
 import type { CleanupRecord, Totals } from '../history/rules/CleanupRecord';

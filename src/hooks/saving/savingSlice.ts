@@ -9,7 +9,8 @@ export const STORAGE_KEYS = {
   launch: 'launch',
   keepList: 'kept',
   acceptedFindings: 'keptFindings',
-  settledPhotos: 'settledPhotos',
+  decisions: 'settledPhotos',
+  sortThrough: 'sortThrough',
 } as const;
 
 export type SavedKey = keyof typeof STORAGE_KEYS;

@@ -1,4 +1,4 @@
-import { createAction, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { indexChanged, indexDropped } from '../fileIndex/indexSlice';
 import { leftIn } from '../fileIndex/rules/IndexChange';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
@@ -17,9 +17,15 @@ interface Ticks {
 }
 
 export const ticksSet = createAction<Ticks>('selection/ticksSet');
-export const selectionCleared = createAction<Tab>('selection/cleared');
+/** `files` are those that were ticked. */
+export const selectionCleared = createAction<Pick<Ticks, 'tab' | 'files'>>('selection/cleared');
 /** Its page is being left. Unlike a clearing, that does not take back what Sort through discarded. */
 export const selectionLeft = createAction<Tab>('selection/left');
+
+export const endsSelection = (tab: Tab, action: UnknownAction): boolean =>
+  (selectionCleared.match(action) && action.payload.tab === tab) ||
+  (selectionLeft.match(action) && action.payload === tab) ||
+  indexDropped.match(action);
 
 export function selectionReducer(tab: Tab, selection: Selection, action: UnknownAction): Selection {
   if (ticksSet.match(action) && action.payload.tab === tab) {
@@ -30,6 +36,5 @@ export function selectionReducer(tab: Tab, selection: Selection, action: Unknown
     return withTicks(selection, leftIn(action.payload.change), false);
   // A folder's entry also covers files that were ticked before, elsewhere on the list.
   if (entriesAdded.match(action)) return withTicks(selection, action.payload.files, false);
-  const isCleared = isAnyOf(selectionCleared, selectionLeft)(action) && action.payload === tab;
-  return isCleared || indexDropped.match(action) ? NO_SELECTION : selection;
+  return endsSelection(tab, action) ? NO_SELECTION : selection;
 }

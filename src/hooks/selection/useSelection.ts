@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useReducer, useRef, useState } from 'r
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import type { Tally } from '../fileIndex/rules/Tally';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
+import { clearSelection } from './clearSelection';
 import {
   isSelected,
   NO_SELECTION,
@@ -10,7 +11,7 @@ import {
   withTicks,
   type Selection,
 } from './rules/Selection';
-import { selectionCleared, selectionLeft, ticksSet, type Tab } from './selectionReducer';
+import { selectionLeft, ticksSet, type Tab } from './selectionReducer';
 import { selectIsProtectedIn, tickMany } from './tickMany';
 
 export interface Ticks {
@@ -41,7 +42,7 @@ export function useSelection(tab: Tab): Ticks {
   );
   last.current = selection;
   const clear = useCallback(() => {
-    dispatch(selectionCleared(tab));
+    dispatch(clearSelection(tab));
   }, [dispatch, tab]);
   const leave = useCallback(() => {
     dispatch(selectionLeft(tab));

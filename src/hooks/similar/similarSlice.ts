@@ -1,16 +1,17 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { indexDropped } from '../fileIndex/indexSlice';
+import type { Assigned } from '../scan/rules/assignRows';
 import { jobCancelled } from '../work/workSlice';
 
 export interface SimilarState {
   /** From a tap or a scan until Stop. Meanwhile the search follows every change by itself. */
   isWanted: boolean;
-  /** What the candidates of the last whole search were worked out from. */
-  searchedFor: readonly unknown[] | null;
+  /** The duplicate groups of the scan that the last whole search followed. Each scan has its own. */
+  searchedFor: Assigned['groups'] | null;
 }
 
 export const searchWanted = createAction('similar/wanted');
-export const searchEnded = createAction<readonly unknown[]>('similar/ended');
+export const searchEnded = createAction<Assigned['groups']>('similar/ended');
 
 export function similarReducer(
   state: SimilarState = { isWanted: false, searchedFor: null },

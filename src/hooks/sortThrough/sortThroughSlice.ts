@@ -1,53 +1,99 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import mapValues from 'lodash/mapValues';
-import { shallowEqual } from 'react-redux';
-import { indexDropped } from '../fileIndex/indexSlice';
+import unionBy from 'lodash/unionBy';
+import * as v from 'valibot';
+import { decisionsCleared } from '../decisions/decisionsSlice';
+import { sizeInKey } from '../decisions/rules/Decisions';
+import { indexChanged } from '../fileIndex/indexSlice';
+import { isBinned } from '../fileIndex/rules/binPlace';
+import type { BeforeAndAfter } from '../fileIndex/rules/IndexChange';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { isSelected, NO_SELECTION, withTicks, type Selection } from '../selection/rules/Selection';
-import { selectionLeft, selectionReducer, ticksSet, type Tab } from '../selection/selectionReducer';
+import { soundEntries, type SavedFormat } from '../saving/SavedFormat';
+import { selectionCleared, ticksSet } from '../selection/selectionReducer';
+import { ANSWERS, keyFor, keysOf, placeKeyOf, type Answer, type Answered } from './rules/Answer';
 
-/** What the owner has decided in one tab. It goes by file, so that no list of the tab asks about a file twice. */
-export interface Decisions {
-  /** In the order in which they were decided. */
-  ids: readonly number[];
-  /** It loses a file when the selection does, unless the selection ends only because its page was left. */
-  discarded: Selection;
+/** It goes by file, so that no list asks about a file twice. */
+export interface SortThroughState {
+  /** Newest first. */
+  answers: readonly Answered[];
 }
 
-export type SortThroughState = Record<Tab, Decisions>;
+/** So that the saved value stays under 1 MB. The oldest answers go first. */
+const MAX_ANSWERS = 20_000;
 
-export const fileDecided = createAction<{ tab: Tab; file: IndexedFile; isDiscarded: boolean }>(
-  'sortThrough/decided',
+export const fileAnswered = createAction<{ file: IndexedFile; answer: Answer }>(
+  'sortThrough/answered',
 );
-export const decisionsTakenBack = createAction<{ tab: Tab; files: readonly IndexedFile[] }>(
-  'sortThrough/takenBack',
-);
+export const answersTakenBack = createAction<readonly IndexedFile[]>('sortThrough/takenBack');
 
-const NONE: Decisions = { ids: [], discarded: NO_SELECTION };
-const initialState: SortThroughState = { clean: NONE, files: NONE, bin: NONE };
+const joined = (newer: readonly Answered[], older: readonly Answered[]): SortThroughState => ({
+  answers: unionBy(newer, older, ([key]) => key).slice(0, MAX_ANSWERS),
+});
 
-function decisionsReducer(tab: Tab, state: Decisions, action: UnknownAction): Decisions {
-  if (fileDecided.match(action) && action.payload.tab === tab) {
-    const { file, isDiscarded } = action.payload;
-    return {
-      ids: [...state.ids, file.id],
-      discarded: withTicks(state.discarded, [file], isDiscarded),
-    };
-  }
-  if (decisionsTakenBack.match(action) && action.payload.tab === tab) {
-    const takenBack = withTicks(NO_SELECTION, action.payload.files, true);
-    return { ...state, ids: state.ids.filter(id => !isSelected(takenBack, { id })) };
-  }
-  if (selectionLeft.match(action) || (ticksSet.match(action) && action.payload.isTicked))
-    return state;
-  const discarded = selectionReducer(tab, state.discarded, action);
-  return discarded === state.discarded ? state : { ...state, discarded };
+/** With what `change` makes of each answer that is about one of the files. */
+function withChanged<File extends IndexedFile>(
+  state: SortThroughState,
+  files: readonly File[],
+  change: (answered: Answered, file: File) => Answered | null,
+): SortThroughState {
+  if (state.answers.length === 0 || files.length === 0) return state;
+  const sizesBytes = new Set(state.answers.map(([key]) => sizeInKey(key)));
+  const byKey = new Map<string, File>();
+  for (const file of files)
+    if (sizesBytes.has(file.sizeBytes)) keysOf(file).forEach(key => byKey.set(key, file));
+  if (byKey.size === 0) return state;
+  const changed = state.answers.map(answered => {
+    const file = byKey.get(answered[0]);
+    return file ? change(answered, file) : answered;
+  });
+  return changed.every((answered, at) => answered === state.answers[at])
+    ? state
+    : { answers: changed.filter(answered => answered !== null) };
 }
 
-export function sortThroughReducer(state = initialState, action: UnknownAction): SortThroughState {
-  if (indexDropped.match(action)) return initialState;
-  const next = mapValues(state, (decisions, tab) =>
-    decisionsReducer(tab as Tab, decisions, action),
+const withoutAnswers = (state: SortThroughState, files: readonly IndexedFile[]): SortThroughState =>
+  withChanged(state, files, () => null);
+
+/** The owner has deselected them, so none of them is discarded any longer. */
+const withSpared = (state: SortThroughState, files: readonly IndexedFile[]): SortThroughState =>
+  withChanged(state, files, (answered, file) =>
+    answered[1] === 'discard' ? [placeKeyOf(file), 'skip'] : answered,
   );
-  return shallowEqual(next, state) ? state : next;
+
+/** An answer follows its file, but not through the bin: what is restored is no longer discarded. */
+const afterMoves = (state: SortThroughState, moved: readonly BeforeAndAfter[]): SortThroughState =>
+  withChanged(
+    state,
+    state.answers.length > 0 ? moved.map(({ before, after }) => ({ ...before, after })) : [],
+    ([key, answer], file) =>
+      isBinned(file) || isBinned(file.after)
+        ? null
+        : [key.replace(placeKeyOf(file), placeKeyOf(file.after)), answer],
+  );
+
+export function sortThroughReducer(
+  state: SortThroughState = { answers: [] },
+  action: UnknownAction,
+): SortThroughState {
+  if (fileAnswered.match(action)) {
+    const { file, answer } = action.payload;
+    return joined([[keyFor(file, answer), answer]], withoutAnswers(state, [file]).answers);
+  }
+  if (answersTakenBack.match(action)) return withoutAnswers(state, action.payload);
+  if (ticksSet.match(action) && !action.payload.isTicked)
+    return withSpared(state, action.payload.files);
+  if (selectionCleared.match(action)) return withSpared(state, action.payload.files);
+  if (indexChanged.match(action)) return afterMoves(state, action.payload.change?.moved ?? []);
+  if (decisionsCleared.match(action))
+    return { answers: state.answers.filter(([, answer]) => answer !== 'keep') };
+  return state;
 }
+
+const ANSWERED = v.strictTuple([v.string(), v.picklist(ANSWERS)]);
+
+export const sortThroughFormat: SavedFormat<SortThroughState> = {
+  migrations: [],
+  read: ({ answers }, onDamage) => ({
+    answers: soundEntries(answers, onDamage, each => (v.is(ANSWERED, each) ? each : null)),
+  }),
+  merge: (saved, current) => joined(current.answers, saved.answers),
+};

@@ -5,7 +5,7 @@ import { Failed } from '../../components/Failed';
 import { Hero } from '../../components/Hero';
 import { InfoRow } from '../../components/InfoRow';
 import { ScrollBody } from '../../components/ScrollBody';
-import { CATEGORY_TABLE, SHOWN_CATEGORIES } from '../../hooks/clean/rules/categories';
+import { CATEGORY_TABLE, SHOWN_CATEGORIES } from '../../hooks/scan/rules/categories';
 import { useScan } from '../../hooks/clean/useScan';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePermissions } from '../../hooks/permissions/usePermissions';

@@ -8,9 +8,8 @@ import { space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touch } from '../../components/Touch';
 import { Line } from '../../components/Typography';
-import { rowCountsOf } from '../../hooks/clean/rules/bulkRules';
-import type { Bundle } from '../../hooks/clean/rules/Bundle';
-import { useScan } from '../../hooks/clean/useScan';
+import { rowCountsOf } from '../../hooks/scan/rules/bulkRules';
+import type { Bundle } from '../../hooks/scan/rules/Bundle';
 import type { Folder } from '../../hooks/fileIndex/rules/Folder';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
@@ -32,7 +31,6 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
   const { ink } = useAppTheme().tints.caution;
   const { subject, items, bytes } = bundle;
   const { cautions } = useMemo(() => rowCountsOf([bundle]), [bundle]);
-  const chosenIds = useScan().results?.choices.chosenIds;
   const [first] = items;
   const count = items.length;
   const total = format.tally({ count, bytes });
@@ -51,10 +49,11 @@ export function BundleRow({ bundle, checked, onCheck, onOpen }: Props): ReactEle
         `${total} · ${folder}`,
       ];
     const text = subject.folder === subject.keptIn ? 'results.pairWithin' : 'results.pair';
-    const hasChoice = items.some(({ keptCopyId }) => chosenIds?.has(keptCopyId ?? -1));
     return [
       t(text, { count, folder, other: nameOf(subject.keptIn) }),
-      [format.size(bytes), ...(hasChoice ? [t('keptCopy.chosen')] : [])].join(' · '),
+      [format.size(bytes), ...(subject.keptBy ? [t(`keptCopy.by.${subject.keptBy}`)] : [])].join(
+        ' · ',
+      ),
     ];
   }
 

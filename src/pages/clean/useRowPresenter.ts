@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { cautionIcons } from '../../components/cautionIcons';
 import type { RowText } from '../../components/fileList/FileRow';
-import { isCleanRow } from '../../hooks/clean/rules/CleanRow';
+import { isCleanRow } from '../../hooks/scan/rules/CleanRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { untrashedName } from '../../hooks/fileIndex/rules/names';
 import { useFormat } from '../../hooks/language/useFormat';

@@ -1,5 +1,6 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { FileList } from '../../components/fileList/FileList';
 import type { RowText } from '../../components/fileList/FileRow';
 import { ListScreen } from '../../components/fileList/ListScreen';
@@ -19,6 +20,7 @@ import { usePresenter } from '../../hooks/presenting/usePresenter';
 import { useSaving } from '../../hooks/saving/useSaving';
 import { useKeepRows } from '../../hooks/selection/useKeepRows';
 import { useShowInViewer } from '../../hooks/viewer/useViewer';
+import { KeptElsewhere } from './KeptElsewhere';
 
 interface Props {
   onBack(): void;
@@ -87,7 +89,12 @@ export function KeepListPage({ onBack, onShowViewer }: Props): ReactElement {
             {...{ list, ticks, format, present, isGrid }}
             isSelecting
             onOpen={open}
-            header={<Note style={layout.gutter}>{t('keepList.terms')}</Note>}
+            header={
+              <View style={[layout.gutter, layout.tightStack]}>
+                <KeptElsewhere />
+                <Note>{t('keepList.terms')}</Note>
+              </View>
+            }
             emptyText={t(isUnread ? 'common.notAvailable' : 'keepList.empty')}
           />
           {selected.length > 0 && (

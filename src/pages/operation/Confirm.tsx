@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ButtonRow, Footer } from '../../components/ScrollBody';
+import { useHoldTapsOn } from '../../components/TapGuard';
 import { space } from '../../components/theme';
 import { Heading, Note } from '../../components/Typography';
 import { isBinned, ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
@@ -48,7 +49,9 @@ const USUAL: Caution[] = [
 export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
   const t = useTranslate();
   const format = useFormat();
-  const { items, onlyCopyCount, cautions } = plan;
+  const { items, onlyCopyCount, cautions, leftOut } = plan;
+  // A file that is left out adds a line, which moves the buttons.
+  useHoldTapsOn(plan);
   // A chip narrows what the sheet lists, never what it deletes.
   const [focus, setFocus] = useState<CountedCaution | null>(null);
   const listed = useSliced(
@@ -93,6 +96,12 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
         <Heading variant="titleLarge">
           {t('operation.question', { count: items.length, size: format.size(plan.bytes) })}
         </Heading>
+        {leftOut.withEvidence > 0 && (
+          <Notice text={t('operation.leftOut.withEvidence', { count: leftOut.withEvidence })} />
+        )}
+        {leftOut.favourites > 0 && (
+          <Notice text={t('operation.leftOut.favourites', { count: leftOut.favourites })} />
+        )}
         {plan.unshownCount > 0 && (
           <Notice tone="caution" text={t('bin.takesMore', { count: plan.unshownCount })} />
         )}
@@ -144,6 +153,7 @@ export function Confirm({ plan, onConfirm, onCancel }: Props): ReactElement {
             kind={binLeads ? 'dangerTonal' : 'danger'}
             label={t('operation.confirm')}
             effect={t('operation.delete.effect', { size: format.size(plan.bytes) })}
+            disabled={items.length === 0}
             onPress={() => onConfirm('delete')}
             style={action}
           />

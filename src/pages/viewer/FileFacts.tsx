@@ -4,7 +4,7 @@ import { layout } from '../../components/layout';
 import { Live } from '../../components/Live';
 import { space, useAppTheme } from '../../components/theme';
 import { Note } from '../../components/Typography';
-import { isCleanRow } from '../../hooks/clean/rules/CleanRow';
+import { isCleanRow } from '../../hooks/scan/rules/CleanRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { listCautions } from '../../hooks/operations/rules/cautions';

@@ -1,5 +1,5 @@
 import { useBinActions } from '../../hooks/bin/useBin';
-import { isOffered } from '../../hooks/clean/rules/CleanRow';
+import { isOffered } from '../../hooks/scan/rules/CleanRow';
 import { useCleanActions } from '../../hooks/clean/useCleanActions';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useFiling } from '../../hooks/operations/filing/useFiling';

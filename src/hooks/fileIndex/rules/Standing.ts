@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import { TRANSFER_FOLDER } from './appFolders';
 import type { Folder } from './Folder';
 
 /** Who looks after a place. The first is the best one in which to keep a copy, and the last the worst. */
@@ -11,6 +12,7 @@ const PLACES: [Standing, RegExp][] = [
   ['camera', /^dcim\/(camera|opencamera|[1-9]\d\d\w{5})$/i],
   ['inbox', /^(|downloads?|bluetooth|dcim|pictures|movies)$/i],
   ['inbox', /^downloads?\/(quick share|nearby share|bluetooth|telegram)$/i],
+  ['app', TRANSFER_FOLDER],
   ['owner', /^(downloads?|bluetooth|dcim|pictures|movies)\//i],
   ['owner', /^(documents|music|recordings|podcasts|audiobooks)(\/|$)/i],
 ];
@@ -19,6 +21,10 @@ const standingByPath = memoize(
   ({ path }: Folder): Standing => PLACES.find(([, paths]) => paths.test(path))?.[0] ?? 'app',
 );
 standingByPath.cache = new WeakMap();
+
+/** Whether a file lasts in a place of this standing at least as well as in one of the other. */
+export const isAtLeast = (standing: Standing, other: Standing): boolean =>
+  STANDINGS.indexOf(standing) <= STANDINGS.indexOf(other);
 
 export function standingOf(folder: Folder): Standing {
   return folder.isCache || folder.isBelowNoMedia ? 'app' : standingByPath(folder);

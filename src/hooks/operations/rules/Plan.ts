@@ -29,7 +29,18 @@ export function plainItem(file: IndexedFile, cautions: number): PlanItem {
 export interface Part {
   id: string;
   subject: string | null;
+  /** It is a part of a suggestion, and not all of it. */
+  isPart?: boolean;
+  standsApart?: boolean;
   files: readonly IndexedFile[];
+}
+
+/** How many of the proposed files the sheet does not take, for each reason. */
+export interface LeftOut {
+  /** What must outlive them was selected too. */
+  withEvidence: number;
+  /** They became favourites after they were listed. */
+  favourites: number;
 }
 
 /** What a tab asks to have done. */
@@ -46,6 +57,7 @@ export interface Proposal<Item extends PlanItem = PlanItem> {
   unshownCount?: number;
   /** For a move, a copy or a rename. */
   transfer?: Transfer | null;
+  leftOut?: LeftOut;
 }
 
 /** What the confirm sheet shows. The operation takes this same object, so the two cannot differ. */
@@ -72,6 +84,7 @@ export function planOf<Item extends PlanItem>(
     parts = [],
     transfer = null,
     unshownCount = 0,
+    leftOut = { withEvidence: 0, favourites: 0 },
   }: Proposal<Item>,
 ): Plan {
   const { indexId, access, volumes } = index;
@@ -103,6 +116,7 @@ export function planOf<Item extends PlanItem>(
     parts,
     transfer,
     unshownCount,
+    leftOut,
     bytes,
     cautions,
     onlyCopyCount,

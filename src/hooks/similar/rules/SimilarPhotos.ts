@@ -1,4 +1,5 @@
 import type { PhotoGroup, PictureProblem } from 'storage-module';
+import type { Decisions } from '../../decisions/rules/Decisions';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 
 export type NotComparedReason = PictureProblem | 'tooMany';
@@ -16,18 +17,6 @@ export interface SimilarPhotos {
   candidateCount: number;
   bytesRead: number;
 }
-
-/** What the owner has said about the groups. */
-export interface PhotoChoices {
-  /** Photos that were made the best by hand. */
-  bestIds: ReadonlySet<number>;
-  /** Those of the photos on which the owner chose "Keep all". */
-  settledKeys: ReadonlySet<string>;
-}
-
-/** It reveals no name, and holds when the file is moved or renamed. */
-export const settledKeyOf = ({ sizeBytes, modifiedMs }: IndexedFile): string =>
-  `${sizeBytes.toString(36)}-${(modifiedMs ?? 0).toString(36)}`;
 
 export const idsOfGroup = ({ bestId, otherIds }: PhotoGroup): number[] => [bestId, ...otherIds];
 
@@ -47,7 +36,7 @@ export interface PhotoSet {
 export function photoSetOf(
   group: PhotoGroup,
   fileOf: (id: number) => IndexedFile | undefined,
-  { bestIds }: PhotoChoices,
+  decisions: Decisions,
 ): PhotoSet | null {
   const { kind, takenMs } = group;
   const photos = idsOfGroup(group)
@@ -55,7 +44,7 @@ export function photoSetOf(
     .filter(file => file !== undefined);
   const [found] = photos;
   if (found?.id !== group.bestId || photos.length < 2) return null;
-  const best = photos.find(({ id }) => bestIds.has(id)) ?? found;
+  const best = photos.find(decisions.isBest) ?? found;
   const whyFound = kind === 'retakes' ? 'sharpest' : group.isBestOriginal ? 'original' : 'fullest';
   return { kind, takenMs, best, why: best === found ? whyFound : 'chosen', photos };
 }

@@ -15,11 +15,10 @@ import { space, useAppTheme } from '../../../components/theme';
 import { Thumbnail } from '../../../components/Thumbnail';
 import { Touch } from '../../../components/Touch';
 import { Line, Note } from '../../../components/Typography';
-import { isTakenInBulk, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
-import { isCleanRow, isOffered, type CleanRow } from '../../../hooks/clean/rules/CleanRow';
-import { rowsOf, type Section } from '../../../hooks/clean/rules/Section';
+import { isTakenInBulk, rowCountsOf } from '../../../hooks/scan/rules/bulkRules';
+import { isCleanRow, isOffered, type CleanRow } from '../../../hooks/scan/rules/CleanRow';
+import { rowsOf, type Section } from '../../../hooks/scan/rules/Section';
 import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActions';
-import { useScan } from '../../../hooks/clean/useScan';
 import type { IndexedFile } from '../../../hooks/fileIndex/rules/IndexedFile';
 import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
@@ -52,20 +51,19 @@ const isDraggable = (file: IndexedFile): boolean =>
   isCleanRow(file) && isOffered(file) && isTakenInBulk(file);
 
 function GroupHeading({ group }: { group: Section }): ReactElement {
-  const { items, bytes, keptCopy } = group;
+  const { items, bytes, keptCopy, keptBy } = group;
   const t = useTranslate();
   const format = useFormat();
   const { chooseKeptCopy } = useCleanActions();
   const holdTaps = useHoldTaps();
-  const chosenIds = useScan().results?.choices.chosenIds;
   return (
     <View style={styles.copies}>
       <Note variant="labelLarge">
         {t('results.copies', { count: items.length + 1, size: format.size(bytes) })}
       </Note>
-      {keptCopy && chosenIds?.has(keptCopy.id) && (
+      {keptCopy && keptBy && (
         <View style={layout.wrappingRow}>
-          <Note style={layout.shrink}>{t('keptCopy.chosen')}</Note>
+          <Note style={layout.shrink}>{t(`keptCopy.by.${keptBy}`)}</Note>
           <Button
             kind="text"
             label={t('keptCopy.takeBack')}

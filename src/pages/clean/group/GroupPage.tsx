@@ -11,10 +11,10 @@ import { Screen } from '../../../components/Screen';
 import { useHoldTaps } from '../../../components/TapGuard';
 import { space } from '../../../components/theme';
 import { Note } from '../../../components/Typography';
-import { isTakenInBulk, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
-import { bundlesOf, type Bundle } from '../../../hooks/clean/rules/Bundle';
-import { layoutOf, type Category } from '../../../hooks/clean/rules/categories';
-import { totalOf } from '../../../hooks/clean/rules/Section';
+import { isTakenInBulk, rowCountsOf } from '../../../hooks/scan/rules/bulkRules';
+import { bundlesOf, type Bundle } from '../../../hooks/scan/rules/Bundle';
+import { layoutOf, type Category } from '../../../hooks/scan/rules/categories';
+import { totalOf } from '../../../hooks/scan/rules/Section';
 import { useCleanActions, useSections } from '../../../hooks/clean/useCleanActions';
 import { useScan } from '../../../hooks/clean/useScan';
 import { useListed } from '../../../hooks/fileIndex/useIndex';
@@ -24,7 +24,6 @@ import { useSelection } from '../../../hooks/selection/useSelection';
 import { KEEP_RULES } from '../../../hooks/settings/settingRules';
 import { BundleRow } from '../BundleRow';
 import { CleanSelectionBar } from '../CleanSelectionBar';
-import { KeepOriginalsCard } from '../KeepOriginalsCard';
 import { SelectAllButton } from '../SelectAllButton';
 import { Cautions } from './Cautions';
 import { useEmptyText } from './useEmptyText';
@@ -97,10 +96,6 @@ export function GroupPage({ category, onBack, onOpenSections }: Props): ReactEle
       <View style={[layout.gutter, layout.tightStack]}>
         {thresholds && <Note>{t(`category.${category}.rule`, { ...thresholds })}</Note>}
         {layoutOf(category) === 'byPair' && <KeepRuleChoice />}
-        <KeepOriginalsCard
-          categories={useMemo(() => [category], [category])}
-          isInternalOnly={false}
-        />
       </View>
       <Cautions
         sections={sections}

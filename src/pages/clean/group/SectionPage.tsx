@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { FileList, type FileListProps } from '../../../components/fileList/FileList';
 import { ListScreen } from '../../../components/fileList/ListScreen';
-import { isSafe, rowCountsOf } from '../../../hooks/clean/rules/bulkRules';
-import { layoutOf, type Category } from '../../../hooks/clean/rules/categories';
-import type { CleanRow } from '../../../hooks/clean/rules/CleanRow';
+import { isSafe, rowCountsOf } from '../../../hooks/scan/rules/bulkRules';
+import { layoutOf, type Category } from '../../../hooks/scan/rules/categories';
+import type { CleanRow } from '../../../hooks/scan/rules/CleanRow';
 import { useSectionList, useSections } from '../../../hooks/clean/useCleanActions';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';

@@ -7,7 +7,7 @@ import {
   needsComparison,
   SHOWN_CATEGORIES,
   type Category,
-} from '../../../hooks/clean/rules/categories';
+} from '../../../hooks/scan/rules/categories';
 import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { GroupCard } from './GroupCard';

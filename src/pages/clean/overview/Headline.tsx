@@ -10,11 +10,12 @@ import { TOUCH_TARGET } from '../../../components/theme';
 import { Touch } from '../../../components/Touch';
 import { Line } from '../../../components/Typography';
 import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
-import { allSections } from '../../../hooks/clean/rules/Section';
-import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
+import { allSections } from '../../../hooks/scan/rules/Section';
+import type { Suggestion } from '../../../hooks/suggestions/rules/Suggestion';
 import { useScan } from '../../../hooks/clean/useScan';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
+import { useSuggestions } from '../../../hooks/suggestions/useSuggestions';
 import { useSelection } from '../../../hooks/selection/useSelection';
 
 interface Props {
@@ -48,6 +49,7 @@ export function Headline({ results, onOpen, onOpenPlan }: Props): ReactElement {
   const t = useTranslate();
   const format = useFormat();
   const { isCatchingUp } = useScan();
+  const suggestions = useSuggestions(false);
   const checked = t('clean.filesChecked', { count: results.filesChecked });
   if (results.suggestions.length + allSections(results.sections).length === 0) {
     const verdict = isCatchingUp ? 'catchingUp' : emptyVerdict(results);
@@ -59,7 +61,7 @@ export function Headline({ results, onOpen, onOpenPlan }: Props): ReactElement {
       />
     );
   }
-  const safe = results.suggestions.find(({ id }) => id === 'safe');
+  const safe = suggestions.find(({ id }) => id === 'safe');
   const title = t('results.safe', { size: format.size(safe?.bytes ?? 0) });
   const figure = (
     <View style={safe && layout.fill}>

@@ -3,16 +3,16 @@ import { IndexNotices } from '../../../components/IndexNotices';
 import { LinkCard } from '../../../components/LinkCard';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { Note } from '../../../components/Typography';
-import { COPY_CATEGORIES, type Category } from '../../../hooks/clean/rules/categories';
+import type { Category } from '../../../hooks/scan/rules/categories';
 import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
-import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
+import type { Suggestion } from '../../../hooks/suggestions/rules/Suggestion';
 import { useScan } from '../../../hooks/clean/useScan';
-import { useEmptyFolders } from '../../../hooks/clean/useSuggestions';
+import { useEmptyFolders } from '../../../hooks/scan/useEmptyFolders';
+import { useSuggestions } from '../../../hooks/suggestions/useSuggestions';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useJobHasProgress } from '../../../hooks/work/useJob';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { CoverageBanner } from '../CoverageBanner';
-import { KeepOriginalsCard } from '../KeepOriginalsCard';
 import { ScanCard } from '../ScanCard';
 import { SimilarCard } from '../similar/SimilarCard';
 import { MoreRoom } from '../suggestions/MoreRoom';
@@ -52,7 +52,8 @@ export function Overview({
   const t = useTranslate();
   const { isCatchingUp } = useScan();
   const isReading = useJobHasProgress('scan');
-  const { status, suggestions } = results;
+  const { status } = results;
+  const suggestions = useSuggestions(false);
   const isComparing = status === 'comparing';
   const cards = useMemo(() => suggestions.filter(({ id }) => id !== 'safe'), [suggestions]);
   // The headline is drawn first, and all below it directly after.
@@ -72,7 +73,6 @@ export function Overview({
         <CoverageBanner scanned={results.access} />
         {isRestDue && !isComparing && (
           <>
-            <KeepOriginalsCard categories={COPY_CATEGORIES} isInternalOnly={false} />
             <SuggestionCards
               suggestions={cards}
               similar={<SimilarCard onOpen={() => links.onOpenGroup('similarPhoto')} />}

@@ -7,8 +7,13 @@ import { Live } from '../../../components/Live';
 import { Notice } from '../../../components/Notice';
 import { space } from '../../../components/theme';
 import { Heading, Line, Note } from '../../../components/Typography';
-import { BYTES_PER_GB, MAX_GB, parseAmount, USUAL_GB } from '../../../hooks/goal/rules/amounts';
-import { useGoal } from '../../../hooks/goal/useGoal';
+import {
+  BYTES_PER_GB,
+  MAX_GB,
+  parseAmount,
+  USUAL_GB,
+} from '../../../hooks/suggestions/rules/amounts';
+import { useGoal } from '../../../hooks/suggestions/useGoal';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useGoalText } from '../../../hooks/presenting/useGoalText';

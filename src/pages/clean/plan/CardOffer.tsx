@@ -7,7 +7,7 @@ import { ButtonRow } from '../../../components/ScrollBody';
 import { Line } from '../../../components/Typography';
 import { tallyOf } from '../../../hooks/fileIndex/rules/Tally';
 import type { Scope } from '../../../hooks/files/rules/Scope';
-import { useVideosForCard } from '../../../hooks/goal/useVideosForCard';
+import { useVideosForCard } from '../../../hooks/suggestions/useVideosForCard';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { chosenOf } from '../../../hooks/operations/filing/rules/Chosen';

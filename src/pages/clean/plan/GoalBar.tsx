@@ -5,7 +5,7 @@ import { Meter } from '../../../components/Meter';
 import { space } from '../../../components/theme';
 import { Line } from '../../../components/Typography';
 import { useKnownIndex } from '../../../hooks/fileIndex/useIndex';
-import { useGoal } from '../../../hooks/goal/useGoal';
+import { useGoal } from '../../../hooks/suggestions/useGoal';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSelection } from '../../../hooks/selection/useSelection';

@@ -10,12 +10,13 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { Note } from '../../../components/Typography';
-import { CATEGORY_TABLE, COPY_CATEGORIES } from '../../../hooks/clean/rules/categories';
+import { CATEGORY_TABLE } from '../../../hooks/scan/rules/categories';
 import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
-import { SUGGESTIONS, type Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
+import type { Suggestion } from '../../../hooks/suggestions/rules/Suggestion';
+import { losesNothing } from '../../../hooks/suggestions/rules/suggestionTable';
 import { useScan } from '../../../hooks/clean/useScan';
-import { useSimilarSearch, useStartSearch } from '../../../hooks/clean/useSimilarPhotos';
-import { useSuggestions } from '../../../hooks/clean/useSuggestions';
+import { useSimilarSearch, useStartSearch } from '../../../hooks/similar/useSimilarPhotos';
+import { useSuggestions } from '../../../hooks/suggestions/useSuggestions';
 import type { Scope } from '../../../hooks/files/rules/Scope';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
@@ -23,7 +24,6 @@ import { useSelection } from '../../../hooks/selection/useSelection';
 import { joined } from '../../../hooks/work/rules/joined';
 import { CleanSelectionBar } from '../CleanSelectionBar';
 import { CoverageBanner, GrantAllFilesButton } from '../CoverageBanner';
-import { KeepOriginalsCard } from '../KeepOriginalsCard';
 import { ScanCard } from '../ScanCard';
 import { SearchStatus } from '../similar/SearchStatus';
 import { MoreRoom } from '../suggestions/MoreRoom';
@@ -50,7 +50,7 @@ function SimilarProgress(): ReactElement | null {
   );
 }
 
-/** Ticks every card whose files are safe, or have a copy that stays. */
+/** Ticks every card whose files nobody could miss, or stay byte for byte. */
 function NoLossButton({
   suggestions,
 }: {
@@ -59,10 +59,8 @@ function NoLossButton({
   const t = useTranslate();
   const format = useFormat();
   const ticks = useSelection('clean');
-  const cards = suggestions.filter(({ id }) =>
-    ['safe', 'elsewhere'].includes(SUGGESTIONS[id].tier),
-  );
-  if (cards.length < 2) return null;
+  const cards = suggestions.filter(losesNothing);
+  if (cards.length === 0) return null;
   return (
     <Button
       icon="check-all"
@@ -88,7 +86,6 @@ function Suggestions({ results, ...links }: Props & { results: ScanResults }): R
       <SuggestionCards
         suggestions={suggestions}
         similar={<SimilarProgress />}
-        originals={<KeepOriginalsCard categories={COPY_CATEGORIES} isInternalOnly />}
         onOpen={links.onOpenSuggestion}
       />
       <CardOffer onOpenList={links.onOpenList} />

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { isTakenInBulk } from '../../../hooks/clean/rules/bulkRules';
-import { itemsWhere, type Section } from '../../../hooks/clean/rules/Section';
+import { isTakenInBulk } from '../../../hooks/scan/rules/bulkRules';
+import { itemsWhere, type Section } from '../../../hooks/scan/rules/Section';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import type { Ticks } from '../../../hooks/selection/useSelection';
 

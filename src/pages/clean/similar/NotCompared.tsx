@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Note } from '../../../components/Typography';
-import { useSimilarSearch } from '../../../hooks/clean/useSimilarPhotos';
+import { useSimilarSearch } from '../../../hooks/similar/useSimilarPhotos';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { MAX_PICTURES } from '../../../hooks/similar/rules/candidates';
 import type { NotComparedReason } from '../../../hooks/similar/rules/SimilarPhotos';

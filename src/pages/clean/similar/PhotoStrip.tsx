@@ -5,7 +5,7 @@ import { layout } from '../../../components/layout';
 import { PhotoTile } from '../../../components/PhotoTile';
 import { space } from '../../../components/theme';
 import { Line } from '../../../components/Typography';
-import type { PhotoSection } from '../../../hooks/clean/rules/photos/photoSections';
+import type { PhotoSection } from '../../../hooks/similar/rules/photoSections';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { usePhotoPresenter } from '../../../hooks/presenting/usePhotoPresenter';

@@ -6,7 +6,7 @@ import { Meter } from '../../../components/Meter';
 import { Notice } from '../../../components/Notice';
 import { useHoldTapsOn } from '../../../components/TapGuard';
 import { Note } from '../../../components/Typography';
-import { useSimilarSearch } from '../../../hooks/clean/useSimilarPhotos';
+import { useSimilarSearch } from '../../../hooks/similar/useSimilarPhotos';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useJobUnderWay } from '../../../hooks/work/useJob';
 

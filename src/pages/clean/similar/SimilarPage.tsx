@@ -14,15 +14,15 @@ import { Screen } from '../../../components/Screen';
 import { useHoldTaps } from '../../../components/TapGuard';
 import { MAX_CONTENT_WIDTH, space } from '../../../components/theme';
 import { Heading, Note } from '../../../components/Typography';
-import { withDays, type PhotoDay } from '../../../hooks/clean/rules/photos/PhotoDay';
+import { withDays, type PhotoDay } from '../../../hooks/similar/rules/PhotoDay';
 import {
   DARK_SHOTS_ID,
   isPhotoSection,
   type PhotoSection,
-} from '../../../hooks/clean/rules/photos/photoSections';
-import { rowsOf, totalOf } from '../../../hooks/clean/rules/Section';
+} from '../../../hooks/similar/rules/photoSections';
+import { rowsOf, totalOf } from '../../../hooks/scan/rules/Section';
 import { useSections } from '../../../hooks/clean/useCleanActions';
-import { usePhotoActions, useSimilarSearch } from '../../../hooks/clean/useSimilarPhotos';
+import { usePhotoActions, useSimilarSearch } from '../../../hooks/similar/useSimilarPhotos';
 import { useListed } from '../../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';

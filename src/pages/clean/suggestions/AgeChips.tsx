@@ -6,8 +6,8 @@ import { Chip } from '../../../components/Chip';
 import { useHoldTaps } from '../../../components/TapGuard';
 import { space } from '../../../components/theme';
 import { Line } from '../../../components/Typography';
-import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
-import { useChooseAge } from '../../../hooks/clean/useSuggestions';
+import type { Suggestion } from '../../../hooks/suggestions/rules/Suggestion';
+import { useChooseAge } from '../../../hooks/suggestions/useSuggestions';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSettings } from '../../../hooks/settings/useSettings';
 

@@ -13,7 +13,7 @@ import { Footer } from '../../../components/ScrollBody';
 import { TOUCH_TARGET } from '../../../components/theme';
 import { Touch } from '../../../components/Touch';
 import { Line, Note } from '../../../components/Typography';
-import { useEmptyFolders } from '../../../hooks/clean/useSuggestions';
+import { useEmptyFolders } from '../../../hooks/scan/useEmptyFolders';
 import type { Folder } from '../../../hooks/fileIndex/rules/Folder';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';

@@ -11,7 +11,7 @@ import { Line, Note } from '../../../components/Typography';
 import { IDLE_DAYS } from '../../../hooks/apps/rules/AppInsight';
 import { hasTooFewRecords } from '../../../hooks/apps/rules/idleApps';
 import { useApps, useAppSizes, useIdleApps } from '../../../hooks/apps/useApps';
-import { SUGGESTIONS } from '../../../hooks/clean/rules/suggestions/Suggestion';
+import { SUGGESTIONS } from '../../../hooks/suggestions/rules/suggestionTable';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { usePermissions } from '../../../hooks/permissions/usePermissions';

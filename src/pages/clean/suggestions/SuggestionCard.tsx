@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -10,11 +11,12 @@ import { Mosaic } from '../../../components/Mosaic';
 import { space, TOUCH_TARGET } from '../../../components/theme';
 import { Touch } from '../../../components/Touch';
 import { Line } from '../../../components/Typography';
-import {
-  hasCheckbox,
-  SUGGESTIONS,
-  type Suggestion,
-} from '../../../hooks/clean/rules/suggestions/Suggestion';
+import { hasCheckbox, type Suggestion } from '../../../hooks/suggestions/rules/Suggestion';
+import { SUGGESTIONS } from '../../../hooks/suggestions/rules/suggestionTable';
+import { useFiling } from '../../../hooks/operations/filing/useFiling';
+import { chosenOf } from '../../../hooks/operations/filing/rules/Chosen';
+import { Button } from '../../../components/Button';
+import { useLoss } from './useLoss';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { sampleOf } from '../../../hooks/lists/rules/Sample';
@@ -61,30 +63,57 @@ function Checkbox({
   );
 }
 
+function MoveButton({
+  suggestion,
+  title,
+}: {
+  suggestion: Suggestion;
+  title: string;
+}): ReactElement {
+  const t = useTranslate();
+  const { pick } = useFiling();
+  return (
+    <Button
+      kind="tonal"
+      icon="folder-move-outline"
+      label={t('filing.move.to')}
+      subject={title}
+      onPress={() =>
+        pick({ name: 'move', chosen: chosenOf('clean', suggestion.files), prefix: null })
+      }
+      style={styles.move}
+    />
+  );
+}
+
 /** Pictures where there are any, and otherwise a few names. */
-function useGlance({ files, parts }: Suggestion): { pictures: Presented[]; names: string } {
+function useGlance({ files, parts: all, isPart }: Suggestion): {
+  pictures: Presented[];
+  names: string;
+} {
   const present = usePresenter();
-  const titleOf = useSuggestionTitle();
+  const format = useFormat();
+  const parts = isPart ? [] : uniq(all.map(part => part.subject ?? ''));
   const sample = useMemo(() => sampleOf(files, 5), [files]).map(present);
   const pictures = parts.length > 0 ? [] : sample.filter(file => file.thumbnailUri);
   const names =
-    parts.length > 0 ? parts.slice(0, 3).map(titleOf) : sample.slice(0, 3).map(file => file.name);
+    parts.length > 0
+      ? parts.slice(0, 3).map(format.name)
+      : sample.slice(0, 3).map(file => file.name);
   return { pictures, names: pictures.length > 0 ? '' : names.join(', ') };
 }
 
 /** Names one thing, says what losing it means, and has one size. */
 export const SuggestionCard = memo(function Suggested({ suggestion, onOpen }: Props): ReactElement {
-  const t = useTranslate();
   const format = useFormat();
   const title = useSuggestionTitle()(suggestion);
-  const { id, files, bytes, ageDays, subject } = suggestion;
+  const { id, files, bytes, ageDays, standsApart } = suggestion;
   const total = format.tally({ count: files.length, bytes });
   const { pictures, names } = useGlance(suggestion);
   const isNarrow = useIsNarrow();
-  const isOneFolder = id === 'forgottenFolders' && subject !== null;
-  const loss = isOneFolder ? '' : t(`suggestion.${id}.loss`);
+  const loss = useLoss()(suggestion);
   return (
-    <Card style={[styles.card, ageDays !== null && styles.aboveChips]}>
+    <Card style={[styles.card, (ageDays !== null || standsApart) && styles.aboveChips]}>
       <View style={styles.head}>
         <Touch
           role="button"
@@ -109,6 +138,7 @@ export const SuggestionCard = memo(function Suggested({ suggestion, onOpen }: Pr
         <Checkbox suggestion={suggestion} label={`${title}, ${total}`} />
       </View>
       {ageDays !== null && <AgeChips suggestion={suggestion} title={title} />}
+      {standsApart && <MoveButton suggestion={suggestion} title={title} />}
     </Card>
   );
 });
@@ -124,5 +154,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  move: { alignSelf: 'flex-start', marginTop: space.sm },
   count: { maxWidth: '30%', padding: space.sm },
 });

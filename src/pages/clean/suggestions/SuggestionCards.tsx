@@ -2,13 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Heading } from '../../../components/Typography';
 import { useAppsOnDemand, useIdleApps } from '../../../hooks/apps/useApps';
+import type { Suggestion } from '../../../hooks/suggestions/rules/Suggestion';
 import {
   inTierOrder,
   SUGGESTIONS,
   TIERS,
-  type Suggestion,
   type Tier,
-} from '../../../hooks/clean/rules/suggestions/Suggestion';
+} from '../../../hooks/suggestions/rules/suggestionTable';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { IdleAppsCard } from './IdleAppsCard';
 import { SuggestionCard } from './SuggestionCard';
@@ -17,8 +17,6 @@ interface Props {
   suggestions: readonly Suggestion[];
   /** It stands before the suggestions that it adds to. */
   similar: ReactNode;
-  /** It stands after the suggestions of copies. */
-  originals?: ReactNode;
   onOpen(suggestion: Suggestion): void;
 }
 
@@ -29,14 +27,13 @@ function AppsReader(): null {
 }
 
 /** The cards under their tiers' headings, largest first, with the idle apps among them. */
-export function SuggestionCards({ suggestions, similar, originals, onOpen }: Props): ReactElement {
+export function SuggestionCards({ suggestions, similar, onOpen }: Props): ReactElement {
   const t = useTranslate();
-  const cards = inTierOrder([
-    ...suggestions,
-    { id: 'idleApps' as const, bytes: useIdleApps().bytes },
-  ]);
+  // Of a forgotten folder, only what stands apart may be left.
+  const shown = suggestions.filter(({ files, parts }) => files.length > 0 || parts.length === 0);
+  const cards = inTierOrder([...shown, { id: 'idleApps' as const, bytes: useIdleApps().bytes }]);
   const hasHeading = (tier: Tier): boolean =>
-    tier !== 'safe' && suggestions.some(({ id }) => SUGGESTIONS[id].tier === tier);
+    tier !== 'safe' && shown.some(({ id }) => SUGGESTIONS[id].tier === tier);
   return (
     <>
       <AppsReader />
@@ -47,13 +44,12 @@ export function SuggestionCards({ suggestions, similar, originals, onOpen }: Pro
           {cards
             .filter(({ id }) => SUGGESTIONS[id].tier === tier)
             .map(card =>
-              card.id === 'idleApps' ? (
-                <IdleAppsCard key={card.id} />
-              ) : (
+              'files' in card ? (
                 <SuggestionCard key={card.key} suggestion={card} onOpen={onOpen} />
+              ) : (
+                <IdleAppsCard key={card.id} />
               ),
             )}
-          {tier === 'elsewhere' && originals}
         </Fragment>
       ))}
     </>

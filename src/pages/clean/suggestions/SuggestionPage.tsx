@@ -8,8 +8,9 @@ import { LongList } from '../../../components/LongList';
 import { Screen } from '../../../components/Screen';
 import { space } from '../../../components/theme';
 import { Note } from '../../../components/Typography';
-import type { Suggestion } from '../../../hooks/clean/rules/suggestions/Suggestion';
-import { useSuggestion, useSuggestionList } from '../../../hooks/clean/useSuggestions';
+import type { Suggestion } from '../../../hooks/suggestions/rules/Suggestion';
+import { rowOfSuggestion } from '../../../hooks/suggestions/rules/suggestionTable';
+import { useSuggestion, useSuggestionList } from '../../../hooks/suggestions/useSuggestions';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useSuggestionTitle } from '../../../hooks/presenting/useSuggestionTitle';
@@ -21,7 +22,7 @@ import { useRowPresenter } from '../useRowPresenter';
 import { SuggestionCard } from './SuggestionCard';
 
 export interface SuggestionProps {
-  name: Pick<Suggestion, 'id' | 'key' | 'subject'>;
+  name: Pick<Suggestion, 'id' | 'key' | 'subject' | 'isPart' | 'standsApart'>;
   isInternalOnly: boolean;
   links: ViewerLinks;
   onBack(): void;
@@ -30,17 +31,10 @@ export interface SuggestionProps {
 
 const NOTHING: Pick<Suggestion, 'files' | 'parts'> = { files: [], parts: [] };
 
-const PICTORIAL = new Set<Suggestion['id']>([
-  'chatVideos',
-  'chatImages',
-  'screenshots',
-  'darkShots',
-  'extraCopies',
-]);
-
-function Loss({ id }: Pick<Suggestion, 'id'>): ReactElement {
+function Loss({ name: { id, standsApart } }: Pick<SuggestionProps, 'name'>): ReactElement {
   const t = useTranslate();
-  return <Note style={[layout.gutter, styles.below]}>{t(`suggestion.${id}.loss`)}</Note>;
+  const loss = t(standsApart ? 'suggestion.apart.loss' : `suggestion.${id}.loss`);
+  return <Note style={[layout.gutter, styles.below]}>{loss}</Note>;
 }
 
 /** The files of one suggestion, on the shared list. */
@@ -60,7 +54,7 @@ export function SuggestionPage({
     <ListScreen
       title={useSuggestionTitle()(name)}
       list={list}
-      startsAs={PICTORIAL.has(name.id) ? 'grid' : 'rows'}
+      startsAs={rowOfSuggestion(name.id).isPictorial ? 'grid' : 'rows'}
       onBack={onBack}
     >
       {isGrid => (
@@ -69,7 +63,7 @@ export function SuggestionPage({
             {...{ list, ticks, format, present, isGrid, viewing, emptyText }}
             isSelecting
             onOpen={viewing.open}
-            header={<Loss id={name.id} />}
+            header={<Loss name={name} />}
           />
           <CleanSelectionBar />
         </>
@@ -78,7 +72,7 @@ export function SuggestionPage({
   );
 }
 
-/** The forgotten folders, each with its own checkbox. */
+/** A suggestion by its parts, each with its own checkbox. */
 export function PartsPage({ name, isInternalOnly, onBack, onOpen }: SuggestionProps): ReactElement {
   const { parts } = useSuggestion(name.key, isInternalOnly) ?? NOTHING;
   const emptyText = useEmptyText();
@@ -86,7 +80,7 @@ export function PartsPage({ name, isInternalOnly, onBack, onOpen }: SuggestionPr
     <Screen title={useSuggestionTitle()(name)} onBack={onBack}>
       <LongList
         entries={parts}
-        header={<Loss id={name.id} />}
+        header={<Loss name={name} />}
         footer={parts.length === 0 ? <Hero icon="check" title={emptyText} /> : undefined}
         render={part => (
           <View style={[layout.gutter, styles.below]}>

@@ -10,9 +10,9 @@ import { radius, space, TOUCH_TARGET, useAppTheme } from '../../../components/th
 import { Thumbnail } from '../../../components/Thumbnail';
 import { Touch } from '../../../components/Touch';
 import { Note } from '../../../components/Typography';
-import { isPhotoSection, type PhotoSection } from '../../../hooks/clean/rules/photos/photoSections';
+import { isPhotoSection, type PhotoSection } from '../../../hooks/similar/rules/photoSections';
 import { useSections } from '../../../hooks/clean/useCleanActions';
-import { usePhotoActions } from '../../../hooks/clean/useSimilarPhotos';
+import { usePhotoActions } from '../../../hooks/similar/useSimilarPhotos';
 import type { IndexedFile } from '../../../hooks/fileIndex/rules/IndexedFile';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { usePhotoPresenter } from '../../../hooks/presenting/usePhotoPresenter';

@@ -20,7 +20,6 @@ import { SwipeHints } from './SwipeHints';
 
 interface Props {
   file: IndexedFile;
-  count: number;
   sorting: SortThrough;
   /** The running total in words. */
   total: string;
@@ -29,10 +28,9 @@ interface Props {
   onBack(): void;
 }
 
-/** One file, with Discard and Skip. A swipe goes towards the button that it stands for. */
+/** One file, with Discard, Keep and Skip. A swipe goes towards Discard or Keep. */
 export function Deciding({
   file,
-  count,
   sorting,
   total,
   canFinish,
@@ -42,7 +40,7 @@ export function Deciding({
   const t = useTranslate();
   const sharing = useSharing();
   const zoom = useZoom(file.id);
-  const { upcoming, decided, latest, decide } = sorting;
+  const { upcoming, decided, latest, count, decide } = sorting;
   const neighbours = useMemo(() => [latest, ...upcoming], [latest, upcoming]);
   return (
     <Screen
@@ -62,7 +60,11 @@ export function Deciding({
         </>
       }
     >
-      <Stage {...{ file, neighbours, zoom, sharing }} isMuted onSwipe={decide}>
+      <Stage
+        {...{ file, neighbours, zoom, sharing }}
+        isMuted
+        onSwipe={isTowardsStart => decide(isTowardsStart ? 'discard' : 'keep')}
+      >
         {!zoom.isZoomed && <SwipeHints dragX={zoom.offset.x} />}
       </Stage>
       <FileFacts file={file} position={decided.length + 1} count={count} />
@@ -70,26 +72,29 @@ export function Deciding({
         <Note variant="labelLarge" style={layout.shrink}>
           {total}
         </Note>
-        <Button
-          kind="text"
-          label={t('sortThrough.finish')}
-          disabled={!canFinish}
-          onPress={onFinish}
-        />
+        <View style={styles.actions}>
+          <Button kind="text" label={t('sortThrough.skip')} onPress={() => decide('skip')} />
+          <Button
+            kind="text"
+            label={t('sortThrough.finish')}
+            disabled={!canFinish}
+            onPress={onFinish}
+          />
+        </View>
       </View>
       <View style={styles.choices}>
         <Button
           kind="dangerTonal"
           icon="delete-outline"
           label={t('sortThrough.discard')}
-          onPress={() => decide(true)}
+          onPress={() => decide('discard')}
           style={layout.grow}
         />
         <Button
           kind="tonal"
-          icon="arrow-right"
-          label={t('sortThrough.skip')}
-          onPress={() => decide(false)}
+          icon="check"
+          label={t('keepList.keep')}
+          onPress={() => decide('keep')}
           style={layout.grow}
         />
       </View>
@@ -100,6 +105,7 @@ export function Deciding({
 
 const styles = StyleSheet.create({
   total: { paddingStart: space.lg, paddingEnd: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginStart: 'auto' },
   choices: {
     flexDirection: 'row',
     flexWrap: 'wrap',

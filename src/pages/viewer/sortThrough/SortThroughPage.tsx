@@ -57,19 +57,12 @@ export function SortThroughPage({ tab, onlyIds, onBack }: Props): ReactElement {
     if (isOver && hasFinished.current) onBack();
   }, [isOver, onBack]);
 
-  if (file)
-    return (
-      <Deciding
-        {...{ file, sorting, total, canFinish, onBack }}
-        count={files.length}
-        onFinish={finish}
-      />
-    );
-  // Nothing lies where Discard and Skip were, so that one tap too many does nothing.
+  if (file) return <Deciding {...{ file, sorting, total, canFinish, onBack }} onFinish={finish} />;
+  // Nothing lies where Discard and Keep were, so that one tap too many does nothing.
   return (
     <Screen title={t('sortThrough.title')} onBack={onBack}>
       <ScrollBody>
-        {files.length === 0 ? (
+        {sorting.count === 0 ? (
           <Hero icon="check" title={t('sortThrough.nothing')} body={t('sortThrough.passesOver')} />
         ) : (
           <>

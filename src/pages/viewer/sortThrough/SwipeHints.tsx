@@ -13,7 +13,7 @@ export function SwipeHints({ dragX }: { dragX: Animated.Value }): ReactElement[]
   const towardsEnd = useIsRightToLeft() ? -1 : 1;
   const hints = [
     { label: t('sortThrough.discard'), tint: tints.error, side: styles.end, sign: -towardsEnd },
-    { label: t('sortThrough.skip'), tint: tints.primary, side: styles.start, sign: towardsEnd },
+    { label: t('keepList.keep'), tint: tints.primary, side: styles.start, sign: towardsEnd },
   ];
   return hints.map(({ label, tint, side, sign }) => {
     const opacity = dragX.interpolate({
