@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { Gate } from '../support/Gate';
 import {
   button,
   expectTexts,
@@ -75,14 +76,14 @@ test('Back asks before it drops a typed value, and a second Back keeps it', asyn
 });
 
 test('Back neither stops nor hides a deletion', async () => {
+  const gate = new Gate();
   const phone = await after([...VIDEOS, 'Select all', 'Delete', 'Delete permanently'], storage => ({
     ...storage,
-    continueOperation: () =>
-      new Promise(resolve => setTimeout(resolve, 3000)).then(storage.continueOperation),
+    continueOperation: gate.before(storage.continueOperation),
   }));
   await pressBack();
   expectTexts('Deleting…');
-  await settle(4000);
+  await gate.open();
   expectTexts('1 MB freed');
   expect(phone.paths()).toHaveLength(2);
 });

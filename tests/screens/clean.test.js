@@ -1,18 +1,19 @@
 import fs from 'node:fs';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Gate } from '../support/Gate';
 import {
   button,
   deleteSelected,
   expectTexts,
   inSheet,
+  letTimePass,
   openApp,
   phoneWith,
   returnToForeground,
   scanned,
-  settle,
   tap,
 } from '../support/openApp';
-import { oneFilePerSecond } from '../support/oneFilePerSecond';
+import { oneFileAtATime } from '../support/oneFileAtATime';
 import { many } from '../support/many';
 import { copy } from '../support/withRealPhone';
 
@@ -135,18 +136,18 @@ test('the offer of cautioned rows follows the selection, and a new scan keeps th
 
 test('the quick groups show, and keep their ticks, while files are still being compared', async () => {
   const phone = phoneWith({ ...PARTS, 'a.jpg': copy(1), 'b.jpg': copy(2) });
-  let rounds = 0;
-  async function nextComparison() {
+  const gate = new Gate();
+  const nextComparison = jest.fn(gate.before(phone.storage.nextComparison));
+  // The quick groups come early only if the comparison has taken a while.
+  nextComparison.mockImplementationOnce(async () => {
     await new Promise(resolve => setTimeout(resolve, 500));
-    return ++rounds < 6
-      ? { groups: [], bytesSettled: 1, bytesTotal: 2, unreadable: 0 }
-      : phone.storage.nextComparison();
-  }
+    return { groups: [], bytesSettled: 1, bytesTotal: 2, unreadable: 0 };
+  });
   await scanned(phone, { storage: { ...phone.storage, nextComparison } });
   await tap('Select all: Temporary downloads');
   expectTexts('Comparing files…', /: Still comparing$/, '3 selected');
   expect(button('Delete selected')).toBeDisabled();
-  await settle(6000);
+  await gate.open();
   expectTexts('13 MB safe to clear', '3 selected');
 });
 
@@ -205,18 +206,29 @@ test('a scan shows its progress and keeps the screen on, and Cancel leaves resul
     { allFiles: false, media: 'denied' },
   );
   phone.mediaAnswer = { allFiles: true };
-  let batch;
+  const gate = new Gate();
+  let lastBatch;
   let isCancelled = false;
+  const nothingMore = gate.before(() => ({
+    ...lastBatch,
+    folderNames: [],
+    names: [],
+    end: isCancelled ? lastBatch.end : null,
+  }));
   const nextListing = async indexId => {
+    // Progress that comes sooner after the last is not shown.
     await new Promise(resolve => setTimeout(resolve, 150));
-    if (!batch) return { ...(batch = await phone.storage.nextListing(indexId)), end: null };
-    return { ...batch, folderNames: [], names: [], end: isCancelled ? batch.end : null };
+    if (lastBatch) return nothingMore();
+    const batch = await phone.storage.nextListing(indexId);
+    if (batch.end) lastBatch = batch;
+    return { ...batch, end: null };
   };
   const cancelRefresh = async () => (isCancelled = true);
   await scanned(phone, { storage: { ...phone.storage, nextListing, cancelRefresh } });
   expectTexts('3 files checked', 'Download');
   expect(phone.isScreenKeptOn).toBe(true);
   await tap('Cancel');
+  await gate.open();
   expectTexts(
     'Incomplete results',
     '12 MB safe to clear',
@@ -230,14 +242,15 @@ test('a scan shows its progress and keeps the screen on, and Cancel leaves resul
 
 test('a deletion shows its progress, keeps the screen on, and can be stopped', async () => {
   const phone = phoneWith(PARTS);
-  await scanned(phone, { storage: oneFilePerSecond(phone.storage) });
+  const gate = new Gate();
+  await scanned(phone, { storage: oneFileAtATime(phone.storage, gate) });
   await tap(/^Select all/);
   await deleteSelected();
-  await settle(600);
+  await gate.letThrough(1);
   expectTexts('1 of 3 · 5 MB freed', /^Keep the app open/);
   expect(phone.isScreenKeptOn).toBe(true);
   await tap('Stop');
-  await settle(1000);
+  await gate.open();
   expectTexts('9 MB freed', /1 file was left as it was/);
   expect(phone.isScreenKeptOn).toBe(false);
 });
@@ -319,12 +332,13 @@ test('an installer gets no Open button, whichever group lists it', async () => {
 
 test('a running deletion keeps its sheet when Android recreates the Activity', async () => {
   const phone = phoneWith(PARTS);
-  const { remount } = await scanned(phone, { storage: oneFilePerSecond(phone.storage) });
+  const gate = new Gate();
+  const { remount } = await scanned(phone, { storage: oneFileAtATime(phone.storage, gate) });
   await tap(/^Select all/);
   await deleteSelected();
   await remount();
   expectTexts(/^Keep the app open/);
-  await settle(3000);
+  await gate.open();
   expectTexts('3 files deleted');
 });
 
@@ -332,9 +346,9 @@ test('Delete permanently is disabled for the first half second of its sheet', as
   await scanned(phoneWith(PARTS));
   await tap(/^Select all/);
   fireEvent.press(button('Delete selected'));
-  await settle(480);
+  await letTimePass(480);
   expect(button('Delete permanently')).toBeDisabled();
-  await settle(60);
+  await letTimePass(60);
   expect(button('Delete permanently')).toBeEnabled();
 });
 

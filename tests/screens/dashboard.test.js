@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { memoryStore } from '../../desktop/HeadlessApp';
+import { SYSTEM_PATIENCE_MS } from '../../src/hooks/work/within';
 import {
   button,
   deleteSelected,
   expectTexts,
+  letTimePass,
   openApp,
   phoneWith,
   scanned,
@@ -55,7 +57,7 @@ test('two days with cleanups are two bars and five zeros, which move on at midni
   ];
   await openApp(phoneWith(), { saved: savedWith(records) });
   expect(chartSizes()).toEqual(['0 B', '0 B', '0 B', '3 GB', '0 B', '0 B', '5 MB']);
-  await settle(61_000);
+  await letTimePass(61_000);
   expect(chartSizes()).toEqual(['0 B', '0 B', '3 GB', '0 B', '0 B', '5 MB', '0 B']);
 });
 
@@ -122,7 +124,7 @@ test('a reading that hangs hides no other, and ends as "Not available"', async (
   const phone = phoneWith();
   await openApp(phone, { storage: { ...phone.storage, getVitals: () => new Promise(() => {}) } });
   expectTexts('32 GB free', 'No cleanups yet', 'Reading…');
-  await settle(6000);
+  await letTimePass(SYSTEM_PATIENCE_MS);
   expect(screen.queryByText('Reading…')).toBeNull();
   expectTexts('Not available');
 });
@@ -130,7 +132,7 @@ test('a reading that hangs hides no other, and ends as "Not available"', async (
 test('Refresh shows that it runs, and when it ran', async () => {
   await openApp(phoneWith());
   fireEvent.press(button('Refresh'));
-  await settle(300);
+  await letTimePass(300);
   expectTexts('Reading…');
   await settle();
   expectTexts(/^Updated at/);

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Gate } from '../support/Gate';
 import {
   button,
   changeAppState,
@@ -171,8 +172,8 @@ test('a failed listing names its cause, and can be tried again', async () => {
 
 test('during a scan Files can be browsed, and says why nothing can be deleted', async () => {
   const phone = phoneWith({ 'a.jpg': copy(1), 'b.jpg': copy(2) });
-  const nextComparison = () =>
-    new Promise(resolve => setTimeout(resolve, 9000)).then(phone.storage.nextComparison);
+  const gate = new Gate();
+  const nextComparison = gate.before(phone.storage.nextComparison);
   await openApp(phone, { storage: { ...phone.storage, nextComparison } });
   await tap('Clean', 'tab');
   await tap('Scan');
@@ -181,7 +182,7 @@ test('during a scan Files can be browsed, and says why nothing can be deleted', 
   await hold(/^a\.jpg/);
   expectTexts('Waiting until Clean’s scan has ended.');
   expect(button('Delete')).toBeDisabled();
-  await settle(9000);
+  await gate.open();
   expect(button('Delete')).toBeEnabled();
 });
 

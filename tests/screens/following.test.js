@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { button, expectTexts, openApp, phoneWith, scanned, settle, tap } from '../support/openApp';
+import { Gate } from '../support/Gate';
+import { button, expectTexts, openApp, phoneWith, scanned, tap } from '../support/openApp';
 import { copy } from '../support/withRealPhone';
 
 const pictureUris = () =>
@@ -86,24 +87,15 @@ test('a refresh that fails in Files says so there, and costs Clean nothing', asy
 
 test('while Clean and Safety read what came, they say so and give no all-clear', async () => {
   const phone = phoneWith({ 'a.txt': {} });
-  let delayMs = 0;
-  const slowly =
-    call =>
-    async (...request) => {
-      if (delayMs) await new Promise(resolve => setTimeout(resolve, delayMs));
-      return phone.storage[call](...request);
-    };
-  await scanned(phone, {
-    storage: {
-      ...phone.storage,
-      readHeaders: slowly('readHeaders'),
-      beginComparison: slowly('beginComparison'),
-    },
-  });
+  const readHeaders = jest.fn(phone.storage.readHeaders);
+  const beginComparison = jest.fn(phone.storage.beginComparison);
+  await scanned(phone, { storage: { ...phone.storage, readHeaders, beginComparison } });
   await tap('Safety', 'tab');
   await tap('Review files');
   phone.write({ 'Download/a.exe': { ageDays: 400 } });
-  delayMs = 5000;
+  const gate = new Gate();
+  readHeaders.mockImplementation(gate.before(phone.storage.readHeaders));
+  beginComparison.mockImplementation(gate.before(phone.storage.beginComparison));
   await tap('Files', 'tab');
   await tap('Refresh');
   for (const tab of ['Clean', 'Safety']) {
@@ -111,7 +103,7 @@ test('while Clean and Safety read what came, they say so and give no all-clear',
     expectTexts('Checking what has changed…');
     expect(screen.queryByText(/Nothing to clean|None found|No warning sign/)).toBeNull();
   }
-  await settle(18_000);
+  await gate.open();
   expectTexts('1 file has warning signs');
   await tap('Clean', 'tab');
   expectTexts('1 file · 1 MB · 1 needs a look');

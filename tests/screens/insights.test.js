@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { appRecords } from '../support/appRecords';
+import { Gate } from '../support/Gate';
 import {
   button,
   expectTexts,
   openApp,
   phoneWith,
   returnToForeground,
-  settle,
   tap,
 } from '../support/openApp';
 import { plainSpaces } from '../support/plainSpaces';
@@ -82,16 +82,17 @@ test('a tap opens the app’s page, and the list is fresh on return', async () =
 
 async function withLateSizes() {
   const phone = Object.assign(phoneWithApps(), { hasUsageAccess: true });
-  const readAppSize = name =>
-    new Promise(resolve => setTimeout(resolve, 3000)).then(() => phone.storage.readAppSize(name));
+  const gate = new Gate();
+  const readAppSize = gate.before(phone.storage.readAppSize);
   await openInsights(phone, { storage: { ...phone.storage, readAppSize } });
   await tap('Largest', 'checkbox');
   expectTexts('Reading 4 sizes…');
+  return gate;
 }
 
 test('"Largest" sorts by itself once the sizes are in, and stays the order', async () => {
-  await withLateSizes();
-  await settle(4000);
+  const gate = await withLateSizes();
+  await gate.open();
   expect(names()).toEqual(['Puzzle', 'Chat', 'Notes', 'Bank']);
   await tap(/^Device/, 'tab');
   await tap('Apps', 'tab');
@@ -101,12 +102,12 @@ test('"Largest" sorts by itself once the sizes are in, and stays the order', asy
 });
 
 test('once the owner has scrolled, sizes that come late move no row until "Sort again"', async () => {
-  await withLateSizes();
+  const gate = await withLateSizes();
   const size = { width: 400, height: 900 };
   fireEvent.scroll(screen.getByText('Reading 4 sizes…'), {
     nativeEvent: { contentOffset: { x: 0, y: 30 }, contentSize: size, layoutMeasurement: size },
   });
-  await settle(4000);
+  await gate.open();
   expect(names()).toEqual(['Bank', 'Chat', 'Notes', 'Puzzle']);
   await tap('Sort again');
   expect(names()).toEqual(['Puzzle', 'Chat', 'Notes', 'Bank']);

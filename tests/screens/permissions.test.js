@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { memoryStore } from '../../desktop/HeadlessApp';
+import { SYSTEM_PATIENCE_MS } from '../../src/hooks/work/within';
 import {
   expectTexts,
+  letTimePass,
   openApp,
   phoneWith,
   returnToForeground,
-  settle,
   tap,
 } from '../support/openApp';
 
@@ -107,7 +108,7 @@ test('the Permission Center says that it waits, that reading failed, and tries a
   await openApp(phone, { storage: { ...phone.storage, getAccess } });
   await tap('Permission Center');
   expectTexts('Reading…');
-  await settle(6000);
+  await letTimePass(SYSTEM_PATIENCE_MS);
   expectTexts(/did not say/);
   getAccess.mockImplementation(phone.storage.getAccess);
   await tap('Try again');

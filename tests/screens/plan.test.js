@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import fs from 'node:fs';
 import { appRecords } from '../support/appRecords';
+import { Gate } from '../support/Gate';
 import {
   button,
   deleteSelected,
@@ -9,7 +10,6 @@ import {
   phoneWith,
   returnToForeground,
   scanned,
-  settle,
   tap,
 } from '../support/openApp';
 
@@ -76,18 +76,11 @@ test('it says when all suggestions would not do, and takes a typed amount', asyn
 
 test('the scan runs while the amount is chosen, and a move to the bin leads on to the room', async () => {
   const phone = fullPhone();
-  const nextListing = id =>
-    new Promise(resolve => setTimeout(resolve, 3000)).then(() => phone.storage.nextListing(id));
-  let isSlow = true;
-  await need('2 GB', phone, {
-    storage: {
-      ...phone.storage,
-      nextListing: id => (isSlow ? nextListing(id) : phone.storage.nextListing(id)),
-    },
-  });
+  const gate = new Gate();
+  const nextListing = gate.before(phone.storage.nextListing);
+  await need('2 GB', phone, { storage: { ...phone.storage, nextListing } });
   expectTexts('Scanning…', /short of your 2 GB/);
-  isSlow = false;
-  await settle(4000);
+  await gate.open();
   await tap(/^Old podcasts/, 'checkbox');
   await tap('Delete selected');
   await tap('Move to bin');

@@ -2,13 +2,15 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState, BackHandler, Modal } from 'react-native';
 import { App } from '../../App';
 import { headlessServices, memoryStore } from '../../desktop/HeadlessApp';
+import { DOUBLE_TAP_MS } from '../../src/components/TapGuard';
 import { savedWith } from './savedData';
+import { letTimePass, settle, watchEngine } from './settle';
 import { StandInPhone } from './StandInPhone';
 import { plainSpaces } from './plainSpaces';
 
-const realSetImmediate = setImmediate;
+export { letTimePass, settle };
+
 const phones = [];
-const engineCalls = new Set();
 
 // Time passes only when a test lets it, so nothing draws outside `act`.
 beforeEach(() => jest.useFakeTimers());
@@ -19,34 +21,10 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
-/** Waits, in real time, until the app has nothing more to ask of the engine. */
-async function engineIdle() {
-  do {
-    await act(async () => {
-      await Promise.allSettled(engineCalls);
-      await new Promise(realSetImmediate);
-    });
-  } while (engineCalls.size > 0);
-}
-
-/** Lets `ms` of the app's time pass. The engine's answers take none of it. */
-export async function settle(ms = 600) {
-  await engineIdle();
-  for (let part = 0; part < 6; part++) {
-    await act(() => jest.advanceTimersByTimeAsync(ms / 6));
-    await engineIdle();
-  }
-}
-
 export function phoneWith(files = {}, access = {}) {
   const phone = new StandInPhone();
   phones.push(phone);
-  const call = phone.engine.call.bind(phone.engine);
-  phone.engine.call = (...args) => {
-    const answer = call(...args).finally(() => engineCalls.delete(answer));
-    engineCalls.add(answer);
-    return answer;
-  };
+  watchEngine(phone.engine);
   phone.write(files);
   phone.setAccess(access);
   return phone;
@@ -92,6 +70,8 @@ export const button = name => screen.getByRole('button', { name: matching(name) 
 export const inSheet = () => within(screen.UNSAFE_getAllByType(Modal).at(-1));
 
 export async function tap(name, role = 'button') {
+  // A button ignores a tap that comes sooner after its last one.
+  jest.setSystemTime(Date.now() + DOUBLE_TAP_MS);
   fireEvent.press(screen.getByRole(role, { name: matching(name) }));
   await settle();
 }
