@@ -8,8 +8,6 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   workers: 4,
-  // Gestures depend on timing. A test that passes only the second time is reported as flaky.
-  retries: 1,
   use: {
     launchOptions: chromiumOptions(),
     viewport: { width: 412, height: 915 },

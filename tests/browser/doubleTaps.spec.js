@@ -2,15 +2,32 @@ import { expect, test } from './fixtures';
 
 const copy = (ageDays, sizeBytes) => ({ content: 'A', ageDays, sizeBytes });
 
-/** Taps a button, and `gapMs` later the same spot, whatever is there by then. */
-async function tapTwice({ app, page }, name, gapMs) {
+test.beforeEach(({ page }) => page.clock.install());
+
+/** `pauseAt` refuses a time that has passed, so the clock is first kept from passing it. */
+async function pauseClock(page) {
+  const nowMs = await page.evaluate(() => Date.now());
+  await page.clock.setFixedTime(nowMs);
+  await page.clock.pauseAt(nowMs);
+  await page.clock.setSystemTime(nowMs);
+}
+
+/**
+ * Taps a button, and the same spot `gapMs` later by the page's clock, however slow the machine is.
+ * `untilAnswered` waits for what the engine brings under the finger in between.
+ */
+async function tapTwice({ app, page }, name, gapMs, untilAnswered) {
   await app.button(name).click({ trial: true });
+  await app.settles();
   const { x, y, width, height } = await app.button(name).boundingBox();
   const spot = [x + width * 0.7, y + height / 2];
+  await pauseClock(page);
   await page.mouse.click(...spot);
-  await page.waitForTimeout(gapMs);
+  await untilAnswered?.();
+  await page.clock.runFor(gapMs);
   await page.mouse.click(...spot);
-  await page.waitForTimeout(600);
+  await page.clock.resume();
+  await app.settles();
 }
 
 for (const [gapMs, viewport] of [
@@ -25,7 +42,7 @@ for (const [gapMs, viewport] of [
       await app.tap(/^Select all/);
       await tapTwice({ app, page }, 'Delete selected', gapMs);
       await app.sees('Delete 1 file');
-      await tapTwice({ app, page }, 'Delete permanently', gapMs);
+      await tapTwice({ app, page }, 'Delete permanently', gapMs, () => app.sees('1 MB freed'));
       await app.sees('1 MB freed');
       await expect(page.getByRole('dialog')).toHaveCount(1);
       await tapTwice({ app, page }, 'Done', gapMs);
@@ -46,7 +63,12 @@ for (const [gapMs, viewport] of [
       await app.scan({ 'a.jpg': copy(5, 6e9), 'b.jpg': copy(6, 6e9) });
       await app.tap(/^Select all/);
       await app.deleteSelected();
-      await tapTwice({ app, page }, 'Stop', gapMs);
+      // The deletion must not end before Stop takes taps.
+      app.signalEngine('STOP');
+      await tapTwice({ app, page }, 'Stop', gapMs, () => {
+        app.signalEngine('CONT');
+        return app.sees('You stopped it');
+      }).finally(() => app.signalEngine('CONT'));
       await app.sees('You stopped it');
       await expect(page.getByRole('switch', { checked: true })).toHaveCount(0);
     });

@@ -25,7 +25,7 @@ test('an owner browses, searches, previews, plays and deletes, and every total t
     'naturalWidth',
     480,
   );
-  await page.waitForTimeout(400);
+  await app.settles();
   await page.mouse.move(350, 400);
   await page.mouse.down();
   await page.mouse.move(100, 410, { steps: 5 });
@@ -65,7 +65,7 @@ test('an owner browses, searches, previews, plays and deletes, and every total t
     `Videos, ${size}, ${videos.length} files`,
   );
   await app.tab('Clean');
-  expect(await largeOrOld()).toBe(listedBefore - 1);
+  await expect.poll(largeOrOld).toBe(listedBefore - 1);
   await app.tab('Dashboard');
   await app.sees(`Videos ${size}`);
   await app.tap('History');

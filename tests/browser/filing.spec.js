@@ -6,7 +6,6 @@ import { expect, test } from './fixtures';
 test.use({ hasCard: true, viewport: { width: 360, height: 640 } });
 
 const nameField = page => page.getByRole('textbox', { name: 'Name' });
-const hold = (app, name) => app.button(name).click({ delay: 700 });
 
 test('five PDFs are filed into a new Documents/Taxes, and one is renamed', async ({
   app,
@@ -114,10 +113,10 @@ test('Folders makes, shows and deletes an empty folder, and moves one that is ke
     await nameField(page).fill(name);
     await app.tap('Create');
   }
-  await hold(app, /^Spare, Empty/);
+  await app.hold(/^Spare, Empty/);
   await app.tap(/^Delete$/);
   await app.tap('Delete permanently');
-  await hold(app, /^Trip/);
+  await app.hold(/^Trip/);
   await expect(app.button(/^Delete$/)).toBeDisabled();
   await app.tap('More');
   await app.tap('Move to');

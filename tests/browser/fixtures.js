@@ -7,8 +7,13 @@ import { startDemo } from '../../bench/startDemo';
 import { sampleFacts } from '../../desktop/sample/sampleFacts';
 import { writePhoneFile } from '../../desktop/sample/writeSparseFile';
 import { fileState } from '../support/fileState';
+import { SHORTEST_DEADLINE_MS } from '../support/shortestDeadline';
+import { untilSettled, watchTaps, watchTimers } from './waiting';
 
 export { expect };
+
+/** As in TapGuard.tsx, which Node cannot import. */
+const DOUBLE_TAP_MS = 350;
 
 /** A size has a no-break space, which Playwright takes for a space only in a string. */
 const withAnySpace = text =>
@@ -76,10 +81,29 @@ export const test = base.extend({
     page.on('websocket', socket => urls.push(socket.url()));
     context.on('request', request => request.url().startsWith('data:') || urls.push(request.url()));
 
+    await page.addInitScript(watchTimers, SHORTEST_DEADLINE_MS);
+    await page.addInitScript(watchTaps, DOUBLE_TAP_MS);
+
     const button = name => page.getByRole('button', { name }).first();
     const app = {
       button,
-      tap: name => button(name).click(),
+      async tap(name) {
+        await button(name).evaluate(node => node.takesTapsAgain);
+        await button(name).click();
+      },
+      /** A long press, which lasts until it has begun a selection. */
+      async hold(name) {
+        await app.settles();
+        await button(name).hover();
+        await page.mouse.down();
+        await app.sees(/^[1-9]\d* selected/);
+        await page.mouse.up();
+      },
+      /**
+       * Call it before a gesture, a measurement, or a tap in a list whose place matters. Each time that
+       * a tap guard is in its way, Playwright scrolls the target to another place and tries again.
+       */
+      settles: () => page.evaluate(untilSettled),
       tab: name => page.getByRole('tab', { name }).click(),
       sees: text =>
         expect(page.getByText(withAnySpace(text)).filter({ visible: true }).first()).toBeVisible(),

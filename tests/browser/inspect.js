@@ -92,7 +92,7 @@ export async function inspector({ app, page }, languages, info) {
   return async function check(name, readyText) {
     await app.sees(readyText);
     await page.mouse.move(0, 0);
-    await page.waitForTimeout(600);
+    await app.settles();
     for (const language of languages) {
       await page.evaluate(changeLanguage, language);
       expect.soft(await page.evaluate(layoutFaults), `${name}-${language}`).toEqual([]);

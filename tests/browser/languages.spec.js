@@ -25,6 +25,8 @@ test('Arabic mirrors the app without a restart, and names keep their order', asy
   );
   await app.tap('Settings');
   await page.getByRole('radio', { name: 'العربية' }).click();
+  await app.button(ar.common.back).waitFor();
+  await app.settles();
   expect((await app.button(ar.common.back).boundingBox()).x).toBeGreaterThan(300);
   await app.tap(ar.common.back);
   await app.tab(ar.files.title);
@@ -42,7 +44,7 @@ test('Arabic mirrors the app without a restart, and names keep their order', asy
   expect((await thumbnail.boundingBox()).x).toBeGreaterThan(stem);
 
   await thumbnail.click();
-  await page.waitForTimeout(600);
+  await app.settles();
   await page.mouse.move(100, 300);
   await page.mouse.down();
   await page.mouse.move(320, 300, { steps: 8 });

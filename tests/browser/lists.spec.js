@@ -13,7 +13,8 @@ async function openAtJune(app, page) {
   await app.tap(/Go to a month/);
   await app.tap('June 2026');
   await expect(cellOf(page, JUNE)).toBeInViewport();
-  await cellOf(page, JUNE).hover();
+  await app.settles();
+  await page.mouse.move(...(await centreOf(cellOf(page, JUNE))));
 }
 
 test('a list keeps its place through the viewer, a deletion, a refresh, and rows and grid', async ({
@@ -25,6 +26,7 @@ test('a list keeps its place through the viewer, a deletion, a refresh, and rows
   await cellOf(page, JUNE + 1).click();
   await app.tap('Next');
   await app.tap('Back');
+  await app.settles();
   expect(await centreOf(cellOf(page, JUNE))).toEqual(place);
 
   await page.getByRole('checkbox', { name: /^Jun 29/ }).click();
@@ -32,6 +34,7 @@ test('a list keeps its place through the viewer, a deletion, a refresh, and rows
   await app.tap('Delete permanently');
   await app.tap('Done');
   await expect(cellOf(page, JUNE + 6)).toBeInViewport();
+  await app.settles();
 
   await page.getByRole('checkbox', { name: /^Jun 26/ }).click();
   app.write(
@@ -42,11 +45,24 @@ test('a list keeps its place through the viewer, a deletion, a refresh, and rows
   for (const layout of ['Show as rows', 'Show as pictures']) {
     await expect(cellOf(page, JUNE + 6)).toBeInViewport();
     await app.tap(layout);
-    await page.waitForTimeout(500);
+    await app.settles();
   }
   await expect(cellOf(page, JUNE + 6)).toBeInViewport();
   await app.sees('6 selected');
   await expect(app.button(/^June 2026: Go to a month/)).toBeVisible();
+});
+
+test('a month that is at the top stays there in rows, which have no headings for days', async ({
+  app,
+  page,
+}) => {
+  await openAtJune(app, page);
+  for (const layout of ['Show as rows', 'Show as pictures']) {
+    await app.tap(layout);
+    await app.settles();
+    await expect(app.button(/Go to a month/)).toHaveAccessibleName(/^June 2026/);
+    await expect(cellOf(page, JUNE)).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('a fast wheel reaches the true end, and the bar names the month there', async ({
@@ -64,7 +80,12 @@ test('a fast wheel reaches the true end, and the bar names the month there', asy
 test('a search that is opened in a scrolled grid takes every key', async ({ app, page }) => {
   await openAtJune(app, page);
   await app.tap(/^Search$/);
-  await page.keyboard.type('img_243', { delay: 150 });
+  await expect(page.getByRole('textbox')).toBeFocused();
+  for (const key of 'img_243') {
+    await page.keyboard.press(key);
+    // The list scrolls after a key, and that must not take the focus from the next.
+    await app.settles();
+  }
   await expect(page.getByRole('textbox')).toHaveValue('img_243');
   await expect(cellOf(page, 1430)).toBeInViewport();
 });
@@ -86,21 +107,22 @@ for (const input of ['finger', 'mouse']) {
           };
     const selected = async () => parseInt(await page.getByText(/^\d+ selected/).textContent(), 10);
     await pointer.down(await centreOf(cellOf(page, JUNE + 1)));
-    await app.sees('1 selected');
+    await expect.poll(selected).toBe(1);
     await pointer.moveTo(await centreOf(cellOf(page, JUNE + 5)));
-    await app.sees('5 selected');
+    await expect.poll(selected).toBe(5);
     await pointer.moveTo(await centreOf(cellOf(page, JUNE + 3)));
-    await app.sees('3 selected');
+    await expect.poll(selected).toBe(3);
     await pointer.moveTo([300, 600]);
-    await expect.poll(selected, { timeout: 20_000 }).toBeGreaterThan(50);
+    await expect.poll(selected).toBeGreaterThan(50);
     await pointer.up();
-    await page.waitForTimeout(300);
+    await app.settles();
     const atTheEnd = await selected();
-    await page.waitForTimeout(500);
-    expect(await selected()).toBe(atTheEnd);
+    expect(atTheEnd, 'the list stopped before its end').toBeLessThan(1500 - JUNE - 1);
     await mouse.move(180, 300);
     await mouse.wheel(0, -1e5);
     await expect(cellOf(page, 0)).toBeInViewport();
+    await app.settles();
+    expect(await selected()).toBe(atTheEnd);
   });
 }
 
@@ -113,11 +135,14 @@ test('a drag over duplicates takes no kept copy and no original', async ({ app, 
   await app.tap(/^Duplicate images/);
   await app.tap(/^3 files in DCIM/);
   const first = page.getByRole('checkbox', { name: /^a\.jpg/ });
+  await first.waitFor();
+  await app.settles();
   await first.hover();
   await page.mouse.down();
   await app.sees('1 selected');
   await page.mouse.move(200, 630, { steps: 5 });
   await expect(page.getByRole('checkbox', { name: /^c\.jpg/ })).toBeInViewport();
   await page.mouse.up();
+  await app.settles();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
 });

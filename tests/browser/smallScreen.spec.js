@@ -63,7 +63,7 @@ test('the confirm sheet shows every caution and the Keep warning, with its actio
   await app.tap('Select all');
   await app.tap(/^Keep$/);
   await app.tap('Add to Keep list');
-  await app.button(/^b\.tmp/).click({ delay: 700 });
+  await app.hold(/^b\.tmp/);
   await app.tap(/^Delete$/);
   expect(await places()).toEqual(inClean);
   await app.doubleText();

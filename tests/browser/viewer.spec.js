@@ -44,7 +44,7 @@ test('a picture zooms by pinch, double tap and button, and a drag in it turns no
   await touch.down([160, 300], [200, 300]);
   await touch.moveTo([100, 300], [260, 300]);
   await touch.up();
-  expect(await widthOf(page, 0)).toBeGreaterThan(600);
+  await expect.poll(() => widthOf(page, 0)).toBeGreaterThan(600);
   await app.tap('Next');
   await expect.poll(() => widthOf(page, 1)).toBe(360);
 });
@@ -63,7 +63,8 @@ test('a swipe leaves a text, which still scrolls under a finger', async ({ app, 
   await expect.poll(topOfText).toBeLessThan(before - 50);
   await touch.moveTo([180, 380]);
   await touch.up();
-  await page.waitForTimeout(1000);
+  // A touch during the fling would only stop it.
+  await app.settles();
   await touch.swipe('left');
   await app.sees(/^2 of 2/);
 });

@@ -1,13 +1,8 @@
 import { act } from '@testing-library/react-native';
+import { SHORTEST_DEADLINE_MS } from './shortestDeadline';
 
 const realSetImmediate = setImmediate;
 const engineCalls = new Set();
-
-/**
- * A timer shorter than this is part of what the screen is doing: an animation, a tap guard, a step of a list.
- * A longer one is a deadline, or midnight, and fires only when a test lets that much time pass.
- */
-const SHORTEST_DEADLINE_MS = 1000;
 
 /** Of the app's time. A screen that is busy for longer has a timer that starts itself for ever. */
 const GIVE_UP_MS = 10_000;

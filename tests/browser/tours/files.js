@@ -45,7 +45,7 @@ export async function files({ app, page, t, system, check }) {
   await check('sort-through', t.sortThrough.finish);
   while (await app.button(t.sortThrough.discard).isVisible()) {
     await app.tap(t.sortThrough.discard);
-    await page.waitForTimeout(400);
+    await app.settles();
   }
   await check('sorted-through', t.sortThrough.done);
   await app.tap(t.common.back);
