@@ -17,6 +17,15 @@ interface Options<Entry> extends EntriesOfFiles<Entry> {
   viewed: { id: number } | null;
 }
 
+interface Place {
+  /** Of the first entry in view that has files. */
+  index: number;
+  /** How many headings show above it. */
+  headingCount: number;
+  /** Of the entry at the very top. */
+  hiddenDp: number;
+}
+
 const SLIVER_DP = 8;
 
 /** The index in `after` of the first file from `from` on in `before` that is in both, or else the last one. */
@@ -44,8 +53,7 @@ export function useListPlace<Entry>({
   resetKey,
   viewed,
 }: Options<Entry>): () => number {
-  // `index` is that of the first entry with files, which can lie below the top by a heading.
-  const place = useRef<{ index: number; hiddenDp: number } | null>(null);
+  const place = useRef<Place | null>(null);
   const shown = useRef({ entries, resetKey });
   useLayoutEffect(() => {
     const before = shown.current;
@@ -54,8 +62,12 @@ export function useListPlace<Entry>({
     if (!place.current || before.entries === entries || entries.length === 0) return;
     const index = indexAfterChange(before.entries, place.current.index, { entries, filesOf });
     place.current = { ...place.current, index };
+    // Rows have fewer headings than a grid. Room for one that is gone would show the files before.
+    const highest = Math.max(index - place.current.headingCount, 0);
+    let top = index;
+    while (top > highest && filesOf(entries[top - 1] as Entry).length === 0) top--;
     // A row is lower than a line of tiles, and must not end up above the top.
-    list.current?.scrollTo(index, Math.min(place.current.hiddenDp, TOUCH_TARGET));
+    list.current?.scrollTo(top, Math.min(place.current.hiddenDp, TOUCH_TARGET));
   }, [list, entries, filesOf, resetKey]);
 
   useEffect(() => {
@@ -76,8 +88,8 @@ export function useListPlace<Entry>({
     const top = indexAt(flashList, scrolledDp + SLIVER_DP);
     let index = top;
     while (index < entries.length - 1 && filesOf(entries[index] as Entry).length === 0) index++;
-    const hiddenDp = scrolledDp - (flashList.getLayout(index)?.y ?? 0);
-    place.current = scrolledDp > 0 ? { index, hiddenDp } : null;
+    const hiddenDp = scrolledDp - (flashList.getLayout(top)?.y ?? 0);
+    place.current = scrolledDp > 0 ? { index, headingCount: index - top, hiddenDp } : null;
     return top;
   };
 }
