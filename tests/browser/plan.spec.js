@@ -13,7 +13,7 @@ test('from the Dashboard of a full phone, 10 GB are really free in seven taps', 
 
   await app.tap('Free up space');
   await tick(/^10 GB/);
-  await app.tap(/^Select what is safe or has a copy/);
+  await app.tap(/^Select what loses nothing/);
   await tick(/^Old Chat videos/);
   await tick(/^Old podcasts/);
   await app.sees(/^Enough/);

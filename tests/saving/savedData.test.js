@@ -21,6 +21,7 @@ import oldBin from '../saved/bin-of-version-2.json';
 import sample from '../saved/version-1.json';
 import sample2 from '../saved/version-2.json';
 import sample3 from '../saved/version-3.json';
+import sample4 from '../saved/version-4.json';
 import { afterEachStep } from '../support/afterEachStep';
 import { Owner } from '../support/Owner';
 import { recordOf, savedWith } from '../support/savedData';
@@ -85,12 +86,29 @@ test('data saved in format 2 opens whole, and its records gain what was asked', 
   }
 });
 
-test('data saved in format 3 opens whole, and stays as it is', async () => {
+test('data saved in format 3 opens whole, and the photos that were kept stay kept', async () => {
   const saved = new Map(Object.entries(sample3));
   const { state } = await start(saved);
-  expect(Object.keys(sample3)).toEqual(Object.values(STORAGE_KEYS));
+  const parts = Object.entries(STORAGE_KEYS).filter(([, key]) => key in sample3);
+  expect(parts).toHaveLength(Object.keys(sample3).length);
+  for (const [part, key] of parts) {
+    const value = omit(JSON.parse(sample3[key]), 'version');
+    const added = part === 'decisions' ? { bestKeys: [], twins: [] } : {};
+    expect(omit(state[part], '_persist')).toEqual({ ...value, ...added });
+    expect(JSON.parse(saved.get(key))).toMatchObject(value);
+  }
+  const [sizeBytes, modifiedMs] = state.decisions.keys[0]
+    .split('-')
+    .map(part => parseInt(part, 36));
+  expect(state.clean.choices.decisions.isKept({ sizeBytes, modifiedMs })).toBe(true);
+});
+
+test('data saved in format 4 opens whole, and stays as it is', async () => {
+  const saved = new Map(Object.entries(sample4));
+  const { state } = await start(saved);
+  expect(Object.keys(sample4)).toEqual(Object.values(STORAGE_KEYS));
   for (const [part, key] of Object.entries(STORAGE_KEYS)) {
-    const value = JSON.parse(sample3[key]);
+    const value = JSON.parse(sample4[key]);
     expect(omit(state[part], '_persist')).toEqual(omit(value, 'version'));
     expect(JSON.parse(saved.get(key))).toEqual(value);
   }

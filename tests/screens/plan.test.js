@@ -124,6 +124,7 @@ test('forgotten folders are chosen one by one, and empty ones after a question',
     'Editor/b.mp4': old(9),
     'Editor/x/c.mp4': old(7),
   });
+  phone.backdateFolders();
   phone.makeFolders('Empty');
   fs.utimesSync(phone.locate('Empty'), new Date(0.9 * Date.now()), new Date(0.9 * Date.now()));
   await scanned(phone);

@@ -16,8 +16,14 @@ export async function plan({ app, page, t, system, check }) {
   await app.tap(starting(t.suggestion.forgottenFolders.title));
   await check('forgotten', 'VideoMaker');
   await app.tap(/^VideoMaker/);
+  await check('subfolders', t.suggestion.apart.loss);
+  await app.tap(/^VideoMaker\/exports/);
   await check('list', 'Export 10.mp4');
   await app.tap(t.common.back);
+  await app.tap(t.common.back);
+  await app.tap(t.common.back);
+  await app.tap(starting(t.suggestion.albumCopies.title));
+  await check('pairs', t.suggestion.albumCopies.loss);
   await app.tap(t.common.back);
   await app.tap(starting(t.plan.selectNoLoss));
   await box(starting(t.suggestion.podcasts.title)).click();
