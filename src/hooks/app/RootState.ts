@@ -23,6 +23,7 @@ import type { SimilarState } from '../similar/similarSlice';
 import type { SortThroughState } from '../sortThrough/sortThroughSlice';
 import type { Services } from '../store/Services';
 import type { ViewerState } from '../viewer/viewerSlice';
+import type { HoldScreenOn } from '../work/countScreenHolders';
 import type { WorkState } from '../work/workSlice';
 
 export interface RootState {
@@ -62,6 +63,7 @@ interface ThunkExtra {
   savedData: SavedData;
   /** Resolves at the next change of the state. */
   nextChange(): Promise<void>;
+  holdScreenOn: HoldScreenOn;
 }
 
 export type AppThunk<Result> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;

@@ -25,6 +25,7 @@ import { similarReducer } from '../similar/similarSlice';
 import { sortThroughReducer } from '../sortThrough/sortThroughSlice';
 import type { Services } from '../store/Services';
 import { viewerReducer } from '../viewer/viewerSlice';
+import { countScreenHolders } from '../work/countScreenHolders';
 import { workReducer } from '../work/workSlice';
 import { followChanges } from './followChanges';
 import type { AppStore, SavedData } from './RootState';
@@ -81,6 +82,7 @@ export async function createStore(services: Services): Promise<AppStore> {
         resolve();
       });
     });
+  const holdScreenOn = countScreenHolders(isOn => services.storage.keepScreenOn(isOn));
   const reducer = {
     work: workReducer,
     fileIndex: indexReducer,
@@ -115,7 +117,7 @@ export async function createStore(services: Services): Promise<AppStore> {
     devTools: false,
     middleware: getDefault =>
       getDefault({
-        thunk: { extraArgument: { services, savedData, nextChange } },
+        thunk: { extraArgument: { services, savedData, nextChange, holdScreenOn } },
         // Both checks would visit every file on every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -74,9 +74,9 @@ export function runOperation(
   run: OperationRun,
   makePlan: () => Promise<Plan>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { storage, now } }) => {
+  return async (dispatch, getState, { services: { storage, now }, holdScreenOn }) => {
     const before = answerWithin(PATIENCE_MS, storage.getVolumes());
-    storage.keepScreenOn(true);
+    const releaseScreen = holdScreenOn();
     const { indexId } = getState().fileIndex.index ?? {};
     let settleKeepList = (): void => {};
     try {
@@ -102,7 +102,7 @@ export function runOperation(
     }
     // On a full phone, this is the first moment at which there is room to save.
     await Promise.all([dispatch(updateIndex(run)), dispatch(retrySaving())]);
-    storage.keepScreenOn(false);
+    releaseScreen();
     const { index, hasAllThatWasSent } = getState().fileIndex;
     if (index && index.indexId === indexId) run.noteArrivalsIn(index);
     settleKeepList();

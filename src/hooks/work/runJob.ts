@@ -41,7 +41,7 @@ export function runJob({
   mayStart,
   run,
 }: Job): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { storage }, nextChange }) => {
+  return async (dispatch, getState, { nextChange, holdScreenOn }) => {
     const current = (): JobState => getState().work.jobs[name];
     for (let job = current(); job.phase === 'running'; job = current()) {
       if (!job.isCatchingUp) return;
@@ -56,24 +56,28 @@ export function runJob({
       dispatch(jobAdvanced({ name, progress })),
     );
 
+    // Android freezes an app soon after its screen has gone dark.
+    async function runWithScreenOn(): Promise<void> {
+      const releaseScreen = holdScreenOn();
+      try {
+        await dispatch(run({ isCancelled, report }));
+      } finally {
+        releaseScreen();
+      }
+    }
+
     enter({ phase: 'running', isCatchingUp, progress: null, isCancelling: false });
     let ending: JobState = { phase: 'idle' };
     let hasLock = false;
     try {
       if (mayStart && !(await dispatch(mayStart))) ending = { phase: 'refused' };
-      else if (name === 'similar') await dispatch(run({ isCancelled, report }));
+      else if (name === 'similar') await runWithScreenOn();
       else hasLock = await dispatch(waitForLock(name, isCancelled));
-      if (hasLock) {
-        storage.keepScreenOn(true);
-        await dispatch(run({ isCancelled, report }));
-      }
+      if (hasLock) await runWithScreenOn();
     } catch (error) {
       ending = { phase: 'failed', cause: messageOf(error) };
     }
-    if (hasLock) {
-      storage.keepScreenOn(false);
-      dispatch(releaseLock());
-    }
+    if (hasLock) dispatch(releaseLock());
     enter(ending);
   };
 }
