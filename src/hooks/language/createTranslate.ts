@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './pluralRules';
 import { createInstance, type TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
 import en from '../../../locales/en.json';
