@@ -7,6 +7,11 @@ export const DirectionContext = createContext<'ltr' | 'rtl'>('ltr');
 
 export const useIsRightToLeft = (): boolean => useContext(DirectionContext) === 'rtl';
 
+/** For a text field. Unlike other text, it takes left and right literally, whatever the direction around it. */
+export const useFieldAlignment = (): { textAlign: 'left' | 'right' } => ({
+  textAlign: useIsRightToLeft() ? 'right' : 'left',
+});
+
 /** Lays out its children in that direction. The app has one at its root, and so has each sheet, which is a window of its own. */
 export function Directed({
   language,

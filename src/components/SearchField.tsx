@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTranslate } from '../hooks/language/useTranslate';
+import { useFieldAlignment } from './Direction';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { radius, space, TOUCH_TARGET, useAppTheme } from './theme';
@@ -15,6 +16,7 @@ interface Props {
 export function SearchField({ label, text, isFocused, onChange }: Props): ReactElement {
   const t = useTranslate();
   const { colors, fonts } = useAppTheme();
+  const alignment = useFieldAlignment();
   return (
     <View style={[styles.search, { backgroundColor: colors.surface }]}>
       <Icon name="magnify" />
@@ -28,7 +30,7 @@ export function SearchField({ label, text, isFocused, onChange }: Props): ReactE
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[fonts.bodyLarge, styles.input, { color: colors.onSurface }]}
+        style={[fonts.bodyLarge, styles.input, alignment, { color: colors.onSurface }]}
       />
       {text !== '' && (
         <IconButton icon="close" label={t('list.clearSearch')} onPress={() => onChange('')} />

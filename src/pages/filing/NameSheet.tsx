@@ -1,6 +1,5 @@
 import type { ParseKeys } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput } from 'react-native-paper';
 import type { Outcome } from 'storage-module';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
@@ -8,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { QuestionSheet } from '../../components/QuestionSheet';
 import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
 import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
 import { Heading } from '../../components/Typography';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import {
@@ -103,9 +103,8 @@ export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
     >
       <ScrollBody isInSheet footer={buttons}>
         <Heading variant="titleLarge">{title}</Heading>
-        <TextInput
+        <TextField
           autoFocus
-          mode="outlined"
           autoCorrect={false}
           aria-label={t('filing.name.label')}
           placeholder={t('filing.name.label')}

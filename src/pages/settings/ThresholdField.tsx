@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import { TextInput } from 'react-native-paper';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { TextField } from '../../components/TextField';
 import { Note, Text } from '../../components/Typography';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import {
@@ -33,9 +33,8 @@ export function ThresholdField({ control, name, onSubmit }: Props): ReactElement
     <View style={layout.tightStack}>
       {/* Above the field, where it can wrap: Paper's floating label is cut to one line. */}
       <Text variant="labelLarge">{label}</Text>
-      <TextInput
+      <TextField
         ref={field.ref}
-        mode="outlined"
         inputMode="numeric"
         aria-label={label}
         value={field.value}
