@@ -1,6 +1,23 @@
 const reactNative = require('@react-native/eslint-config/flat');
 const globals = require('globals');
 
+const NO_ARIA_LIVE = {
+  selector: 'JSXAttribute[name.name="aria-live"]',
+  message: 'It is silent on Android: use Live.',
+};
+
+const NOT_A_TEXT =
+  ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(\\w*Text|Heading|Note|Line)$/])';
+const WORDS =
+  ':matches(Literal[value=type(string)], TemplateLiteral, CallExpression[callee.name="t"], CallExpression[callee.object.name="format"])';
+
+/** A browser shows words that lie directly in a View. A phone drops them, and a debug build reports an error. */
+const NO_RAW_TEXT = [
+  `${NOT_A_TEXT} > JSXText[value=/\\S|^ +$/]`,
+  `${NOT_A_TEXT} > JSXExpressionContainer > ${WORDS}`,
+  `${NOT_A_TEXT} > JSXExpressionContainer > :matches(LogicalExpression, ConditionalExpression) > ${WORDS}`,
+].map(selector => ({ selector, message: 'Text must lie inside a text component, such as Note.' }));
+
 module.exports = [
   { ignores: ['**/build/'] },
   // The project has no Flow, and that plugin does not run on ESLint 9.
@@ -22,11 +39,23 @@ module.exports = [
     files: ['{src,desktop}/**/*.tsx'],
     rules: {
       'react/jsx-no-literals': 'error',
-      'no-restricted-syntax': [
+      'no-restricted-syntax': ['error', NO_ARIA_LIVE],
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.tsx'],
+    rules: { 'no-restricted-syntax': ['error', NO_ARIA_LIVE, ...NO_RAW_TEXT] },
+  },
+  {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/components/TextField.tsx', 'src/pages/clean/plan/AmountCard.tsx'],
+    rules: {
+      'no-restricted-imports': [
         'error',
         {
-          selector: 'JSXAttribute[name.name="aria-live"]',
-          message: 'It is silent on Android: use Live.',
+          name: 'react-native-paper',
+          importNames: ['TextInput'],
+          message: 'It stays left-aligned in Arabic: use TextField.',
         },
       ],
     },

@@ -51,7 +51,6 @@ export function Deciding({
       onBack={onBack}
       actions={
         <>
-          {' '}
           <IconButton
             icon="undo"
             label={t('sortThrough.stepBack')}
