@@ -6,6 +6,7 @@ import app.storagecleaner.engine.Engine
 import app.storagecleaner.engine.Limits
 import app.storagecleaner.engine.MediaAccess
 import app.storagecleaner.engine.dispatch
+import app.storagecleaner.engine.takeOverCacheFiles
 import app.storagecleaner.engine.toJson
 import java.io.FileDescriptor
 import java.io.FileOutputStream
@@ -79,10 +80,13 @@ class Host(roots: List<Path>, limits: Limits) {
 
 /**
  * The arguments are the volumes' folders. System properties such as `limit.files` lower the limits, and
- * `state` names the folder in which comparisons are remembered.
+ * `state` names the folder in which comparisons are remembered. `state.former` stands for Android's cache folder.
  */
 fun main(args: Array<String>) {
     System.setProperty("java.awt.headless", "true")
+    System.getProperty("state.former")?.let {
+        takeOverCacheFiles(Paths.get(it), Paths.get(System.getProperty("state")))
+    }
     val standard = Limits()
     val limits = Limits(
         files = Integer.getInteger("limit.files", standard.files),
