@@ -10,12 +10,14 @@ import app.storagecleaner.engine.Volume
 import java.io.File
 import java.io.IOException
 import java.net.URI
+import java.nio.file.FileSystemException
 import java.nio.file.FileVisitResult
 import java.nio.file.Files
 import java.nio.file.Path
 import java.nio.file.Paths
 import java.nio.file.SimpleFileVisitor
 import java.nio.file.attribute.BasicFileAttributes
+import java.nio.file.attribute.FileTime
 import java.util.stream.Collectors
 import javax.imageio.stream.FileImageInputStream
 import javax.imageio.stream.MemoryCacheImageInputStream
@@ -104,6 +106,15 @@ class DesktopDevice(private val roots: List<Path>, private val confirmDeletion: 
         }.getOrDefault(emptyMap())
         some.map { blocks[it.toString()]?.times(512) }
     }.collect(Collectors.toList()).flatten()
+
+    /** `card.dates` makes the card one on which dates are `refused` or `ignored`. */
+    override fun setDate(file: Path, date: FileTime) {
+        when (System.getProperty("card.dates")?.takeIf { file.startsWith(roots[1]) }) {
+            "refused" -> throw FileSystemException(file.toString(), null, "Operation not permitted")
+            "ignored" -> Unit
+            else -> super.setDate(file, date)
+        }
+    }
 
     override fun cacheFolder(): Path? = System.getProperty("state")?.let { Paths.get(it) }
 

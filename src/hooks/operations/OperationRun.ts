@@ -42,6 +42,8 @@ export class OperationRun {
   skippedCount = 0;
   /** Deleted copies whose kept copy vanished or changed while the system's dialog was open. */
   lostKeptCopyCount = 0;
+  /** Files that arrived on a volume that did not take their dates. */
+  lostDateCount = 0;
   wasDeclined = false;
   hasEnded = false;
   /** Why it did not end. */
@@ -108,6 +110,7 @@ export class OperationRun {
     });
     this.isListingOutdated ||= step.isListingOutdated;
     this.lostKeptCopyCount += step.keptCopiesLost;
+    this.lostDateCount += step.datesLost;
     this.wasDeclined = step.declined;
     if (!this.counted) return;
     this.counted = withFiles(this.counted, recorded, this.undone ? -1 : 1);
@@ -120,10 +123,12 @@ export class OperationRun {
     else items.forEach(item => this.failures.push({ item, outcome }));
   }
 
-  /** An Undo knows a file by its size and date too, and a card may have rounded that date. */
+  /** An Undo knows a file by its size and date too, and a card may have rounded or refused that date. */
   noteArrivalsIn({ byId }: FileIndex): void {
     for (const arrival of this.transfer ? this.arrivals : []) {
       const { sizeBytes, modifiedMs } = byId[arrival.item.id] ?? arrival.item;
+      if (modifiedMs !== arrival.item.modifiedMs)
+        arrival.originalModifiedMs = arrival.item.modifiedMs ?? undefined;
       if (sizeBytes !== arrival.item.sizeBytes || modifiedMs !== arrival.item.modifiedMs)
         arrival.item = { ...arrival.item, sizeBytes, modifiedMs };
     }

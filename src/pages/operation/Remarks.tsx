@@ -31,6 +31,7 @@ export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
           text={t(`outcome.${folderOutcome}`)}
         />
       )}
+      {run.lostDateCount > 0 && <Notice tone="caution" text={t('operation.datesLost')} />}
       {renames.length > 0 && <Notice text={t('operation.renamed', { count: renames.length })} />}
       {skippedCount > 0 && <Notice text={t('operation.skipped', { count: skippedCount })} />}
       {untouchedCount > 0 && (

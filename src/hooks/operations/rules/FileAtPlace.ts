@@ -8,6 +8,8 @@ export interface FileAtPlace {
   absolutePath: string;
   /** As it was when last seen. */
   item: PlanItem;
+  /** The date that it had before it came to a volume that changed it. */
+  originalModifiedMs?: number;
 }
 
 export const atItsPlace = (file: IndexedFile): FileAtPlace => ({

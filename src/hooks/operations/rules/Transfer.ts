@@ -56,11 +56,12 @@ const IDS_PER_ROUTE = 1000;
 /** As the engine takes them: neighbours that go the same way share one. */
 export function joinedRoutes(routes: readonly Route[]): OperationRoute[] {
   const all: (OperationRoute & { ids: number[] })[] = [];
-  for (const { item, prefix, name } of routes) {
+  for (const { item, prefix, name, modifiedMs } of routes) {
     const last = all.at(-1);
-    if (last?.prefix === prefix && last.name === name && last.ids.length < IDS_PER_ROUTE)
-      last.ids.push(item.id);
-    else all.push({ ids: [item.id], prefix, name });
+    const goesAlike =
+      last?.prefix === prefix && last.name === name && last.modifiedMs === modifiedMs;
+    if (goesAlike && last.ids.length < IDS_PER_ROUTE) last.ids.push(item.id);
+    else all.push({ ids: [item.id], prefix, name, modifiedMs });
   }
   return all;
 }

@@ -22,9 +22,13 @@ export function* wayBack(
     return { transfer: { ...NO_TRANSFER, renamedFolder }, missing: [] };
   }
   const { found, missing } = yield* findIn(index, arrivals);
+  const originalDates = new Map(
+    yield* mapped(arrivals, each => [each.item.id, each.originalModifiedMs] as const),
+  );
   const routes = yield* mapped(found, item => {
-    const { folder, name } = item.countedAs ?? item;
-    return { item, prefix: folder.prefix, name: name === item.name ? null : name };
+    const { id, folder, name } = item.countedAs ?? item;
+    const modifiedMs = originalDates.get(id);
+    return { item, prefix: folder.prefix, name: name === item.name ? null : name, modifiedMs };
   });
   const there = done.folders.length > 0 ? [...present.values()] : [];
   const byKey = new Map(yield* mapped(there, folder => [caseless(folder.prefix), folder] as const));
