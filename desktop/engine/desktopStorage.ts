@@ -39,6 +39,8 @@ export function desktopStorage(engine: EngineClient, system: DesktopSystem): Sto
   const native: NativeStorage = {
     ...system,
     callEngine: (method, args) => engine.call(method, ...args),
+    // The simulated media dialog grants the locations too.
+    requestPhotoLocations: () => system.requestMediaAccess(),
     keepScreenOn: () => {},
     async openFile(indexId, id, mimeType) {
       const path = await engine.pathOf(indexId, id);

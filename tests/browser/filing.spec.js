@@ -77,6 +77,7 @@ test('a year of videos goes to the card, and comes back with Undo', async ({ app
   await app.tap('Move to');
   await page.getByRole('checkbox', { name: 'SD card' }).click();
   await app.tap('Move here');
+  await app.tap('Allow');
   await app.sees('Moved to SD card');
   await app.sees(/Internal storage: .* free before/);
   expect([fs.readdirSync(demo.card).length, app.names('DCIM/Camera')]).toEqual([12, ['new.mp4']]);

@@ -45,6 +45,8 @@ export class OperationRun {
   /** Files that arrived on a volume that did not take their dates. */
   lostDateCount = 0;
   wasDeclined = false;
+  /** It did nothing, because copies of its photos or videos might have lost their locations. */
+  lacksPhotoLocations = false;
   hasEnded = false;
   /** Why it did not end. */
   failureCause: string | null = null;

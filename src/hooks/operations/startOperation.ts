@@ -1,16 +1,18 @@
 import type { AppThunk } from '../app/RootState';
 import { listFiles } from '../fileIndex/refreshIndex';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
+import { obtainPhotoLocations } from '../permissions/permissionsSlice';
 import { inSlices } from '../work/inSlices';
 import { waitForLock } from '../work/lock';
 import type { Work } from '../work/rules/Work';
 import { wayBack } from './filing/rules/wayBack';
 import { OperationRun, type Request } from './OperationRun';
 import { operationEnded, operationStarted, selectIsStopping } from './operationSlice';
+import { copiesPhotoOrVideo } from './rules/copiesPhotoOrVideo';
 import { findIn, type FileAtPlace } from './rules/FileAtPlace';
 import { OPERATIONS, type DirectOperation } from './rules/operations';
 import { planOf, type Plan, type PlanItem, type Proposal } from './rules/Plan';
-import type { PlannedTransfer } from './rules/Transfer';
+import { NO_TRANSFER, type PlannedTransfer } from './rules/Transfer';
 import { runOperation } from './runOperation';
 
 type Planned = Pick<Proposal, 'items' | 'transfer'> & { missing: readonly PlanItem[] };
@@ -31,6 +33,13 @@ function startOperation(
       const known = getState().fileIndex.index;
       const index = known?.status === 'done' ? known : await dispatch(listFiles());
       const { missing, ...planned } = await inSlices(planIn(index), storage.nextTask);
+      // A copy without its location would pass the comparison, since Android blanks it in every read.
+      // No file goes then, so that folders and companions stay together.
+      if (planned.transfer && copiesPhotoOrVideo(name, planned.transfer)) {
+        run.lacksPhotoLocations = !(await dispatch(obtainPhotoLocations()));
+        if (run.lacksPhotoLocations)
+          return planOf(index, { origin, items: [], transfer: NO_TRANSFER });
+      }
       run.refuse(missing, index.access.allFiles ? 'missing' : 'unreachable');
       return planOf(index, { origin, ...planned });
     }

@@ -84,6 +84,15 @@ export function obtainAnyAccess(): AppThunk<Promise<boolean>> {
   };
 }
 
+/** Asks for the locations of photos and videos if the app lacks them. Resolves to whether it may read them now. */
+export function obtainPhotoLocations(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _, { services }) => {
+    if ((await dispatch(readAccess())).photoLocations) return true;
+    await services.storage.requestPhotoLocations();
+    return (await dispatch(readAccess())).photoLocations;
+  };
+}
+
 /** Lets the owner change access in the system's media dialog, or on one of its pages. */
 export function changeAccess(where: SettingsPage | 'mediaDialog'): AppThunk<Promise<void>> {
   return async (dispatch, _, { services, savedData }) => {

@@ -21,6 +21,7 @@ export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
       {failureCause !== null && (
         <Notice tone="error" title={t('clean.failed.cause')} text={failureCause} />
       )}
+      {run.lacksPhotoLocations && <Notice tone="caution" text={t('operation.needsLocations')} />}
       {lostKeptCopyCount > 0 && (
         <Notice tone="error" text={t('operation.keptCopyLost', { count: lostKeptCopyCount })} />
       )}
