@@ -41,6 +41,8 @@ export function desktopStorage(engine: EngineClient, system: DesktopSystem): Sto
     callEngine: (method, args) => engine.call(method, ...args),
     // The simulated media dialog grants the locations too.
     requestPhotoLocations: () => system.requestMediaAccess(),
+    readLocales: async () => JSON.stringify(null),
+    setAppLocale: async () => {},
     keepScreenOn: () => {},
     async openFile(indexId, id, mimeType) {
       const path = await engine.pathOf(indexId, id);

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { refreshApps } from '../apps/refreshApps';
 import { refreshDevice } from '../device/deviceSlice';
+import { followAndroidLanguage } from '../language/languageActions';
 import { refreshAccess } from '../permissions/permissionsSlice';
 import { retrySaving } from '../saving/retrySaving';
 import { useAppDispatch } from '../store/useStore';
@@ -12,10 +13,12 @@ export function useForegroundRefresh(): void {
   useEffect(() => {
     // At the start, the Dashboard reads the device itself.
     dispatch(refreshAccess());
+    dispatch(followAndroidLanguage());
     const subscription = AppState.addEventListener('change', state => {
       if (state !== 'active') return;
       dispatch(refreshAccess());
       dispatch(refreshDevice());
+      dispatch(followAndroidLanguage());
       dispatch(retrySaving());
       dispatch((_, getState) => getState().apps.reading > 0 && dispatch(refreshApps(true)));
     });

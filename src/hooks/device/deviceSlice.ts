@@ -16,6 +16,8 @@ export interface Readings {
 export interface DeviceState extends Readings {
   /** When the last refresh ended. */
   takenAtMs?: number;
+  /** The whole system's, where Android tells it apart from this app's. */
+  systemLocale?: string;
 }
 
 const initialState: DeviceState = {};
@@ -33,7 +35,7 @@ const deviceSlice = createSlice({
     ),
 });
 
-const { deviceRead } = deviceSlice.actions;
+export const { deviceRead } = deviceSlice.actions;
 export const deviceReducer = deviceSlice.reducer;
 
 /** Each reading shows as it comes: one that fails or hangs does not hide the others. */

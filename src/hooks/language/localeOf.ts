@@ -11,6 +11,8 @@ export const ENGLISH: Locale = { language: 'en', tag: 'en' };
 
 const LOCALE = /^([a-z]{2,3})(?:[-_]([a-z]{4}))?(?:[-_]([a-z]{2}|\d{3}))?(?![a-z\d])/i;
 
+export const hasRegion = (locale: string): boolean => LOCALE.exec(locale)?.[3] !== undefined;
+
 /** For a system's locale such as "es-MX" or "zh_Hant_TW". A language that the app lacks gets English text, and keeps its formats. */
 export function localeOf(choice: LanguageChoice, systemLocale: string): Locale {
   const [, code = 'en', script, region] = LOCALE.exec(systemLocale) ?? [];

@@ -12,6 +12,8 @@ const schemas = {
   largeFileMB: within(THRESHOLD_RANGES.largeFileMB),
   oldFileDays: within(THRESHOLD_RANGES.oldFileDays),
   language: v.picklist(LANGUAGE_CHOICES),
+  /** Android's language for this app when it was last seen. Null until then. */
+  appLocale: v.nullable(v.string()),
   keep: v.picklist(KEEP_RULES),
 };
 
@@ -23,6 +25,7 @@ export const DEFAULT_SETTINGS: Settings = {
   largeFileMB: 100,
   oldFileDays: 180,
   language: 'system',
+  appLocale: null,
   keep: 'newest',
 };
 

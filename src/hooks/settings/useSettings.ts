@@ -2,7 +2,7 @@ import type { AppThunk } from '../app/RootState';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { selectSettings, settingsChanged, type Settings } from './settingsSlice';
 
-function saveSettings(change: Partial<Settings>): AppThunk<Promise<boolean>> {
+export function saveSettings(change: Partial<Settings>): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { savedData }) => {
     dispatch(settingsChanged(change));
     await savedData.flush();

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Heading } from '../../components/Typography';
+import { useLanguageChoice } from '../../hooks/language/useLanguageChoice';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { LANGUAGE_CHOICES, LANGUAGES } from '../../hooks/settings/rules/languages';
-import { useSettings } from '../../hooks/settings/useSettings';
 
 export function LanguageCard(): ReactElement {
   const t = useTranslate();
-  const { settings, save } = useSettings();
+  const { chosen, choose } = useLanguageChoice();
   return (
     <Card>
       <Heading>{t('settings.language.title')}</Heading>
@@ -19,8 +19,8 @@ export function LanguageCard(): ReactElement {
             key={language}
             kind="radio"
             label={language === 'system' ? t('settings.language.system') : LANGUAGES[language].name}
-            isOn={settings.language === language}
-            onPress={() => save({ language })}
+            isOn={chosen === language}
+            onPress={() => choose(language)}
           />
         ))}
       </View>

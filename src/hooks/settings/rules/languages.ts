@@ -6,13 +6,19 @@ interface LanguageRow {
   /** Only the language that is in use is ever loaded. */
   load(): Promise<{ default: object }>;
   isRightToLeft?: boolean;
+  /** Its name in Android's list of the app's languages, where that is not its code. */
+  androidTag?: string;
 }
 
 /** Every language of the app, by its code. */
 export const LANGUAGES = {
   en: { name: 'English', load: async () => ({ default: en }) },
   es: { name: 'Español', load: () => import('../../../../locales/es.json') },
-  pt: { name: 'Português (Brasil)', load: () => import('../../../../locales/pt.json') },
+  pt: {
+    name: 'Português (Brasil)',
+    load: () => import('../../../../locales/pt.json'),
+    androidTag: 'pt-BR',
+  },
   fr: { name: 'Français', load: () => import('../../../../locales/fr.json') },
   de: { name: 'Deutsch', load: () => import('../../../../locales/de.json') },
   it: { name: 'Italiano', load: () => import('../../../../locales/it.json') },
@@ -25,7 +31,11 @@ export const LANGUAGES = {
   vi: { name: 'Tiếng Việt', load: () => import('../../../../locales/vi.json') },
   ja: { name: '日本語', load: () => import('../../../../locales/ja.json') },
   ko: { name: '한국어', load: () => import('../../../../locales/ko.json') },
-  zh: { name: '简体中文', load: () => import('../../../../locales/zh.json') },
+  zh: {
+    name: '简体中文',
+    load: () => import('../../../../locales/zh.json'),
+    androidTag: 'zh-Hans',
+  },
 } satisfies Record<string, LanguageRow>;
 
 export type Language = keyof typeof LANGUAGES;
