@@ -20,12 +20,12 @@ for (const [language, t, side] of [
     await app.tap(t.common.back);
     await app.tab(t.files.title);
     await app.tap(new RegExp(`^${t.source.downloads}`));
-    await page.getByRole('checkbox', { name: 'report.pdf' }).click();
+    await app.tap(t.select.all);
     await app.tap(t.filing.more);
     await app.tap(t.filing.rename);
     await expectAligned(t.filing.name.label, 'rename');
 
-    await app.tap(t.common.cancel);
+    await page.getByRole('dialog').last().getByRole('button', { name: t.common.cancel }).click();
     await app.tap(t.list.search);
     await expectAligned(t.list.searchNames, 'search');
   });

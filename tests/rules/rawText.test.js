@@ -13,7 +13,7 @@ test.each([
   "<View>{t('common.done')}</View>",
   '<Card>{`${count}`}</Card>',
   '<View>{isShown && format.size(bytes)}</View>',
-  "<View>{isShown ? <Icon /> : ''}</View>",
+  "<View>{isShown ? <Icon /> : '-'}</View>",
 ])('lint refuses the raw text in %s', jsx => {
   expect(refusalsOf(jsx)).toEqual([expect.objectContaining({ ruleId: 'no-restricted-syntax' })]);
 });
