@@ -58,6 +58,20 @@ test('a date that the card rounds is listed as it is there, and Undo still finds
   expect(phone.paths()).toEqual(['A/a.jpg']);
 });
 
+// Only a file's owner may date it. fusefat does not check that.
+const testOnExfat = process.env.FILE_SYSTEM === 'exfat' ? test : test.skip;
+
+testOnExfat('a card that refuses dates takes the file, and Undo gives its date back', async () => {
+  phone.ejectCard();
+  phone.mounts[1].mount(0);
+  const owner = await listed({ 'A/a.jpg': { ageDays: 400 } });
+  const before = phone.contents();
+  const { failed, lostDateCount } = await owner.move(['A/a.jpg'], 'SD/');
+  expect([failed, lostDateCount, phone.paths()]).toEqual([{}, 1, ['SD/a.jpg']]);
+  await owner.undo();
+  expect(phone.contents()).toEqual(before);
+});
+
 test('a name that the card may refuse arrives as it is, or stays with that reason', async () => {
   const owner = await listed({ 'A/what? 12:30.txt': {} });
   const { failed } = await owner.move(['A/what? 12:30.txt'], 'SD/');
