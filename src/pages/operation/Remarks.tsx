@@ -21,6 +21,7 @@ export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
       {failureCause !== null && (
         <Notice tone="error" title={t('clean.failed.cause')} text={failureCause} />
       )}
+      {run.lacksPhotoLocations && <Notice tone="caution" text={t('operation.needsLocations')} />}
       {lostKeptCopyCount > 0 && (
         <Notice tone="error" text={t('operation.keptCopyLost', { count: lostKeptCopyCount })} />
       )}
@@ -31,6 +32,7 @@ export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
           text={t(`outcome.${folderOutcome}`)}
         />
       )}
+      {run.lostDateCount > 0 && <Notice tone="caution" text={t('operation.datesLost')} />}
       {renames.length > 0 && <Notice text={t('operation.renamed', { count: renames.length })} />}
       {skippedCount > 0 && <Notice text={t('operation.skipped', { count: skippedCount })} />}
       {untouchedCount > 0 && (
