@@ -48,7 +48,7 @@ module.exports = [
   },
   {
     files: ['src/**/*.tsx'],
-    ignores: ['src/components/TextField.tsx', 'src/pages/clean/plan/AmountCard.tsx'],
+    ignores: ['src/components/TextField.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -116,6 +116,7 @@ test('plan prints the suggestions in tier order, with the simulated phone’s id
     status: 'done',
     ...timing(expect.any(Number)),
     emptyFolders: [],
+    standsApart: [],
     suggestions: [
       {
         id: 'safe',

@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   button,
   deleteSelected,
   expectTexts,
+  inSheet,
   openApp,
   phoneWith,
   pressBack,
   scanned,
+  settle,
   tap,
 } from '../support/openApp';
 import { copy } from '../support/withRealPhone';
@@ -92,7 +94,8 @@ describe('Sort through', () => {
     await tap(/^Keep list/);
     expectTexts('1 file that you kept in Similar photos or Sort through is in no suggestion.');
     await tap('Offer them again');
-    await tap('Offer them again');
+    fireEvent.press(inSheet().getByRole('button', { name: 'Offer them again' }));
+    await settle();
     for (let page = 0; page < 2; page++) await pressBack();
     await tap('Clean', 'tab');
     expect(button(/^Old podcasts, 3 files/)).toBeOnTheScreen();

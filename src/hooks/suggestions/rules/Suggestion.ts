@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import type { Folder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { tallyOf } from '../../fileIndex/rules/Tally';
@@ -29,7 +30,11 @@ export const hasCheckbox = ({ id, isPart, standsApart }: Suggestion): boolean =>
 
 /** With these parts, largest first, and with their files. Empty parts are dropped. */
 export function withParts(suggestion: Suggestion, parts: readonly Suggestion[]): Suggestion {
-  const filled = inTierOrder(parts.filter(part => part.files.length + part.parts.length > 0));
+  const filled = sortBy(
+    parts.filter(part => part.files.length + part.parts.length > 0),
+    'standsApart',
+    part => -part.bytes,
+  );
   const files = joined(filled.flatMap(part => (part.standsApart ? [] : [part.files])));
   return { ...suggestion, parts: filled, files, bytes: tallyOf(files).bytes };
 }

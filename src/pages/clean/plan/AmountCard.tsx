@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Live } from '../../../components/Live';
 import { Notice } from '../../../components/Notice';
+import { TextField } from '../../../components/TextField';
 import { space } from '../../../components/theme';
 import { Heading, Line, Note } from '../../../components/Typography';
 import {
@@ -26,9 +26,8 @@ function TypedAmount(): ReactElement {
   return (
     <>
       <Line variant="labelLarge">{t('plan.amount')}</Line>
-      <TextInput
+      <TextField
         autoFocus
-        mode="outlined"
         inputMode="decimal"
         aria-label={t('plan.amount')}
         value={text}
