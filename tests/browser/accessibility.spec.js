@@ -14,7 +14,8 @@ import { safety } from './tours/safety';
 import { similar } from './tours/similar';
 import { wayBack } from './tours/wayBack';
 
-test.describe.configure({ mode: 'parallel' });
+// A tour draws each screen in every language, which takes minutes on a busy machine.
+test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 
 for (const [colorScheme, isDoubled, languages] of [
   ['light', false, LANGUAGE_CODES],

@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 
-const copy = (ageDays, sizeBytes) => ({ content: 'A', ageDays, sizeBytes });
+const copy = ageDays => ({ content: 'A', ageDays });
 
 test.beforeEach(({ page }) => page.clock.install());
 
@@ -60,15 +60,21 @@ for (const [gapMs, viewport] of [
     });
 
     test('on Stop', async ({ app, page }) => {
-      await app.scan({ 'a.jpg': copy(5, 6e9), 'b.jpg': copy(6, 6e9) });
+      await app.scan({ 'a.jpg': copy(5), 'b.jpg': copy(6) });
       await app.tap(/^Select all/);
-      await app.deleteSelected();
-      // The deletion must not end before Stop takes taps.
+      await app.tap('Delete selected');
+      await app.sees('Delete 1 file');
+      // The deletion must not end before Stop is tapped.
       app.signalEngine('STOP');
-      await tapTwice({ app, page }, 'Stop', gapMs, () => {
+      try {
+        await app.tap('Delete permanently');
+        await tapTwice({ app, page }, 'Stop', gapMs, () => {
+          app.signalEngine('CONT');
+          return app.sees('You stopped it');
+        });
+      } finally {
         app.signalEngine('CONT');
-        return app.sees('You stopped it');
-      }).finally(() => app.signalEngine('CONT'));
+      }
       await app.sees('You stopped it');
       await expect(page.getByRole('switch', { checked: true })).toHaveCount(0);
     });

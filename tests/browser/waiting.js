@@ -36,15 +36,14 @@ export async function untilSettled() {
   // What the first frame's callbacks change is on screen only with the second.
   const drawn = () =>
     new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  const ends = animation => animation.effect.getComputedTiming().endTime < Infinity;
+  // Not by its `finished` promise, which never resolves on a screen that has been covered.
+  const isFading = animation =>
+    animation.playState === 'running' &&
+    animation.effect.target.checkVisibility() &&
+    animation.effect.getComputedTiming().endTime < Infinity;
   await drawn();
   while (window.shortTimers.size > 0)
     await Promise.all([...window.shortTimers.values()].map(({ promise }) => promise));
-  await Promise.allSettled(
-    document
-      .getAnimations()
-      .filter(ends)
-      .map(({ finished }) => finished),
-  );
-  await drawn();
+  do await drawn();
+  while (document.getAnimations().some(isFading));
 }
