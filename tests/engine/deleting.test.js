@@ -10,6 +10,7 @@ import { afterEachStep } from '../support/afterEachStep';
 import { many } from '../support/many';
 import { Owner } from '../support/Owner';
 import { testOffCards, testOffFat32 } from '../support/RealPhone';
+import { until } from '../support/until';
 import { copy, withRealPhone } from '../support/withRealPhone';
 
 let phone;
@@ -207,13 +208,14 @@ testOffFat32(
     const killed = new Promise(resolve => (onKilled = resolve));
     const storage = pausing(
       () =>
-        phone.paths().length < 41 && ++steps === 2 && new Promise(() => setTimeout(onKilled, 100)),
+        phone.paths().length < 41 && ++steps === 2 && new Promise(onKilled),
     );
     const owner = await scanned(slowCopies(), { storage, keyValueStore: memoryStore(saved) });
     owner.selectAll();
     owner.delete();
     await killed;
-    phone.restartEngine();
+    await until(() => JSON.parse(saved.get('history')).records[0].itemsDeleted > 0);
+    await phone.restartEngine();
 
     const { records } = (await Owner.of(phone, { keyValueStore: memoryStore(saved) })).state
       .history;

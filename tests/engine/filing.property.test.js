@@ -124,7 +124,6 @@ test(
           killMs = null;
           await killing;
           if (killing) {
-            await new Promise(resolve => setTimeout(resolve, 50));
             owner = await start();
             seen.kills++;
             seen.leftovers += phone.paths().filter(isLeftover).length;

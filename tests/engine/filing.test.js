@@ -9,6 +9,7 @@ import { afterEachStep } from '../support/afterEachStep';
 import { many } from '../support/many';
 import { Owner } from '../support/Owner';
 import { testOffCards } from '../support/RealPhone';
+import { until } from '../support/until';
 import { withRealPhone } from '../support/withRealPhone';
 
 let phone;
@@ -99,7 +100,7 @@ describe('a large video that goes to the card', () => {
   test('can be stopped, which leaves nothing on the card', async () => {
     const [owner, summary] = await midway(({ store }) => store.dispatch(stopRequested()));
     expect(summary).toMatchObject({ untouchedCount: 1, failed: {} });
-    await new Promise(resolve => setTimeout(resolve, 1500));
+    await until(() => phone.paths().length === 1);
     expect([phone.paths(), isWholeVideo(VIDEO)]).toEqual([[VIDEO], true]);
     expect((await owner.refresh()).state.fileIndex.failureCause).toBeNull();
   });

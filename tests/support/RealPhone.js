@@ -22,6 +22,8 @@ export const testOffFat32 = FILE_SYSTEM === 'fat32' ? test.skip : test;
 
 /** Real files under the real engine. Paths are below internal storage; `SD/` is a card. It starts with full access. */
 export class RealPhone {
+  #engineExit;
+
   dialogs = [];
   answerDialog = () => true;
   nowMs = wholeSecondNow();
@@ -47,11 +49,15 @@ export class RealPhone {
     // Root ignores permission bits, so nothing could be refused.
     const uid = process.getuid() === 0 ? NOBODY : undefined;
     return new EngineClient({
-      connect: events =>
-        spawnEngine(
-          { jar: process.env.ENGINE_JAR, roots: this.roots, uid, javaOptions: this.javaOptions },
-          events,
-        ),
+      connect: ({ onLine, onClose }) => {
+        const { roots, javaOptions } = this;
+        const options = { jar: process.env.ENGINE_JAR, roots, uid, javaOptions };
+        let link;
+        this.#engineExit = new Promise(resolve => {
+          link = spawnEngine(options, { onLine, onClose: () => resolve(onClose()) });
+        });
+        return link;
+      },
       access: FULL_ACCESS,
       confirmDeletion: async count => this.answerDialog(this.dialogs.push(count) - 1),
       onStopped: () => 'The engine stopped',
@@ -152,9 +158,11 @@ export class RealPhone {
     await this.engine.setAccess(change);
   }
 
+  /** Kills it, and resolves once its process has ended. The next call starts another. */
   restartEngine(javaOptions = this.javaOptions) {
     this.javaOptions = javaOptions;
     this.engine.close();
+    return this.#engineExit;
   }
 
   close() {
