@@ -6,7 +6,6 @@ import { expect, test } from './fixtures';
 test.use({ hasCard: true, viewport: { width: 360, height: 640 } });
 
 const nameField = page => page.getByRole('textbox', { name: 'Name' });
-const hold = (app, name) => app.button(name).click({ delay: 700 });
 
 test('five PDFs are filed into a new Documents/Taxes, and one is renamed', async ({
   app,
@@ -77,6 +76,7 @@ test('a year of videos goes to the card, and comes back with Undo', async ({ app
   await app.tap('Move to');
   await page.getByRole('checkbox', { name: 'SD card' }).click();
   await app.tap('Move here');
+  await app.tap('Allow');
   await app.sees('Moved to SD card');
   await app.sees(/Internal storage: .* free before/);
   expect([fs.readdirSync(demo.card).length, app.names('DCIM/Camera')]).toEqual([12, ['new.mp4']]);
@@ -114,10 +114,10 @@ test('Folders makes, shows and deletes an empty folder, and moves one that is ke
     await nameField(page).fill(name);
     await app.tap('Create');
   }
-  await hold(app, /^Spare, Empty/);
+  await app.hold(/^Spare, Empty/);
   await app.tap(/^Delete$/);
   await app.tap('Delete permanently');
-  await hold(app, /^Trip/);
+  await app.hold(/^Trip/);
   await expect(app.button(/^Delete$/)).toBeDisabled();
   await app.tap('More');
   await app.tap('Move to');

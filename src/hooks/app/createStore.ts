@@ -6,7 +6,7 @@ import { cleanReducer } from '../clean/cleanSlice';
 import { deviceReducer } from '../device/deviceSlice';
 import { indexReducer } from '../fileIndex/indexSlice';
 import { filesReducer } from '../files/filesSlice';
-import { goalReducer } from '../goal/goalSlice';
+import { goalReducer } from '../suggestions/goalSlice';
 import { historyFormat, historyReducer } from '../history/historySlice';
 import { keepListFormat, keepListReducer } from '../keepList/keepListSlice';
 import { keepSheetReducer } from '../keepList/keepSheetSlice';
@@ -20,11 +20,12 @@ import type { SavedFormat } from '../saving/SavedFormat';
 import { SavedValue } from '../saving/SavedValue';
 import { savingReducer, statusChanged, STORAGE_KEYS, type SavedKey } from '../saving/savingSlice';
 import { settingsFormat, settingsReducer } from '../settings/settingsSlice';
-import { settledPhotosFormat, settledPhotosReducer } from '../similar/settledPhotosSlice';
+import { decisionsFormat, decisionsReducer } from '../decisions/decisionsSlice';
 import { similarReducer } from '../similar/similarSlice';
-import { sortThroughReducer } from '../sortThrough/sortThroughSlice';
+import { sortThroughFormat, sortThroughReducer } from '../sortThrough/sortThroughSlice';
 import type { Services } from '../store/Services';
 import { viewerReducer } from '../viewer/viewerSlice';
+import { countScreenHolders } from '../work/countScreenHolders';
 import { workReducer } from '../work/workSlice';
 import { followChanges } from './followChanges';
 import type { AppStore, SavedData } from './RootState';
@@ -65,7 +66,8 @@ export async function createStore(services: Services): Promise<AppStore> {
     launch: saved('launch', launchFormat),
     keepList: saved('keepList', keepListFormat),
     acceptedFindings: saved('acceptedFindings', acceptedFindingsFormat),
-    settledPhotos: saved('settledPhotos', settledPhotosFormat),
+    decisions: saved('decisions', decisionsFormat),
+    sortThrough: saved('sortThrough', sortThroughFormat),
   };
   const savedData: SavedData = {
     values,
@@ -81,6 +83,7 @@ export async function createStore(services: Services): Promise<AppStore> {
         resolve();
       });
     });
+  const holdScreenOn = countScreenHolders(isOn => services.storage.keepScreenOn(isOn));
   const reducer = {
     work: workReducer,
     fileIndex: indexReducer,
@@ -93,7 +96,6 @@ export async function createStore(services: Services): Promise<AppStore> {
     bin: binReducer,
     keepSheet: keepSheetReducer,
     viewer: viewerReducer,
-    sortThrough: sortThroughReducer,
     operation: operationReducer,
     filing: filingReducer,
     device: deviceReducer,
@@ -108,14 +110,15 @@ export async function createStore(services: Services): Promise<AppStore> {
       values.acceptedFindings,
       acceptedFindingsReducer,
     ),
-    settledPhotos: persisted('settledPhotos', values.settledPhotos, settledPhotosReducer),
+    decisions: persisted('decisions', values.decisions, decisionsReducer),
+    sortThrough: persisted('sortThrough', values.sortThrough, sortThroughReducer),
   };
   const store: AppStore = configureStore({
     reducer,
     devTools: false,
     middleware: getDefault =>
       getDefault({
-        thunk: { extraArgument: { services, savedData, nextChange } },
+        thunk: { extraArgument: { services, savedData, nextChange, holdScreenOn } },
         // Both checks would visit every file on every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -1,14 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Live } from '../../../components/Live';
 import { Notice } from '../../../components/Notice';
+import { TextField } from '../../../components/TextField';
 import { space } from '../../../components/theme';
 import { Heading, Line, Note } from '../../../components/Typography';
-import { BYTES_PER_GB, MAX_GB, parseAmount, USUAL_GB } from '../../../hooks/goal/rules/amounts';
-import { useGoal } from '../../../hooks/goal/useGoal';
+import {
+  BYTES_PER_GB,
+  MAX_GB,
+  parseAmount,
+  USUAL_GB,
+} from '../../../hooks/suggestions/rules/amounts';
+import { useGoal } from '../../../hooks/suggestions/useGoal';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useGoalText } from '../../../hooks/presenting/useGoalText';
@@ -21,9 +26,8 @@ function TypedAmount(): ReactElement {
   return (
     <>
       <Line variant="labelLarge">{t('plan.amount')}</Line>
-      <TextInput
+      <TextField
         autoFocus
-        mode="outlined"
         inputMode="decimal"
         aria-label={t('plan.amount')}
         value={text}
