@@ -40,10 +40,10 @@ const offered = owner =>
     .sort();
 
 /** Asks the engine itself, as a scan that was wrong would. Resolves to the outcome. */
-async function askToDelete(owner, name, evidence = PATHS) {
-  const { files, index } = owner;
+async function askToDelete({ files, index }, name) {
+  const evidence = { kind: 'unpacked', ids: PATHS.map(path => files[path].id) };
   await phone.storage.beginOperation(index.indexId, [
-    { id: files[zipPathOf(name)].id, evidence: evidence.map(path => files[path].id) },
+    { id: files[zipPathOf(name)].id, keptCopyId: null, evidence },
   ]);
   for (;;) {
     const { outcomes } = await phone.storage.continueOperation();
