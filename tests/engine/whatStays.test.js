@@ -44,6 +44,14 @@ describe('older chat backups', () => {
     expect((await scannedOld({})).suggested).toEqual({});
   });
 
+  test('lose their ticks when other backups are the ones that stay', async () => {
+    const owner = await scanned(aged(10, current, newest, ...older));
+    owner.tickCards();
+    phone.edit(newest);
+    await owner.refresh();
+    expect([Object.keys(owner.rows).length, owner.selected]).toEqual([2, []]);
+  });
+
   test('are in no card where they are synced', async () => {
     const owner = await scanned(aged(10, current, newest, ...older, 'WhatsApp/.stfolder'));
     expect(owner.suggested).toEqual({});
@@ -63,6 +71,15 @@ describe('a smaller copy', () => {
     owner.tickCards(['safe', 'elsewhere', 'lesser']);
     await owner.delete();
     expect([phone.paths(), owner.suggested]).toEqual([[inChat], {}]);
+  });
+
+  test('is in no card while it relies on a copy that another card takes', async () => {
+    await writePictures(phone, { 'Download/large.jpg': await shotOf(1, 0) });
+    const owner = await searched('DCIM/Camera/large.jpg');
+    owner.tickCards();
+    expect(owner.openSheet().leftOut.withEvidence).toBe(0);
+    expect((await owner.confirm()).failed).toEqual({});
+    expect(phone.paths()).toContain('DCIM/Camera/large.jpg');
   });
 
   test('is not taken by “Select what loses nothing”', async () => {
@@ -185,6 +202,12 @@ describe('a forgotten folder', () => {
     owner.tickCards();
     await owner.delete();
     expect(phone.paths()).toEqual(apart);
+  });
+
+  test('offers neither of two identical files, of which one must stay', async () => {
+    const twin = { content: 'twin', sizeBytes: 2e6, ageDays: 500 };
+    const owner = await scannedOld({ 'Old/a.bin': twin, 'SD/Older/a.bin': twin });
+    expect([Object.keys(owner.rows).length, owner.suggested]).toEqual([2, {}]);
   });
 
   test('offers nothing that is on the Keep list', async () => {
