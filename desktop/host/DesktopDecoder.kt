@@ -9,9 +9,9 @@ import java.awt.AlphaComposite
 import java.awt.image.BufferedImage
 import java.awt.image.ComponentSampleModel
 import java.awt.image.DataBufferByte
+import java.io.ByteArrayOutputStream
+import java.io.File
 import javax.imageio.ImageIO
-import javax.imageio.ImageReader
-import javax.imageio.ImageTypeSpecifier
 import javax.imageio.stream.ImageInputStream
 
 /** The JDK reads others too, but may hold all of such a file in memory. */
@@ -20,19 +20,37 @@ private val FORMATS = setOf("jpeg", "png", "bmp")
 /** The JDK fills the rest of a cut-off JPEG with grey, and only warns. */
 private val CUT_OFF = Regex("premature end|truncated", RegexOption.IGNORE_CASE)
 
-/** Decodes with `javax.imageio`, which turns nothing upright. It closes [input]. */
-internal fun decode(input: ImageInputStream, atLeastPixels: Int, needsColours: Boolean): Decoded = input.use {
+/** Tests set this variable to the folder of its stand-ins. */
+private val phoneLikeDecoder = System.getenv("PHONE_LIKE_DECODER")?.let { PhoneLikeDecoder(File(it)) }
+
+/** It closes [input]. */
+internal fun decode(input: ImageInputStream, atLeastPixels: Int, needsColours: Boolean): Decoded =
+    phoneLikeDecoder?.decode(input.use(::allBytesOf), atLeastPixels)
+        ?: decodeWithJdk(input, atLeastPixels, needsColours)
+
+private fun allBytesOf(input: ImageInputStream): ByteArray = ByteArrayOutputStream().apply {
+    val block = ByteArray(65_536)
+    while (true) write(block, 0, input.read(block).takeIf { it >= 0 } ?: break)
+}.toByteArray()
+
+/** `javax.imageio` turns nothing upright. */
+internal fun decodeWithJdk(input: ImageInputStream, atLeastPixels: Int, needsColours: Boolean): Decoded = input.use {
     val reader = ImageIO.getImageReaders(input).asSequence().firstOrNull { it.formatName.lowercase() in FORMATS }
         ?: throw UndecodableException(PictureProblem.FORMAT)
     try {
-        reader.setInput(input, true, true)
+        val isJpeg = reader.formatName.equals("jpeg", ignoreCase = true)
+        reader.setInput(if (isJpeg) WithoutColourProfile(input) else input, true, true)
         var isCutOff = false
         reader.addIIOReadWarningListener { _, warning -> isCutOff = isCutOff || CUT_OFF.containsMatchIn(warning) }
         val fullSize = Size(reader.getWidth(0), reader.getHeight(0))
         val step = sampleStepFor(fullSize, atLeastPixels)
         val sampling = reader.defaultReadParam.apply { setSourceSubsampling(step, step, step / 2, step / 2) }
-        val isJpeg = reader.formatName.equals("jpeg", ignoreCase = true)
-        if (isJpeg) sampling.destinationType = quickestTypeOf(reader, needsColours)
+        // Grey spares the decoder two channels.
+        if (isJpeg &&
+            !needsColours
+        ) {
+            sampling.destinationType = reader.getImageTypes(0).asSequence().find { it.numBands == 1 }
+        }
         val image = reader.read(0, sampling)
         val decoded = if (isJpeg &&
             image.raster.numBands in setOf(1, 3)
@@ -58,13 +76,6 @@ private fun ofImage(image: BufferedImage, fullSize: Size): Decoded {
         canvas.drawImage(image, 0, -y, null)
         argb.raster.getDataElements(0, 0, image.width, 1, row)
     }
-}
-
-/** Grey spares the decoder two channels. Colours come as the file has them, since applying a profile is slow. */
-private fun quickestTypeOf(reader: ImageReader, needsColours: Boolean): ImageTypeSpecifier? {
-    val types = reader.getImageTypes(0).asSequence().toList()
-    val hasProfile = { type: ImageTypeSpecifier -> type.numBands == 3 && !type.colorModel.colorSpace.isCS_sRGB }
-    return types.firstOrNull { it.numBands == 1 && !needsColours } ?: types.firstOrNull(hasProfile)
 }
 
 private fun ofJpeg(image: BufferedImage, fullSize: Size): Decoded {

@@ -40,7 +40,7 @@ const fourRetakes = () => ({
 });
 
 describe('smaller copies', () => {
-  test('a portrait that lies on its side is kept over an upright copy and an enlargement, and cut-off EXIF stops nothing', async () => {
+  test('a portrait that lies on its side is kept over an upright copy, a file of yet more pixels is left out, and cut-off EXIF stops nothing', async () => {
     const portrait = await sharp(draw.drawVillage(1)).resize(900, 1200).png().toBuffer();
     const photo = await shotOf(portrait, 0, { longSide: 4000 });
     const other = await shotOf(2, 500);
@@ -55,9 +55,7 @@ describe('smaller copies', () => {
       'Download/huge.jpg': enlargement,
       [`${CAMERA}/b.jpg`]: cutOff,
     });
-    expect(owner.photoGroups).toEqual([
-      `smallerCopies: ${CAMERA}/a.jpg > Download/huge.jpg, Pictures/small.jpg`,
-    ]);
+    expect(owner.photoGroups).toEqual([`smallerCopies: ${CAMERA}/a.jpg > Pictures/small.jpg`]);
     expect(owner.similar.comparedCount).toBe(4);
   });
 

@@ -1,6 +1,7 @@
 import type { PhotoPlace } from 'storage-module';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { extensionOf } from '../../fileIndex/rules/kinds';
+import { CHAT_APP_FOLDER } from '../../fileIndex/rules/Source';
 import { standingOf } from '../../fileIndex/rules/Standing';
 import { eachOf, sortedByRank, type Work } from '../../work/rules/Work';
 
@@ -19,6 +20,7 @@ export interface Candidates {
 function placeOf({ folder, name }: IndexedFile): PhotoPlace {
   if (folder.source.type === 'screenshots' || /^screen[ _-]?(shot|cap)/i.test(name))
     return 'screenshot';
+  if (folder.source.type === 'chat' || CHAT_APP_FOLDER.test(folder.path)) return 'chat';
   return standingOf(folder) === 'camera' ? 'camera' : 'other';
 }
 
@@ -34,7 +36,7 @@ export function* candidatesAmong(images: readonly IndexedFile[]): Work<Candidate
     const newestFirst = yield* sortedByRank(files, dateOf, (a, b) => dateOf(b) - dateOf(a));
     files = newestFirst.slice(0, MAX_PICTURES);
   }
-  const ids: Candidates['ids'] = { camera: [], screenshot: [], other: [] };
+  const ids: Candidates['ids'] = { camera: [], screenshot: [], chat: [], other: [] };
   yield* eachOf(files, file => ids[placeOf(file)].push(file.id));
   return { ids, count: files.length, notCompared };
 }
