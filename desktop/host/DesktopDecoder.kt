@@ -12,6 +12,8 @@ import java.awt.image.DataBufferByte
 import java.io.ByteArrayOutputStream
 import java.io.File
 import javax.imageio.ImageIO
+import javax.imageio.ImageReader
+import javax.imageio.ImageTypeSpecifier
 import javax.imageio.stream.ImageInputStream
 
 /** The JDK reads others too, but may hold all of such a file in memory. */
@@ -45,12 +47,7 @@ internal fun decodeWithJdk(input: ImageInputStream, atLeastPixels: Int, needsCol
         val fullSize = Size(reader.getWidth(0), reader.getHeight(0))
         val step = sampleStepFor(fullSize, atLeastPixels)
         val sampling = reader.defaultReadParam.apply { setSourceSubsampling(step, step, step / 2, step / 2) }
-        // Grey spares the decoder two channels.
-        if (isJpeg &&
-            !needsColours
-        ) {
-            sampling.destinationType = reader.getImageTypes(0).asSequence().find { it.numBands == 1 }
-        }
+        if (isJpeg && !needsColours) sampling.destinationType = greyTypeOf(reader)
         val image = reader.read(0, sampling)
         val decoded = if (isJpeg &&
             image.raster.numBands in setOf(1, 3)
@@ -77,6 +74,10 @@ private fun ofImage(image: BufferedImage, fullSize: Size): Decoded {
         argb.raster.getDataElements(0, 0, image.width, 1, row)
     }
 }
+
+/** Grey spares the decoder two channels. */
+private fun greyTypeOf(reader: ImageReader): ImageTypeSpecifier? =
+    reader.getImageTypes(0).asSequence().firstOrNull { it.numBands == 1 }
 
 private fun ofJpeg(image: BufferedImage, fullSize: Size): Decoded {
     val bytes = (image.raster.dataBuffer as DataBufferByte).data

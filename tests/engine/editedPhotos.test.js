@@ -1,4 +1,6 @@
 import sharp from 'sharp';
+import { drawVillage } from '../../desktop/sample/photos/drawings';
+import { seeded } from '../../desktop/sample/seeded';
 import { Owner } from '../support/Owner';
 import { shotOf, writePictures } from '../support/photos';
 import { withRealPhone } from '../support/withRealPhone';
@@ -21,7 +23,7 @@ const EARLIER_DAYS = 10.2;
 const EDITS = {
   brighter: photo => sharp(photo).linear(1.04),
   'blurred in one spot': async photo => {
-    const spot = { left: 380, top: 420, width: 60, height: 60 };
+    const spot = { left: 340, top: 440, width: 120, height: 120 };
     const input = await sharp(photo).extract(spot).blur(4).toBuffer();
     return sharp(photo).composite([{ input, left: spot.left, top: spot.top }]);
   },
@@ -94,6 +96,31 @@ test('an edit that has lost the camera’s time is no retake, however soon it wa
     [`${CAMERA}/1~2.jpg`]: (await EDITS.straightened(photo)).toBuffer(),
   });
   expect([owner.photoGroups, owner.similar.comparedCount]).toEqual([[], 2]);
+});
+
+test('a faint pattern that was blurred away makes an edit, in the smaller file or in the larger', async () => {
+  const cells = seeded(1)
+    .bytes(400)
+    .map(byte => 112 + (byte % 32));
+  const pattern = await sharp(cells, { raw: { width: 20, height: 20, channels: 1 } })
+    .resize(80, 80, { kernel: 'nearest' })
+    .png()
+    .toBuffer();
+  const blurred = await sharp(pattern).blur(4).toBuffer();
+  const showing = async (scene, input, width) =>
+    sharp(await sharp(drawVillage(scene)).composite([{ input }]).toBuffer())
+      .resize(width)
+      .jpeg()
+      .toBuffer();
+  const owner = await searched({
+    'Pictures/a.jpg': showing(1, pattern, 1200),
+    'Download/a.jpg': showing(1, blurred, 800),
+    'Pictures/b.jpg': showing(2, blurred, 1200),
+    'Download/b.jpg': showing(2, pattern, 800),
+    'Pictures/c.jpg': showing(3, pattern, 1200),
+    'Download/c.jpg': showing(3, pattern, 800),
+  });
+  expect(owner.photoGroups).toEqual(['smallerCopies: Pictures/c.jpg > Download/c.jpg']);
 });
 
 test('two files of one camera time that were written together are two shots', async () => {

@@ -24,9 +24,15 @@ afterAll(() => {
 });
 
 describe('with a decoder that turns and scales as Android’s does', () => {
-  describe('similar photos', () => void require('./similar.test'));
-  describe('smaller copies', () => void require('./smallerCopies.test'));
-  describe('edited photos', () => void require('./editedPhotos.test'));
+  describe('similar photos', () => {
+    require('./similar.test');
+  });
+  describe('smaller copies', () => {
+    require('./smallerCopies.test');
+  });
+  describe('edited photos', () => {
+    require('./editedPhotos.test');
+  });
 });
 
 describe('formats that only a phone decodes', () => {
@@ -47,7 +53,15 @@ describe('formats that only a phone decodes', () => {
   }
 
   const village = (seed, width) => sharp(drawVillage(seed)).resize(width);
-  const avif = image => decodable(image.avif({ quality: 80, effort: 0 }));
+  const avif = (image, change) => decodable(image.avif({ quality: 80, effort: 0 }), change);
+
+  /** As Samsung's cameras write it. The box's old place is left unused, so that all offsets hold. */
+  function withContentsLast(bytes) {
+    const at = bytes.indexOf('meta') - 4;
+    const moved = Buffer.concat([bytes, bytes.subarray(at, at + bytes.readUInt32BE(at))]);
+    moved.write('free', at + 4);
+    return moved;
+  }
 
   test('a WebP is offered only if it has no location, time or clip that the other lacks', async () => {
     const small = seed => village(seed, 500).webp({ quality: 90 });
@@ -84,7 +98,8 @@ describe('formats that only a phone decodes', () => {
   });
 
   test('AVIFs are retakes by the camera’s time, whenever they were written', async () => {
-    const shot = async (seconds, more) => avif(sharp(await shotOf(7, seconds, more)).keepExif());
+    const shot = async (seconds, more) =>
+      avif(sharp(await shotOf(7, seconds, more)).keepExif(), withContentsLast);
     await writePictures(phone, { 'DCIM/1.avif': shot(0) }, 30);
     const owner = await searched({
       'DCIM/2.avif': shot(4, { take: 1, isShaken: true }),

@@ -291,6 +291,27 @@ describe('pictures of one size', () => {
 });
 
 describe('decoding', () => {
+  test('damage to the structure of a JPEG, a PNG, a WebP or an AVIF ends no search', async () => {
+    const { between } = seeded(20270106);
+    const exif = { ...files.takenAt('12:00:00'), ...files.locatedAt(30) };
+    const sound = await Promise.all(
+      ['jpeg', 'png', 'webp', 'avif'].map(format =>
+        village(19, 16).withExif(exif).toFormat(format).toBuffer(),
+      ),
+    );
+    const damaged = at => {
+      const bytes = Buffer.from(sound[at % sound.length]);
+      for (let count = between(1, 6); count > 0; count--)
+        bytes[between(2, Math.min(bytes.length, 400))] = [0, 255, 128, between(0, 256)][
+          between(0, 4)
+        ];
+      // Each gets another length, so that no two are identical.
+      return Buffer.concat([between(0, 4) ? bytes : bytes.subarray(0, between(4, 400))], 2000 + at);
+    };
+    const owner = await searched(many(800, at => `Pictures/${at}.jpg`, damaged));
+    expect(owner.similar.checkedCount).toBe(800);
+  });
+
   test('a progressive JPEG that claims a vast size is too large, and as a thumbnail it is passed over', async () => {
     const claim = await files.claimingSide(drawVillage(14), 15_000);
     const photo = await jpeg(village(15, 800));
@@ -310,12 +331,12 @@ describe('decoding', () => {
   });
 
   test('a JPEG is compared whether its colour profile is sRGB or one that does not fit it', async () => {
-    const { icc } = await sharp(await jpeg(village(1, 100).withIccProfile('cmyk'))).metadata();
-    const unfit = `ICC_PROFILE\0\x01\x01${icc.subarray(0, 2000).toString('latin1')}`;
+    const unfit = await jpeg(village(17, 1000).withIccProfile('srgb'));
+    unfit.write('Lab ', unfit.indexOf('RGB XYZ '));
     const owner = await searched({
       'Pictures/a.jpg': jpeg(village(16, 1000).withIccProfile('srgb')),
       'Download/a.jpg': jpeg(village(16, 500).withIccProfile('srgb')),
-      'Pictures/b.jpg': files.withSegment(await jpeg(village(17, 1000)), 0xe2, unfit),
+      'Pictures/b.jpg': unfit,
       'Download/b.jpg': jpeg(village(17, 500)),
     });
     expect(owner.photoGroups).toEqual([
