@@ -207,8 +207,7 @@ testOffFat32(
     let onKilled;
     const killed = new Promise(resolve => (onKilled = resolve));
     const storage = pausing(
-      () =>
-        phone.paths().length < 41 && ++steps === 2 && new Promise(onKilled),
+      () => phone.paths().length < 41 && ++steps === 2 && new Promise(onKilled),
     );
     const owner = await scanned(slowCopies(), { storage, keyValueStore: memoryStore(saved) });
     owner.selectAll();

@@ -17,7 +17,7 @@ import { atOnce } from '../../src/hooks/work/rules/Work';
 import { DAY_MS } from '../support/fileState';
 import { testPathOf } from '../support/Owner';
 import { shotOf, writePictures } from '../support/photos';
-import { copy, withRealPhone } from '../support/withRealPhone';
+import { withRealPhone } from '../support/withRealPhone';
 
 jest.setTimeout(90_000);
 

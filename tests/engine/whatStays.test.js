@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { resized } from '../../desktop/sample/photos/shoot';
 import { innermostOf } from '../../src/hooks/suggestions/rules/Suggestion';
+import { SUGGESTIONS } from '../../src/hooks/suggestions/rules/suggestionTable';
 import { StandInPhone } from '../support/StandInPhone';
 import { testPathOf } from '../support/Owner';
 import { shotOf, writePictures } from '../support/photos';
@@ -66,6 +67,21 @@ describe('a smaller copy', () => {
     return (await scanned({})).findSimilar();
   }
 
+  const scanWith = path => owner => {
+    phone.write({ [path]: {} });
+    return owner.scan();
+  };
+
+  test('is in no card if a finder has proposed the picture that it relies on', async () => {
+    const larger = 'DCIM/Camera/large.jpg';
+    const finder = jest.spyOn(SUGGESTIONS.safe, 'find').mockImplementation(function* ({ found }) {
+      const { files } = found.classified.index.present;
+      return [{ files: files.filter(file => testPathOf(file) === larger) }];
+    });
+    const owner = await searched(larger).finally(() => finder.mockRestore());
+    expect([owner.photoGroups.length, owner.suggested]).toEqual([1, { safe: [larger] }]);
+  });
+
   test('does not rely on a picture that is cleared as a log', async () => {
     const owner = await searched('MIUI/debug_log/large.jpg');
     owner.tickCards(['safe', 'elsewhere', 'lesser']);
@@ -90,11 +106,8 @@ describe('a smaller copy', () => {
 
   test.each([
     ['on the Keep list', owner => owner.keep([inChat])],
-    [
-      'a companion',
-      owner => (phone.write({ 'Telegram/Telegram Images/small.mov': {} }), owner.scan()),
-    ],
-    ['synced', owner => (phone.write({ 'Telegram/.stfolder': {} }), owner.scan())],
+    ['a companion', scanWith('Telegram/Telegram Images/small.mov')],
+    ['synced', scanWith('Telegram/.stfolder')],
   ])('is in no card once it is %s', async (_, change) => {
     const owner = await searched('DCIM/Camera/large.jpg');
     await change(owner);
