@@ -1,4 +1,4 @@
-import './pluralRules';
+import './pluralPolyfill';
 import { createInstance, type TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
 import en from '../../../locales/en.json';
