@@ -86,7 +86,11 @@ test('a tick outlives a new scan only with the same category, kept copy and caut
   owner.selectAll();
   owner.selectCautioned();
   phone.write({ 'Pictures/newest.jpg': copy(1), 'x/.stfolder': {} });
-  expect((await owner.scan()).selected).toEqual(['Download/a.part', 'b1.jpg']);
+  expect((await owner.scan()).selected).toEqual(['Download/a.part', 'Pictures/old.jpg', 'b1.jpg']);
+  // A newer copy leaves a ticked group its kept copy. The loss of that one does not.
+  phone.write({ 'b3.jpg': copy(1, B) });
+  phone.remove('b2.jpg');
+  expect((await owner.scan()).selected).toEqual(['Download/a.part', 'Pictures/old.jpg']);
 });
 
 test('when Files deletes a kept copy, Clean offers neither, and the spare survives', async () => {
