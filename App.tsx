@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { Directed, DirectionContext } from './src/components/Direction';
-import { OpenSheets } from './src/components/OpenSheets';
-import { Splash } from './src/components/Splash';
-import { DOUBLE_TAP_MS, TapGuard } from './src/components/TapGuard';
-import { ThemeProvider } from './src/components/ThemeProvider';
+import { Directed, DirectionContext } from './src/components/theme/Direction';
+import { OpenSheets } from './src/components/sheets/OpenSheets';
+import { Splash } from './src/components/screen/Splash';
+import { DOUBLE_TAP_MS, TapGuard } from './src/components/controls/TapGuard';
+import { ThemeProvider } from './src/components/theme/ThemeProvider';
 import { useForegroundRefresh } from './src/hooks/app/useForegroundRefresh';
 import { useLoadedStore } from './src/hooks/app/useLoadedStore';
 import { FormatContext } from './src/hooks/language/useFormat';

@@ -48,7 +48,7 @@ module.exports = [
   },
   {
     files: ['src/**/*.tsx'],
-    ignores: ['src/components/TextField.tsx'],
+    ignores: ['src/components/controls/TextField.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',

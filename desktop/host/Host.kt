@@ -5,8 +5,8 @@ import app.storagecleaner.engine.DialogAnswer
 import app.storagecleaner.engine.Engine
 import app.storagecleaner.engine.Limits
 import app.storagecleaner.engine.MediaAccess
+import app.storagecleaner.engine.disk.takeOverCacheFiles
 import app.storagecleaner.engine.dispatch
-import app.storagecleaner.engine.takeOverCacheFiles
 import app.storagecleaner.engine.toJson
 import java.io.FileDescriptor
 import java.io.FileOutputStream

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Button } from '../../src/components/Button';
-import { ScrollBody } from '../../src/components/ScrollBody';
-import { Sheet } from '../../src/components/Sheet';
-import { ThemeProvider } from '../../src/components/ThemeProvider';
-import { Heading, Note, Text } from '../../src/components/Typography';
+import { Button } from '../../src/components/controls/Button';
+import { ScrollBody } from '../../src/components/screen/ScrollBody';
+import { Sheet } from '../../src/components/sheets/Sheet';
+import { ThemeProvider } from '../../src/components/theme/ThemeProvider';
+import { Heading, Note, Text } from '../../src/components/theme/Typography';
 import { visibleName } from '../../src/hooks/fileIndex/rules/names';
 import { text } from './texts';
 

@@ -6,9 +6,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useEffect, type ReactElement } from 'react';
-import { DirectionContext } from '../components/Direction';
-import { useHoldTaps, useHoldTapsOn } from '../components/TapGuard';
-import { useAppTheme } from '../components/theme';
+import { DirectionContext } from '../components/theme/Direction';
+import { useHoldTaps, useHoldTapsOn } from '../components/controls/TapGuard';
+import { useAppTheme } from '../components/theme/theme';
 import { useLaunch } from '../hooks/launch/useLaunch';
 import { useIsPicking } from '../hooks/operations/filing/useFiling';
 import { EmptyFoldersPage } from '../pages/clean/suggestions/EmptyFoldersPage';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { MessageSheet } from '../components/MessageSheet';
+import { MessageSheet } from '../components/sheets/MessageSheet';
 import { useTranslate } from '../hooks/language/useTranslate';
 import { usePermissions } from '../hooks/permissions/usePermissions';
 import { FilingSheets } from '../pages/filing/FilingSheets';
 import { KeepSheet } from '../pages/keepList/KeepSheet';
+import { CutShortSheet } from '../pages/operation/CutShortSheet';
 import { OperationSheet } from '../pages/operation/OperationSheet';
 
 /** Above every screen. Navigation starts afresh when Android recreates the Activity, and a deletion goes on. */
@@ -13,6 +14,7 @@ export function Sheets(): ReactElement {
   return (
     <>
       <OperationSheet />
+      <CutShortSheet />
       <KeepSheet />
       <FilingSheets />
       {hasOpeningFailed && (

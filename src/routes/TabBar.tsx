@@ -2,10 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { Icon } from '../components/Icon';
-import { TABS } from '../components/tabs';
-import { radius, space, TOUCH_TARGET, useAppTheme } from '../components/theme';
-import { Text } from '../components/Typography';
+import { Icon } from '../components/theme/Icon';
+import { TABS } from '../components/screen/tabs';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '../components/theme/theme';
+import { Text } from '../components/theme/Typography';
 import { useTranslate } from '../hooks/language/useTranslate';
 
 /** Material 3's navigation bar, with labels that grow with the system's font size as far as they fit. */

@@ -6,13 +6,14 @@ import { test } from './fixtures';
 import { CLOSELY_INSPECTED, inspector } from './inspect';
 import { aroundTheTabs } from './tours/aroundTheTabs';
 import { clean } from './tours/clean';
+import { cutShort } from './tours/cutShort';
 import { files } from './tours/files';
 import { filing } from './tours/filing';
 import { insights } from './tours/insights';
 import { plan } from './tours/plan';
 import { safety } from './tours/safety';
 import { similar } from './tours/similar';
-import { wayBack } from './tours/wayBack';
+import { restoring } from './tours/restoring';
 
 // A tour draws each screen in every language, which takes minutes on a busy machine.
 test.describe.configure({ mode: 'parallel', timeout: 600_000 });
@@ -31,7 +32,8 @@ for (const [colorScheme, isDoubled, languages] of [
       plan,
       files,
       filing,
-      wayBack,
+      cutShort,
+      restoring,
       insights,
       safety,
     })) {

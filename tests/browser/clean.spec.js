@@ -5,6 +5,7 @@ import { drawLandscape } from '../../desktop/sample/drawLandscape';
 import { writeSamplePhone } from '../../desktop/sample/writeSamplePhone';
 import en from '../../locales/en.json';
 import { plainSpaces } from '../support/plainSpaces';
+import { SUGGESTION_IDS } from '../../src/hooks/suggestions/rules/suggestionTable';
 import { expect, test } from './fixtures';
 
 const PARTS = {
@@ -159,7 +160,7 @@ test('without a folder the demo writes a sample phone with something behind each
     for (const name of ['Grant All Files Access', 'Allow', 'Free up space']) {
       await page.getByRole('button', { name }).click();
     }
-    for (const { title } of Object.values(en.suggestion).filter(each => each.title))
+    for (const { title } of SUGGESTION_IDS.map(id => en.suggestion[id]))
       await expect(page.getByText(title.replace('{{app}}', 'Chat')).first()).toBeAttached();
   } finally {
     await sample.stop();

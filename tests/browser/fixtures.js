@@ -8,7 +8,13 @@ import { sampleFacts } from '../../desktop/sample/sampleFacts';
 import { writePhoneFile } from '../../desktop/sample/writeSparseFile';
 import { fileState } from '../support/fileState';
 import { SHORTEST_DEADLINE_MS } from '../support/shortestDeadline';
-import { untilSettled, watchTaps, watchTimers } from './waiting';
+import {
+  untilEngineRests,
+  untilSettled,
+  watchEngineCalls,
+  watchTaps,
+  watchTimers,
+} from './waiting';
 
 export { expect };
 
@@ -41,6 +47,17 @@ function doubleText() {
   }
   apply();
   new MutationObserver(apply).observe(document.body, { childList: true, subtree: true });
+}
+
+/** Runs in the page. */
+function holdFirstStep() {
+  const { send } = WebSocket.prototype;
+  window.firstStep = new Promise(resolve => {
+    WebSocket.prototype.send = function (line) {
+      if (line.includes('\tcontinueOperation')) resolve();
+      else send.call(this, line);
+    };
+  });
 }
 
 export const test = base.extend({
@@ -82,8 +99,10 @@ export const test = base.extend({
     context.on('request', request => request.url().startsWith('data:') || urls.push(request.url()));
 
     await page.addInitScript(watchTimers, SHORTEST_DEADLINE_MS);
+    await page.addInitScript(watchEngineCalls);
     await page.addInitScript(watchTaps, DOUBLE_TAP_MS);
 
+    let [isDoubled, isEngineStopped] = [false, false];
     const button = name => page.getByRole('button', { name }).first();
     const app = {
       button,
@@ -107,9 +126,25 @@ export const test = base.extend({
       tab: name => page.getByRole('tab', { name }).click(),
       sees: text =>
         expect(page.getByText(withAnySpace(text)).filter({ visible: true }).first()).toBeVisible(),
-      signalEngine: signal => execFileSync('pkill', [`-${signal}`, '-P', String(demo.pid), 'java']),
+      signalEngine(signal) {
+        isEngineStopped = signal === 'STOP';
+        execFileSync('pkill', [`-${signal}`, '-P', String(demo.pid), 'java']);
+      },
+      /** Waits until the engine has answered every call, unless the test has stopped it. */
+      engineRests: () => isEngineStopped || page.evaluate(untilEngineRests),
       /** As Android's largest font would, from now on. Icons keep their size. */
-      doubleText: () => page.evaluate(doubleText),
+      async doubleText() {
+        isDoubled = true;
+        await page.evaluate(doubleText);
+      },
+      /** Does `act`, kills the app as the operation that it starts is about to take its first file, and starts the app again. */
+      async killDuring(act) {
+        await page.evaluate(holdFirstStep);
+        await act();
+        await page.evaluate(() => window.firstStep);
+        await page.reload();
+        if (isDoubled) await page.evaluate(doubleText);
+      },
       names: folder => fs.readdirSync(join(demo.root, folder)).sort(),
       write(files) {
         for (const [path, spec] of Object.entries(files)) {

@@ -61,9 +61,10 @@ export const CLOSELY_INSPECTED = ['en', 'de', 'ar', 'hi'];
 /** Gives a function that checks the screen, once it shows an English text, in each of the languages. */
 export async function inspector({ app, page }, languages, info) {
   let shots = 0;
-  await page.evaluate(axe.source);
 
   async function lookClosely(name) {
+    await app.settles();
+    if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
     await page.screenshot({
       path: info.outputPath(`${String(shots).padStart(2, '0')}-${name}.png`),
     });
@@ -89,16 +90,22 @@ export async function inspector({ app, page }, languages, info) {
       .toEqual([]);
   }
 
+  /** A return to the app looks for changes, and meanwhile some buttons are off. */
+  async function showIn(language) {
+    await page.evaluate(changeLanguage, language);
+    await app.engineRests();
+  }
+
   return async function check(name, readyText) {
     await app.sees(readyText);
     await page.mouse.move(0, 0);
     await app.settles();
     for (const language of languages) {
-      await page.evaluate(changeLanguage, language);
+      await showIn(language);
       expect.soft(await page.evaluate(layoutFaults), `${name}-${language}`).toEqual([]);
       if (CLOSELY_INSPECTED.includes(language)) await lookClosely(`${name}-${language}`);
     }
-    await page.evaluate(changeLanguage, 'en');
+    await showIn('en');
     shots++;
   };
 }

@@ -19,12 +19,12 @@ test('from the Dashboard of a full phone, 10 GB are really free in seven taps', 
   await app.sees(/^Enough/);
   await app.deleteSelected();
 
-  await app.sees(/^12\.\d GB is free. You have the 10 GB you need/);
+  await app.sees(/^11\.\d GB is free. You have the 10 GB you need/);
   expect(app.names('Podcasts/The Long Walk')).toHaveLength(4);
   expect(app.names('VideoMaker/exports')).toHaveLength(3);
   await app.tap('Done');
   await app.tap('Back');
-  await app.sees(/^12\.\d GB free/);
+  await app.sees(/^11\.\d GB free/);
 });
 
 test('an uninstalled app and cleared caches count by the measured change', async ({
@@ -41,8 +41,8 @@ test('an uninstalled app and cleared caches count by the measured change', async
   await app.tap('Puzzle Game, 3.27 GB');
   await app.tap('Uninstall');
   await app.sees('Puzzle Game is gone: 3.27 GB more is free.');
-  await app.sees(/^5\.4\d GB is free. You have the 5 GB/);
+  await app.sees(/^5\.3\d GB is free. You have the 5 GB/);
   await app.tap('Clear apps’ caches');
   await app.tap(/^Clear$/);
-  await app.sees(/^5\.9\d GB is free/);
+  await app.sees(/^5\.8\d GB is free/);
 });

@@ -47,3 +47,28 @@ export async function untilSettled() {
   do await drawn();
   while (document.getAnimations().some(isFading));
 }
+
+/** Runs in the page, before the app. It counts the calls that the engine has yet to answer. */
+export function watchEngineCalls() {
+  const { send } = WebSocket.prototype;
+  const watched = new WeakSet();
+  window.openCalls = new Set();
+  WebSocket.prototype.send = function (line) {
+    if (!watched.has(this)) {
+      this.addEventListener('message', ({ data }) => window.openCalls.delete(data.split('\t')[0]));
+      this.addEventListener('close', () => window.openCalls.clear());
+    }
+    watched.add(this);
+    window.openCalls.add(line.split('\t')[0]);
+    window.lastCall = line;
+    send.call(this, line);
+  };
+}
+
+/** Runs in the page. Resolves once every call has its answer, and drawing those has led to no further one. */
+export async function untilEngineRests() {
+  for (let last = null; window.openCalls.size > 0 || last !== window.lastCall;) {
+    last = window.openCalls.size > 0 ? null : window.lastCall;
+    for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
+  }
+}

@@ -7,7 +7,7 @@ import { ownNameOf } from '../../src/hooks/fileIndex/rules/binPlace';
 import { lastSevenDays } from '../../src/hooks/history/lastSevenDays';
 import { confirm } from '../../src/hooks/operations/confirmSheet';
 import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
-import { undo } from '../../src/hooks/operations/startOperation';
+import { undo } from '../../src/hooks/operations/undo/undo';
 import { many } from '../support/many';
 import { Owner } from '../support/Owner';
 import { testOffCards } from '../support/RealPhone';
@@ -64,7 +64,9 @@ test('a file on a card stays on it, and counts as freed only when it is deleted 
     ['bin', 0, 4e9],
     ['files', 4e9, 0],
   ]);
-  expect(sumBy(lastSevenDays(records, Date.now()), 'bytesFreed')).toBe(4e9);
+  expect(sumBy(records, 'bytesFreed')).toBe(4e9);
+  // The week counts internal storage alone.
+  expect(sumBy(lastSevenDays(records, Date.now()), 'bytesFreed')).toBe(0);
 });
 
 test('a file outlives its folder and the app’s data, and comes back with its path, bytes and date', async () => {

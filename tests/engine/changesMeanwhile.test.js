@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { removeEmptyFolders } from '../../src/hooks/operations/removeEmptyFolders';
+import { removeEmptyFolders } from '../../src/hooks/operations/folderOperations';
 import { afterEachStep } from '../support/afterEachStep';
 import { DAY_MS } from '../support/fileState';
 import { PausingPhone } from '../support/PausingPhone';
@@ -167,7 +167,7 @@ test('an empty folder stays if the folder above it has become a link', async () 
   const owner = await scanned({ 'A/x': text('x') });
   const outside = replaceByLink('A');
   const removal = await owner.store.dispatch(
-    removeEmptyFolders(owner.index.indexId, [owner.folders['A/empty/']], phone.nowMs),
+    removeEmptyFolders([owner.folders['A/empty/']], phone.nowMs),
   );
   expect(removal).toEqual({ removedCount: 0, failureCause: null });
   expect(fs.readdirSync(outside).sort()).toEqual(['empty', 'x']);

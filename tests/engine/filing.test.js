@@ -191,7 +191,9 @@ test('a name that is taken after the owner was asked is refused, and not overwri
   phone.write({ 'B/a.jpg': small, 'SD/B/A.jpg': small });
   const before = phone.contents();
   for (const destination of ['B/', 'SD/B/'])
-    expect((await owner.move(['A/a.jpg'], destination)).failed).toEqual({ 'A/a.jpg': 'nameTaken' });
+    expect((await owner.move(['A/a.jpg'], destination, 'refuse')).failed).toEqual({
+      'A/a.jpg': 'nameTaken',
+    });
   expect(phone.contents()).toEqual(before);
 });
 

@@ -7,7 +7,7 @@ import { overviewOf } from '../../src/hooks/files/rules/Overview';
 import { cutOffsAt } from '../../src/hooks/files/rules/Scope';
 import { confirm } from '../../src/hooks/operations/confirmSheet';
 import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
-import { undo } from '../../src/hooks/operations/startOperation';
+import { undo } from '../../src/hooks/operations/undo/undo';
 import { selectFlaggedIds } from '../../src/hooks/safety/acceptedFindingsSlice';
 import { atOnce } from '../../src/hooks/work/rules/Work';
 import { jobCancelled } from '../../src/hooks/work/workSlice';

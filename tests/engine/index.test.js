@@ -130,7 +130,7 @@ test('no deletion starts during a scan, and no refresh under an open confirm she
   expect(Object.keys((await refresh).files)).toEqual(['a', 'b']);
 });
 
-test('a selected folder goes once it is empty, unless it is a top folder', async () => {
+test('a selected folder goes once it is empty, and stays with a file that came late', async () => {
   const owner = await scanned({
     'Top/sub/.hidden': {},
     'A/gone/deep/x': {},
@@ -147,7 +147,6 @@ test('a selected folder goes once it is empty, unless it is a top folder', async
     'A/stays',
     'A/stays/new',
     'A/unselected',
-    'Top',
   ]);
 });
 

@@ -39,7 +39,7 @@ test.each([
   const owner = await ownerWhoAnswers({});
   const before = [phone.contents(), phone.folders(0), phone.folders(1)];
   expect(await owner.transfer(name, [path], destination)).toMatchObject({
-    lacksPhotoLocations: true,
+    hindrance: 'photoLocations',
     handled: [],
     failures: [],
     untouchedCount: 0,
@@ -60,7 +60,7 @@ test('the owner is asked before the first copy, and not again after allowing it'
 
 test('access to some photos without their locations is not enough', async () => {
   const owner = await ownerWhoAnswers({ media: 'limited' });
-  expect((await owner.move(['Trip/a.jpg'], 'SD/')).lacksPhotoLocations).toBe(true);
+  expect((await owner.move(['Trip/a.jpg'], 'SD/')).hindrance).toBe('photoLocations');
   expect(phone.paths()).toEqual(Object.keys(FILES).sort());
 });
 
@@ -70,7 +70,7 @@ test('Undo leaves a photo on the card once locations are hidden again', async ()
   const { records } = owner.state.history;
   phone.mediaAnswer = {};
   await phone.setAccess({ photoLocations: false });
-  expect((await owner.undo()).lacksPhotoLocations).toBe(true);
+  expect((await owner.undo()).hindrance).toBe('photoLocations');
   expect(phone.paths()).toContain('SD/b.mp4');
   expect(owner.state.history.records).toEqual(records);
 });

@@ -218,6 +218,7 @@ test('a kept finding stays hidden through a restart and a new name, until one by
   expect(JSON.parse(saved.get('keptFindings'))).toEqual({
     version: 1,
     entries: [{ hash, keptAtMs: 5 }],
+    flaggedStamps: [expect.stringMatching(/^\d+\/\d+$/)],
   });
 
   fs.renameSync(phone.locate('Download/secret.exe'), phone.locate('Download/other.exe'));

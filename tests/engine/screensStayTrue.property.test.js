@@ -10,7 +10,7 @@ import { cutOffsAt } from '../../src/hooks/files/rules/Scope';
 import { entriesRemoved } from '../../src/hooks/keepList/keepListSlice';
 import { confirm } from '../../src/hooks/operations/confirmSheet';
 import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
-import { undo } from '../../src/hooks/operations/startOperation';
+import { undo } from '../../src/hooks/operations/undo/undo';
 import { selectFindings } from '../../src/hooks/safety/acceptedFindingsSlice';
 import { acceptFinding } from '../../src/hooks/safety/acceptFinding';
 import { retrySaving } from '../../src/hooks/saving/retrySaving';

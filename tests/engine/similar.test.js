@@ -17,8 +17,6 @@ import { Owner } from '../support/Owner';
 import { shotOf, writePictures } from '../support/photos';
 import { withRealPhone } from '../support/withRealPhone';
 
-jest.setTimeout(90_000);
-
 let phone;
 withRealPhone(each => (phone = each));
 

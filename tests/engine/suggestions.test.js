@@ -7,7 +7,7 @@ import { seeded } from '../../desktop/sample/seeded';
 import { writeZip } from '../../desktop/sample/writeZip';
 import { ageChosen } from '../../src/hooks/suggestions/ageChosen';
 import { chooseKeepRule } from '../../src/hooks/clean/cleanActions';
-import { removeEmptyFolders } from '../../src/hooks/operations/removeEmptyFolders';
+import { removeEmptyFolders } from '../../src/hooks/operations/folderOperations';
 import { notKept } from '../../src/hooks/scan/rules/emptyFolders/emptyTrees';
 import { onInternalStorage } from '../../src/hooks/suggestions/rules/Suggestion';
 import { entriesAdded } from '../../src/hooks/keepList/keepListSlice';
@@ -18,8 +18,6 @@ import { DAY_MS } from '../support/fileState';
 import { testPathOf } from '../support/Owner';
 import { shotOf, writePictures } from '../support/photos';
 import { withRealPhone } from '../support/withRealPhone';
-
-jest.setTimeout(90_000);
 
 let phone;
 const scanned = withRealPhone(each => (phone = each));
@@ -282,7 +280,7 @@ test('empty trees go in one pass, and no folder that is needed, unreadable or ha
   const before = phone.folders();
   const offered = notKept(emptyFolders, owner.results.choices.keepList);
   const removal = await owner.store.dispatch(
-    removeEmptyFolders(owner.index.indexId, offered, phone.nowMs - 7 * 86_400_000),
+    removeEmptyFolders(offered, phone.nowMs - 7 * 86_400_000),
   );
   expect(removal).toEqual({ removedCount: 3, failureCause: null });
   expect(before.filter(path => !phone.folders().includes(path))).toEqual([

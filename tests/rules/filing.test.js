@@ -1,7 +1,7 @@
 import { childFolder, rootFolder } from '../../src/hooks/fileIndex/rules/Folder';
 import { videosForCard } from '../../src/hooks/suggestions/rules/videosForCard';
 import { problemOfName, questionOn } from '../../src/hooks/operations/filing/rules/nameRules';
-import { problemOf } from '../../src/hooks/operations/filing/rules/transferTo';
+import { destinationProblemOf } from '../../src/hooks/operations/transfer/rules/destinationProblem';
 import { atOnce } from '../../src/hooks/work/rules/Work';
 
 const internal = rootFolder(0, { root: '/internal', isPrimary: true });
@@ -13,6 +13,7 @@ test.each([
   ['', 'empty'],
   ['.', 'dots'],
   ['..', 'dots'],
+  ['Misc.', 'lastDot'],
   ...[...'/\\<>:"|?*\n\u007f\ud800'].map(character => [`a${character}b`, 'character']),
   ['a'.repeat(255), null],
   ['a'.repeat(256), 'tooLong'],
@@ -40,7 +41,12 @@ test.each([
 test('only what goes to another volume, or is copied, needs room', () => {
   const items = [{ folder: folderAt('A'), sizeBytes: 2e9 }];
   const problemAt = (name, destination, folders = []) =>
-    problemOf({ files: items, folders }, { items }, { name, destination }, 100e6)?.reason;
+    destinationProblemOf(
+      { files: items, folders },
+      { items, paths: new Map() },
+      { keepsSource: name === 'copy', destination },
+      100e6,
+    )?.reason;
   expect(problemAt('move', folderAt('B'))).toBeUndefined();
   expect(problemAt('copy', folderAt('B'))).toBe('noRoom');
   expect(problemAt('move', card)).toBe('noRoom');
@@ -69,4 +75,13 @@ test('the plan takes the largest videos that fit the card, no more than it needs
     atOnce(videosForCard(files, { ...terms, wantedBytes })).map(({ name }) => name);
   expect(namesFor(Infinity)).toEqual(['three', 'two', 'one']);
   expect(namesFor(4e9)).toEqual(['three', 'two']);
+});
+
+test.each([
+  ['Trash', true, 'binName'],
+  ['RECYCLE', true, 'binName'],
+  ['Trash', false, null],
+  ['Trash talk', true, null],
+])('the name %s, for a folder: %s, asks: %s', (name, isFolder, question) => {
+  expect(questionOn(name, { oldName: 'Old', isFolder })).toBe(question);
 });

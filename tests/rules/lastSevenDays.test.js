@@ -2,7 +2,12 @@ import { execFileSync } from 'node:child_process';
 
 /** In a process of its own, because Jest cannot change the time zone. Each cleanup is worth one more digit. */
 function chartIn(timeZone, now, finishedAts) {
-  const records = finishedAts.map((finishedAt, index) => ({ finishedAt, bytesFreed: 10 ** index }));
+  const records = finishedAts.map((finishedAt, index) => ({
+    finishedAt,
+    bytesFreed: 10 ** index,
+    bytesOnCards: 0,
+    bytesReturned: 0,
+  }));
   const script = `JSON.stringify(require('./src/hooks/history/lastSevenDays.ts')
     .lastSevenDays(${JSON.stringify(records)}, ${Date.parse(now)}).map(day => day.bytesFreed))`;
   const env = { ...process.env, TZ: timeZone };

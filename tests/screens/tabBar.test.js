@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { ThemeProvider } from '../../src/components/ThemeProvider';
+import { ThemeProvider } from '../../src/components/theme/ThemeProvider';
 import { createTranslate } from '../../src/hooks/language/createTranslate';
 import { ENGLISH } from '../../src/hooks/language/localeOf';
 import { TranslateContext } from '../../src/hooks/language/useTranslate';

@@ -23,8 +23,12 @@ import { keep, proposeKeeping } from '../../src/hooks/keepList/keepActions';
 import { closeSheet, confirm } from '../../src/hooks/operations/confirmSheet';
 import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
 import * as filing from '../../src/hooks/operations/filing/filingActions';
-import { chosenOf } from '../../src/hooks/operations/filing/rules/Chosen';
-import { undo } from '../../src/hooks/operations/startOperation';
+import { filesAndFolders } from '../../src/hooks/operations/transfer/rules/FilesAndFolders';
+import { selectKeepList } from '../../src/hooks/keepList/keepListSlice';
+import { readNotesOfEarlierRuns } from '../../src/hooks/operations/notes/noteActions';
+import { goOn } from '../../src/hooks/operations/notes/settleNote';
+import { makeFolder } from '../../src/hooks/operations/folderOperations';
+import { undo } from '../../src/hooks/operations/undo/undo';
 import { listCautions } from '../../src/hooks/operations/rules/cautions';
 import { selectFindings } from '../../src/hooks/safety/acceptedFindingsSlice';
 import { reviewFiles } from '../../src/hooks/safety/reviewFiles';
@@ -41,6 +45,13 @@ export class Owner {
     const owner = new Owner();
     owner.store = await createStore({ ...headlessServices(phone.storage), ...services });
     return owner;
+  }
+
+  /** As the app starts: it reads its notes, and the Dashboard has the files listed. */
+  static async starting(phone, services) {
+    const owner = await Owner.of(phone, services);
+    await owner.does(readNotesOfEarlierRuns());
+    return owner.refresh();
   }
 
   get state() {
@@ -60,6 +71,11 @@ export class Owner {
     return this;
   }
 
+  /** Waits until all that it has to save is saved. */
+  saves() {
+    return this.does((_, __, { savedData }) => savedData.flush());
+  }
+
   get index() {
     return this.state.fileIndex.index;
   }
@@ -74,12 +90,12 @@ export class Owner {
   }
 
   /** As Files would, after the confirm. */
-  deleteInFiles(paths, folderIds, name) {
+  deleteInFiles(paths, folderIds = [], name) {
     const { files } = this;
     this.store.dispatch(
       deleteFiles(
         paths.map(path => files[path]),
-        folderIds,
+        folderIds.map(id => this.index.folders[id]),
       ),
     );
     return this.confirm(name);
@@ -101,7 +117,7 @@ export class Owner {
   /** A path that ends in a slash is a folder's. */
   choose(paths) {
     const { files, folders } = this;
-    return chosenOf(
+    return filesAndFolders(
       'files',
       paths.flatMap(path => files[path] ?? []),
       paths.flatMap(path => folders[path] ?? []),
@@ -111,9 +127,8 @@ export class Owner {
   /** Resolves to the summary, which stays open, or to `{ clashes }`. */
   async transfer(name, paths, destination, onClash) {
     this.closeSheet();
-    const picked = { name, destination: this.folders[destination] };
     const clashes = await this.store.dispatch(
-      filing.transferChosen(this.choose(paths), picked, onClash),
+      filing.transferTo(name, this.choose(paths), this.folders[destination], onClash),
     );
     await this.does(untilSettled());
     return clashes ? { clashes } : this.summary;
@@ -129,17 +144,39 @@ export class Owner {
 
   async rename(path, name) {
     this.closeSheet();
-    return (await this.does(filing.renameChosen(this.choose([path]), name))).summary;
+    return (await this.does(filing.renameTo(this.choose([path]), name))).summary;
   }
 
   async makeFolder(parent, name) {
-    const outcome = await this.store.dispatch(filing.makeFolder(this.folders[parent], name));
+    const outcome = await this.store.dispatch(makeFolder(this.folders[parent], name));
     await this.does(untilSettled());
     return outcome;
   }
 
-  async undo() {
-    return (await this.does(undo())).closeSummary();
+  /** The latest move or rename whose summary has closed. */
+  get undoable() {
+    return this.state.undoable[0];
+  }
+
+  /** What the app says of an operation that was cut short, once it has settled that. */
+  async settled() {
+    this.closeSheet();
+    await this.does(untilSettled());
+    const { note, ...counts } = this.state.notes.settled ?? {};
+    return note ? { name: note.name, ...counts } : null;
+  }
+
+  async goOn() {
+    return (await this.does(goOn())).closeSummary();
+  }
+
+  /** The paths of the files that the Keep list covers. */
+  get keptPaths() {
+    return this.index.present.files.filter(selectKeepList(this.state).has).map(testPathOf).sort();
+  }
+
+  async undo(run) {
+    return (await this.does(undo(run))).closeSummary();
   }
 
   /** The bin's files, oldest move first. */

@@ -8,6 +8,8 @@ const CALLS = {
   look: ['java.nio.file.Files', 'readAttributes'],
   read: ['sun.nio.ch.FileChannelImpl', 'read'],
   sync: ['sun.nio.ch.FileChannelImpl', 'force'],
+  rename: ['java.nio.file.Files', 'move'],
+  reserve: ['java.nio.file.Files', 'createFile'],
   delete: ['java.nio.file.Files', 'delete'],
 };
 

@@ -158,6 +158,17 @@ export class RealPhone {
     await this.engine.setAccess(change);
   }
 
+  /** Gives the engine its private folder, in which it keeps its notes and what it has learned. */
+  givePrivateFolder() {
+    this.#makeFolder(join(this.home, 'private'));
+    this.restartEngine([...(this.javaOptions ?? []), `-Dstate=${join(this.home, 'private')}`]);
+  }
+
+  get notes() {
+    const folder = join(this.home, 'private/notes');
+    return fs.existsSync(folder) ? fs.readdirSync(folder) : [];
+  }
+
   /** Kills it, and resolves once its process has ended. The next call starts another. */
   restartEngine(javaOptions = this.javaOptions) {
     this.javaOptions = javaOptions;

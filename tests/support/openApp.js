@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState, BackHandler, Modal } from 'react-native';
 import { App } from '../../App';
 import { headlessServices, memoryStore } from '../../desktop/HeadlessApp';
-import { DOUBLE_TAP_MS } from '../../src/components/TapGuard';
+import { DOUBLE_TAP_MS } from '../../src/components/controls/TapGuard';
 import { savedWith } from './savedData';
 import { letTimePass, settle, watchEngine } from './settle';
 import { StandInPhone } from './StandInPhone';

@@ -2,13 +2,13 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Presented } from '../../hooks/presenting/usePresenter';
-import { CheckMark } from '../CheckMark';
-import { Icon, type IconName } from '../Icon';
-import { layout } from '../layout';
-import { space, TOUCH_TARGET, useAppTheme, type Tone } from '../theme';
-import { Thumbnail } from '../Thumbnail';
-import { Touch } from '../Touch';
-import { Line } from '../Typography';
+import { CheckMark } from '../controls/CheckMark';
+import { Icon, type IconName } from '../theme/Icon';
+import { layout } from '../theme/layout';
+import { space, TOUCH_TARGET, useAppTheme, type Tone } from '../theme/theme';
+import { Thumbnail } from '../pictures/Thumbnail';
+import { Touch } from '../controls/Touch';
+import { Line } from '../theme/Typography';
 import { useSelectable } from './useSelectable';
 
 /** A small icon on a row. Its label is read out with the row. */

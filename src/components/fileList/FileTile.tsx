@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import { CheckMark } from '../CheckMark';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { radius, space, TOUCH_TARGET, useAppTheme } from '../theme';
-import { Thumbnail } from '../Thumbnail';
-import { Touch } from '../Touch';
-import { Line } from '../Typography';
+import { CheckMark } from '../controls/CheckMark';
+import { Icon } from '../theme/Icon';
+import { layout } from '../theme/layout';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '../theme/theme';
+import { Thumbnail } from '../pictures/Thumbnail';
+import { Touch } from '../controls/Touch';
+import { Line } from '../theme/Typography';
 import { useRowText, useTarget, type FileCellProps } from './FileRow';
 
 function Tile<File extends IndexedFile>(props: FileCellProps<File>): ReactElement {

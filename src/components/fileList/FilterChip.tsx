@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Filter } from '../../hooks/lists/rules/Filters';
 import type { FileListState } from '../../hooks/lists/useFileList';
-import { Chip } from '../Chip';
-import { useHoldTaps } from '../TapGuard';
+import { Chip } from '../controls/Chip';
+import { useHoldTaps } from '../controls/TapGuard';
 
 interface Props extends Pick<FileListState<unknown>, 'change'> {
   filter: Filter;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Filter } from '../../hooks/lists/rules/Filters';
 import type { FileListState } from '../../hooks/lists/useFileList';
-import { space } from '../theme';
+import { space } from '../theme/theme';
 import { FilterChip } from './FilterChip';
 
 const NAMES = ['kind', 'direction', 'olderThanMonths'] as const;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../hooks/language/useTranslate';
-import { Button } from '../Button';
-import { layout } from '../layout';
-import { Live } from '../Live';
-import { useHoldTaps } from '../TapGuard';
-import { space, useAppTheme } from '../theme';
-import { Note } from '../Typography';
+import { Button } from '../controls/Button';
+import { layout } from '../theme/layout';
+import { Live } from '../status/Live';
+import { useHoldTaps } from '../controls/TapGuard';
+import { space, useAppTheme } from '../theme/theme';
+import { Note } from '../theme/Typography';
 
 interface Props {
   count: number;

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Filter } from '../../hooks/lists/rules/Filters';
 import type { FileListState } from '../../hooks/lists/useFileList';
-import { Chip, ChipRow } from '../Chip';
-import { ChoiceRow } from '../ChoiceRow';
-import { ScrollBody } from '../ScrollBody';
-import { Sheet } from '../Sheet';
-import { Heading } from '../Typography';
+import { Chip, ChipRow } from '../controls/Chip';
+import { ChoiceRow } from '../controls/ChoiceRow';
+import { ScrollBody } from '../screen/ScrollBody';
+import { Sheet } from '../sheets/Sheet';
+import { Heading } from '../theme/Typography';
 import { FilterChip } from './FilterChip';
 
 interface Props extends Pick<FileListState<unknown>, 'view' | 'orders' | 'change' | 'expect'> {

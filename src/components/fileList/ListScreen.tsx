@@ -2,11 +2,11 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { FileListState } from '../../hooks/lists/useFileList';
-import { IconButton } from '../IconButton';
-import { layout } from '../layout';
-import { RefreshButton } from '../RefreshButton';
-import { Screen } from '../Screen';
-import { SearchField } from '../SearchField';
+import { IconButton } from '../controls/IconButton';
+import { layout } from '../theme/layout';
+import { RefreshButton } from '../controls/RefreshButton';
+import { Screen } from '../screen/Screen';
+import { SearchField } from '../controls/SearchField';
 
 interface Props {
   title: string;

@@ -4,10 +4,10 @@ import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Shown } from '../../hooks/lists/rules/ListView';
-import { layout } from '../layout';
-import { Live } from '../Live';
-import { space } from '../theme';
-import { Note } from '../Typography';
+import { layout } from '../theme/layout';
+import { Live } from '../status/Live';
+import { space } from '../theme/theme';
+import { Note } from '../theme/Typography';
 import { SelectAll } from './SelectAll';
 import { SortThroughButton } from './SortThroughButton';
 

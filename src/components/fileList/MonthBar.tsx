@@ -5,14 +5,14 @@ import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Period } from '../../hooks/lists/rules/Period';
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { IconButton } from '../IconButton';
-import { layout } from '../layout';
-import { ScrollBody } from '../ScrollBody';
-import { Sheet } from '../Sheet';
-import { space } from '../theme';
-import { Heading } from '../Typography';
+import { Button } from '../controls/Button';
+import { Chip } from '../controls/Chip';
+import { IconButton } from '../controls/IconButton';
+import { layout } from '../theme/layout';
+import { ScrollBody } from '../screen/ScrollBody';
+import { Sheet } from '../sheets/Sheet';
+import { space } from '../theme/theme';
+import { Heading } from '../theme/Typography';
 
 type Month = Period<IndexedFile>;
 

@@ -5,11 +5,11 @@ import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Format } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Period } from '../../hooks/lists/rules/Period';
-import { CheckMark, type Checked } from '../CheckMark';
-import { layout } from '../layout';
-import { space, TOUCH_TARGET } from '../theme';
-import { Touch } from '../Touch';
-import { Line } from '../Typography';
+import { CheckMark, type Checked } from '../controls/CheckMark';
+import { layout } from '../theme/layout';
+import { space, TOUCH_TARGET } from '../theme/theme';
+import { Touch } from '../controls/Touch';
+import { Line } from '../theme/Typography';
 
 interface Props<File> {
   period: Period<File>;

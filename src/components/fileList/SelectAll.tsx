@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../hooks/language/useTranslate';
-import { Button } from '../Button';
-import { space } from '../theme';
-import { Note } from '../Typography';
+import { Button } from '../controls/Button';
+import { space } from '../theme/theme';
+import { Note } from '../theme/Typography';
 
 interface Props {
   /** Why it would take nothing. */

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Holder } from '../../hooks/work/workSlice';
-import { Button } from '../Button';
-import { IconButton } from '../IconButton';
-import { layout } from '../layout';
-import { Live } from '../Live';
-import { space, useAppTheme } from '../theme';
-import { Note, Text } from '../Typography';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { layout } from '../theme/layout';
+import { Live } from '../status/Live';
+import { space, useAppTheme } from '../theme/theme';
+import { Note, Text } from '../theme/Typography';
 
 interface Props {
   count: number;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../hooks/language/useTranslate';
-import { Button } from '../Button';
-import { useIsNarrow } from '../layout';
+import { Button } from '../controls/Button';
+import { useIsNarrow } from '../theme/layout';
 
 export function SortThroughButton({
   disabled,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../layout';
+import { layout } from '../theme/layout';
 
 interface Props {
   columns: number;

@@ -5,7 +5,7 @@ import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { GestureResponderEvent, View, ViewProps } from 'react-native';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import type { Ticks } from '../../hooks/selection/useSelection';
-import { useIsRightToLeft } from '../Direction';
+import { useIsRightToLeft } from '../theme/Direction';
 import { filesBetween, type Spot } from './filesBetween';
 import { indexAt } from './indexAt';
 import type { EntriesOfFiles } from './useListPlace';

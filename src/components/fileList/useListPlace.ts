@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
-import type { LongListHandle } from '../LongList';
-import { TOUCH_TARGET } from '../theme';
+import type { LongListHandle } from '../screen/LongList';
+import { TOUCH_TARGET } from '../theme/theme';
 import { indexAt } from './indexAt';
 
 export interface EntriesOfFiles<Entry> {
@@ -17,7 +17,7 @@ interface Options<Entry> extends EntriesOfFiles<Entry> {
   viewed: { id: number } | null;
 }
 
-interface Place {
+interface ScrollPosition {
   /** Of the first entry in view that has files. */
   index: number;
   /** How many headings show above it. */
@@ -53,7 +53,7 @@ export function useListPlace<Entry>({
   resetKey,
   viewed,
 }: Options<Entry>): () => number {
-  const place = useRef<Place | null>(null);
+  const place = useRef<ScrollPosition | null>(null);
   const shown = useRef({ entries, resetKey });
   useLayoutEffect(() => {
     const before = shown.current;

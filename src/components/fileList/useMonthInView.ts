@@ -1,6 +1,6 @@
 import sortedLastIndex from 'lodash/sortedLastIndex';
 import { useCallback, useLayoutEffect, useRef, type RefObject } from 'react';
-import type { LongListHandle } from '../LongList';
+import type { LongListHandle } from '../screen/LongList';
 import type { MonthBarHandle } from './MonthBar';
 
 interface MonthInView {

@@ -1,5 +1,5 @@
 import { createContext, useContext, useRef } from 'react';
-import type { Checked } from '../CheckMark';
+import type { Checked } from '../controls/CheckMark';
 
 /** How a row or a tile tells its list of a long press, and of the end of that press. */
 export interface DragStart {

@@ -12,13 +12,16 @@ import { keepListFormat, keepListReducer } from '../keepList/keepListSlice';
 import { keepSheetReducer } from '../keepList/keepSheetSlice';
 import { launchFormat, launchReducer } from '../launch/launchSlice';
 import { filingReducer } from '../operations/filing/filingSlice';
+import { notesReducer } from '../operations/notes/notesSlice';
 import { operationReducer } from '../operations/operationSlice';
+import { undoableReducer } from '../operations/undo/undoableSlice';
 import { permissionsReducer } from '../permissions/permissionsSlice';
 import { acceptedFindingsFormat, acceptedFindingsReducer } from '../safety/acceptedFindingsSlice';
 import { safetyReducer } from '../safety/safetySlice';
 import type { SavedFormat } from '../saving/SavedFormat';
 import { SavedValue } from '../saving/SavedValue';
 import { savingReducer, statusChanged, STORAGE_KEYS, type SavedKey } from '../saving/savingSlice';
+import { lostTicksReducer } from '../selection/lostTicksSlice';
 import { settingsFormat, settingsReducer } from '../settings/settingsSlice';
 import { decisionsFormat, decisionsReducer } from '../decisions/decisionsSlice';
 import { similarReducer } from '../similar/similarSlice';
@@ -27,6 +30,7 @@ import type { Services } from '../store/Services';
 import { viewerReducer } from '../viewer/viewerSlice';
 import { countScreenHolders } from '../work/countScreenHolders';
 import { workReducer } from '../work/workSlice';
+import { countLostTicks } from './countLostTicks';
 import { followChanges } from './followChanges';
 import type { AppStore, SavedData } from './RootState';
 
@@ -97,6 +101,9 @@ export async function createStore(services: Services): Promise<AppStore> {
     keepSheet: keepSheetReducer,
     viewer: viewerReducer,
     operation: operationReducer,
+    notes: notesReducer,
+    undoable: undoableReducer,
+    lostTicks: lostTicksReducer,
     filing: filingReducer,
     device: deviceReducer,
     permissions: permissionsReducer,
@@ -122,7 +129,7 @@ export async function createStore(services: Services): Promise<AppStore> {
         // Both checks would visit every file on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(countLostTicks),
   });
   followChanges(store);
   let onRead = (): void => {};

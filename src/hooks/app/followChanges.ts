@@ -6,6 +6,8 @@ import { selectIsScanBehind } from '../scan/selectIsScanBehind';
 import { continueSearch, selectIsSearchDue } from '../similar/findSimilar';
 import { catchUpScan } from '../clean/scanFiles';
 import { selectKeepList } from '../keepList/keepListSlice';
+import { selectNoteToSettle } from '../operations/notes/notesSlice';
+import { settleNote } from '../operations/notes/settleNote';
 import { undoKeepsThatLeft } from '../safety/acceptFinding';
 import { catchUpReview } from '../safety/reviewFiles';
 import { selectIsReviewBehind } from '../safety/safetySlice';
@@ -50,6 +52,7 @@ export function followChanges(store: AppStore): void {
   announce(store, state => selectSettings(state).keep, keepRuleChanged);
   announce(store, selectDecisions, decisions => choicesChanged({ decisions }));
   announce(store, selectKeepList, undoKeepsThatLeft);
+  keepUp(store, 'refresh', state => selectNoteToSettle(state) !== null, settleNote);
   keepUp(store, 'review', selectIsReviewBehind, catchUpReview);
   keepUp(store, 'scan', selectIsScanBehind, catchUpScan);
   keepUp(store, 'similar', selectIsSearchDue, () => continueSearch(showPhotos));

@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { refreshApps } from '../apps/refreshApps';
 import { refreshDevice } from '../device/deviceSlice';
+import { lookForChanges } from '../fileIndex/refreshIndex';
 import { followAndroidLanguage } from '../language/languageActions';
+import { readNotesOfEarlierRuns } from '../operations/notes/noteActions';
 import { refreshAccess } from '../permissions/permissionsSlice';
 import { retrySaving } from '../saving/retrySaving';
 import { useAppDispatch } from '../store/useStore';
@@ -14,9 +16,10 @@ export function useForegroundRefresh(): void {
     // At the start, the Dashboard reads the device itself.
     dispatch(refreshAccess());
     dispatch(followAndroidLanguage());
+    dispatch(readNotesOfEarlierRuns());
     const subscription = AppState.addEventListener('change', state => {
       if (state !== 'active') return;
-      dispatch(refreshAccess());
+      dispatch(refreshAccess()).then(() => dispatch(lookForChanges()));
       dispatch(refreshDevice());
       dispatch(followAndroidLanguage());
       dispatch(retrySaving());

@@ -47,7 +47,7 @@ export const rowsFound = createAction<{ results: ScanResults; readings: Readings
 export const rowsReleased = createAction('clean/rowsReleased');
 export const choicesChanged = createAction<Partial<Choices>>('clean/choicesChanged');
 /** A change of choices whose offer was worked out beforehand, in slices. */
-export const offerMade = createAction<ScanResults>('clean/offerMade');
+export const resultsRemade = createAction<ScanResults>('clean/resultsRemade');
 /** It decides anew in every group whose kept copy was not chosen by hand. */
 export const keepRuleChanged = createAction<KeepRule>('clean/keepRuleChanged');
 /** With null, the keep rule decides again. */
@@ -179,7 +179,7 @@ export function cleanReducer(state = initialState, action: UnknownAction): Clean
   if (keptCopyChosen.match(action))
     return withKeptCopy(state, action.payload.group, action.payload.copy);
   if (ageChosen.match(action)) return withAge(state, action.payload.key, action.payload.days);
-  if (offerMade.match(action))
+  if (resultsRemade.match(action))
     return withResults({ ...state, choices: action.payload.choices }, action.payload);
   if (rowsReleased.match(action))
     return {

@@ -1,6 +1,6 @@
 import type { ShowPhotos } from '../similar/findSimilar';
 import { inSlices } from '../work/inSlices';
-import { choicesChanged, offerMade } from './cleanSlice';
+import { choicesChanged, resultsRemade } from './cleanSlice';
 import { resultsOf } from './rules/resultsOf';
 
 /** Works the offer out in slices, since a search tells of more groups every moment. */
@@ -13,5 +13,5 @@ export const showPhotos: ShowPhotos =
     const offered = await inSlices(work, storage.nextTask);
     if (!isCurrent()) return;
     const isAsBefore = getState().clean.results === results;
-    dispatch(isAsBefore ? offerMade(offered) : choicesChanged({ similar }));
+    dispatch(isAsBefore ? resultsRemade(offered) : choicesChanged({ similar }));
   };

@@ -11,7 +11,7 @@ import { required, type FileIndex } from './rules/FileIndex';
 import { FileSet } from './rules/FileSet';
 import { childFolder, markFolders, rootFolder, type Folder } from './rules/Folder';
 import type { IndexedFile } from './rules/IndexedFile';
-import { kindOf, kindsInTurn, type Kind } from './rules/kinds';
+import { kindOf, type Kind } from './rules/kinds';
 import { hasUnfinishedName } from './rules/unfinished';
 
 const USAGE_PATIENCE_MS = 1000;
@@ -110,13 +110,12 @@ export class Listing {
   /** The one loop that runs for every file of a listing, so it calls as little as it can. */
   private addFiles({ firstId, folderIds, names, sizesBytes, modifiedMs }: ListingBatch): void {
     const { folders, byId } = this;
-    const kindOfNext = kindsInTurn();
     let folder: Folder | undefined;
     for (let row = 0; row < names.length; row++) {
       if (!folder || folder.id !== folderIds[row]) folder = required(folders[folderIds[row] ?? -1]);
       const name = names[row] ?? '';
       const sizeBytes = sizesBytes[row] ?? 0;
-      const kind = kindOfNext(name, sizeBytes);
+      const kind = kindOf(name, sizeBytes);
       byId.push(this.fileOf(firstId + row, name, folder, sizeBytes, modifiedMs[row] ?? 0, kind));
     }
   }

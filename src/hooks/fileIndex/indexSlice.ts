@@ -17,7 +17,7 @@ export interface IndexState {
   /** Why the last listing failed. An earlier index stays. */
   failureCause: string | null;
   /** False from the start of a listing until it is in the index, and so also after one that was given up. */
-  hasAllThatWasSent: boolean;
+  isInSyncWithEngine: boolean;
 }
 
 export const listingAdvanced = createAction<ListingProgress>('index/listingAdvanced');
@@ -34,15 +34,15 @@ const initialState: IndexState = {
   index: null,
   progress: null,
   failureCause: null,
-  hasAllThatWasSent: true,
+  isInSyncWithEngine: true,
 };
 
 /** A plain reducer: `createSlice` would draft and freeze up to a million files. */
 export function indexReducer(state = initialState, action: UnknownAction): IndexState {
   if (listingAdvanced.match(action))
-    return { ...state, progress: action.payload, failureCause: null, hasAllThatWasSent: false };
+    return { ...state, progress: action.payload, failureCause: null, isInSyncWithEngine: false };
   if (listingGivenUp.match(action))
-    return { ...state, progress: null, failureCause: action.payload, hasAllThatWasSent: false };
+    return { ...state, progress: null, failureCause: action.payload, isInSyncWithEngine: false };
   if (indexChanged.match(action)) return { ...initialState, index: action.payload.index };
   return indexDropped.match(action) ? { ...state, index: null } : state;
 }

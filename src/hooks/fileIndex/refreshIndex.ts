@@ -1,7 +1,9 @@
 import type { KnownIndex, ListingBatch, ListingEnd } from 'storage-module';
 import type { AppThunk } from '../app/RootState';
+import { hasSameReach } from '../permissions/accessRules';
 import { accessRead } from '../permissions/permissionsSlice';
 import { inSlices } from '../work/inSlices';
+import { selectLockHolder } from '../work/lock';
 import { messageOf } from '../work/messageOf';
 import { atReadablePace, runJob } from '../work/runJob';
 import {
@@ -9,6 +11,7 @@ import {
   indexDropped,
   listingAdvanced,
   listingGivenUp,
+  selectIndex,
   type IndexState,
   type ListingProgress,
 } from './indexSlice';
@@ -19,7 +22,7 @@ import { LISTING_RULES } from './rules/Folder';
 import { changeBetween } from './rules/IndexChange';
 
 function describeToEngine(
-  { index, hasAllThatWasSent }: IndexState,
+  { index, isInSyncWithEngine }: IndexState,
   nowMs: number,
 ): KnownIndex | null {
   const [, latestMs] = knownDates(nowMs);
@@ -28,7 +31,7 @@ function describeToEngine(
       indexId: index.indexId,
       fileCount: index.byId.length,
       folderCount: index.folders.length,
-      hasAll: hasAllThatWasSent,
+      isInSync: isInSyncWithEngine,
       // A date that lay ahead, and no longer does, is taken in anew.
       doubtedIds: [...index.datesAheadMs].flatMap(([id, ms]) => (ms <= latestMs ? id : [])),
     }
@@ -97,8 +100,8 @@ export function listFiles(isCancelled = (): boolean => false): AppThunk<Promise<
 /** Takes in what an operation has just done, with no walk if that can be avoided. The caller holds the lock. */
 export function listOwnChanges(): AppThunk<Promise<FileIndex>> {
   return orGiveUp(async (dispatch, getState, { services: { storage, now } }) => {
-    const { index: earlier, hasAllThatWasSent } = getState().fileIndex;
-    if (!earlier || !hasAllThatWasSent) return dispatch(listFiles());
+    const { index: earlier, isInSyncWithEngine } = getState().fileIndex;
+    if (!earlier || !isInSyncWithEngine) return dispatch(listFiles());
     const { indexId, access, volumes, status, listedAtMs } = earlier;
     const listing = new Listing({ indexId, access, volumes }, earlier, now());
     let end: ListingEnd | null = null;
@@ -107,9 +110,8 @@ export function listOwnChanges(): AppThunk<Promise<FileIndex>> {
       listing.add(batch);
       end = batch.end;
     }
-    return dispatch(
-      announce(await listing.finish(storage, end, status === 'cancelled', listedAtMs)),
-    );
+    const index = await listing.finish(storage, end, status === 'cancelled', listedAtMs);
+    return dispatch(announce({ ...index, isUsageNewer: true }));
   });
 }
 
@@ -122,5 +124,20 @@ export function refreshIndex(): AppThunk<Promise<void>> {
       if (index?.status !== 'done' || index.listedAtMs === listedAtMs) await dispatch(listFiles());
     };
     return dispatch(runJob({ name: 'refresh', run }));
+  };
+}
+
+/** Refreshes the index if there is one, and no other work is about to. */
+export function refreshKnownIndex(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectIndex(getState()) && !selectLockHolder(getState())) await dispatch(refreshIndex());
+  };
+}
+
+/** On a return to the app. After a change of access, each tab lists anew when it is asked to. */
+export function lookForChanges(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const [index, { access }] = [selectIndex(getState()), getState().permissions];
+    if (index && access && hasSameReach(index.access, access)) await dispatch(refreshKnownIndex());
   };
 }

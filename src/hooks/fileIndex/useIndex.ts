@@ -2,9 +2,8 @@ import { useCallback, useEffect } from 'react';
 import type { RootState } from '../app/RootState';
 import { hasAnyAccess, hasSameReach } from '../permissions/accessRules';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { selectLockHolder } from '../work/lock';
 import { selectFavouriteIds, selectIndex, type ListingProgress } from './indexSlice';
-import { refreshIndex } from './refreshIndex';
+import { refreshIndex, refreshKnownIndex } from './refreshIndex';
 import type { FileIndex } from './rules/FileIndex';
 
 export const useKnownIndex = (): FileIndex | null => useAppSelector(selectIndex);
@@ -55,14 +54,7 @@ export function useListed(): Listed {
 /** The result refreshes the index if there is one, and no other work is about to. */
 export function useRefreshKnownIndex(): () => Promise<unknown> {
   const dispatch = useAppDispatch();
-  return useCallback(
-    () =>
-      dispatch(async (_, getState) => {
-        if (selectIndex(getState()) && !selectLockHolder(getState()))
-          await dispatch(refreshIndex());
-      }),
-    [dispatch],
-  );
+  return useCallback(() => dispatch(refreshKnownIndex()), [dispatch]);
 }
 
 export const useFavouriteIds = (): ReadonlySet<number> => useAppSelector(selectFavouriteIds);

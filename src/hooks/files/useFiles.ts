@@ -1,17 +1,18 @@
-import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { FileSet } from '../fileIndex/rules/FileSet';
 import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { useKnownIndex } from '../fileIndex/useIndex';
 import { useFileList, type FileListState } from '../lists/useFileList';
-import { removeEmptyFolders, type Removal } from '../operations/removeEmptyFolders';
+import { removeEmptyFolders, type Removal } from '../operations/folderOperations';
 import { useTabSelection, type TabSelection } from '../selection/useTabSelection';
 import { useSettings } from '../settings/useSettings';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 import { useSliced } from '../work/useSliced';
 import { folderToggled, hiddenShown } from './filesSlice';
-import { contentsOf, type FolderContents } from './rules/FolderContents';
+import { followFolderTicks } from './followFolderTicks';
+import { contentsOf, type FolderContents, type Subfolder } from './rules/FolderContents';
 import { overviewOf, type Overview } from './rules/Overview';
 import { cutOffsAt, filesIn, sortAhead, type CutOffs, type Scope } from './rules/Scope';
 
@@ -97,27 +98,28 @@ export function useFolder(openedId: number | null): FolderView {
 
 export interface FilesSelection extends TabSelection {
   leftOutCount: number;
-  /** Ticked folders in which no file could be ticked. */
-  folderIds: readonly number[];
+  folders: readonly Folder[];
   toggleFolder(folder: Folder): void;
   removeEmptyFolders(folders: readonly Folder[]): Promise<Removal>;
 }
 
 /** It starts and ends with the page that uses it, and so does its notice about the Keep list. */
-export function useFilesSelection(): FilesSelection {
+export function useFilesSelection(subfolders?: readonly Subfolder[]): FilesSelection {
   const dispatch = useAppDispatch();
-  const indexId = useKnownIndex()?.indexId ?? '';
   const selection = useTabSelection('files');
   const { leave } = selection.ticks;
   useLayoutEffect(() => {
     leave();
     return leave;
   }, [leave]);
+  useEffect(() => {
+    if (subfolders) dispatch(followFolderTicks(subfolders));
+  }, [dispatch, subfolders, selection.ticks]);
   return {
     ...selection,
     leftOutCount: useAppSelector(({ files }) => files.leftOutCount),
-    folderIds: useAppSelector(({ files }) => files.folderIds),
-    toggleFolder: ({ id }) => dispatch(folderToggled(id)),
-    removeEmptyFolders: folders => dispatch(removeEmptyFolders(indexId, folders)),
+    folders: useAppSelector(({ files }) => files.folders),
+    toggleFolder: folder => dispatch(folderToggled(folder)),
+    removeEmptyFolders: folders => dispatch(removeEmptyFolders(folders)),
   };
 }

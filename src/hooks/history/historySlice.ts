@@ -18,21 +18,30 @@ function joined(newer: CleanupRecord[], older: CleanupRecord[], limit = MAX_RECO
   return { records: unionBy(newer, older, 'id').slice(0, limit) };
 }
 
+const replaced = (records: CleanupRecord[], newer: CleanupRecord[]): CleanupRecord[] =>
+  records.map(record => newer.find(({ id }) => id === record.id) ?? record);
+
 const historySlice = createSlice({
   name: 'history',
   initialState,
   reducers: {
     /** A run in which nothing has gone or failed pushes no record out, and leaves none when it ends. */
     cleanupRecorded({ records }, { payload: record }: PayloadAction<CleanupRecord>) {
+      const isKnown = records.some(({ id }) => id === record.id);
+      if (isKnown && !isEmptyRecord(record))
+        return { records: replaced(records, [withFewLines(record)]).slice(0, MAX_RECORDS) };
       if (!isEmptyRecord(record)) return joined([withFewLines(record)], records);
       if (record.interrupted) return joined([record], records, MAX_RECORDS + 1);
       return { records: records.filter(({ id }) => id !== record.id) };
     },
+    recordsAmended: ({ records }, { payload }: PayloadAction<CleanupRecord[]>) => ({
+      records: replaced(records, payload),
+    }),
     historyCleared: () => initialState,
   },
 });
 
-export const { cleanupRecorded, historyCleared } = historySlice.actions;
+export const { cleanupRecorded, recordsAmended, historyCleared } = historySlice.actions;
 export const historyReducer = historySlice.reducer;
 
 /** In version 1 every record came from Clean, and listed all four categories. */

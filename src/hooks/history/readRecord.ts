@@ -3,7 +3,13 @@ import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
 import type { Tally } from '../fileIndex/rules/Tally';
 import { isFields, soundFields } from '../saving/SavedFormat';
-import { ASKED, emptyRecord, type CleanupRecord, type Totals } from './rules/CleanupRecord';
+import {
+  emptyRecord,
+  RECORD_KINDS,
+  type RecordKind,
+  type CleanupRecord,
+  type Totals,
+} from './rules/CleanupRecord';
 import { ORIGINS } from './rules/Origin';
 
 const amount = v.pipe(v.number(), v.integer(), v.minValue(0));
@@ -15,10 +21,13 @@ const schemas = {
   id: v.string(),
   finishedAt: v.pipe(v.string(), v.isoTimestamp()),
   source: v.picklist(ORIGINS),
-  asked: v.picklist(ASKED),
+  asked: v.picklist(Object.keys(RECORD_KINDS) as RecordKind[]),
   itemsDeleted: amount,
   itemsFailed: amount,
   bytesFreed: amount,
+  bytesOnCards: amount,
+  bytesReturned: amount,
+  itemsRestored: amount,
   itemsMoved: amount,
   bytesMoved: amount,
   byReason: totals,

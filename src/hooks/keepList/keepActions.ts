@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import type { AppThunk } from '../app/RootState';
 import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { entriesAdded, selectKeepList } from './keepListSlice';
+import { entriesAdded, selectIsKeepListInDoubt, selectKeepList } from './keepListSlice';
 import { keepSheetChanged } from './keepSheetSlice';
 import { entriesFor, keepChoicesOf, type KeepChoice } from './rules/KeepChoice';
 import { KeepList, MAX_KEEP_ENTRIES, type KeepEntry } from './rules/KeepList';
@@ -29,6 +29,15 @@ export function addToKeepList(entries: KeepEntry[]): AppThunk<boolean> {
     const files = getState().fileIndex.index?.present.files.filter(new KeepList(entries).has) ?? [];
     dispatch(entriesAdded({ entries, files }));
     return true;
+  };
+}
+
+/** False while entries may be missing, and the Keep sheet then says so. */
+export function maySelectMany(): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const isInDoubt = selectIsKeepListInDoubt(getState());
+    if (isInDoubt) dispatch(keepSheetChanged({ phase: 'bulkRefused' }));
+    return !isInDoubt;
   };
 }
 

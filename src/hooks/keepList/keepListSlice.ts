@@ -1,3 +1,4 @@
+import hash from '@emotion/hash';
 import { createAction, createSelector, type UnknownAction } from '@reduxjs/toolkit';
 import differenceBy from 'lodash/differenceBy';
 import unionBy from 'lodash/unionBy';
@@ -5,7 +6,14 @@ import * as v from 'valibot';
 import type { RootState } from '../app/RootState';
 import { indexChanged } from '../fileIndex/indexSlice';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { isFields, soundEntries, soundFields, type SavedFormat } from '../saving/SavedFormat';
+import {
+  isFields,
+  soundEntries,
+  soundFields,
+  type Fields,
+  type SavedFormat,
+} from '../saving/SavedFormat';
+import type { EntryChanges } from './rules/changesAfterMove';
 import { entriesAfterRestore } from './rules/entriesAfterRestore';
 import { KeepList, keyOf, type KeepEntry } from './rules/KeepList';
 
@@ -19,8 +27,7 @@ export const entriesAdded = createAction<{ entries: KeepEntry[]; files: readonly
 );
 export const entriesRemoved = createAction<readonly KeepEntry[]>('keepList/removed');
 /** For files that the app moves. Unlike a removal, it takes back no choice of the owner's. */
-export const entriesMoved =
-  createAction<Record<'added' | 'removed', readonly KeepEntry[]>>('keepList/moved');
+export const entriesMoved = createAction<EntryChanges>('keepList/moved');
 
 const joined = (newer: readonly KeepEntry[], older: readonly KeepEntry[]): KeepListState => ({
   entries: unionBy(newer, older, keyOf),
@@ -42,7 +49,7 @@ export function keepListReducer(
   return state;
 }
 
-const schemas = {
+export const entrySchemas = {
   volume: v.string(),
   path: v.string(),
   isFolder: v.boolean(),
@@ -52,16 +59,31 @@ const schemas = {
 
 /** Its volume and path are all that an entry needs to protect its files. */
 function readEntry(saved: unknown, onDamage: () => void): KeepEntry | null {
-  const { volume, path, ...rest } = soundFields(schemas, isFields(saved) ? saved : {}, onDamage);
+  const { volume, path, ...rest } = soundFields(
+    entrySchemas,
+    isFields(saved) ? saved : {},
+    onDamage,
+  );
   if (volume === undefined || path === undefined) return null;
   return { volume, path, isFolder: false, keptAtMs: 0, ...rest };
 }
 
+const checksumOf = (entries: unknown): string => hash(JSON.stringify(entries ?? null));
+
+/** Version 1 had no checksum, but always had its entries. */
+const toVersion2 = (list: Fields): Fields => ({
+  checksum: list.entries && checksumOf(list.entries),
+  ...list,
+});
+
+/** One changed letter in a path would end a protection, and no schema could tell. */
 export const keepListFormat: SavedFormat<KeepListState> = {
-  migrations: [],
-  read: ({ entries }, onDamage) => ({
-    entries: soundEntries(entries, onDamage, entry => readEntry(entry, onDamage)),
-  }),
+  migrations: [toVersion2],
+  write: ({ entries }) => ({ entries, checksum: checksumOf(entries) }),
+  read({ entries, checksum }, onDamage) {
+    if (checksum !== checksumOf(entries)) onDamage();
+    return { entries: soundEntries(entries, onDamage, entry => readEntry(entry, onDamage)) };
+  },
   merge: (saved, current) => joined(current.entries, saved.entries),
 };
 

@@ -1,5 +1,5 @@
 import { useAppDispatch, useAppSelector } from '../store/useStore';
-import { keep, proposeKeeping } from './keepActions';
+import { keep, maySelectMany, proposeKeeping } from './keepActions';
 import { selectIsKeepListInDoubt, selectKeepList } from './keepListSlice';
 import { keepSheetChanged, type KeepSheetState } from './keepSheetSlice';
 import type { KeepChoice } from './rules/KeepChoice';
@@ -28,6 +28,12 @@ export function useKeepSheet(): KeepSheet {
     keep: choice => dispatch(keep(choice)),
     close: () => dispatch(keepSheetChanged({ phase: 'closed' })),
   };
+}
+
+/** The result says whether a bulk selection may run, and if not tells the owner why. */
+export function useMaySelectMany(): () => boolean {
+  const dispatch = useAppDispatch();
+  return () => dispatch(maySelectMany());
 }
 
 export const useIsKeepListUnread = (): boolean =>

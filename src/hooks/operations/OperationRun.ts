@@ -1,30 +1,49 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { OperationName, OperationStep, Outcome, Volume } from 'storage-module';
+import type { OperationStep, Outcome } from 'storage-module';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
-import { emptyRecord, withFiles, type CleanupRecord } from '../history/rules/CleanupRecord';
+import {
+  emptyRecord,
+  shareOf,
+  withShares,
+  type CleanupRecord,
+  type Share,
+} from '../history/rules/CleanupRecord';
 import type { Origin } from '../history/rules/Origin';
+import type { KeepEntry } from '../keepList/rules/KeepList';
 import type { FileAtPlace } from './rules/FileAtPlace';
-import { OPERATIONS } from './rules/operations';
-import type { Plan, PlanItem } from './rules/Plan';
-import type { Transfer } from './rules/Transfer';
+import { rowOf, type OperationName } from './rules/operationTable';
+import { isOnInternal, type Plan, type PlanItem } from './rules/Plan';
 
 export interface Failure {
   item: PlanItem;
   outcome: Exclude<Outcome, 'ok'>;
 }
 
+/** What an Undo takes over from the operation that it takes back. */
+export interface Undone {
+  id: string;
+  /** The Undo takes its files out of this record, instead of making its own. */
+  record: CleanupRecord | null;
+  keepEntries: readonly KeepEntry[];
+}
+
 export interface Request<Name extends OperationName = OperationName> {
   name: Name;
   origin: Origin;
   fileCount: number;
-  /** For an Undo, which takes its files out of that record instead of making its own. */
-  undone?: CleanupRecord | null;
+  undone?: Undone;
 }
+
+/** Why an operation did not start. */
+export type Hindrance = 'photoLocations' | 'keepListUnread' | 'keepListUnsaved';
 
 /** What has become of an operation's files so far. */
 export class OperationRun {
+  /** Of its note too. */
+  readonly id = nanoid();
   readonly name: OperationName;
   readonly origin: Origin;
+  readonly undone: Undone | null;
   /** The files that were deleted, moved or copied. */
   readonly handled: PlanItem[] = [];
   /** Where they went. Each `item` still has the folder and the name that it had. */
@@ -32,9 +51,12 @@ export class OperationRun {
   /** Those of them whose name, or whose folder's, was taken. */
   readonly renames: FileAtPlace[] = [];
   readonly failures: Failure[] = [];
-  transfer: Transfer | null = null;
-  /** What became of the folders of a transfer. */
+  /** Null until it has begun. */
+  plan: Plan | null = null;
+  /** Of those of the plan's folders that it got to. */
   folderOutcomes: Outcome[] = [];
+  /** The Keep list as it was at the start. */
+  keepEntries: readonly KeepEntry[] = [];
   binnedMs: number | null = null;
   fileCount: number;
   bytes = 0;
@@ -45,99 +67,112 @@ export class OperationRun {
   /** Files that arrived on a volume that did not take their dates. */
   lostDateCount = 0;
   wasDeclined = false;
-  /** It did nothing, because copies of its photos or videos might have lost their locations. */
-  lacksPhotoLocations = false;
+  hindrance: Hindrance | null = null;
   hasEnded = false;
   /** Why it did not end. */
   failureCause: string | null = null;
   /** A file was not as listed. */
   isListingOutdated = false;
-  private readonly undone: CleanupRecord | null;
   private counted: CleanupRecord | null;
-  private internal: Volume | undefined;
+  private readonly itemsById = new Map<number, PlanItem>();
+  private readonly renamedIds = new Set<number>();
 
   constructor(
-    { name, origin, fileCount, undone = null }: Request,
+    { name, origin, fileCount, undone }: Request,
     private readonly now: () => number,
   ) {
-    [this.name, this.origin, this.fileCount, this.undone] = [name, origin, fileCount, undone];
-    this.counted = undone;
+    [this.name, this.origin, this.fileCount] = [name, origin, fileCount];
+    this.undone = undone ?? null;
+    this.counted = undone?.record ?? null;
   }
 
   /** As History should hold it, were the app killed now. */
   get record(): CleanupRecord | null {
     const { counted, undone, hasEnded } = this;
     if (!counted) return null;
-    if (undone) return { ...counted, interrupted: undone.interrupted || !hasEnded };
+    if (undone) return { ...counted, interrupted: counted.interrupted || !hasEnded };
     return { ...counted, itemsFailed: this.failures.length, interrupted: !hasEnded };
   }
 
   /** Files that were not tried because the owner stopped it, or declined the system's dialog. */
   get untouchedCount(): number {
     const triedCount = this.handled.length + this.failures.length + this.skippedCount;
-    return this.hasEnded ? this.fileCount - triedCount : 0;
+    return this.hasEnded && !this.hindrance ? this.fileCount - triedCount : 0;
   }
 
   get hasDoneAnything(): boolean {
     return this.handled.length > 0 || this.folderOutcomes.includes('ok');
   }
 
-  /** `binnedMs` names the folder of a move to the bin. */
-  begin({ items, transfer, index }: Plan, binnedMs: number | null): void {
-    this.binnedMs = binnedMs;
-    this.transfer = transfer;
-    this.fileCount = items.length + this.failures.length;
-    this.internal = index.volumes.find(volume => volume.isPrimary);
-    const asked = OPERATIONS[this.name].recordedAs;
-    const gainsRoom = transfer?.routes.some(
-      ({ item, prefix }) => item.folder.volume.isPrimary && this.crossesInternal(item, prefix),
-    );
-    if (asked && gainsRoom !== false)
-      this.counted = { ...emptyRecord(nanoid(), this.now()), source: this.origin, asked, binnedMs };
+  /** No file was left where it was. */
+  get hasTakenAllFiles(): boolean {
+    return this.hasEnded && !this.hindrance && this.handled.length === this.fileCount;
   }
 
-  add(step: OperationStep, itemsById: ReadonlyMap<number, PlanItem>): void {
-    const renamedIds = new Set(step.renamedIds);
-    const recorded: PlanItem[] = [];
+  /** `binnedMs` names the folder of a move to the bin. */
+  begin(plan: Plan, binnedMs: number | null): void {
+    const { items, routes } = plan;
+    [this.plan, this.binnedMs] = [plan, binnedMs];
+    this.fileCount = items.length + this.failures.length + this.skippedCount;
+    items.forEach(item => this.itemsById.set(item.id, item));
+    routes.forEach(({ item, isRenamed }) => isRenamed && this.renamedIds.add(item.id));
+    const { recordedAs: asked, counts } = rowOf(this.name);
+    if (asked && (!counts || routes.some(({ item, prefix }) => this.counts(item, prefix))))
+      this.counted = { ...emptyRecord(this.id, this.now()), source: this.origin, asked, binnedMs };
+  }
+
+  /** What its record is to hold of a file that goes to `absolutePath`, if anything. */
+  shareOf(item: PlanItem, absolutePath: string | null): Share | null {
+    return this.counted && this.counts(item, absolutePath) ? shareOf(item.countedAs ?? item) : null;
+  }
+
+  add(step: OperationStep): void {
+    step.renamedIds.forEach(id => this.renamedIds.add(id));
+    const shares: Share[] = [];
     step.outcomes.forEach((outcome, at) => {
-      const [item, absolutePath] = [itemsById.get(step.ids[at] ?? -1), step.arrivedPaths[at]];
+      const item = this.itemsById.get(step.ids[at] ?? -1);
       if (!item) return;
       if (outcome !== 'ok') return this.refuse([item], outcome);
+      const absolutePath = step.arrivedPaths[at] ?? null;
+      const share = this.shareOf(item, absolutePath);
       this.handled.push(item);
       this.bytes += item.sizeBytes;
-      if (!this.transfer || this.crossesInternal(item, absolutePath ?? ''))
-        recorded.push(item.countedAs ?? item);
-      if (absolutePath) this.arrivals.push({ absolutePath, item });
-      if (absolutePath && renamedIds.has(item.id)) this.renames.push({ absolutePath, item });
+      if (share) shares.push(share);
+      if (!absolutePath) return;
+      this.arrivals.push({ absolutePath, item });
+      if (this.renamedIds.has(item.id)) this.renames.push({ absolutePath, item });
     });
     this.isListingOutdated ||= step.isListingOutdated;
     this.lostKeptCopyCount += step.keptCopiesLost;
     this.lostDateCount += step.datesLost;
     this.wasDeclined = step.declined;
     if (!this.counted) return;
-    this.counted = withFiles(this.counted, recorded, this.undone ? -1 : 1);
+    this.counted = withShares(this.counted, shares, this.undone ? -1 : 1);
     if (!this.undone) this.counted.finishedAt = new Date(this.now()).toISOString();
   }
 
   refuse(items: readonly PlanItem[], outcome: Failure['outcome']): void {
-    if (outcome === 'nameTaken' && this.transfer?.onClash === 'skip')
-      this.skippedCount += items.length;
-    else items.forEach(item => this.failures.push({ item, outcome }));
+    items.forEach(item => this.failures.push({ item, outcome }));
   }
 
   /** An Undo knows a file by its size and date too, and a card may have rounded or refused that date. */
   noteArrivalsIn({ byId }: FileIndex): void {
-    for (const arrival of this.transfer ? this.arrivals : []) {
-      const { sizeBytes, modifiedMs } = byId[arrival.item.id] ?? arrival.item;
-      if (modifiedMs !== arrival.item.modifiedMs)
-        arrival.originalModifiedMs = arrival.item.modifiedMs ?? undefined;
-      if (sizeBytes !== arrival.item.sizeBytes || modifiedMs !== arrival.item.modifiedMs)
-        arrival.item = { ...arrival.item, sizeBytes, modifiedMs };
+    for (const arrival of this.plan?.routes.length ? this.arrivals : []) {
+      const { item } = arrival;
+      const { sizeBytes, modifiedMs } = byId[item.keptCopyId ?? item.id] ?? item;
+      if (modifiedMs !== item.modifiedMs) arrival.originalModifiedMs = item.modifiedMs ?? undefined;
+      if (sizeBytes !== item.sizeBytes || modifiedMs !== item.modifiedMs)
+        arrival.item = { ...item, sizeBytes, modifiedMs };
     }
   }
 
-  /** Whether the file leaves internal storage for this path, or comes to it. */
-  private crossesInternal(item: PlanItem, absolutePath: string): boolean {
-    return item.folder.volume.isPrimary !== absolutePath.startsWith(`${this.internal?.root}/`);
+  private counts(item: PlanItem, absolutePath: string | null): boolean {
+    const { counts } = rowOf(this.name);
+    return !counts || counts(item, !!this.plan && isOnInternal(this.plan, absolutePath ?? ''));
   }
 }
+
+/** As a summary sees it. */
+export type EndedRun = Readonly<
+  Omit<OperationRun, 'begin' | 'add' | 'refuse' | 'shareOf' | 'noteArrivalsIn'>
+>;

@@ -15,7 +15,7 @@ import { operationStarted, planProposed, sheetClosed } from './operationSlice';
 import { CAUTION } from './rules/cautions';
 import { withEvidenceStaying } from './rules/evidence';
 import { findIn } from './rules/FileAtPlace';
-import type { ConfirmedOperation } from './rules/operations';
+import { rowOf, type ConfirmedOperation } from './rules/operationTable';
 import { planOf, type Plan, type PlanItem, type Proposal } from './rules/Plan';
 import { runOperation } from './runOperation';
 
@@ -85,13 +85,10 @@ export function confirm(name: ConfirmedOperation): AppThunk<Promise<void>> {
     const { operation } = getState();
     // From here the phase moves on before anything is awaited, so a second tap finds nothing to confirm.
     if (operation.phase !== 'confirming' || operation.plan !== tapped.plan) return;
-    if (operation.plan.items.length === 0) return;
-    if (name === 'bin' && operation.plan.bin !== 'open') return;
+    const { takes, isPossible } = rowOf(name);
     const { items } = operation.plan;
-    const plan =
-      name === 'bin'
-        ? { ...operation.plan, items: items.filter(item => !isBinned(item)) }
-        : operation.plan;
+    if (items.length === 0 || isPossible?.(operation.plan) === false) return;
+    const plan = takes ? { ...operation.plan, items: items.filter(takes) } : operation.plan;
     const run = new OperationRun({ name, origin: plan.origin, fileCount: plan.items.length }, now);
     dispatch(operationStarted({ name, fileCount: run.fileCount }));
     await dispatch(runOperation(run, async () => plan));

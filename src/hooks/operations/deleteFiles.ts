@@ -1,15 +1,30 @@
 import type { AppThunk } from '../app/RootState';
-import { selectFavouriteIds } from '../fileIndex/indexSlice';
+import { selectFavouriteIds, selectIndex } from '../fileIndex/indexSlice';
+import { presentFolders, type FileIndex } from '../fileIndex/rules/FileIndex';
+import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { selectKeepList } from '../keepList/keepListSlice';
 import { openConfirmSheet } from './confirmSheet';
 import { CAUTION, cautionsOfPlace } from './rules/cautions';
 import { plainItem } from './rules/Plan';
+import { folderRoute, type FolderRoute } from './rules/Route';
+import { hasFixedName } from './filing/rules/nameRules';
 
-/** Opens the confirm sheet. Files and Safety have compared nothing, so any file may be an only copy. */
+/** A folder that Android expects to find stays, so its subfolders go in its place. */
+function removalsOf(index: FileIndex, folders: readonly Folder[]): FolderRoute[] {
+  return folders.flatMap(folder => {
+    if (!hasFixedName(folder)) return folderRoute(folder);
+    const subfolders = [...presentFolders(index).values()].filter(
+      ({ parent }) => parent === folder,
+    );
+    return removalsOf(index, subfolders);
+  });
+}
+
+/** Opens the confirm sheet. Files and Safety have compared nothing, so any file may be an only copy. `folders` go once they are empty. */
 export function deleteFiles(
   files: readonly IndexedFile[],
-  folderIds?: readonly number[],
+  folders: readonly Folder[] = [],
   origin: 'files' | 'safety' = 'files',
 ): AppThunk<void> {
   return (dispatch, getState) => {
@@ -23,6 +38,7 @@ export function deleteFiles(
           (favouriteIds.has(file.id) ? CAUTION.favourite : 0),
       ),
     );
-    dispatch(openConfirmSheet({ origin, items, folderIds }));
+    const index = selectIndex(getState());
+    if (index) dispatch(openConfirmSheet({ origin, items, folders: removalsOf(index, folders) }));
   };
 }

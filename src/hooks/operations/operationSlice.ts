@@ -1,7 +1,8 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { OperationName, Volume } from 'storage-module';
+import type { Volume } from 'storage-module';
 import type { RootState } from '../app/RootState';
-import type { OperationRun } from './OperationRun';
+import type { EndedRun } from './OperationRun';
+import type { OperationWithSheet } from './rules/operationTable';
 import type { Plan } from './rules/Plan';
 
 export interface OperationProgress {
@@ -18,14 +19,14 @@ export interface FreeSpace {
 
 export interface RunningOperation {
   phase: 'running';
-  name: OperationName;
+  name: OperationWithSheet;
   fileCount: number;
   progress: OperationProgress;
   isStopping: boolean;
 }
 
 export interface OperationSummary {
-  run: Readonly<Omit<OperationRun, 'begin' | 'add' | 'refuse' | 'noteArrivalsIn'>>;
+  run: EndedRun;
   freeSpace: FreeSpace[];
 }
 

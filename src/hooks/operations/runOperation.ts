@@ -1,9 +1,9 @@
 import type { VolumeUsage } from 'storage-module';
 import type { AppThunk, RootState } from '../app/RootState';
-import { listFiles, listOwnChanges } from '../fileIndex/refreshIndex';
 import { binPlaceOf } from '../fileIndex/rules/binPlace';
-import { isPartOfMarker } from '../fileIndex/rules/Folder';
-import { absolutePathOf, isHidden } from '../fileIndex/rules/IndexedFile';
+import { recordsAmended } from '../history/historySlice';
+import { RECORD_KINDS } from '../history/rules/CleanupRecord';
+import type { Follower } from '../keepList/rules/Follower';
 import { accessCovers } from '../permissions/accessRules';
 import { readAccess } from '../permissions/permissionsSlice';
 import { retrySaving } from '../saving/retrySaving';
@@ -12,11 +12,13 @@ import { ticksSet } from '../selection/selectionReducer';
 import { releaseLock } from '../work/lock';
 import { messageOf } from '../work/messageOf';
 import { answerWithin } from '../work/within';
-import { keepAhead } from './keepAhead';
+import { followersOfPlan, mendKeepList, protectDestinations } from './followKeepEntries';
+import { readNotes, writeNote } from './notes/noteActions';
 import type { OperationRun } from './OperationRun';
 import { operationEnded, type FreeSpace } from './operationSlice';
-import { OPERATIONS } from './rules/operations';
+import { rowOf } from './rules/operationTable';
 import type { Plan } from './rules/Plan';
+import { takeInChanges } from './takeInChanges';
 import { saveRecord, workInSteps } from './workInSteps';
 
 /** For each volume that lost a file. */
@@ -46,67 +48,85 @@ function unusedMs({ fileIndex, history }: RootState, nowMs: number): number {
   return ms;
 }
 
-function touchesMarker({ handled, arrivals, transfer }: OperationRun): boolean {
-  const { folders = [], renamedFolder } = transfer ?? {};
-  const names = renamedFolder ? [renamedFolder.from.name, renamedFolder.name] : [];
-  return (
-    handled.some(file => isHidden(file) && isPartOfMarker(absolutePathOf(file))) ||
-    arrivals.some(({ absolutePath }) => transfer && isPartOfMarker(absolutePath)) ||
-    folders.some(({ prefix }) => isPartOfMarker(prefix)) ||
-    names.some(name => isPartOfMarker(`/${name}`))
-  );
+/** The note, the record and the Keep list are on disk before the first file goes, so a kill costs none of them. */
+function carryOut(
+  run: OperationRun,
+  plan: Plan,
+  followers: readonly Follower[],
+  volumesRead: Promise<unknown>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isNoted = await dispatch(writeNote(run, plan, followers));
+    dispatch(protectDestinations(followers));
+    const [access] = await Promise.all([
+      dispatch(readAccess()),
+      dispatch(saveRecord(run)),
+      volumesRead,
+    ]);
+    if (!isNoted && followers.length > 0 && getState().saving.keepList.isUnsaved)
+      run.hindrance = 'keepListUnsaved';
+    else if (accessCovers(access, plan.index.access)) await dispatch(workInSteps(run, plan));
+    else run.refuse(plan.items, 'unreachable');
+    run.hasEnded = true;
+    dispatch(saveRecord(run));
+  };
 }
 
-/** Tells the index, and through it every tab. Only a walk can tell what lies where a file was not as listed. */
-function updateIndex(run: OperationRun): AppThunk<Promise<unknown>> {
-  const needsWalk =
-    !run.hasEnded ||
-    run.isListingOutdated ||
-    run.failures.some(({ outcome }) => outcome === 'stale') ||
-    run.folderOutcomes.some(outcome => outcome !== 'ok' && outcome !== 'notMoved') ||
-    touchesMarker(run);
-  // A listing that fails says so itself.
-  return dispatch => dispatch(needsWalk ? listFiles() : listOwnChanges()).catch(() => {});
+/** Brings the ticks and the earlier records up to date, as the operation's row asks. */
+function applyRow(run: OperationRun): AppThunk<void> {
+  return (dispatch, getState) => {
+    const { unticks, amends } = rowOf(run.name);
+    const { origin: tab, plan, arrivals } = run;
+    const files = unticks === 'handled' ? run.handled : run.failures.map(({ item }) => item);
+    if (unticks && tab !== 'safety') dispatch(ticksSet({ tab, files, isTicked: false }));
+    const others = getState().history.records.filter(({ id }) => id !== run.record?.id);
+    const amended = plan && amends?.(others, { plan, arrivals });
+    if (amended?.length) dispatch(recordsAmended(amended));
+  };
 }
 
-/** The only way in which the app deletes or moves files. The caller has taken the lock, and this releases it. */
+/** The note stays where it is not yet known what became of every file. It is settled once that can be seen. */
+function closeNote(run: OperationRun, followers: readonly Follower[]): AppThunk<Promise<unknown>> {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const { index, isInSyncWithEngine } = getState().fileIndex;
+    const outcomes = [...run.failures.map(({ outcome }) => outcome), ...run.folderOutcomes];
+    const hasLostVolume = run.plan?.index.volumes.length !== index?.volumes.length;
+    if (!index || !isInSyncWithEngine || !run.hasEnded || outcomes.includes('unreachable'))
+      return dispatch(readNotes());
+    if (hasLostVolume && followers.length > 0) return dispatch(readNotes());
+    const arrivedPaths = followers.length > 0 ? run.arrivals.map(each => each.absolutePath) : [];
+    await dispatch(mendKeepList(followers, index, arrivedPaths));
+    return storage.removeNote(run.id).catch(() => {});
+  };
+}
+
+/** The only way in which the app changes a file or a folder. The caller has taken the lock, and this releases it. */
 export function runOperation(
   run: OperationRun,
   makePlan: () => Promise<Plan>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { storage, now }, holdScreenOn }) => {
+    const { recordedAs, summary } = rowOf(run.name);
     const before = answerWithin(PATIENCE_MS, storage.getVolumes());
     const releaseScreen = holdScreenOn();
-    const { indexId } = getState().fileIndex.index ?? {};
-    let settleKeepList = (): void => {};
+    let followers: Follower[] = [];
     try {
       const plan = await makePlan();
-      run.begin(plan, run.name === 'bin' ? unusedMs(getState(), now()) : null);
-      settleKeepList = dispatch(keepAhead(run));
-      // The record is on disk before the first file goes: if the app is killed, History still knows.
-      const [access] = await Promise.all([
-        dispatch(readAccess()),
-        dispatch(saveRecord(run)),
-        before,
-      ]);
-      if (accessCovers(access, plan.index.access)) await dispatch(workInSteps(run, plan));
-      else run.refuse(plan.items, 'unreachable');
-      run.hasEnded = true;
-      dispatch(saveRecord(run));
+      const goesToBin = recordedAs && RECORD_KINDS[recordedAs].isInBin;
+      run.begin(plan, goesToBin ? unusedMs(getState(), now()) : null);
+      followers = dispatch(followersOfPlan(run, plan));
+      await dispatch(carryOut(run, plan, followers, before));
     } catch (error) {
       run.failureCause = messageOf(error);
     }
-    if (run.origin !== 'safety' && (OPERATIONS[run.name].needsConfirm || run.name === 'copy')) {
-      const files = run.name === 'copy' ? run.handled : run.failures.map(({ item }) => item);
-      dispatch(ticksSet({ tab: run.origin, files, isTicked: false }));
-    }
+    dispatch(applyRow(run));
     // On a full phone, this is the first moment at which there is room to save.
-    await Promise.all([dispatch(updateIndex(run)), dispatch(retrySaving())]);
+    await Promise.all([dispatch(takeInChanges(run)), dispatch(retrySaving())]);
+    await dispatch(closeNote(run, followers));
     releaseScreen();
-    const { index, hasAllThatWasSent } = getState().fileIndex;
-    if (index && index.indexId === indexId) run.noteArrivalsIn(index);
-    settleKeepList();
-    const isMeasured = OPERATIONS[run.name].freesRoom && run.record && hasAllThatWasSent;
+    const { index, isInSyncWithEngine } = getState().fileIndex;
+    if (index && index.indexId === run.plan?.index.indexId) run.noteArrivalsIn(index);
+    const isMeasured = summary?.showsFreeSpace && run.record && isInSyncWithEngine;
     const freeSpace = isMeasured ? freeSpaceOf(run, (await before) ?? [], index?.usage ?? []) : [];
     dispatch(operationEnded({ run, freeSpace }));
     dispatch(releaseLock());

@@ -1,47 +1,77 @@
 import type { AppThunk } from '../app/RootState';
-import { listFiles } from '../fileIndex/refreshIndex';
-import type { FileIndex } from '../fileIndex/rules/FileIndex';
+import { selectIsKeepListInDoubt } from '../keepList/keepListSlice';
 import { obtainPhotoLocations } from '../permissions/permissionsSlice';
-import { inSlices } from '../work/inSlices';
 import { waitForLock } from '../work/lock';
-import type { Work } from '../work/rules/Work';
-import { wayBack } from './filing/rules/wayBack';
-import { OperationRun, type Request } from './OperationRun';
+import { OperationRun, type EndedRun, type Hindrance, type Request } from './OperationRun';
 import { operationEnded, operationStarted, selectIsStopping } from './operationSlice';
-import { copiesPhotoOrVideo } from './rules/copiesPhotoOrVideo';
-import { findIn, type FileAtPlace } from './rules/FileAtPlace';
-import { OPERATIONS, type DirectOperation } from './rules/operations';
-import { planOf, type Plan, type PlanItem, type Proposal } from './rules/Plan';
-import { NO_TRANSFER, type PlannedTransfer } from './rules/Transfer';
+import { planAfresh, type PlanIn, type PlannedIn } from './planAfresh';
+import {
+  hasSheet,
+  rowOf,
+  type ConfirmedOperation,
+  type OperationName,
+} from './rules/operationTable';
+import { planOf, type Plan, type Planned } from './rules/Plan';
+import type { FolderRoute, Route } from './rules/Route';
 import { runOperation } from './runOperation';
+import { isPhotoOrVideo } from './transfer/rules/nameParts';
 
-type Planned = Pick<Proposal, 'items' | 'transfer'> & { missing: readonly PlanItem[] };
+/** No file goes then, so that folders and companions stay together. */
+function hindranceOf(
+  name: OperationName,
+  { routes }: Planned,
+): AppThunk<Promise<Hindrance | null>> {
+  return async (dispatch, getState) => {
+    const { movesKeepEntries, keepsSource } = rowOf(name);
+    if (movesKeepEntries && selectIsKeepListInDoubt(getState())) return 'keepListUnread';
+    // A copy without its location would pass the comparison, since Android blanks it in every read. A rename reads no byte.
+    const readsMedia = ({ item: { kind, folder }, prefix }: Route): boolean =>
+      isPhotoOrVideo(kind) && (keepsSource || !prefix.startsWith(`${folder.volume.root}/`));
+    const lacksLocations = routes?.some(readsMedia) && !(await dispatch(obtainPhotoLocations()));
+    return lacksLocations ? 'photoLocations' : null;
+  };
+}
 
-/** Starts an operation that needs no confirm. It waits for the lock, and only then looks its files up in the index. */
-function startOperation(
-  request: Request<DirectOperation>,
-  planIn: (index: FileIndex) => Work<Planned>,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { storage, now } }) => {
+/** The dates are read first, since a folder gets a new one with each file that leaves it. */
+function withFolderDates({ index, planned }: PlannedIn): AppThunk<Promise<FolderRoute[]>> {
+  return async (_, __, { services: { storage } }) => {
+    const { folders = [] } = planned;
+    if (!planned.routes || folders.length === 0) return [...folders];
+    const ids = folders.map(({ from }) => from.id);
+    const dates = await storage.readFolderDates(index.indexId, ids);
+    return folders.map((each, at) => ({
+      ...each,
+      modifiedMs: each.modifiedMs ?? dates[at] ?? null,
+    }));
+  };
+}
+
+/**
+ * Carries out an operation that needs no confirm sheet. It waits for the lock, and only then plans, unless `fresh` was
+ * planned from the index that is current then. It resolves to null if another operation is under way.
+ */
+export function startOperation(
+  request: Request<Exclude<OperationName, ConfirmedOperation>>,
+  planIn: PlanIn,
+  fresh?: PlannedIn,
+): AppThunk<Promise<EndedRun | null>> {
+  return async (dispatch, getState, { services: { now } }) => {
     const { phase } = getState().operation;
-    if (phase === 'running' || phase === 'confirming') return;
+    if (phase === 'running' || phase === 'confirming') return null;
     const { name, origin, fileCount } = request;
     const run = new OperationRun(request, now);
-    dispatch(operationStarted({ name, fileCount }));
+    if (hasSheet(name)) dispatch(operationStarted({ name, fileCount }));
 
     async function makePlan(): Promise<Plan> {
-      const known = getState().fileIndex.index;
-      const index = known?.status === 'done' ? known : await dispatch(listFiles());
-      const { missing, ...planned } = await inSlices(planIn(index), storage.nextTask);
-      // A copy without its location would pass the comparison, since Android blanks it in every read.
-      // No file goes then, so that folders and companions stay together.
-      if (planned.transfer && copiesPhotoOrVideo(name, planned.transfer)) {
-        run.lacksPhotoLocations = !(await dispatch(obtainPhotoLocations()));
-        if (run.lacksPhotoLocations)
-          return planOf(index, { origin, items: [], transfer: NO_TRANSFER });
-      }
-      run.refuse(missing, index.access.allFiles ? 'missing' : 'unreachable');
-      return planOf(index, { origin, ...planned });
+      const isFresh = fresh && fresh.index === getState().fileIndex.index;
+      const { index, planned } = isFresh ? fresh : await dispatch(planAfresh(planIn));
+      run.hindrance = await dispatch(hindranceOf(name, planned));
+      if (run.hindrance) return planOf(index, { origin, items: [] });
+      run.refuse(planned.missing ?? [], index.access.allFiles ? 'missing' : 'unreachable');
+      run.refuse(planned.clashing ?? [], 'nameTaken');
+      run.skippedCount = planned.skippedCount ?? 0;
+      const folders = await dispatch(withFolderDates({ index, planned }));
+      return planOf(index, { ...planned, origin, folders });
     }
 
     if (await dispatch(waitForLock('operation', () => selectIsStopping(getState())))) {
@@ -50,43 +80,6 @@ function startOperation(
       run.hasEnded = true;
       dispatch(operationEnded({ run, freeSpace: [] }));
     }
-  };
-}
-
-export function startRestore(
-  files: readonly FileAtPlace[],
-  request: Pick<Request, 'origin' | 'undone'>,
-): AppThunk<Promise<void>> {
-  if (files.length === 0) return async () => {};
-  return startOperation(
-    { ...request, name: 'restore', fileCount: files.length },
-    function* (index) {
-      const { found, missing } = yield* findIn(index, files);
-      return { items: found, missing };
-    },
-  );
-}
-
-export function startTransfer(
-  request: Request<DirectOperation>,
-  planIn: (index: FileIndex) => Work<PlannedTransfer>,
-): AppThunk<Promise<void>> {
-  return startOperation(request, function* (index) {
-    const { transfer, missing } = yield* planIn(index);
-    return { items: transfer.routes.map(route => route.item), transfer, missing };
-  });
-}
-
-/** Takes back the operation whose summary is open. */
-export function undo(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { operation } = getState();
-    if (operation.phase !== 'done') return;
-    const { name, origin, arrivals, transfer, record: undone } = operation.run;
-    const { undoneBy } = OPERATIONS[name];
-    if (undoneBy === 'restore') await dispatch(startRestore(arrivals, { origin, undone }));
-    if (undoneBy !== 'moveBack' || !transfer) return;
-    const request = { name: undoneBy, origin, undone, fileCount: arrivals.length };
-    await dispatch(startTransfer(request, index => wayBack(index, transfer, arrivals)));
+    return run;
   };
 }

@@ -1,11 +1,12 @@
-import type { Outcome } from 'storage-module';
+import type { FolderTarget } from 'storage-module';
 import type { AppThunk } from '../app/RootState';
 import { cleanupRecorded } from '../history/historySlice';
 import { restoredWord } from '../language/useWording';
 import type { OperationRun } from './OperationRun';
 import { operationAdvanced, selectIsStopping } from './operationSlice';
-import type { Plan, PlanItem } from './rules/Plan';
-import { joinedRoutes, type Transfer } from './rules/Transfer';
+import { rowOf } from './rules/operationTable';
+import type { Plan } from './rules/Plan';
+import { joinedRoutes } from './rules/Route';
 
 /** It flushes by itself: redux-persist writes from a timer, and Android stops timers while the app is out of sight. */
 export function saveRecord({ record }: OperationRun): AppThunk<Promise<void>> {
@@ -15,45 +16,40 @@ export function saveRecord({ record }: OperationRun): AppThunk<Promise<void>> {
   };
 }
 
-/** Renames the one folder, or lets the empty ones follow. A run that did not get through leaves those that would stay behind. */
-function workOnFolders(run: OperationRun, transfer: Transfer): AppThunk<Promise<Outcome[]>> {
-  return async (_, getState, { services: { storage } }) => {
-    const { routes, folders, renamedFolder } = transfer;
-    if (selectIsStopping(getState())) return [];
-    if (renamedFolder)
-      return [await storage.renameFolder(renamedFolder.from.id, renamedFolder.name)];
-    if (routes.length > 0 && run.handled.length === 0) return [];
-    const carried = folders.filter(({ staysBehind }) => !staysBehind || run.failures.length === 0);
-    return storage.carryFolders(
-      carried.map(({ from, prefix, staysBehind }) => ({
-        id: staysBehind ? null : from.id,
-        prefix,
-      })),
-    );
-  };
+/** None where no file got through. After a failure, none that would only be made at its destination. */
+function foldersToTake({ handled, failures }: OperationRun, plan: Plan): FolderTarget[] {
+  if (plan.items.length > 0 && handled.length === 0) return [];
+  return plan.folders
+    .filter(({ staysBehind }) => !staysBehind || failures.length === 0)
+    .map(({ from, prefix, staysBehind, merges, modifiedMs }) => ({
+      id: from.id,
+      prefix,
+      staysBehind,
+      modifiedMs: merges ? null : modifiedMs,
+    }));
 }
 
 /** The step loop of every operation. */
 export function workInSteps(run: OperationRun, plan: Plan): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { storage } }) => {
-    const { index, items, folderIds, transfer } = plan;
-    const itemsById = new Map<number, PlanItem>();
-    items.forEach(item => itemsById.set(item.id, item));
-    const options = {
-      atMs: run.binnedMs ?? 0,
-      keepsBoth: transfer?.onClash === 'keepBoth',
+    const { engine, terms } = rowOf(run.name);
+    await storage.beginOperation(plan.index.indexId, plan.items, engine, {
+      noteId: run.id,
+      atMs: run.binnedMs ?? undefined,
       restoredWord: await dispatch(restoredWord()),
-    };
-    await storage.beginOperation(index.indexId, transfer ? [] : items, run.name, options);
-    if (transfer) await storage.addRoutes(joinedRoutes(transfer.routes));
-    for (let done = false; !done && !selectIsStopping(getState());) {
+      ...terms,
+      ...plan.terms,
+    });
+    await storage.addRoutes(joinedRoutes(plan.routes));
+    for (let done = plan.items.length === 0; !done && !selectIsStopping(getState());) {
       const step = await storage.continueOperation();
-      run.add(step, itemsById);
+      run.add(step);
       if (step.ids.length > 0) dispatch(saveRecord(run));
       dispatch(operationAdvanced({ checked: step.checked, bytes: run.bytes }));
       done = step.done;
     }
-    if (transfer) run.folderOutcomes = await dispatch(workOnFolders(run, transfer));
-    await storage.finishOperation(folderIds);
+    if (!selectIsStopping(getState()))
+      run.folderOutcomes = await storage.takeFolders(foldersToTake(run, plan));
+    await storage.finishOperation();
   };
 }

@@ -2,10 +2,9 @@ import compact from 'lodash/compact';
 import { useState } from 'react';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { visibleName } from '../fileIndex/rules/names';
-import type { CleanupRecord } from '../history/rules/CleanupRecord';
+import { RECORD_KINDS, type CleanupRecord } from '../history/rules/CleanupRecord';
 import { useFormat } from '../language/useFormat';
 import { useTranslate } from '../language/useTranslate';
-import { OPERATIONS } from '../operations/rules/operations';
 import { useServices } from '../store/useStore';
 import { gistOf, useRecordLines, type RecordLine } from './useRecordLines';
 
@@ -46,8 +45,8 @@ export function useReport(record: CleanupRecord): Report {
   const rounding = record.interrupted ? 'down' : 'nearest';
   const bound = (text: string): string =>
     record.interrupted ? t('report.atLeast', { text }) : text;
-  const { words } = OPERATIONS[record.asked];
-  const fate = record.asked === 'delete' ? 'deleted' : 'moved';
+  const words = `operation.${record.asked}` as const;
+  const { fate } = RECORD_KINDS[record.asked];
   // A record is of one operation, so one of each pair is 0.
   const size = format.size(record.bytesFreed + record.bytesMoved, rounding);
   const headline = t(`${words}.${record.interrupted ? 'interrupted' : 'headline'}`, { size });
@@ -56,6 +55,14 @@ export function useReport(record: CleanupRecord): Report {
     ...(record.itemsFailed > 0 ? [t('report.failed', { count: record.itemsFailed })] : []),
   ]
     .map(bound)
+    .concat(
+      record.itemsRestored > 0
+        ? t('operation.restore.result', { count: record.itemsRestored })
+        : [],
+      record.bytesReturned > 0
+        ? t('report.returned', { size: format.size(record.bytesReturned) })
+        : [],
+    )
     .join(', ');
   const lines = useRecordLines()(record);
   const inWords = (line: RecordLine): ReportLine => ({
@@ -65,7 +72,10 @@ export function useReport(record: CleanupRecord): Report {
   const [reasons, sources] = [lines.reasons.map(inWords), lines.sources.map(inWords)];
   const asText = ({ title, total }: ReportLine): string => `${title}: ${total}`;
 
-  const remark = record.bytesMoved > 0 ? t('report.movedNotFreed') : null;
+  const remark =
+    record.itemsMoved > record.itemsRestored && record.bytesMoved > 0
+      ? t('report.movedNotFreed')
+      : null;
 
   function nameLines(files: readonly IndexedFile[]): string[] {
     if (files.length === 0) return [];

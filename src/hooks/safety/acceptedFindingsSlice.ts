@@ -1,5 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import partition from 'lodash/partition';
+import union from 'lodash/union';
 import unionBy from 'lodash/unionBy';
 import * as v from 'valibot';
 import type { RootState } from '../app/RootState';
@@ -10,20 +11,27 @@ import type { Finding } from './rules/Finding';
 const entrySchema = v.object({
   hash: v.pipe(v.string(), v.hexadecimal(), v.length(64)),
   keptAtMs: v.fallback(v.number(), 0),
+  /** Its files have been put on the Keep list, so an entry that is missing there was removed by the owner. */
+  isListed: v.fallback(v.optional(v.boolean()), undefined),
 });
 
 /** The content of the findings on which the owner chose Keep. */
 export interface AcceptedFindingsState {
   entries: v.InferOutput<typeof entrySchema>[];
+  /** Of the files that have been flagged, newest first. A review takes these in wherever they lie. */
+  flaggedStamps: string[];
 }
 
-const initialState: AcceptedFindingsState = { entries: [] };
+const MOST_STAMPS = 1000;
+
+const initialState: AcceptedFindingsState = { entries: [], flaggedStamps: [] };
 
 const joined = (
-  newer: AcceptedFindingsState,
+  newer: Partial<AcceptedFindingsState>,
   older: AcceptedFindingsState,
 ): AcceptedFindingsState => ({
   entries: unionBy(newer.entries, older.entries, 'hash'),
+  flaggedStamps: union(newer.flaggedStamps, older.flaggedStamps).slice(0, MOST_STAMPS),
 });
 
 const slice = createSlice({
@@ -34,23 +42,32 @@ const slice = createSlice({
       state,
       { payload }: PayloadAction<AcceptedFindingsState['entries'][number]>,
     ) => joined({ entries: [payload] }, state),
-    acceptanceUndone: ({ entries }, { payload }: PayloadAction<string>) => ({
-      entries: entries.filter(({ hash }) => hash !== payload),
-    }),
+    acceptanceUndone(state, { payload }: PayloadAction<string>) {
+      state.entries = state.entries.filter(({ hash }) => hash !== payload);
+    },
+    isListedChanged(state, { payload }: PayloadAction<{ hashes: string[]; isListed: boolean }>) {
+      for (const entry of state.entries)
+        if (payload.hashes.includes(entry.hash)) entry.isListed = payload.isListed;
+    },
+    stampsFlagged: (state, { payload }: PayloadAction<string[]>) =>
+      joined({ flaggedStamps: payload }, state),
   },
   // Otherwise the next review would put the file on the Keep list again.
   extraReducers: builder =>
-    builder.addCase(entriesRemoved, ({ entries }, { payload: removed }) => ({
-      entries: entries.filter(({ hash }) => !removed.some(entry => entry.hash === hash)),
-    })),
+    builder.addCase(entriesRemoved, (state, { payload: removed }) => {
+      state.entries = state.entries.filter(({ hash }) => !removed.some(each => each.hash === hash));
+    }),
 });
 
-export const { findingAccepted, acceptanceUndone } = slice.actions;
+export const { findingAccepted, acceptanceUndone, isListedChanged, stampsFlagged } = slice.actions;
 export const acceptedFindingsReducer = slice.reducer;
 
 export const acceptedFindingsFormat: SavedFormat<AcceptedFindingsState> = {
   migrations: [],
-  read: ({ entries }, onDamage) => ({
+  read: ({ entries, flaggedStamps }, onDamage) => ({
+    flaggedStamps: soundEntries(flaggedStamps, onDamage, each =>
+      typeof each === 'string' ? each : null,
+    ),
     entries: soundEntries(entries, onDamage, entry =>
       v.is(entrySchema, entry) ? v.parse(entrySchema, entry) : null,
     ),

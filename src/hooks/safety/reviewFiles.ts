@@ -4,17 +4,21 @@ import { listFiles } from '../fileIndex/refreshIndex';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { obtainAnyAccess } from '../permissions/permissionsSlice';
 import { runJob, type JobControl, type Reading } from '../work/runJob';
-import { selectFindings } from './acceptedFindingsSlice';
-import { putOnKeepList } from './acceptFinding';
+import { stampsFlagged } from './acceptedFindingsSlice';
+import { followReview } from './acceptFinding';
+import { stampOf } from './rules/reviewScope';
 import { runReview } from './runReview';
 import { reviewEnded } from './safetySlice';
 
 function review(index: FileIndex, reading: Reading, control: JobControl): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { storage } }) => {
     const earlier = getState().safety.results;
-    dispatch(reviewEnded(await runReview({ storage, index, earlier, reading, control })));
-    // Accepted content can turn up under another name.
-    dispatch(putOnKeepList(selectFindings(getState()).accepted));
+    const { flaggedStamps } = getState().acceptedFindings;
+    const results = await runReview({ storage, index, earlier, flaggedStamps, reading, control });
+    dispatch(reviewEnded(results));
+    const stamps = results.findings.map(({ file }) => stampOf(file));
+    if (stamps.some(stamp => !flaggedStamps.includes(stamp))) dispatch(stampsFlagged(stamps));
+    dispatch(followReview(results));
   };
 }
 

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import type { StorageModule } from 'storage-module';
-import type { FileIndex } from '../fileIndex/rules/FileIndex';
+import { filesWithIds, type FileIndex } from '../fileIndex/rules/FileIndex';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { inSlices } from '../work/inSlices';
 import { recordOf } from '../work/rules/recordOf';
@@ -15,7 +15,7 @@ import {
   type UncheckedReason,
   type Verdict,
 } from './rules/Finding';
-import { filesToReview } from './rules/reviewScope';
+import { filesToReview, stampOf } from './rules/reviewScope';
 
 /** A verdict also rests on the name and the place that the file had then. */
 interface Judged {
@@ -45,6 +45,7 @@ interface ReviewRequest {
   storage: StorageModule;
   index: FileIndex;
   earlier: ReviewResults | null;
+  flaggedStamps: readonly string[];
   reading: Reading;
   control: JobControl;
 }
@@ -64,7 +65,9 @@ export async function runReview(request: ReviewRequest): Promise<ReviewResults> 
     return isFinding(before.verdict) ? { ...before.verdict, file } : before.verdict;
   }
 
-  const files = await sliced(filesToReview(index));
+  // A card can round the date of a flagged file that the app has moved there.
+  const movedStamps = filesWithIds(index, [...earlierFlags.keys()]).map(stampOf);
+  const files = await sliced(filesToReview(index, [...request.flaggedStamps, ...movedStamps]));
   const isToBeRead = (file: IndexedFile): boolean =>
     reading === 'all' || (reading === 'new' && earlierVerdictOn(file) === undefined);
   const wanted = await sliced(filtered(files, isToBeRead));

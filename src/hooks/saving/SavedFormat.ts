@@ -7,6 +7,8 @@ export type Fields = Readonly<Record<string, unknown>>;
 export interface SavedFormat<State> {
   /** The first turns version 1 into version 2, and so on. The key's version is the one that the last leads to. */
   migrations: readonly ((older: Fields) => Fields)[];
+  /** What is saved, where that is not the state as it is. */
+  write?(state: State): Fields;
   /** Takes all that is sound, and reports anything that is not. */
   read(fields: Fields, onDamage: () => void): State;
   /** Joins what was read with what has happened in the app meanwhile. */

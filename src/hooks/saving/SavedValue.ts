@@ -60,7 +60,8 @@ export class SavedValue<State extends object> {
   write(state: State): void {
     const version = versionOf(this.format);
     const wasDamaged = this.isDamageUnheard || undefined;
-    this.wantedText = JSON.stringify({ version, ...state, wasDamaged, _persist: undefined });
+    const fields = this.format.write?.(state) ?? state;
+    this.wantedText = JSON.stringify({ version, ...fields, wasDamaged, _persist: undefined });
     this.flush();
   }
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { DAY_MS } from '../fileIndex/rules/dates';
 import type { Folder } from '../fileIndex/rules/Folder';
 import { useKeepList } from '../keepList/useKeepList';
-import { removeEmptyFolders, type Removal } from '../operations/removeEmptyFolders';
+import { removeEmptyFolders, type Removal } from '../operations/folderOperations';
 import { useAppDispatch, useAppSelector, useServices } from '../store/useStore';
 import { EMPTY_FOR_DAYS, notKept } from './rules/emptyFolders/emptyTrees';
 
@@ -15,11 +15,9 @@ export function useEmptyFolders(): EmptyFolders {
   const dispatch = useAppDispatch();
   const { now } = useServices();
   const trees = useAppSelector(({ clean }) => clean.results?.emptyFolders);
-  const indexId = useAppSelector(({ clean }) => clean.results?.classified.index.indexId ?? '');
   const keepList = useKeepList();
   return {
     folders: useMemo(() => notKept(trees ?? [], keepList), [trees, keepList]),
-    remove: folders =>
-      dispatch(removeEmptyFolders(indexId, folders, now() - EMPTY_FOR_DAYS * DAY_MS)),
+    remove: folders => dispatch(removeEmptyFolders(folders, now() - EMPTY_FOR_DAYS * DAY_MS)),
   };
 }

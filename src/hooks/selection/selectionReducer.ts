@@ -6,7 +6,9 @@ import { entriesAdded } from '../keepList/keepListSlice';
 import { NO_SELECTION, withTicks, type Selection } from './rules/Selection';
 
 /** The tabs and pages that have a selection. Each keeps its own, in the part of the state with this name. */
-export type Tab = 'clean' | 'files' | 'bin';
+export const TABS = ['clean', 'files', 'bin'] as const;
+
+export type Tab = (typeof TABS)[number];
 
 interface Ticks {
   tab: Tab;

@@ -2,8 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '../app/RootState';
 import { selectFavouriteIds } from '../fileIndex/indexSlice';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
-import { selectIsKeepListInDoubt, selectKeepList } from '../keepList/keepListSlice';
-import { keepSheetChanged } from '../keepList/keepSheetSlice';
+import { maySelectMany } from '../keepList/keepActions';
+import { selectKeepList } from '../keepList/keepListSlice';
 import { ticksSet, type Tab } from './selectionReducer';
 
 type Test = (file: IndexedFile) => boolean;
@@ -26,10 +26,7 @@ export const selectIsProtectedIn = (state: RootState, tab: Tab): Test =>
 /** Every bulk selection goes through here. */
 export function tickMany(tab: Tab, wanted: readonly IndexedFile[]): AppThunk<void> {
   return (dispatch, getState) => {
-    if (tab !== 'bin' && selectIsKeepListInDoubt(getState())) {
-      dispatch(keepSheetChanged({ phase: 'bulkRefused' }));
-      return;
-    }
+    if (tab !== 'bin' && !dispatch(maySelectMany())) return;
     const isProtected = selectIsProtectedIn(getState(), tab);
     const files = isProtected === never ? wanted : wanted.filter(file => !isProtected(file));
     dispatch(ticksSet({ tab, files, isTicked: true, leftOutCount: wanted.length - files.length }));

@@ -1,14 +1,15 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
-import { Footer } from '../../components/ScrollBody';
-import { Note } from '../../components/Typography';
+import { Footer } from '../../components/screen/ScrollBody';
+import { Note } from '../../components/theme/Typography';
 import type { BinEntry } from '../../hooks/bin/rules/BinEntry';
 import { useBinActions, useBinEntries } from '../../hooks/bin/useBin';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
+import { useLostTicksNote } from '../../hooks/selection/useLostTicksNote';
 import { useSelection } from '../../hooks/selection/useSelection';
 import { useLockHolder } from '../../hooks/work/useJob';
 
@@ -53,12 +54,14 @@ export function BinBar({ shownCount }: Props): ReactElement {
   const selected = (): IndexedFile[] => filesOf(entries.filter(ticks.has));
   useEffect(() => ticks.leave, [ticks.leave]);
   usePreventRemove(useIsFocused() && count > 0, ticks.leave);
-  if (count === 0) return <EmptyBinButton shownCount={shownCount} />;
+  const lostNote = useLostTicksNote('bin');
+  if (count === 0 && !lostNote) return <EmptyBinButton shownCount={shownCount} />;
   return (
     <SelectionBar
       count={count}
       size={format.size(bytes)}
       lockHolder={lockHolder}
+      note={lostNote}
       actionLabel={t('bin.restore')}
       onAction={() => restore(selected())}
       onClear={ticks.clear}
@@ -66,7 +69,7 @@ export function BinBar({ shownCount }: Props): ReactElement {
       <Button
         kind="dangerText"
         label={t('operation.confirm')}
-        disabled={lockHolder !== null}
+        disabled={count === 0 || lockHolder !== null}
         onPress={() => remove(selected())}
       />
     </SelectionBar>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Locked } from '../../components/Locked';
-import { WithoutIndex } from '../../components/WithoutIndex';
+import { Button } from '../../components/controls/Button';
+import { Locked } from '../../components/status/Locked';
+import { WithoutIndex } from '../../components/status/WithoutIndex';
 import { useIndexOnDemand, useKnownIndex } from '../../hooks/fileIndex/useIndex';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePermissions } from '../../hooks/permissions/usePermissions';

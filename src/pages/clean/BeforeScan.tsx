@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Failed } from '../../components/Failed';
-import { Hero } from '../../components/Hero';
-import { InfoRow } from '../../components/InfoRow';
-import { ScrollBody } from '../../components/ScrollBody';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/cards/Card';
+import { Failed } from '../../components/status/Failed';
+import { Hero } from '../../components/status/Hero';
+import { InfoRow } from '../../components/cards/InfoRow';
+import { ScrollBody } from '../../components/screen/ScrollBody';
 import { CATEGORY_TABLE, SHOWN_CATEGORIES } from '../../hooks/scan/rules/categories';
 import { useScan } from '../../hooks/clean/useScan';
 import { useTranslate } from '../../hooks/language/useTranslate';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { BinCard } from '../../components/BinCard';
+import { BinCard } from '../../components/cards/BinCard';
 import { useBinTotal } from '../../hooks/bin/useBin';
 import { useFormat } from '../../hooks/language/useFormat';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { layout } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { useHoldTapsOn } from '../../components/TapGuard';
+import { Button } from '../../components/controls/Button';
+import { layout } from '../../components/theme/layout';
+import { Screen } from '../../components/screen/Screen';
+import { useHoldTapsOn } from '../../components/controls/TapGuard';
 import { useScan } from '../../hooks/clean/useScan';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { BeforeScan } from './BeforeScan';

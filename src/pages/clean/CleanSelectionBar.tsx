@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
-import { IconButton } from '../../components/IconButton';
-import { MoreButton } from '../../components/MoreButton';
+import { IconButton } from '../../components/controls/IconButton';
+import { MoreButton } from '../../components/controls/MoreButton';
 import { useCleanActions, useHasOffer } from '../../hooks/clean/useCleanActions';
 import { useScan } from '../../hooks/clean/useScan';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { useFiling } from '../../hooks/operations/filing/useFiling';
+import { useLostTicksNote } from '../../hooks/selection/useLostTicksNote';
 import { useTabSelection } from '../../hooks/selection/useTabSelection';
 import { useLockHolder } from '../../hooks/work/useJob';
 
@@ -21,6 +22,7 @@ export function CleanSelectionBar(): ReactElement | null {
   const { count, bytes } = total;
   const { deleteSelected, keepSelected } = useCleanActions();
   const lockHolder = useLockHolder();
+  const lostNote = useLostTicksNote('clean');
   if (!hasOffer) return null;
   return (
     <SelectionBar
@@ -28,7 +30,9 @@ export function CleanSelectionBar(): ReactElement | null {
       size={format.size(bytes)}
       lockHolder={lockHolder}
       isDisabled={isAccessLost}
-      note={isAccessLost ? t('results.accessLost') : isCatchingUp ? t('results.catchingUp') : null}
+      note={
+        isAccessLost ? t('results.accessLost') : isCatchingUp ? t('results.catchingUp') : lostNote
+      }
       onAction={deleteSelected}
       onClear={ticks.clear}
     >

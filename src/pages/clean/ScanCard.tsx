@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Live } from '../../components/Live';
-import { Meter } from '../../components/Meter';
-import { Heading } from '../../components/Typography';
-import { fractionOf } from '../../components/Working';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/cards/Card';
+import { Live } from '../../components/status/Live';
+import { Meter } from '../../components/meters/Meter';
+import { Heading } from '../../components/theme/Typography';
+import { fractionOf } from '../../components/status/Working';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { useJobUnderWay } from '../../hooks/work/useJob';
 

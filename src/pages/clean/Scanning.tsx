@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Working } from '../../components/Working';
+import { Working } from '../../components/status/Working';
 import { useListingProgress } from '../../hooks/fileIndex/useIndex';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { cautionIcons } from '../../components/cautionIcons';
+import { cautionIcons } from '../../components/theme/cautionIcons';
 import type { RowText } from '../../components/fileList/FileRow';
 import { isCleanRow } from '../../hooks/scan/rules/CleanRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { layout } from '../../components/layout';
-import { space, TOUCH_TARGET } from '../../components/theme';
-import { Touch } from '../../components/Touch';
-import { Heading, Line, Note } from '../../components/Typography';
+import { Card } from '../../components/cards/Card';
+import { Icon } from '../../components/theme/Icon';
+import { layout } from '../../components/theme/layout';
+import { space, TOUCH_TARGET } from '../../components/theme/theme';
+import { Touch } from '../../components/controls/Touch';
+import { Heading, Line, Note } from '../../components/theme/Typography';
 import type { Source } from '../../hooks/fileIndex/rules/Source';
 import type { Tally } from '../../hooks/fileIndex/rules/Tally';
 import { useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IndexNotices } from '../../components/IndexNotices';
-import { layout } from '../../components/layout';
-import { ButtonRow } from '../../components/ScrollBody';
-import { Note } from '../../components/Typography';
-import { VolumesUse } from '../../components/VolumesUse';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/cards/Card';
+import { IndexNotices } from '../../components/status/IndexNotices';
+import { layout } from '../../components/theme/layout';
+import { ButtonRow } from '../../components/screen/ScrollBody';
+import { Note } from '../../components/theme/Typography';
+import { VolumesUse } from '../../components/meters/VolumesUse';
 import { useScan } from '../../hooks/clean/useScan';
 import { useKnownIndex } from '../../hooks/fileIndex/useIndex';
 import { useStorageUse } from '../../hooks/files/useStorageUse';

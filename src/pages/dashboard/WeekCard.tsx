@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { layout } from '../../components/layout';
-import { Heading, Note } from '../../components/Typography';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/cards/Card';
+import { layout } from '../../components/theme/layout';
+import { Heading, Note } from '../../components/theme/Typography';
 import { useHistory, useLastSevenDays } from '../../hooks/history/useHistory';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
@@ -29,6 +29,9 @@ export function WeekCard({ onOpenHistory }: { onOpenHistory(): void }): ReactEle
         <Button kind="text" icon="history" label={t('history.title')} onPress={onOpenHistory} />
       </View>
       {records.length > 0 && <WeekChart days={days} />}
+      {records.some(({ bytesOnCards }) => bytesOnCards > 0) && (
+        <Note variant="bodySmall">{t('dashboard.onlyInternal')}</Note>
+      )}
     </Card>
   );
 }

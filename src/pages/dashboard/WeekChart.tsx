@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme } from '../../components/theme';
-import { Note } from '../../components/Typography';
+import { useAppTheme } from '../../components/theme/theme';
+import { Note } from '../../components/theme/Typography';
 import type { DayTotal } from '../../hooks/history/lastSevenDays';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';

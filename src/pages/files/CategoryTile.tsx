@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Look } from '../../components/categoryLooks';
-import { IconBadge } from '../../components/IconBadge';
-import { layout } from '../../components/layout';
-import { radius, space, useAppTheme } from '../../components/theme';
-import { Touch } from '../../components/Touch';
-import { Line } from '../../components/Typography';
+import type { Look } from '../../components/theme/categoryLooks';
+import { IconBadge } from '../../components/theme/IconBadge';
+import { layout } from '../../components/theme/layout';
+import { radius, space, useAppTheme } from '../../components/theme/theme';
+import { Touch } from '../../components/controls/Touch';
+import { Line } from '../../components/theme/Typography';
 
 interface Props extends Look {
   title: string;

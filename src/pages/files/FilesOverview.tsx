@@ -1,19 +1,20 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Volume } from 'storage-module';
-import { BinCard } from '../../components/BinCard';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { categoryLooks } from '../../components/categoryLooks';
-import { IndexNotices } from '../../components/IndexNotices';
-import { layout } from '../../components/layout';
-import { Live } from '../../components/Live';
-import { Notice } from '../../components/Notice';
-import { ScrollBody } from '../../components/ScrollBody';
-import { SourceCard } from '../../components/SourceCard';
-import { space } from '../../components/theme';
-import { Heading, Note } from '../../components/Typography';
-import { VolumesUse } from '../../components/VolumesUse';
+import { BinCard } from '../../components/cards/BinCard';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/cards/Card';
+import { categoryLooks } from '../../components/theme/categoryLooks';
+import { IndexNotices } from '../../components/status/IndexNotices';
+import { layout } from '../../components/theme/layout';
+import { Live } from '../../components/status/Live';
+import { Notice } from '../../components/status/Notice';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { SourceCard } from '../../components/cards/SourceCard';
+import { space } from '../../components/theme/theme';
+import { Heading, Note } from '../../components/theme/Typography';
+import { VolumesUse } from '../../components/meters/VolumesUse';
+import { UndoNotices } from '../../components/status/UndoNotices';
 import { useBinTotal } from '../../hooks/bin/useBin';
 import { useVolumes } from '../../hooks/device/useDevice';
 import { presentFolders } from '../../hooks/fileIndex/rules/FileIndex';
@@ -25,6 +26,7 @@ import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
+import { useUndoOffers } from '../../hooks/presenting/useUndoOffers';
 import { useLockHolder } from '../../hooks/work/useJob';
 import { CategoryTile } from './CategoryTile';
 
@@ -61,6 +63,7 @@ export function FilesOverview({
   const breakdownOf = (volume: Volume): Breakdown | null => breakdownIn(index, overview, volume);
   const holder = useLockHolder();
   const binTotal = useBinTotal();
+  const undoOffers = useUndoOffers();
   useSortedAhead();
   const roots = (): Folder[] => [...presentFolders(index).values()].filter(({ parent }) => !parent);
   const updated = t('dashboard.updated', { time: format.time(index.listedAtMs) });
@@ -79,6 +82,7 @@ export function FilesOverview({
         <Notice tone="error" title={t('files.refreshFailed')} text={failureCause} />
       )}
       <IndexNotices {...index} />
+      <UndoNotices offers={undoOffers.slice(0, 1)} />
       {!index.access.allFiles && (
         <Notice
           title={t('coverage.title')}

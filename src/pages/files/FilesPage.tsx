@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton';
-import { RefreshButton } from '../../components/RefreshButton';
-import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/controls/IconButton';
+import { RefreshButton } from '../../components/controls/RefreshButton';
+import { Screen } from '../../components/screen/Screen';
 import { useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
 import { useOverview } from '../../hooks/files/useFiles';
 import { useTranslate } from '../../hooks/language/useTranslate';

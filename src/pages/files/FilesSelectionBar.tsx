@@ -1,11 +1,11 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
-import { IconButton } from '../../components/IconButton';
-import { MessageSheet } from '../../components/MessageSheet';
-import { MoreButton } from '../../components/MoreButton';
-import { QuestionSheet } from '../../components/QuestionSheet';
-import { SharingSheets } from '../../components/SharingSheets';
+import { IconButton } from '../../components/controls/IconButton';
+import { MessageSheet } from '../../components/sheets/MessageSheet';
+import { MoreButton } from '../../components/controls/MoreButton';
+import { QuestionSheet } from '../../components/sheets/QuestionSheet';
+import { SharingSheets } from '../../components/sheets/SharingSheets';
 import type { Folder } from '../../hooks/fileIndex/rules/Folder';
 import type { Subfolder } from '../../hooks/files/rules/FolderContents';
 import type { FilesSelection } from '../../hooks/files/useFiles';
@@ -14,12 +14,13 @@ import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { useFiling } from '../../hooks/operations/filing/useFiling';
 import { useDeleteFiles } from '../../hooks/operations/useOperation';
+import { useLostTicksNote } from '../../hooks/selection/useLostTicksNote';
 import { useSharing } from '../../hooks/sharing/useSharing';
 import { useLockHolder } from '../../hooks/work/useJob';
 
 interface Props {
   selection: FilesSelection;
-  /** The folders that are selected whole, but for their protected files. */
+  /** The ticked folders. Their protected files have no ticks. */
   folders?(): Subfolder[];
 }
 
@@ -36,10 +37,12 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
   const lockHolder = useLockHolder();
   const [asked, setAsked] = useState<Folder[]>([]);
   const [failure, setFailure] = useState<string | null>(null);
-  const { ticks, total, leftOutCount, folderIds, selected } = selection;
-  const count = total.count + folderIds.length;
+  const { ticks, total, leftOutCount, selected } = selection;
+  const lostNote = useLostTicksNote('files');
+  // A folder counts by its ticked files, and as one where it has none.
+  const count = total.count + folders().filter(({ files }) => !files.some(ticks.has)).length;
   usePreventRemove(useIsFocused() && count > 0, ticks.leave);
-  if (count + leftOutCount === 0) return null;
+  if (count + leftOutCount === 0 && !lostNote) return null;
   const emptied = (): Folder[] =>
     foldersOf(folders().filter(({ files }) => files.every(ticks.has)));
   const hasOnlyProtected = total.count === 0 && folders().some(({ files }) => files.length > 0);
@@ -53,11 +56,7 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
 
   function remove(): void {
     if (total.count === 0) setAsked(emptied());
-    else
-      deleteFiles(
-        selected(),
-        emptied().map(({ id }) => id),
-      );
+    else deleteFiles(selected(), emptied());
   }
 
   return (
@@ -65,7 +64,7 @@ export function FilesSelectionBar({ selection, folders = () => [] }: Props): Rea
       count={count}
       size={format.size(total.bytes)}
       lockHolder={lockHolder}
-      note={leftOutCount > 0 ? t('select.leftOut', { count: leftOutCount }) : null}
+      note={leftOutCount > 0 ? t('select.leftOut', { count: leftOutCount }) : lostNote}
       actionLabel={t('common.delete')}
       isDisabled={hasOnlyProtected}
       onAction={remove}

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChoiceRow } from '../../components/ChoiceRow';
+import { ChoiceRow } from '../../components/controls/ChoiceRow';
 import { FileRow } from '../../components/fileList/FileRow';
 import { HiddenTicks } from '../../components/fileList/HiddenTicks';
 import { ListOfFiles } from '../../components/fileList/ListOfFiles';
 import { SortThroughButton } from '../../components/fileList/SortThroughButton';
-import { Hero } from '../../components/Hero';
-import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
-import { RefreshButton } from '../../components/RefreshButton';
-import { Screen } from '../../components/Screen';
-import { Note } from '../../components/Typography';
+import { Hero } from '../../components/status/Hero';
+import { IconButton } from '../../components/controls/IconButton';
+import { layout } from '../../components/theme/layout';
+import { RefreshButton } from '../../components/controls/RefreshButton';
+import { Screen } from '../../components/screen/Screen';
+import { Note } from '../../components/theme/Typography';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useListed } from '../../hooks/fileIndex/useIndex';
 import {
@@ -50,10 +50,10 @@ export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): Re
   const present = useFilePresenter();
   const keepList = useKeepList();
   const { folder, isGone, contents, showsHidden, showHidden } = useFolder(folderId);
-  const selection = useFilesSelection();
+  const selection = useFilesSelection(contents?.subfolders);
   const { ticks } = selection;
   const { openSheet } = useFiling();
-  const isSelecting = selection.total.count + selection.folderIds.length > 0;
+  const isSelecting = selection.total.count + selection.folders.length > 0;
   const { open, sortThrough, viewed } = useViewing(contents?.files, links);
   const listed = useListed();
 
@@ -78,12 +78,8 @@ export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): Re
       />
     );
 
-  const wholeFolders = (): Subfolder[] =>
-    (contents?.subfolders ?? []).filter(
-      ({ folder: { id }, files }) =>
-        selection.folderIds.includes(id) ||
-        (files.some(ticks.has) && files.every(file => ticks.has(file) || ticks.isProtected(file))),
-    );
+  const tickedFolders = (): Subfolder[] =>
+    (contents?.subfolders ?? []).filter(each => selection.folders.includes(each.folder));
   const title = folder?.parent
     ? format.name(folder.name)
     : folder
@@ -145,7 +141,7 @@ export function FolderPage({ folderId, onBack, onOpenFolder, links }: Props): Re
       ) : (
         <AwaitingIndex />
       )}
-      <FilesSelectionBar selection={selection} folders={wholeFolders} />
+      <FilesSelectionBar selection={selection} folders={tickedFolders} />
     </Screen>
   );
 }

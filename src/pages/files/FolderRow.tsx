@@ -1,14 +1,14 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cautionIcons } from '../../components/cautionIcons';
-import { checkedOf, CheckMark } from '../../components/CheckMark';
+import { cautionIcons } from '../../components/theme/cautionIcons';
+import { checkedOf, CheckMark } from '../../components/controls/CheckMark';
 import { useSelectable } from '../../components/fileList/useSelectable';
-import { IconBadge } from '../../components/IconBadge';
-import { layout } from '../../components/layout';
-import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
-import { Touch } from '../../components/Touch';
-import { Line } from '../../components/Typography';
+import { IconBadge } from '../../components/theme/IconBadge';
+import { layout } from '../../components/theme/layout';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '../../components/theme/theme';
+import { Touch } from '../../components/controls/Touch';
+import { Line } from '../../components/theme/Typography';
 import type { Subfolder } from '../../hooks/files/rules/FolderContents';
 import type { FilesSelection } from '../../hooks/files/useFiles';
 import { useFormat } from '../../hooks/language/useFormat';
@@ -28,7 +28,7 @@ export function FolderRow({
   subfolder,
   totalBytes,
   isOnKeepList,
-  selection: { ticks, folderIds, toggleFolder },
+  selection: { ticks, folders, toggleFolder },
   isSelecting,
   onOpen,
 }: Props): ReactElement {
@@ -39,7 +39,7 @@ export function FolderRow({
   const name = folder.parent ? format.name(folder.name) : format.volume(folder.volume);
   const total =
     files.length === 0 ? t('files.emptyFolder') : format.tally({ count: files.length, bytes });
-  const isTickedItself = folderIds.includes(folder.id);
+  const isTickedItself = folders.includes(folder);
   const checked = isTickedItself || checkedOf(ticks.totalOf(files).count, files.length);
   function toggle(): void {
     if (isTickedItself || (!checked && files.every(ticks.isProtected))) toggleFolder(folder);

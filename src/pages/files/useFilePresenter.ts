@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { cautionIcons } from '../../components/cautionIcons';
+import { cautionIcons } from '../../components/theme/cautionIcons';
 import type { Mark, RowText } from '../../components/fileList/FileRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useFavouriteIds } from '../../hooks/fileIndex/useIndex';

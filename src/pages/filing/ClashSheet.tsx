@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { ScrollBody } from '../../components/ScrollBody';
-import { Sheet } from '../../components/Sheet';
-import { Heading, Note } from '../../components/Typography';
+import { Button } from '../../components/controls/Button';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { Sheet } from '../../components/sheets/Sheet';
+import { Heading, Note } from '../../components/theme/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Clashes } from '../../hooks/operations/filing/filingActions';
-import type { OnClash } from '../../hooks/operations/rules/Transfer';
+import type { OnClash } from '../../hooks/operations/transfer/rules/planTransfer';
 
 interface Props {
   clashes: Clashes;

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { useFiling, useFilingSheet } from '../../hooks/operations/filing/useFiling';
 import { usePermissions } from '../../hooks/permissions/usePermissions';
-import { Button } from '../../components/Button';
-import { ScrollBody } from '../../components/ScrollBody';
-import { Sheet } from '../../components/Sheet';
-import { Heading, Note } from '../../components/Typography';
+import { Button } from '../../components/controls/Button';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { Sheet } from '../../components/sheets/Sheet';
+import { Heading, Note } from '../../components/theme/Typography';
+import { CompanionSwitch } from './CompanionSwitch';
 import { MoreSheet } from './MoreSheet';
 import { MoveCautions } from './MoveCautions';
 import { NameSheet } from './NameSheet';
-import { useLoad } from '../../hooks/operations/filing/useLoad';
+import { useTransferContents } from '../../hooks/operations/filing/useTransferContents';
 
 function NeedsAllFiles({ onClose }: { onClose(): void }): ReactElement {
   const t = useTranslate();
@@ -39,9 +40,9 @@ function NeedsAllFiles({ onClose }: { onClose(): void }): ReactElement {
 /** "More", and the sheets that ask for a name. */
 export function FilingSheets(): ReactElement | null {
   const sheet = useFilingSheet();
-  const { closeSheet, rename, makeFolder } = useFiling();
+  const { openSheet, closeSheet, rename, makeFolder } = useFiling();
   const hasAllFiles = usePermissions().access?.allFiles === true;
-  const load = useLoad(sheet?.kind === 'rename' ? sheet.chosen : null);
+  const contents = useTransferContents(sheet?.kind === 'rename' ? sheet.what : null);
   if (!sheet) return null;
   if (!hasAllFiles) return <NeedsAllFiles onClose={closeSheet} />;
   if (sheet.kind === 'newFolder') {
@@ -53,19 +54,25 @@ export function FilingSheets(): ReactElement | null {
       />
     );
   }
-  const { chosen } = sheet;
-  const [[file], [folder]] = [chosen.files, chosen.folders];
+  const { what } = sheet;
+  const [[file], [folder]] = [what.files, what.folders];
   const parent = file?.folder ?? folder?.parent;
-  if (sheet.kind === 'more' || !parent) return <MoreSheet chosen={chosen} />;
+  if (sheet.kind === 'more' || !parent) return <MoreSheet what={what} />;
   return (
     <NameSheet
       naming={{ parent, oldName: (file ?? folder)?.name ?? '', isFolder: !file }}
+      what={what}
       onSubmit={async name => {
-        rename(chosen, name);
+        rename(what, name);
         return 'ok';
       }}
     >
-      {load && <MoveCautions counts={{ ...load.counts, favourite: 0 }} />}
+      {contents && <MoveCautions counts={{ ...contents.counts, favourite: 0 }} />}
+      <CompanionSwitch
+        companions={contents?.companions ?? []}
+        isOn={what.takesCompanions}
+        onChange={takesCompanions => openSheet({ ...sheet, what: { ...what, takesCompanions } })}
+      />
     </NameSheet>
   );
 }

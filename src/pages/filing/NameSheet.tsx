@@ -1,28 +1,32 @@
 import type { ParseKeys } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Outcome } from 'storage-module';
-import { Button } from '../../components/Button';
-import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { QuestionSheet } from '../../components/QuestionSheet';
-import { ButtonRow, ScrollBody } from '../../components/ScrollBody';
-import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
-import { Heading } from '../../components/Typography';
+import { Button } from '../../components/controls/Button';
+import { layout } from '../../components/theme/layout';
+import { Notice } from '../../components/status/Notice';
+import { QuestionSheet } from '../../components/sheets/QuestionSheet';
+import { ButtonRow, ScrollBody } from '../../components/screen/ScrollBody';
+import { Sheet } from '../../components/sheets/Sheet';
+import { TextField } from '../../components/controls/TextField';
+import { Heading } from '../../components/theme/Typography';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import {
   endingIn,
-  MAX_NAME_BYTES,
   problemOfName,
   questionOn,
   REFUSED_CHARACTERS,
   type NameProblem,
+  type NameQuestion,
   type Naming,
 } from '../../hooks/operations/filing/rules/nameRules';
 import { useFiling } from '../../hooks/operations/filing/useFiling';
+import type { FilesAndFolders } from '../../hooks/operations/transfer/rules/FilesAndFolders';
+import { MAX_NAME_BYTES } from '../../hooks/operations/transfer/rules/nameParts';
 
 interface Props {
   naming: Naming;
+  /** What is being renamed. */
+  what?: FilesAndFolders;
   onSubmit(name: string): Promise<Outcome>;
   children?: ReactNode;
 }
@@ -31,7 +35,7 @@ const explain = (problem: NameProblem | null): ParseKeys | null =>
   problem && `filing.name.${problem}`;
 
 /** Asks for a new name, or for the name of a new folder. */
-export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
+export function NameSheet({ naming, what, onSubmit, children }: Props): ReactElement {
   const t = useTranslate();
   const { closeSheet, isNameTaken } = useFiling();
   const oldName = naming.oldName ?? '';
@@ -42,9 +46,7 @@ export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
     end: oldName.length - (naming.isFolder ? 0 : endingIn(oldName).length),
   });
   const [error, setError] = useState<ParseKeys | null>(null);
-  const [step, setStep] = useState<'typing' | 'hidden' | 'ending' | 'working' | 'leaving'>(
-    'typing',
-  );
+  const [step, setStep] = useState<'typing' | NameQuestion | 'working' | 'leaving'>('typing');
   const name = text.trim();
   const title = t(naming.oldName === null ? 'filing.newFolder' : 'filing.rename');
 
@@ -53,8 +55,8 @@ export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
     setSelection(undefined);
     setStep('typing');
     const problem = problemOfName(typed.trim(), naming);
-    // A name is empty, or only a dot, on its way to being another.
-    setError(problem === 'empty' || problem === 'dots' ? null : explain(problem));
+    // A name is empty, or ends in a dot, on its way to being another.
+    setError(problem === 'empty' || typed.endsWith('.') ? null : explain(problem));
   }
 
   async function submit(): Promise<void> {
@@ -63,7 +65,7 @@ export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
     const question = step === 'typing' && questionOn(name, naming);
     setStep('working');
     const problem =
-      problemOfName(name, naming) ?? ((await isNameTaken(name, naming)) ? 'taken' : null);
+      problemOfName(name, naming) ?? ((await isNameTaken(name, naming, what)) ? 'taken' : null);
     if (!problem && question) return setStep(question);
     const outcome = problem ? null : await onSubmit(name);
     if (outcome === 'ok') return closeSheet();
@@ -83,7 +85,7 @@ export function NameSheet({ naming, onSubmit, children }: Props): ReactElement {
       />
     );
   }
-  const isAsking = step === 'hidden' || step === 'ending';
+  const isAsking = step !== 'typing' && step !== 'working';
   const action = naming.oldName === null ? 'filing.create' : 'filing.rename';
   const buttons = (
     <ButtonRow>

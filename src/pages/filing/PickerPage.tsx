@@ -1,19 +1,21 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionRow } from '../../components/ActionRow';
-import { Button } from '../../components/Button';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
-import { Live } from '../../components/Live';
-import { LongList } from '../../components/LongList';
-import { Screen } from '../../components/Screen';
-import { ButtonRow, Footer } from '../../components/ScrollBody';
-import { useHoldTapsOn } from '../../components/TapGuard';
-import { Heading, Note } from '../../components/Typography';
-import { WithoutIndex } from '../../components/WithoutIndex';
+import { ActionRow } from '../../components/controls/ActionRow';
+import { Button } from '../../components/controls/Button';
+import { Chip, ChipRow } from '../../components/controls/Chip';
+import { Icon } from '../../components/theme/Icon';
+import { IconButton } from '../../components/controls/IconButton';
+import { layout } from '../../components/theme/layout';
+import { Live } from '../../components/status/Live';
+import { LongList } from '../../components/screen/LongList';
+import { Screen } from '../../components/screen/Screen';
+import { ButtonRow, Footer } from '../../components/screen/ScrollBody';
+import { useHoldTapsOn } from '../../components/controls/TapGuard';
+import { Heading, Note } from '../../components/theme/Typography';
+import { WithoutIndex } from '../../components/status/WithoutIndex';
+import { MAX_FOLDER_DEPTH } from '../../hooks/fileIndex/rules/Folder';
+import { firstTwo } from '../../hooks/language/rules/firstTwo';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Clashes } from '../../hooks/operations/filing/filingActions';
@@ -21,22 +23,28 @@ import { useFiling, useIsPicking } from '../../hooks/operations/filing/useFiling
 import { usePicker, type Picker } from '../../hooks/operations/filing/usePicker';
 import { useIndexStatus } from '../../hooks/presenting/useIndexStatus';
 import { ClashSheet } from './ClashSheet';
+import { CompanionSwitch } from './CompanionSwitch';
 import { MoveCautions } from './MoveCautions';
-import { useChosenTitle } from './useChosenTitle';
+import { useTitleOf } from './useTitleOf';
 
 function Header({ picker }: { picker: Picker }): ReactElement {
   const t = useTranslate();
   const format = useFormat();
-  const { name, chosen, load, folder, roots, recentPlaces, freeBytes, enter } = picker;
-  const title = useChosenTitle(chosen);
+  const { what, contents, folder, roots, recentPlaces, freeBytes, enter } = picker;
+  const title = useTitleOf(what);
   const showsPlaces = !folder.parent && recentPlaces.length > 0;
-  const changesVolume = load.items.some(item => item.folder.volume.root !== folder.volume.root);
-  const counts = { ...load.counts, favourite: changesVolume ? load.counts.favourite : 0 };
+  const changesVolume = contents.items.some(item => item.folder.volume.root !== folder.volume.root);
+  const counts = { ...contents.counts, favourite: changesVolume ? contents.counts.favourite : 0 };
   return (
     <View style={layout.tightStack}>
       <View style={[layout.gutter, layout.tightStack]}>
-        <Note>{`${title} · ${format.size(load.total.bytes)}`}</Note>
-        {name === 'move' && <MoveCautions counts={counts} />}
+        <Note>{`${title} · ${format.size(contents.total.bytes)}`}</Note>
+        {!picker.keepsSource && <MoveCautions counts={counts} />}
+        <CompanionSwitch
+          companions={contents.companions}
+          isOn={what.takesCompanions}
+          onChange={picker.takeCompanions}
+        />
       </View>
       {showsPlaces && (
         <View>
@@ -79,7 +87,7 @@ function Picking({ picker, onCancel }: { picker: Picker; onCancel(): void }): Re
   const format = useFormat();
   const { openSheet } = useFiling();
   const [clashes, setClashes] = useState<Clashes | null>(null);
-  const { name, folder, subfolders, problem, enter, start } = picker;
+  const { name, folder, subfolders, problem, mergingNames, enter, start } = picker;
   const { parent } = folder;
   usePreventRemove(parent !== null, () => parent && enter(parent));
   useHoldTapsOn(folder.prefix);
@@ -119,7 +127,14 @@ function Picking({ picker, onCancel }: { picker: Picker; onCancel(): void }): Re
       />
       <Footer>
         {problem && (
-          <Note variant="bodySmall">{t(`filing.problem.${problem.reason}`, { ...sizes })}</Note>
+          <Note variant="bodySmall">
+            {t(`filing.problem.${problem.reason}`, { ...sizes, limit: MAX_FOLDER_DEPTH })}
+          </Note>
+        )}
+        {!problem && mergingNames.length > 0 && (
+          <Note variant="bodySmall">
+            {t('filing.merges', { names: firstTwo(mergingNames, format.name) })}
+          </Note>
         )}
         <ButtonRow>
           <Button kind="text" label={t('common.cancel')} onPress={onCancel} style={layout.grow} />

@@ -2,18 +2,16 @@ import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { Icon } from '../../components/Icon';
-import { InfoRow } from '../../components/InfoRow';
-import { radius, space, useAppTheme } from '../../components/theme';
-import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
+import { Icon } from '../../components/theme/Icon';
+import { InfoRow } from '../../components/cards/InfoRow';
+import { radius, space, useAppTheme } from '../../components/theme/theme';
+import { RECORD_KINDS, type CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useReport } from '../../hooks/presenting/useReport';
 
 interface Props {
   record: CleanupRecord;
   onPress(): void;
 }
-
-const ICONS = { delete: 'check', bin: 'delete-restore', move: 'sd' } as const;
 
 export function RecordRow({ record, onPress }: Props): ReactElement {
   const { colors } = useAppTheme();
@@ -27,7 +25,7 @@ export function RecordRow({ record, onPress }: Props): ReactElement {
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <InfoRow
-        icon={!isClean ? 'alert-outline' : ICONS[record.asked]}
+        icon={!isClean ? 'alert-outline' : RECORD_KINDS[record.asked].icon}
         tone={isClean ? 'primary' : 'caution'}
         title={headline}
         body={compact([gist, `${date} · ${origin}`, counts]).join('\n')}

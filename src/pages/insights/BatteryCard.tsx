@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Battery } from '../../hooks/device/deviceFacts';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { FactsCard } from './FactsCard';
-import { Meter } from '../../components/Meter';
+import { Meter } from '../../components/meters/Meter';
 
 export function BatteryCard({ battery }: { battery: Battery }): ReactElement {
   const t = useTranslate();

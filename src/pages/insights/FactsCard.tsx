@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Fact } from '../../hooks/device/rules/Fact';
-import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
-import { layout } from '../../components/layout';
-import { Heading, Note, Text } from '../../components/Typography';
+import { Card } from '../../components/cards/Card';
+import { Icon, type IconName } from '../../components/theme/Icon';
+import { layout } from '../../components/theme/layout';
+import { Heading, Note, Text } from '../../components/theme/Typography';
 import { useTranslate } from '../../hooks/language/useTranslate';
 
 interface Props {

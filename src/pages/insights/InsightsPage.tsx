@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { useHoldTapsOn } from '../../components/TapGuard';
+import { IconButton } from '../../components/controls/IconButton';
+import { layout } from '../../components/theme/layout';
+import { Screen } from '../../components/screen/Screen';
+import { useHoldTapsOn } from '../../components/controls/TapGuard';
 import { useApps, useAppsOnDemand } from '../../hooks/apps/useApps';
 import { useRefreshDevice } from '../../hooks/device/useDevice';
 import { useIndexOnDemand } from '../../hooks/fileIndex/useIndex';

@@ -4,7 +4,7 @@ import type { Ram } from '../../hooks/device/deviceFacts';
 import type { Format } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { FactsCard } from './FactsCard';
-import { Meter } from '../../components/Meter';
+import { Meter } from '../../components/meters/Meter';
 
 interface Props {
   ram: Ram;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../components/layout';
-import { space, TOUCH_TARGET, useAppTheme } from '../../components/theme';
-import { Touch } from '../../components/Touch';
-import { Line } from '../../components/Typography';
+import { layout } from '../../components/theme/layout';
+import { space, TOUCH_TARGET, useAppTheme } from '../../components/theme/theme';
+import { Touch } from '../../components/controls/Touch';
+import { Line } from '../../components/theme/Typography';
 import { useGuidance } from '../../hooks/apps/useApps';
 import { useTranslate } from '../../hooks/language/useTranslate';
 

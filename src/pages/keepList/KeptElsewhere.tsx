@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { QuestionSheet } from '../../components/QuestionSheet';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/status/Notice';
+import { QuestionSheet } from '../../components/sheets/QuestionSheet';
 import { useKeptFiles } from '../../hooks/decisions/useKeptFiles';
 import { useTranslate } from '../../hooks/language/useTranslate';
 

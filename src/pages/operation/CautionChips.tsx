@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cautionIcons } from '../../components/cautionIcons';
-import { Chip } from '../../components/Chip';
-import { space } from '../../components/theme';
+import { cautionIcons } from '../../components/theme/cautionIcons';
+import { Chip } from '../../components/controls/Chip';
+import { space } from '../../components/theme/theme';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Plan } from '../../hooks/operations/rules/Plan';
 

@@ -1,8 +1,8 @@
 import findLastIndex from 'lodash/findLastIndex';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { layout } from '../../components/layout';
-import { Heading } from '../../components/Typography';
+import { layout } from '../../components/theme/layout';
+import { Heading } from '../../components/theme/Typography';
 import { ownNameOf } from '../../hooks/fileIndex/rules/binPlace';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';

@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/status/Notice';
 import { useGoalText } from '../../hooks/presenting/useGoalText';
 
 /** The measured free space against the owner's goal, if there is one, and what could close the rest. */

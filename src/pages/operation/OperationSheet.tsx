@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheets/Sheet';
 import { useTranslate } from '../../hooks/language/useTranslate';
-import { OPERATIONS } from '../../hooks/operations/rules/operations';
+import { isDirect, OPERATIONS } from '../../hooks/operations/rules/operationTable';
 import { useOperation } from '../../hooks/operations/useOperation';
 import { Confirm } from './Confirm';
 import { Running } from './Running';
@@ -15,9 +15,7 @@ export function OperationSheet(): ReactElement | null {
   function label(): string {
     if (state.phase === 'running') return t(`${OPERATIONS[state.name].words}.working`);
     if (state.phase !== 'done') return t('operation.confirming');
-    return t(
-      OPERATIONS[state.run.name].needsConfirm ? 'operation.cleanupSummary' : 'operation.summary',
-    );
+    return t(isDirect(state.run.name) ? 'operation.summary' : 'operation.cleanupSummary');
   }
   return (
     <Sheet label={label()} onDismiss={close}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
-import { Note } from '../../components/Typography';
+import { Notice } from '../../components/status/Notice';
+import { Note } from '../../components/theme/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
@@ -12,16 +12,15 @@ export function Remarks({ run, freeSpace }: OperationSummary): ReactElement {
   const { failureCause, lostKeptCopyCount, renames, skippedCount, untouchedCount, wasDeclined } =
     run;
   // A folder that still holds a file stays, and that file has its own line.
-  const isAllGone = run.failures.length + skippedCount === 0;
   const folderOutcome = run.folderOutcomes.find(
-    outcome => outcome !== 'ok' && (outcome !== 'notMoved' || isAllGone),
+    outcome => outcome !== 'ok' && (outcome !== 'notEmpty' || run.hasTakenAllFiles),
   );
   return (
     <>
       {failureCause !== null && (
         <Notice tone="error" title={t('clean.failed.cause')} text={failureCause} />
       )}
-      {run.lacksPhotoLocations && <Notice tone="caution" text={t('operation.needsLocations')} />}
+      {run.hindrance && <Notice tone="caution" text={t(`operation.hindrance.${run.hindrance}`)} />}
       {lostKeptCopyCount > 0 && (
         <Notice tone="error" text={t('operation.keptCopyLost', { count: lostKeptCopyCount })} />
       )}

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { layout } from '../../components/layout';
-import { Live } from '../../components/Live';
-import { Meter } from '../../components/Meter';
-import { ScrollBody } from '../../components/ScrollBody';
-import { Heading, Note, Text } from '../../components/Typography';
+import { Button } from '../../components/controls/Button';
+import { layout } from '../../components/theme/layout';
+import { Live } from '../../components/status/Live';
+import { Meter } from '../../components/meters/Meter';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { Heading, Note, Text } from '../../components/theme/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { RunningOperation } from '../../hooks/operations/operationSlice';
-import { OPERATIONS } from '../../hooks/operations/rules/operations';
+import { OPERATIONS, rowOf } from '../../hooks/operations/rules/operationTable';
 import { useLockHolder } from '../../hooks/work/useJob';
 
 interface Props {
@@ -39,7 +39,7 @@ export function Running({ operation, onStop }: Props): ReactElement {
       </View>
       <Meter fraction={checked / (total || 1)} label={title} />
       <Text variant="titleMedium">
-        {t(name === 'delete' ? 'operation.delete.progress' : 'operation.progress', {
+        {t(rowOf(name).freesAtOnce ? 'operation.delete.progress' : 'operation.progress', {
           checked: Math.floor(checked),
           total,
           size: format.size(bytes),

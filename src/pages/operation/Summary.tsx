@@ -1,29 +1,27 @@
 import compact from 'lodash/compact';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ChoiceRow } from '../../components/ChoiceRow';
-import { layout } from '../../components/layout';
-import { ReportView } from '../../components/ReportView';
-import { ResultHeading } from '../../components/ResultHeading';
-import { SavingNotices } from '../../components/SavingNotices';
-import { ButtonRow, Footer } from '../../components/ScrollBody';
-import { Note } from '../../components/Typography';
+import { Button } from '../../components/controls/Button';
+import { ChoiceRow } from '../../components/controls/ChoiceRow';
+import { layout } from '../../components/theme/layout';
+import { ReportView } from '../../components/cards/ReportView';
+import { ResultHeading } from '../../components/cards/ResultHeading';
+import { SavingNotices } from '../../components/status/SavingNotices';
+import { ButtonRow, Footer } from '../../components/screen/ScrollBody';
+import { Note } from '../../components/theme/Typography';
 import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { OperationSummary } from '../../hooks/operations/operationSlice';
-import {
-  isDirect,
-  OPERATIONS,
-  type DirectOperation,
-} from '../../hooks/operations/rules/operations';
+import { isDirect, rowOf } from '../../hooks/operations/rules/operationTable';
 import { useOperation } from '../../hooks/operations/useOperation';
 import { useReport } from '../../hooks/presenting/useReport';
 import { useSaving } from '../../hooks/saving/useSaving';
+import { ArrivalFolders } from './ArrivalFolders';
 import { ExceptionList } from './ExceptionList';
 import { GoalOutcome } from './GoalOutcome';
 import { Remarks } from './Remarks';
+import { useResultText } from '../../hooks/presenting/useResultText';
 
 function Actions({
   run,
@@ -32,12 +30,12 @@ function Actions({
   const t = useTranslate();
   const format = useFormat();
   const { undo, freeWhatWasMoved, close } = useOperation();
-  const hasMovedToBin = run.name === 'bin' && run.arrivals.length > 0;
+  const row = rowOf(run.name);
   return (
     <>
       <SavingNotices {...useSaving()} />
       <Footer>
-        {hasMovedToBin && (
+        {row.summary?.offersToFree && run.arrivals.length > 0 && (
           <Button
             kind="dangerTonal"
             label={t('operation.freeNow', { size: format.size(run.bytes) })}
@@ -45,7 +43,7 @@ function Actions({
           />
         )}
         <ButtonRow>
-          {OPERATIONS[run.name].undoneBy && run.hasDoneAnything && (
+          {row.undo && run.hasDoneAnything && (
             <Button
               kind="tonal"
               icon="undo"
@@ -105,39 +103,31 @@ function WithReport({
 }
 
 /** One line, where all went well. */
-function WithoutReport({
-  name,
-  ...summary
-}: OperationSummary & { name: DirectOperation }): ReactElement {
+function WithoutReport(summary: OperationSummary): ReactElement {
   const t = useTranslate();
   const format = useFormat();
-  const { handled, failures, bytes, hasEnded, hasDoneAnything, transfer, record } = summary.run;
-  const { words } = OPERATIONS[name];
+  const resultOf = useResultText();
+  const { run } = summary;
+  const { handled, failures, bytes } = run;
+  const { total, namesFolders, showsFreeSpace } = rowOf(run.name).summary ?? {};
   const count = handled.length;
-  const target = transfer?.target ?? '';
-  const result = hasDoneAnything
-    ? t(`${words}.result`, {
-        count,
-        target: typeof target === 'string' ? format.name(target) : format.folder(target),
-      })
-    : t(`${words}.nothing`);
   return (
     <>
-      <ExceptionList run={summary.run}>
+      <ExceptionList run={run}>
         <ResultHeading
-          isClean={hasEnded && hasDoneAnything && failures.length === 0}
-          headline={hasEnded ? result : t('operation.interrupted', { count })}
+          isClean={run.hasEnded && run.hasDoneAnything && failures.length === 0}
+          headline={resultOf(run)}
           counts={compact([
-            count > 0 &&
-              name !== 'rename' &&
-              (name === 'restore' ? format.size(bytes) : format.tally({ count, bytes })),
+            count > 0 && total === 'size' && format.size(bytes),
+            count > 0 && total === 'filesAndSize' && format.tally({ count, bytes }),
             failures.length > 0 && t('report.failed', { count: failures.length }),
           ]).join(', ')}
         />
+        {namesFolders && <ArrivalFolders run={run} />}
         <Remarks {...summary} />
-        {name === 'move' && record && <GoalOutcome />}
+        {showsFreeSpace && run.record && <GoalOutcome />}
       </ExceptionList>
-      <Actions run={summary.run} />
+      <Actions run={run} />
     </>
   );
 }
@@ -145,6 +135,6 @@ function WithoutReport({
 /** An operation that was confirmed has a report. */
 export function Summary(summary: OperationSummary): ReactElement | null {
   const { name, record } = summary.run;
-  if (isDirect(name)) return <WithoutReport {...summary} name={name} />;
+  if (isDirect(name)) return <WithoutReport {...summary} />;
   return record && <WithReport {...summary} record={record} />;
 }

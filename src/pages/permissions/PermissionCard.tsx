@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { MediaAccess, Permission } from 'storage-module';
-import { Card } from '../../components/Card';
-import { InfoRow } from '../../components/InfoRow';
-import { Note } from '../../components/Typography';
+import { Card } from '../../components/cards/Card';
+import { InfoRow } from '../../components/cards/InfoRow';
+import { Note } from '../../components/theme/Typography';
 import { useTranslate } from '../../hooks/language/useTranslate';
 
 const LOOKS = {

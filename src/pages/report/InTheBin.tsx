@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { ButtonRow } from '../../components/ScrollBody';
+import { Button } from '../../components/controls/Button';
+import { layout } from '../../components/theme/layout';
+import { Notice } from '../../components/status/Notice';
+import { ButtonRow } from '../../components/screen/ScrollBody';
 import { useBinActions, useCleanups } from '../../hooks/bin/useBin';
 import { useIndexOnDemand, useKnownIndex, useListed } from '../../hooks/fileIndex/useIndex';
 import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { layout } from '../../components/layout';
-import { ReportView } from '../../components/ReportView';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
-import { Note } from '../../components/Typography';
-import type { CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/cards/Card';
+import { layout } from '../../components/theme/layout';
+import { ReportView } from '../../components/cards/ReportView';
+import { Screen } from '../../components/screen/Screen';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { Note } from '../../components/theme/Typography';
+import { RECORD_KINDS, type CleanupRecord } from '../../hooks/history/rules/CleanupRecord';
 import { useHistory } from '../../hooks/history/useHistory';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { useReport } from '../../hooks/presenting/useReport';
@@ -35,7 +35,7 @@ function Report({
           remark={null}
           counts={`${report.date} · ${report.origin}\n${report.counts}`}
         >
-          {record.asked === 'bin' && (record.itemsMoved > 0 || record.interrupted) && (
+          {RECORD_KINDS[record.asked].isInBin && (record.itemsMoved > 0 || record.interrupted) && (
             <InTheBin record={record} onOpenFiles={onOpenBinned} />
           )}
         </ReportView>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Access } from 'storage-module';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/status/Notice';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { hasAnyAccess } from '../../hooks/permissions/accessRules';
 import { usePermissions } from '../../hooks/permissions/usePermissions';

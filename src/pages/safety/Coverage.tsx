@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { layout } from '../../components/layout';
-import { space, TOUCH_TARGET } from '../../components/theme';
-import { Touch } from '../../components/Touch';
-import { Heading, Line, Note } from '../../components/Typography';
+import { Card } from '../../components/cards/Card';
+import { Icon } from '../../components/theme/Icon';
+import { layout } from '../../components/theme/layout';
+import { space, TOUCH_TARGET } from '../../components/theme/theme';
+import { Touch } from '../../components/controls/Touch';
+import { Heading, Line, Note } from '../../components/theme/Typography';
 import type { Scope } from '../../hooks/files/rules/Scope';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { ReviewResults } from '../../hooks/safety/runReview';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { QuestionSheet } from '../../components/QuestionSheet';
-import { Heading, Note } from '../../components/Typography';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/cards/Card';
+import { QuestionSheet } from '../../components/sheets/QuestionSheet';
+import { Heading, Note } from '../../components/theme/Typography';
 import { useHistory, useHistoryClearing } from '../../hooks/history/useHistory';
 import { useTranslate } from '../../hooks/language/useTranslate';
 

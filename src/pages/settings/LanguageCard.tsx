@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { ChoiceRow } from '../../components/ChoiceRow';
-import { Heading } from '../../components/Typography';
+import { Card } from '../../components/cards/Card';
+import { ChoiceRow } from '../../components/controls/ChoiceRow';
+import { Heading } from '../../components/theme/Typography';
 import { useLanguageChoice } from '../../hooks/language/useLanguageChoice';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { LANGUAGE_CHOICES, LANGUAGES } from '../../hooks/settings/rules/languages';

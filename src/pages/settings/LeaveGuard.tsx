@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { QuestionSheet } from '../../components/QuestionSheet';
+import { QuestionSheet } from '../../components/sheets/QuestionSheet';
 import { useTranslate } from '../../hooks/language/useTranslate';
 
 /** Asks before the screen closes on text that was typed and not saved. */

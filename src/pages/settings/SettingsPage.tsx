@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { layout } from '../../components/layout';
-import { LinkCard } from '../../components/LinkCard';
-import { SavingNotices } from '../../components/SavingNotices';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { layout } from '../../components/theme/layout';
+import { LinkCard } from '../../components/cards/LinkCard';
+import { SavingNotices } from '../../components/status/SavingNotices';
+import { Screen } from '../../components/screen/Screen';
+import { ScrollBody } from '../../components/screen/ScrollBody';
 import { useIsKeepListUnread, useKeepList } from '../../hooks/keepList/useKeepList';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { useSaving } from '../../hooks/saving/useSaving';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { TextField } from '../../components/TextField';
-import { Note, Text } from '../../components/Typography';
+import { layout } from '../../components/theme/layout';
+import { Notice } from '../../components/status/Notice';
+import { TextField } from '../../components/controls/TextField';
+import { Note, Text } from '../../components/theme/Typography';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import {
   parseThreshold,

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { layout } from '../../components/layout';
-import { Live } from '../../components/Live';
-import { Heading, Note } from '../../components/Typography';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/cards/Card';
+import { layout } from '../../components/theme/layout';
+import { Live } from '../../components/status/Live';
+import { Heading, Note } from '../../components/theme/Typography';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { parseThreshold, THRESHOLD_RANGES } from '../../hooks/settings/settingRules';
 import { useSettings } from '../../hooks/settings/useSettings';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { layout } from '../../components/layout';
-import { Live } from '../../components/Live';
-import { space, useAppTheme } from '../../components/theme';
-import { Note } from '../../components/Typography';
+import { layout } from '../../components/theme/layout';
+import { Live } from '../../components/status/Live';
+import { space, useAppTheme } from '../../components/theme/theme';
+import { Note } from '../../components/theme/Typography';
 import { isCleanRow } from '../../hooks/scan/rules/CleanRow';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useTranslate } from '../../hooks/language/useTranslate';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useKeepList, useProposeKeeping } from '../../hooks/keepList/useKeepList';
 import { useTranslate } from '../../hooks/language/useTranslate';

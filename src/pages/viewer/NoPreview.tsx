@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { categoryLooks } from '../../components/categoryLooks';
-import { Hero } from '../../components/Hero';
-import { ScrollBody } from '../../components/ScrollBody';
+import { Button } from '../../components/controls/Button';
+import { categoryLooks } from '../../components/theme/categoryLooks';
+import { Hero } from '../../components/status/Hero';
+import { ScrollBody } from '../../components/screen/ScrollBody';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Presented } from '../../hooks/presenting/usePresenter';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import Video, { type BufferConfig } from 'react-native-video';
-import { useIsAnySheetOpen } from '../../components/OpenSheets';
+import { useIsAnySheetOpen } from '../../components/sheets/OpenSheets';
 
 interface Props {
   uri: string;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { categoryLooks } from '../../components/categoryLooks';
-import { IconBadge } from '../../components/IconBadge';
-import { useAppTheme } from '../../components/theme';
+import { categoryLooks } from '../../components/theme/categoryLooks';
+import { IconBadge } from '../../components/theme/IconBadge';
+import { useAppTheme } from '../../components/theme/theme';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { previewOf } from '../../hooks/viewer/rules/previewOf';
 import { NoPreview, type PreviewProps } from './NoPreview';

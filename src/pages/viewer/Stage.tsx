@@ -9,8 +9,8 @@ import {
   type GestureResponderEvent,
   type ImageSize,
 } from 'react-native';
-import { useIsRightToLeft } from '../../components/Direction';
-import { layout } from '../../components/layout';
+import { useIsRightToLeft } from '../../components/theme/Direction';
+import { layout } from '../../components/theme/layout';
 import type { IndexedFile } from '../../hooks/fileIndex/rules/IndexedFile';
 import { usePresenter } from '../../hooks/presenting/usePresenter';
 import type { Sharing } from '../../hooks/sharing/useSharing';

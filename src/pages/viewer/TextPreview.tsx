@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { layout } from '../../components/layout';
-import { Loading } from '../../components/Loading';
-import { LongList } from '../../components/LongList';
-import { space } from '../../components/theme';
-import { Note, Text } from '../../components/Typography';
+import { layout } from '../../components/theme/layout';
+import { Loading } from '../../components/status/Loading';
+import { LongList } from '../../components/screen/LongList';
+import { space } from '../../components/theme/theme';
+import { Note, Text } from '../../components/theme/Typography';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { useText } from '../../hooks/viewer/useContent';
 import { NoPreview, type PreviewProps } from './NoPreview';

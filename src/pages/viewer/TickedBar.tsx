@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SelectionBar } from '../../components/fileList/SelectionBar';
-import { IconButton } from '../../components/IconButton';
-import { MoreButton } from '../../components/MoreButton';
+import { IconButton } from '../../components/controls/IconButton';
+import { MoreButton } from '../../components/controls/MoreButton';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { TabSelection } from '../../hooks/selection/useTabSelection';

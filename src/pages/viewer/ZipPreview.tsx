@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../components/layout';
-import { Loading } from '../../components/Loading';
-import { LongList } from '../../components/LongList';
-import { space } from '../../components/theme';
-import { Line, Note } from '../../components/Typography';
+import { layout } from '../../components/theme/layout';
+import { Loading } from '../../components/status/Loading';
+import { LongList } from '../../components/screen/LongList';
+import { space } from '../../components/theme/theme';
+import { Line, Note } from '../../components/theme/Typography';
 import { useFormat } from '../../hooks/language/useFormat';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import { useZipEntries } from '../../hooks/viewer/useContent';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { useTranslate } from '../../hooks/language/useTranslate';
 import type { Zoom } from './useZoom';
 

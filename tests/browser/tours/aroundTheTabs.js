@@ -21,7 +21,7 @@ export async function aroundTheTabs({ app, page, t, system, check }) {
   await app.tap(t.common.back);
   await app.tab(t.dashboard.title);
   await check('dashboard', t.dashboard.week);
-  await page.getByText(t.dashboard.week).evaluate(node => node.scrollIntoView());
+  await page.getByText(t.dashboard.week, { exact: true }).evaluate(node => node.scrollIntoView());
   await check('chart', t.dashboard.week);
   await app.tap(t.history.title);
   await check('history', t.history.title);

@@ -1,5 +1,5 @@
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import type { CleanupRecord } from '../../history/rules/CleanupRecord';
+import { RECORD_KINDS, type CleanupRecord } from '../../history/rules/CleanupRecord';
 import { eachOf, sorted, type Work } from '../../work/rules/Work';
 import type { BinEntry } from './BinEntry';
 
@@ -41,7 +41,7 @@ export function* cleanupsOf(
   });
   const cleanups = yield* sorted([...byMs.values()], (a, b) => b.binnedMs - a.binnedMs);
   for (const [at, record] of records.entries()) {
-    if (record.asked !== 'bin') continue;
+    if (!RECORD_KINDS[record.asked].isInBin) continue;
     const cleanup =
       record.binnedMs === null
         ? cleanups.find(each => !each.record && isOfOldRecord(each, record, records[at + 1]))

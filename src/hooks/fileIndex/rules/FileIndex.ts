@@ -12,6 +12,8 @@ export interface FileIndex {
   readonly volumes: readonly Volume[];
   /** As the system measured it when the files were as listed here. Null if it did not answer. */
   readonly usage: VolumeUsage[] | null;
+  /** It was measured after an operation, so it also holds whatever has changed outside since the files were listed. */
+  readonly isUsageNewer?: boolean;
   /** By id, with empty ones, and with those that are gone. */
   readonly folders: readonly Folder[];
   readonly goneFolderIds: readonly number[];

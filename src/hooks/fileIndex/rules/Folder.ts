@@ -3,6 +3,13 @@ import { folderSource, sourceBelow, type Source } from './Source';
 
 const BINS = new Set(['trash', 'trashbin', 'recycle', 'recyclebin', '$recycle.bin', 'lost.dir']);
 
+/** A listing goes no deeper. `Limits.kt` has the same number. */
+export const MAX_FOLDER_DEPTH = 200;
+
+/** Its files count as hidden: it starts with a dot, or is named as other apps name their bins. */
+export const isHiddenFolderName = (name: string): boolean =>
+  name[0] === '.' || BINS.has(name.toLowerCase());
+
 /** Sync apps mark their folders with one of these. */
 const SYNC_MARKERS = ['.stfolder', '.ttxfolder', '.sync'];
 const NO_MEDIA = '.nomedia';
@@ -81,7 +88,7 @@ export function childFolder(id: number, parent: Folder, name: string): Folder {
     prefix: `${parent.prefix}${name}/`,
     area: areaBelow(parent, lowerName),
     source: sourceBelow(parent, path, name, lowerName),
-    isHidden: parent.isHidden || name[0] === '.' || BINS.has(lowerName),
+    isHidden: parent.isHidden || isHiddenFolderName(name),
     isCache: parent.isCache || CACHES.has(lowerName),
     isSynced: false,
     isBelowNoMedia: false,

@@ -52,18 +52,6 @@ export function kindOf(name: string, sizeBytes: number): Kind {
   return isSource ? 'other' : kindOfExtension(extension);
 }
 
-/** `kindOf` for many files in turn. Neighbours mostly share their ending, which is then looked up once. */
-export function kindsInTurn(): typeof kindOf {
-  let [ending, kind]: [string, Kind] = ['', 'other'];
-  return (name, sizeBytes) => {
-    // These three can depend on more than the ending.
-    const isSettled = kind !== 'other' && kind !== 'video' && kind !== 'installer';
-    if (isSettled && name.endsWith(ending)) return kind;
-    ending = name.slice(name.lastIndexOf('.'));
-    return (kind = kindOf(name, sizeBytes));
-  };
-}
-
 export function isMedia(kind: Kind): boolean {
   return kind === 'image' || kind === 'video' || kind === 'audio';
 }

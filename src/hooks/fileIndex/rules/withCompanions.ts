@@ -4,8 +4,8 @@ import { eachOf, type Work } from '../../work/rules/Work';
 type Beside = Map<string, number[]>;
 
 /** What a camera adds to the names of one shot's files, such as `.PORTRAIT-01.COVER`. `ShotName.kt` has the same pattern. */
-const CAMERA_MARKS =
-  /(\.((portrait|raw|night|long_exposure|action_pan|motion)(-\d\d)?|[a-z_]+-\d\d(?=(\.mp)?\.(cover|original|main))|mp|cover|original|main))+$/;
+export const CAMERA_MARKS =
+  /(\.((portrait|raw|night|long_exposure|action_pan|motion)(-\d\d)?|[a-z_]+-\d\d(?=(\.mp)?\.(cover|original|main))|mp|cover|original|main))+$/i;
 
 /** Without its ending and a camera's marks. */
 function stemOf(lowerName: string): string {

@@ -43,7 +43,7 @@ export function breakdownIn(
 }
 
 /** Free space moves by a little all the time, with no file of the owner's involved. */
-const DRIFT_BYTES = 10e6;
+const DRIFT_BYTES = 5e6;
 
 /** Whether a newer reading of the volumes is no longer that of the listing. */
 export function hasDrifted({ usage }: FileIndex, reading: readonly VolumeUsage[]): boolean {

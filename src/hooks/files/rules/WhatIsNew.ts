@@ -17,10 +17,13 @@ export interface WhatIsNew extends Since, Tally {
   sources: (Tally & { source: Source })[];
 }
 
-/** A run in which nothing went is no cleanup, and nor is one that a wrong clock has put in the future. */
+/**
+ * Only a cleanup in Clean counts: a file that is deleted in Files, or an emptied bin, leaves the others as new as they were.
+ * A run in which nothing went is none, and nor is one that a wrong clock has put in the future.
+ */
 export function sinceOf(records: readonly CleanupRecord[], nowMs: number): Since {
   const times = records
-    .filter(record => record.itemsDeleted + record.itemsMoved > 0)
+    .filter(record => record.source === 'clean' && record.itemsDeleted + record.itemsMoved > 0)
     .map(record => Date.parse(record.finishedAt))
     .filter(ms => ms <= nowMs);
   return times.length > 0

@@ -17,7 +17,9 @@ export const OTHER = 'other';
 
 /** What a record calls the place that a file came from: `camera`, `videos WhatsApp`, or `videos` for any other chat app's. */
 export function sourceKeyOf(file: IndexedFile): string {
-  const { source } = asRestored(file).folder;
+  const { source, isHidden } = asRestored(file).folder;
+  // The thumbnails in `DCIM/.thumbnails` must not read as lost photos.
+  if (isHidden && source.type === 'camera') return OTHER;
   if (source.type !== 'chat') return source.type === 'folder' ? OTHER : source.type;
   const app = WELL_KNOWN_APPS.find(name => name.toLowerCase() === source.app.toLowerCase());
   return app ? `${source.media} ${app}` : source.media;

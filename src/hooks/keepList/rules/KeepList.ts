@@ -22,8 +22,26 @@ export function volumeNameOf({ isPrimary, root }: Volume): string {
   return isPrimary ? INTERNAL : root.slice(root.lastIndexOf('/') + 1);
 }
 
-export const keyOf = ({ volume, path }: Pick<KeepEntry, 'volume' | 'path'>): string =>
+export type PathOnVolume = Pick<KeepEntry, 'volume' | 'path'>;
+
+export const keyOf = ({ volume, path }: PathOnVolume): string =>
   caseless(path === '' ? volume : `${volume}/${path}`);
+
+export const byKey = (entries: readonly KeepEntry[]): Map<string, KeepEntry> =>
+  new Map(entries.map(entry => [keyOf(entry), entry]));
+
+export const folderAbove = ({ volume, path }: PathOnVolume): PathOnVolume => ({
+  volume,
+  path: path.slice(0, Math.max(path.lastIndexOf('/'), 0)),
+});
+
+/** The value for this path, or for the nearest folder above it. */
+export function nearest<Value>(
+  values: ReadonlyMap<string, Value>,
+  at: PathOnVolume,
+): Value | undefined {
+  return values.get(keyOf(at)) ?? (at.path ? nearest(values, folderAbove(at)) : undefined);
+}
 
 interface FolderFacts {
   key: string;
@@ -39,7 +57,7 @@ export class KeepList {
   private readonly folders = new WeakMap<Folder, FolderFacts>();
 
   constructor(readonly entries: readonly KeepEntry[]) {
-    this.byKey = new Map(entries.map(entry => [keyOf(entry), entry]));
+    this.byKey = byKey(entries);
     this.parentKeys = new Set(
       [...this.byKey.keys()].map(key => key.slice(0, key.lastIndexOf('/'))),
     );

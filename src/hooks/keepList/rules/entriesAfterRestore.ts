@@ -1,8 +1,7 @@
 import { binPlaceOf, ownNameOf } from '../../fileIndex/rules/binPlace';
 import type { BeforeAndAfter } from '../../fileIndex/rules/IndexChange';
 import { pathOf } from '../../fileIndex/rules/IndexedFile';
-import { nearest } from './entriesAfterMove';
-import { keyOf, volumeNameOf, type KeepEntry } from './KeepList';
+import { byKey, nearest, volumeNameOf, type KeepEntry } from './KeepList';
 
 /**
  * New entries for the files on the list that have come back from the bin under another name. The old entry stays, since
@@ -13,12 +12,12 @@ export function entriesAfterRestore(
   moved: readonly BeforeAndAfter[],
 ): KeepEntry[] {
   if (entries.length === 0 || moved.length === 0) return [];
-  const byKey = new Map(entries.map(entry => [keyOf(entry), entry]));
+  const known = byKey(entries);
   const entryCovering = (volume: string, path: string): KeepEntry | undefined =>
-    nearest(byKey, { volume, path });
+    nearest(known, { volume, path });
   return moved.flatMap(({ before, after }) => {
     const place = binPlaceOf(before.folder);
-    if (!place) return [];
+    if (!place || binPlaceOf(after.folder)) return [];
     const ownPath = [place.originalPath, ownNameOf(before)].filter(Boolean).join('/');
     const [volume, path] = [volumeNameOf(after.folder.volume), pathOf(after)];
     const entry =

@@ -1,15 +1,17 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Folder } from '../../fileIndex/rules/Folder';
 import { operationStarted } from '../operationSlice';
-import type { Chosen } from './rules/Chosen';
-import type { PickedOperation } from './rules/transferTo';
+import type { FilesAndFolders } from '../transfer/rules/FilesAndFolders';
+
+/** Those whose destination the owner picks. */
+export type PickerOperation = 'move' | 'copy';
 
 export type FilingSheet =
-  { kind: 'more' | 'rename'; chosen: Chosen } | { kind: 'newFolder'; parent: Folder };
+  { kind: 'more' | 'rename'; what: FilesAndFolders } | { kind: 'newFolder'; parent: Folder };
 
 export interface Picking {
-  name: PickedOperation;
-  chosen: Chosen;
+  name: PickerOperation;
+  what: FilesAndFolders;
   /** Of the folder that the picker shows. With null it is the top of internal storage. */
   prefix: string | null;
 }
@@ -26,7 +28,7 @@ export const folderEntered = createAction<string>('filing/folderEntered');
 
 const CLOSED: FilingState = { sheet: null, picking: null };
 
-/** A plain reducer: a million files can be chosen. */
+/** A plain reducer: a million files can be selected. */
 export function filingReducer(state = CLOSED, action: UnknownAction): FilingState {
   if (filingSheetChanged.match(action)) return { ...state, sheet: action.payload };
   if (pickingChanged.match(action)) return { sheet: null, picking: action.payload };

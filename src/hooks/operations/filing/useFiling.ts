@@ -1,20 +1,27 @@
 import type { Outcome } from 'storage-module';
 import type { Folder } from '../../fileIndex/rules/Folder';
 import { useAppDispatch, useAppSelector } from '../../store/useStore';
-import { checkNameTaken, makeFolder, renameChosen } from './filingActions';
-import { filingSheetChanged, pickingChanged, type FilingSheet, type Picking } from './filingSlice';
-import { chosenOf, type Chosen } from './rules/Chosen';
-import type { Naming } from './rules/nameRules';
+import { makeFolder } from '../folderOperations';
+import { filesAndFolders, type FilesAndFolders } from '../transfer/rules/FilesAndFolders';
+import { checkNameTaken, renameTo } from './filingActions';
+import {
+  filingSheetChanged,
+  folderEntered,
+  pickingChanged,
+  type FilingSheet,
+  type Picking,
+} from './filingSlice';
 
 interface Filing {
   /** Opens the sheet with "Move to", "Copy to" and "Rename". */
-  openMore(...what: Parameters<typeof chosenOf>): void;
+  openMore(...what: Parameters<typeof filesAndFolders>): void;
   openSheet(sheet: FilingSheet): void;
   closeSheet(): void;
   /** Opens the picker, or with null closes it. */
   pick(picking: Picking | null): void;
-  isNameTaken(name: string, naming: Naming): Promise<boolean>;
-  rename(chosen: Chosen, name: string): void;
+  isNameTaken(...question: Parameters<typeof checkNameTaken>): Promise<boolean>;
+  rename(what: FilesAndFolders, name: string): void;
+  /** The picker, if it is open, goes into the new folder. */
   makeFolder(parent: Folder, name: string): Promise<Outcome>;
 }
 
@@ -22,13 +29,17 @@ export function useFiling(): Filing {
   const dispatch = useAppDispatch();
   return {
     openMore: (...what) =>
-      dispatch(filingSheetChanged({ kind: 'more', chosen: chosenOf(...what) })),
+      dispatch(filingSheetChanged({ kind: 'more', what: filesAndFolders(...what) })),
     openSheet: sheet => dispatch(filingSheetChanged(sheet)),
     closeSheet: () => dispatch(filingSheetChanged(null)),
     pick: picking => dispatch(pickingChanged(picking)),
-    isNameTaken: (name, naming) => dispatch(checkNameTaken(name, naming)),
-    rename: (chosen, name) => dispatch(renameChosen(chosen, name)),
-    makeFolder: (parent, name) => dispatch(makeFolder(parent, name)),
+    isNameTaken: (...question) => dispatch(checkNameTaken(...question)),
+    rename: (what, name) => dispatch(renameTo(what, name)),
+    async makeFolder(parent, name) {
+      const outcome = await dispatch(makeFolder(parent, name));
+      if (outcome === 'ok') dispatch(folderEntered(`${parent.prefix}${name}/`));
+      return outcome;
+    },
   };
 }
 

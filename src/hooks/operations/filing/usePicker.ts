@@ -2,18 +2,25 @@ import sortBy from 'lodash/sortBy';
 import { useEffect, useMemo } from 'react';
 import { presentFolders, type FileIndex } from '../../fileIndex/rules/FileIndex';
 import type { Folder } from '../../fileIndex/rules/Folder';
-import { folded, naturalKey } from '../../fileIndex/rules/names';
+import { caseless, folded, naturalKey } from '../../fileIndex/rules/names';
 import { useKnownIndex } from '../../fileIndex/useIndex';
 import { volumeNameOf } from '../../keepList/rules/KeepList';
 import { useAppDispatch, useAppSelector } from '../../store/useStore';
-import type { OnClash } from '../rules/Transfer';
-import { transferChosen, type Clashes } from './filingActions';
+import { rowOf } from '../rules/operationTable';
+import {
+  destinationProblemOf,
+  type DestinationProblem,
+} from '../transfer/rules/destinationProblem';
+import type { OnClash } from '../transfer/rules/planTransfer';
+import { transferTo, type Clashes } from './filingActions';
 import { folderEntered, pickingChanged, type Picking } from './filingSlice';
-import { problemOf, type DestinationProblem } from './rules/transferTo';
-import { useLoad, type CountedLoad } from './useLoad';
+import { useTransferContents, type CountedContents } from './useTransferContents';
 
-export interface Picker extends Pick<Picking, 'name' | 'chosen'> {
-  load: CountedLoad;
+export interface Picker extends Pick<Picking, 'name' | 'what'> {
+  contents: CountedContents;
+  keepsSource: boolean;
+  /** The names of the folders that would merge with one that is here. */
+  mergingNames: string[];
   folder: Folder;
   /** By name. Hidden ones, and those that are being moved, are no destinations. */
   subfolders: Folder[];
@@ -23,12 +30,13 @@ export interface Picker extends Pick<Picking, 'name' | 'chosen'> {
   freeBytes: number | null;
   problem: DestinationProblem | null;
   enter(folder: Folder): void;
+  takeCompanions(takesCompanions: boolean): void;
   /** "Move here" or "Copy here". */
   start(onClash?: OnClash): Promise<Clashes | null>;
 }
 
-function subfoldersOf(index: FileIndex, parent: Folder, { chosen }: Picking): Folder[] {
-  const going = new Set(chosen.folders.map(({ prefix }) => prefix));
+function subfoldersOf(index: FileIndex, parent: Folder, { what }: Picking): Folder[] {
+  const going = new Set(what.folders.map(({ prefix }) => prefix));
   const subfolders = [...presentFolders(index).values()].filter(
     folder => folder.parent === parent && !folder.isHidden && !going.has(folder.prefix),
   );
@@ -41,7 +49,7 @@ export function usePicker(): Picker | null {
   const index = useKnownIndex();
   const picking = useAppSelector(({ filing }) => filing.picking);
   const places = useAppSelector(({ launch }) => launch.recentPlaces);
-  const load = useLoad(picking?.chosen ?? null);
+  const contents = useTransferContents(picking?.what ?? null);
   useEffect(
     () => () => {
       dispatch(pickingChanged(null));
@@ -49,13 +57,19 @@ export function usePicker(): Picker | null {
     [dispatch],
   );
   return useMemo(() => {
-    if (!index || !picking || !load) return null;
+    if (!index || !picking || !contents) return null;
     const present = presentFolders(index);
     const roots = index.volumes.flatMap(({ root }) => present.get(`${root}/`) ?? []);
     const folder = present.get(picking.prefix ?? '') ?? roots[0];
     if (!folder) return null;
-    const { name, chosen } = picking;
-    const picked = { name, destination: folder };
+    const { name, what } = picking;
+    const { keepsSource = false } = rowOf(name);
+    const namesHere = new Set(
+      [...present.values()].flatMap(each => (each.parent === folder ? caseless(each.name) : [])),
+    );
+    const mergingNames = what.folders.flatMap(each =>
+      each.parent?.prefix !== folder.prefix && namesHere.has(caseless(each.name)) ? each.name : [],
+    );
     const freeBytes =
       index.usage?.find(({ root }) => root === folder.volume.root)?.freeBytes ?? null;
     const recentPlaces = (places ?? []).flatMap(({ volume, path }) => {
@@ -63,11 +77,28 @@ export function usePicker(): Picker | null {
       return present.get(`${root?.prefix}${path}/`) ?? [];
     });
     return {
-      ...{ name, chosen, load, folder, roots, recentPlaces, freeBytes },
+      ...{
+        name,
+        what,
+        contents,
+        keepsSource,
+        mergingNames,
+        folder,
+        roots,
+        recentPlaces,
+        freeBytes,
+      },
       subfolders: subfoldersOf(index, folder, picking),
-      problem: problemOf(chosen, load, picked, freeBytes),
+      problem: destinationProblemOf(
+        what,
+        contents,
+        { destination: folder, keepsSource },
+        freeBytes,
+      ),
       enter: ({ prefix }) => dispatch(folderEntered(prefix)),
-      start: onClash => dispatch(transferChosen(chosen, picked, onClash)),
+      takeCompanions: takesCompanions =>
+        dispatch(pickingChanged({ ...picking, what: { ...what, takesCompanions } })),
+      start: onClash => dispatch(transferTo(name, what, folder, onClash)),
     };
-  }, [dispatch, index, picking, load, places]);
+  }, [dispatch, index, picking, contents, places]);
 }

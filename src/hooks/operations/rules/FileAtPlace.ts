@@ -2,6 +2,7 @@ import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import { absolutePathOf, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import { eachOf, type Work } from '../../work/rules/Work';
 import { plainItem, type PlanItem } from './Plan';
+import { prefixAbove } from './Route';
 
 /** A file by where it lies. Unlike an id, that still holds once the index has been replaced. */
 export interface FileAtPlace {
@@ -24,18 +25,24 @@ export interface Lookup {
   missing: PlanItem[];
 }
 
-export function* findIn(index: FileIndex, wanted: readonly FileAtPlace[]): Work<Lookup> {
-  const prefixes = new Set<string>();
-  yield* eachOf(wanted, ({ absolutePath }) =>
-    prefixes.add(absolutePath.slice(0, absolutePath.lastIndexOf('/') + 1)),
-  );
-  // Two names that are not valid text can look alike.
+/** The files of the folders with these prefixes, by their absolute paths. Two names that are not valid text can look alike. */
+export function* filesByPath(
+  index: FileIndex,
+  prefixes: ReadonlySet<string>,
+): Work<Map<string, IndexedFile[]>> {
   const listed = new Map<string, IndexedFile[]>();
   yield* eachOf(index.present.files, file => {
     if (!prefixes.has(file.folder.prefix)) return;
     const path = absolutePathOf(file);
     listed.set(path, [...(listed.get(path) ?? []), file]);
   });
+  return listed;
+}
+
+export function* findIn(index: FileIndex, wanted: readonly FileAtPlace[]): Work<Lookup> {
+  const prefixes = new Set<string>();
+  yield* eachOf(wanted, ({ absolutePath }) => prefixes.add(prefixAbove(absolutePath)));
+  const listed = yield* filesByPath(index, prefixes);
   const lookup: Lookup = { found: [], missing: [] };
   yield* eachOf(wanted, ({ absolutePath, item }) => {
     const alike = listed.get(absolutePath) ?? [];

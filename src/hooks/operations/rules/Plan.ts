@@ -1,12 +1,13 @@
 import sumBy from 'lodash/sumBy';
-import type { OperationTarget } from 'storage-module';
+import type { OperationTarget, OperationTerms } from 'storage-module';
 import { isBinned } from '../../fileIndex/rules/binPlace';
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
+import type { Folder } from '../../fileIndex/rules/Folder';
 import type { IndexedFile } from '../../fileIndex/rules/IndexedFile';
 import type { Counted } from '../../history/rules/CleanupRecord';
 import type { Origin } from '../../history/rules/Origin';
 import { CAUTIONS, hasCaution, type Caution } from './cautions';
-import type { Transfer } from './Transfer';
+import type { FolderRoute, Route } from './Route';
 
 /** A file, with what its tab knows about deleting it. */
 export interface PlanItem extends Counted {
@@ -49,22 +50,37 @@ export interface Proposal<Item extends PlanItem = PlanItem> {
   items: readonly Item[];
   /** Without it, any file may be. */
   mayBeOnlyCopy?(item: Item): boolean;
-  /** Folders that were selected whole. They go too, if nothing is left in them. */
-  folderIds?: readonly number[];
+  /** One for each item, where files go to a place of the owner's choice. */
+  routes?: readonly Route[];
+  /** They are taken after all files. Children come first. */
+  folders?: readonly FolderRoute[];
+  /** For its summary: the folder that the owner picked, or the new name. */
+  target?: Folder | string | null;
+  terms?: OperationTerms;
   /** The confirm sheet lists by these, and all other files by folder. */
   parts?: readonly Part[];
   /** Files that it takes though the page does not show them. */
   unshownCount?: number;
-  /** For a move, a copy or a rename. */
-  transfer?: Transfer | null;
   leftOut?: LeftOut;
+}
+
+/** What is worked out from the index for an operation that needs no confirm, with the files that it will not try. */
+export interface Planned extends Omit<Proposal, 'origin'> {
+  /** The index no longer lists them. */
+  missing?: readonly PlanItem[];
+  /** Their names are taken, and nobody has said what to do about that. */
+  clashing?: readonly PlanItem[];
+  skippedCount?: number;
+  /** The folders whose entries it rests on. If they have changed, it is worked out again from a new listing. */
+  restsOnFolderIds?: readonly number[];
 }
 
 /** What the confirm sheet shows. The operation takes this same object, so the two cannot differ. */
 export interface Plan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> {
   index: Pick<FileIndex, 'indexId' | 'access' | 'volumes'>;
-  /** Every file's id is below it. */
+  /** Every file's id is below the first, and every folder's below the second. */
   idCount: number;
+  folderCount: number;
   bytes: number;
   cautions: { caution: Caution; count: number }[];
   onlyCopyCount: number;
@@ -74,47 +90,50 @@ export interface Plan extends Required<Omit<Proposal, 'mayBeOnlyCopy'>> {
   binnedCount: number;
 }
 
+export const isOnInternal = ({ index }: Plan, absolutePath: string): boolean =>
+  index.volumes.some(({ isPrimary, root }) => isPrimary && absolutePath.startsWith(`${root}/`));
+
 export function planOf<Item extends PlanItem>(
   index: FileIndex,
   {
     origin,
     items,
     mayBeOnlyCopy,
-    folderIds = [],
+    routes = [],
+    folders = [],
+    target = null,
+    terms = {},
     parts = [],
-    transfer = null,
     unshownCount = 0,
     leftOut = { withEvidence: 0, favourites: 0 },
   }: Proposal<Item>,
 ): Plan {
   const { indexId, access, volumes } = index;
-  const groups = new Map<number, { flags: number; count: number }>();
-  // Neighbours mostly have the same cautions.
-  let group: { flags: number; count: number } | undefined;
+  const countsByFlags = new Map<number, number>();
   let [bytes, onlyCopyCount, binnedCount] = [0, 0, 0];
   for (let at = 0; at < items.length; at++) {
     const item = items[at] as Item;
     bytes += item.sizeBytes;
     if (isBinned(item)) binnedCount++;
     if (mayBeOnlyCopy?.(item) ?? true) onlyCopyCount++;
-    if (group?.flags !== item.cautions) group = groups.get(item.cautions);
-    if (!group) groups.set(item.cautions, (group = { flags: item.cautions, count: 0 }));
-    group.count++;
+    if (item.cautions)
+      countsByFlags.set(item.cautions, (countsByFlags.get(item.cautions) ?? 0) + 1);
   }
   const cautions = CAUTIONS.map(caution => ({
     caution,
-    count: sumBy([...groups.values()], ({ flags, count }) =>
-      hasCaution(flags, caution) ? count : 0,
-    ),
+    count: sumBy([...countsByFlags], ([flags, count]) => (hasCaution(flags, caution) ? count : 0)),
   })).filter(({ count }) => count > 0);
   return {
     index: { indexId, access, volumes },
     idCount: index.byId.length,
+    folderCount: index.folders.length,
     origin,
     items,
-    folderIds,
+    routes,
+    folders,
+    target,
+    terms,
     parts,
-    transfer,
     unshownCount,
     leftOut,
     bytes,

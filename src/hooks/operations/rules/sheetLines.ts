@@ -22,11 +22,10 @@ export function* sheetLines<File extends IndexedFile>(
   for (const [at, part] of parts.entries())
     yield* eachOf(part.files, ({ id }) => (partNumbers[id] = at + 1));
   const lines = new Map<Part | Folder, SheetLine<File>>();
-  let line: SheetLine<File> | undefined;
   yield* eachOf(files, file => {
     const partNumber = partNumbers[file.id] ?? 0;
     const subject = (partNumber > 0 && parts[partNumber - 1]) || file.folder;
-    if (line?.subject !== subject) line = lines.get(subject);
+    let line = lines.get(subject);
     if (!line) lines.set(subject, (line = { subject, files: [], bytes: 0 }));
     line.files.push(file);
     line.bytes += file.sizeBytes;

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { cautionIcons } from '../../../components/cautionIcons';
-import { Icon } from '../../../components/Icon';
-import { layout } from '../../../components/layout';
-import { radius, space, useAppTheme } from '../../../components/theme';
-import { Line } from '../../../components/Typography';
+import { Button } from '../../../components/controls/Button';
+import { cautionIcons } from '../../../components/theme/cautionIcons';
+import { Icon } from '../../../components/theme/Icon';
+import { layout } from '../../../components/theme/layout';
+import { radius, space, useAppTheme } from '../../../components/theme/theme';
+import { Line } from '../../../components/theme/Typography';
 import { isCautioned, type RowCounts } from '../../../hooks/scan/rules/bulkRules';
 import { itemsWhere, type Section } from '../../../hooks/scan/rules/Section';
 import { useCleanActions } from '../../../hooks/clean/useCleanActions';

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import { memo, type ReactElement } from 'react';
-import { Heading, Note } from '../../../components/Typography';
+import { Heading, Note } from '../../../components/theme/Typography';
 import {
   CATEGORY_TABLE,
   needsComparison,

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { IndexNotices } from '../../../components/IndexNotices';
-import { LinkCard } from '../../../components/LinkCard';
-import { ScrollBody } from '../../../components/ScrollBody';
-import { Note } from '../../../components/Typography';
+import { IndexNotices } from '../../../components/status/IndexNotices';
+import { LinkCard } from '../../../components/cards/LinkCard';
+import { ScrollBody } from '../../../components/screen/ScrollBody';
+import { Note } from '../../../components/theme/Typography';
 import type { Category } from '../../../hooks/scan/rules/categories';
 import type { ScanResults } from '../../../hooks/clean/rules/ScanResults';
 import type { Suggestion } from '../../../hooks/suggestions/rules/Suggestion';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
-import { Live } from '../../../components/Live';
-import { Notice } from '../../../components/Notice';
-import { TextField } from '../../../components/TextField';
-import { space } from '../../../components/theme';
-import { Heading, Line, Note } from '../../../components/Typography';
+import { Card } from '../../../components/cards/Card';
+import { Chip } from '../../../components/controls/Chip';
+import { Live } from '../../../components/status/Live';
+import { Notice } from '../../../components/status/Notice';
+import { TextField } from '../../../components/controls/TextField';
+import { space } from '../../../components/theme/theme';
+import { Heading, Line, Note } from '../../../components/theme/Typography';
 import {
   BYTES_PER_GB,
   MAX_GB,

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { InfoRow } from '../../../components/InfoRow';
-import { layout } from '../../../components/layout';
-import { ButtonRow } from '../../../components/ScrollBody';
-import { Line } from '../../../components/Typography';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/cards/Card';
+import { InfoRow } from '../../../components/cards/InfoRow';
+import { layout } from '../../../components/theme/layout';
+import { ButtonRow } from '../../../components/screen/ScrollBody';
+import { Line } from '../../../components/theme/Typography';
 import { tallyOf } from '../../../hooks/fileIndex/rules/Tally';
 import type { Scope } from '../../../hooks/files/rules/Scope';
 import { useVideosForCard } from '../../../hooks/suggestions/useVideosForCard';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
-import { chosenOf } from '../../../hooks/operations/filing/rules/Chosen';
+import { filesAndFolders } from '../../../hooks/operations/transfer/rules/FilesAndFolders';
 import { useFiling } from '../../../hooks/operations/filing/useFiling';
 
 /** The one way to gain room that loses nothing. */
@@ -35,7 +35,7 @@ export function CardOffer({ onOpenList }: { onOpenList(scope: Scope): void }): R
           kind="tonal"
           label={t('forCard.move', { volume: format.volume(card) })}
           onPress={() =>
-            pick({ name: 'move', chosen: chosenOf('clean', videos), prefix: `${card.root}/` })
+            pick({ name: 'move', what: filesAndFolders('clean', videos), prefix: `${card.root}/` })
           }
           style={layout.grow}
         />

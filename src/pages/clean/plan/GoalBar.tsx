@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../../components/layout';
-import { Meter } from '../../../components/Meter';
-import { space } from '../../../components/theme';
-import { Line } from '../../../components/Typography';
+import { layout } from '../../../components/theme/layout';
+import { Meter } from '../../../components/meters/Meter';
+import { space } from '../../../components/theme/theme';
+import { Line } from '../../../components/theme/Typography';
 import { useKnownIndex } from '../../../hooks/fileIndex/useIndex';
 import { useGoal } from '../../../hooks/suggestions/useGoal';
 import { useFormat } from '../../../hooks/language/useFormat';

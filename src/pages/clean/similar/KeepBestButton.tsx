@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { isTakenInBulk } from '../../../hooks/scan/rules/bulkRules';
 import { itemsWhere, type Section } from '../../../hooks/scan/rules/Section';
 import { useTranslate } from '../../../hooks/language/useTranslate';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Note } from '../../../components/Typography';
+import { Note } from '../../../components/theme/Typography';
 import { useSimilarSearch } from '../../../hooks/similar/useSimilarPhotos';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { MAX_PICTURES } from '../../../hooks/similar/rules/candidates';

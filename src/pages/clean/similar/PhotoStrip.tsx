@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { layout } from '../../../components/layout';
-import { PhotoTile } from '../../../components/PhotoTile';
-import { space } from '../../../components/theme';
-import { Line } from '../../../components/Typography';
+import { Button } from '../../../components/controls/Button';
+import { layout } from '../../../components/theme/layout';
+import { PhotoTile } from '../../../components/pictures/PhotoTile';
+import { space } from '../../../components/theme/theme';
+import { Line } from '../../../components/theme/Typography';
 import type { PhotoSection } from '../../../hooks/similar/rules/photoSections';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';

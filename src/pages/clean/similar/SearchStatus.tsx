@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { layout } from '../../../components/layout';
-import { Meter } from '../../../components/Meter';
-import { Notice } from '../../../components/Notice';
-import { useHoldTapsOn } from '../../../components/TapGuard';
-import { Note } from '../../../components/Typography';
+import { Button } from '../../../components/controls/Button';
+import { layout } from '../../../components/theme/layout';
+import { Meter } from '../../../components/meters/Meter';
+import { Notice } from '../../../components/status/Notice';
+import { useHoldTapsOn } from '../../../components/controls/TapGuard';
+import { Note } from '../../../components/theme/Typography';
 import { useSimilarSearch } from '../../../hooks/similar/useSimilarPhotos';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useJobUnderWay } from '../../../hooks/work/useJob';

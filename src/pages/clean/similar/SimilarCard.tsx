@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { InfoRow } from '../../../components/InfoRow';
-import { TOUCH_TARGET } from '../../../components/theme';
-import { Touch } from '../../../components/Touch';
+import { Card } from '../../../components/cards/Card';
+import { Icon } from '../../../components/theme/Icon';
+import { InfoRow } from '../../../components/cards/InfoRow';
+import { TOUCH_TARGET } from '../../../components/theme/theme';
+import { Touch } from '../../../components/controls/Touch';
 import { CATEGORY_TABLE } from '../../../hooks/scan/rules/categories';
 import { totalOf } from '../../../hooks/scan/rules/Section';
 import { useSections } from '../../../hooks/clean/useCleanActions';

@@ -1,19 +1,19 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { SortThroughButton } from '../../../components/fileList/SortThroughButton';
-import { Hero } from '../../../components/Hero';
-import { layout } from '../../../components/layout';
-import { LinkCard } from '../../../components/LinkCard';
-import { ListingNotices } from '../../../components/ListingNotices';
-import { LongList } from '../../../components/LongList';
-import { Notice } from '../../../components/Notice';
-import { Pinned } from '../../../components/Pinned';
-import { RefreshButton } from '../../../components/RefreshButton';
-import { Screen } from '../../../components/Screen';
-import { useHoldTaps } from '../../../components/TapGuard';
-import { MAX_CONTENT_WIDTH, space } from '../../../components/theme';
-import { Heading, Note } from '../../../components/Typography';
+import { Hero } from '../../../components/status/Hero';
+import { layout } from '../../../components/theme/layout';
+import { LinkCard } from '../../../components/cards/LinkCard';
+import { ListingNotices } from '../../../components/status/ListingNotices';
+import { LongList } from '../../../components/screen/LongList';
+import { Notice } from '../../../components/status/Notice';
+import { Pinned } from '../../../components/screen/Pinned';
+import { RefreshButton } from '../../../components/controls/RefreshButton';
+import { Screen } from '../../../components/screen/Screen';
+import { useHoldTaps } from '../../../components/controls/TapGuard';
+import { MAX_CONTENT_WIDTH, space } from '../../../components/theme/theme';
+import { Heading, Note } from '../../../components/theme/Typography';
 import { withDays, type PhotoDay } from '../../../hooks/similar/rules/PhotoDay';
 import {
   DARK_SHOTS_ID,

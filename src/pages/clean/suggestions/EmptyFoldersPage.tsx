@@ -1,20 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { CheckMark } from '../../../components/CheckMark';
-import { Hero } from '../../../components/Hero';
-import { Icon } from '../../../components/Icon';
-import { layout } from '../../../components/layout';
-import { LongList } from '../../../components/LongList';
-import { Notice } from '../../../components/Notice';
-import { QuestionSheet } from '../../../components/QuestionSheet';
-import { Screen } from '../../../components/Screen';
-import { Footer } from '../../../components/ScrollBody';
-import { TOUCH_TARGET } from '../../../components/theme';
-import { Touch } from '../../../components/Touch';
-import { Line, Note } from '../../../components/Typography';
+import { Button } from '../../../components/controls/Button';
+import { CheckMark } from '../../../components/controls/CheckMark';
+import { Hero } from '../../../components/status/Hero';
+import { Icon } from '../../../components/theme/Icon';
+import { layout } from '../../../components/theme/layout';
+import { LongList } from '../../../components/screen/LongList';
+import { Notice } from '../../../components/status/Notice';
+import { QuestionSheet } from '../../../components/sheets/QuestionSheet';
+import { Screen } from '../../../components/screen/Screen';
+import { Footer } from '../../../components/screen/ScrollBody';
+import { TOUCH_TARGET } from '../../../components/theme/theme';
+import { Touch } from '../../../components/controls/Touch';
+import { Line, Note } from '../../../components/theme/Typography';
 import { useEmptyFolders } from '../../../hooks/scan/useEmptyFolders';
 import type { Folder } from '../../../hooks/fileIndex/rules/Folder';
+import { useMaySelectMany } from '../../../hooks/keepList/useKeepList';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { useEmptyText } from '../group/useEmptyText';
@@ -29,6 +30,7 @@ export function EmptyFoldersPage({ onBack }: { onBack(): void }): ReactElement {
   const format = useFormat();
   const emptyText = useEmptyText();
   const { folders, remove } = useEmptyFolders();
+  const maySelectMany = useMaySelectMany();
   const [ticked, setTicked] = useState<ReadonlySet<Folder>>(new Set());
   const [step, setStep] = useState<Step>({ phase: 'choosing' });
   const chosen = folders.filter(folder => ticked.has(folder));
@@ -65,7 +67,7 @@ export function EmptyFoldersPage({ onBack }: { onBack(): void }): ReactElement {
             kind="text"
             label={t('select.all')}
             disabled={count === folders.length}
-            onPress={() => setTicked(new Set(folders))}
+            onPress={() => maySelectMany() && setTicked(new Set(folders))}
           />
         </View>
       )}

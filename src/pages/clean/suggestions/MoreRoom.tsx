@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ClearCachesButton } from '../../../components/ClearCachesButton';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ScrollBody';
+import { ClearCachesButton } from '../../../components/controls/ClearCachesButton';
+import { Button } from '../../../components/controls/Button';
+import { ButtonRow } from '../../../components/screen/ScrollBody';
 import { useApps } from '../../../hooks/apps/useApps';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { usePermissions } from '../../../hooks/permissions/usePermissions';

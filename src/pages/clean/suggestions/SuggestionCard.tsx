@@ -2,20 +2,20 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { checkedOf, CheckMark } from '../../../components/CheckMark';
-import { Icon } from '../../../components/Icon';
-import { InfoRow } from '../../../components/InfoRow';
-import { layout, useIsNarrow } from '../../../components/layout';
-import { Mosaic } from '../../../components/Mosaic';
-import { space, TOUCH_TARGET } from '../../../components/theme';
-import { Touch } from '../../../components/Touch';
-import { Line } from '../../../components/Typography';
+import { Card } from '../../../components/cards/Card';
+import { checkedOf, CheckMark } from '../../../components/controls/CheckMark';
+import { Icon } from '../../../components/theme/Icon';
+import { InfoRow } from '../../../components/cards/InfoRow';
+import { layout, useIsNarrow } from '../../../components/theme/layout';
+import { Mosaic } from '../../../components/pictures/Mosaic';
+import { space, TOUCH_TARGET } from '../../../components/theme/theme';
+import { Touch } from '../../../components/controls/Touch';
+import { Line } from '../../../components/theme/Typography';
 import { hasCheckbox, type Suggestion } from '../../../hooks/suggestions/rules/Suggestion';
 import { SUGGESTIONS } from '../../../hooks/suggestions/rules/suggestionTable';
 import { useFiling } from '../../../hooks/operations/filing/useFiling';
-import { chosenOf } from '../../../hooks/operations/filing/rules/Chosen';
-import { Button } from '../../../components/Button';
+import { filesAndFolders } from '../../../hooks/operations/transfer/rules/FilesAndFolders';
+import { Button } from '../../../components/controls/Button';
 import { useLoss } from './useLoss';
 import { useFormat } from '../../../hooks/language/useFormat';
 import { useTranslate } from '../../../hooks/language/useTranslate';
@@ -79,7 +79,7 @@ function MoveButton({
       label={t('filing.move.to')}
       subject={title}
       onPress={() =>
-        pick({ name: 'move', chosen: chosenOf('clean', suggestion.files), prefix: null })
+        pick({ name: 'move', what: filesAndFolders('clean', suggestion.files), prefix: null })
       }
       style={styles.move}
     />

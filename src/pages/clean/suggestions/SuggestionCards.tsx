@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { Heading } from '../../../components/Typography';
+import { Heading } from '../../../components/theme/Typography';
 import { useAppsOnDemand, useIdleApps } from '../../../hooks/apps/useApps';
 import type { Suggestion } from '../../../hooks/suggestions/rules/Suggestion';
 import {

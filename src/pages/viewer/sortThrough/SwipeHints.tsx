@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-import { useIsRightToLeft } from '../../../components/Direction';
-import { radius, space, useAppTheme } from '../../../components/theme';
-import { Text } from '../../../components/Typography';
+import { useIsRightToLeft } from '../../../components/theme/Direction';
+import { radius, space, useAppTheme } from '../../../components/theme/theme';
+import { Text } from '../../../components/theme/Typography';
 import { useTranslate } from '../../../hooks/language/useTranslate';
 import { SWIPE_DP } from '../Stage';
 

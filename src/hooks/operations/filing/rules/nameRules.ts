@@ -1,12 +1,17 @@
 import { BIN_FOLDER, WORK_FOLDER } from 'storage-module';
 import { binPlaceOf } from '../../../fileIndex/rules/binPlace';
 import { presentFolders, type FileIndex } from '../../../fileIndex/rules/FileIndex';
-import { isAndroidsOwn, LISTING_RULES, type Folder } from '../../../fileIndex/rules/Folder';
+import {
+  isAndroidsOwn,
+  isHiddenFolderName,
+  LISTING_RULES,
+  type Folder,
+} from '../../../fileIndex/rules/Folder';
 import { caseless, isTrashedName } from '../../../fileIndex/rules/names';
 import { isPendingName } from '../../../fileIndex/rules/unfinished';
+import { byteLengthOf, MAX_NAME_BYTES } from '../../transfer/rules/nameParts';
 import { filtered, type Work } from '../../../work/rules/Work';
 
-export const MAX_NAME_BYTES = 255;
 export const REFUSED_CHARACTERS = '/ \\ < > : " | ? *';
 
 /** A name that is being changed, or with no `oldName` given to a new folder. */
@@ -16,7 +21,8 @@ export interface Naming {
   isFolder: boolean;
 }
 
-export type NameProblem = 'empty' | 'tooLong' | 'dots' | 'character' | 'reserved' | 'taken';
+export type NameProblem =
+  'empty' | 'tooLong' | 'dots' | 'lastDot' | 'character' | 'reserved' | 'taken';
 
 const RESERVED_PATHS = new Set(
   [BIN_FOLDER, WORK_FOLDER, 'Android', ...LISTING_RULES.closedFolders].map(caseless),
@@ -25,14 +31,13 @@ const RESERVED_PATHS = new Set(
 const pathIn = (parent: Folder, name: string): string =>
   parent.path ? `${parent.path}/${name}` : name;
 
-/** In UTF-8, where each escape stands for one byte. */
-const byteLengthOf = (name: string): number => encodeURI(name).replace(/%../g, '.').length;
-
 /** All but `taken`, which needs the index. Android deletes a file that is named as if it lay in its bin. */
 export function problemOfName(name: string, { parent }: Naming): NameProblem | null {
   if (name === '') return 'empty';
   if (name === '.' || name === '..') return 'dots';
   if (/[/\\<>:"|?*\p{Cc}\p{Cs}]/u.test(name)) return 'character';
+  // A card drops a dot at the end without a word, and Windows cannot open such a name.
+  if (name.endsWith('.')) return 'lastDot';
   if (byteLengthOf(name) > MAX_NAME_BYTES) return 'tooLong';
   const isReserved =
     RESERVED_PATHS.has(caseless(pathIn(parent, name))) ||
@@ -59,12 +64,12 @@ export function* isNameTaken(
 export const endingIn = (name: string): string =>
   /(?<=.)\.[^.]*$/.exec(name)?.[0].toLowerCase() ?? '';
 
+export type NameQuestion = 'hidden' | 'binName' | 'ending';
+
 /** What the owner is asked before a sound name is used. */
-export function questionOn(
-  name: string,
-  { oldName, isFolder }: Naming,
-): 'hidden' | 'ending' | null {
+export function questionOn(name: string, { oldName, isFolder }: Naming): NameQuestion | null {
   if (name[0] === '.' && oldName?.[0] !== '.') return 'hidden';
+  if (isFolder && isHiddenFolderName(name) && !isHiddenFolderName(oldName ?? '')) return 'binName';
   return !isFolder && endingIn(name) !== endingIn(oldName ?? name) ? 'ending' : null;
 }
 

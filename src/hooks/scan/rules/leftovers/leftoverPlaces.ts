@@ -12,7 +12,7 @@ const GALLERY_RECORD = /^\.(thumb|database_uuid$)/i;
 const CURRENT_BACKUP = /^msgstore\.db\.crypt\d+$/i;
 export const DATED_BACKUP = /^msgstore-(\d{4}-\d\d-\d\d)\.(\d+)\.db\.crypt\d+$/i;
 
-interface Place {
+interface KnownPlace {
   reason: Reason;
   /** They match the folder at which the place begins. */
   paths: RegExp;
@@ -23,11 +23,11 @@ interface Place {
 }
 
 const after =
-  (days: number, cautions: number): Place['cautionsOf'] =>
+  (days: number, cautions: number): KnownPlace['cautionsOf'] =>
   (file, criteria) =>
     isOlderThan(days, file, criteria) ? cautions : null;
 
-const PLACES: Place[] = [
+const PLACES: KnownPlace[] = [
   {
     // Its source stays until the copy has left this folder.
     reason: 'unfinishedCopy',
@@ -100,7 +100,7 @@ const PLACES: Place[] = [
 ];
 
 interface FoundPlace {
-  place: Place;
+  place: KnownPlace;
   /** The folder at which it begins. */
   top: Folder;
 }
@@ -111,7 +111,8 @@ const PLACE_NAMES = /^(\.|databases$|debug|mtklog$|logs?$)/i;
 const isInChatApp = ({ area, path }: Folder): boolean =>
   area === 'appMedia' || CHAT_APP_FOLDER.test(path);
 
-function findPlace(folder: Folder): FoundPlace | null {
+/** The leftover place that a folder lies in. Of two, it is the outer one. What lies in the app's own bin is in none. */
+export function leftoverPlaceOf(folder: Folder): FoundPlace | null {
   let found: FoundPlace | null = null;
   for (let top: Folder | null = folder; top; top = top.parent) {
     if (!PLACE_NAMES.test(top.name)) continue;
@@ -125,13 +126,4 @@ function findPlace(folder: Folder): FoundPlace | null {
     if (place) found = { place, top };
   }
   return found && !binPlaceOf(folder) ? found : null;
-}
-
-/** Each file of a folder asks in turn, so the last answer is kept. */
-let last: [Folder, FoundPlace | null] | null = null;
-
-/** The leftover place that a folder lies in. Of two, it is the outer one. What lies in the app's own bin is in none. */
-export function leftoverPlaceOf(folder: Folder): FoundPlace | null {
-  if (last?.[0] !== folder) last = [folder, findPlace(folder)];
-  return last[1];
 }
