@@ -102,7 +102,7 @@ export const test = base.extend({
     await page.addInitScript(watchEngineCalls);
     await page.addInitScript(watchTaps, DOUBLE_TAP_MS);
 
-    let [isDoubled, isEngineStopped] = [false, false];
+    let isDoubled = false;
     const button = name => page.getByRole('button', { name }).first();
     const app = {
       button,
@@ -126,12 +126,9 @@ export const test = base.extend({
       tab: name => page.getByRole('tab', { name }).click(),
       sees: text =>
         expect(page.getByText(withAnySpace(text)).filter({ visible: true }).first()).toBeVisible(),
-      signalEngine(signal) {
-        isEngineStopped = signal === 'STOP';
-        execFileSync('pkill', [`-${signal}`, '-P', String(demo.pid), 'java']);
-      },
-      /** Waits until the engine has answered every call, unless the test has stopped it. */
-      engineRests: () => isEngineStopped || page.evaluate(untilEngineRests),
+      signalEngine: signal => execFileSync('pkill', [`-${signal}`, '-P', String(demo.pid), 'java']),
+      /** Waits until the engine has answered every call. */
+      engineRests: () => page.evaluate(untilEngineRests),
       /** As Android's largest font would, from now on. Icons keep their size. */
       async doubleText() {
         isDoubled = true;

@@ -63,7 +63,6 @@ export async function inspector({ app, page }, languages, info) {
   let shots = 0;
 
   async function lookClosely(name) {
-    await app.settles();
     if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
     await page.screenshot({
       path: info.outputPath(`${String(shots).padStart(2, '0')}-${name}.png`),
@@ -90,13 +89,14 @@ export async function inspector({ app, page }, languages, info) {
       .toEqual([]);
   }
 
-  /** A return to the app looks for changes, and meanwhile some buttons are off. */
-  async function showIn(language) {
-    await page.evaluate(changeLanguage, language);
-    await app.engineRests();
-  }
-
-  return async function check(name, readyText) {
+  return async function check(name, readyText, { isWorking = false } = {}) {
+    // A return to the app looks for changes, and meanwhile some buttons are off. It does not while other work runs.
+    async function showIn(language) {
+      await page.evaluate(changeLanguage, language);
+      if (isWorking) return;
+      await app.engineRests();
+      if (CLOSELY_INSPECTED.includes(language)) await app.settles();
+    }
     await app.sees(readyText);
     await page.mouse.move(0, 0);
     await app.settles();

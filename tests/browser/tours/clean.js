@@ -12,7 +12,7 @@ export async function clean({ app, demo, t, system, check }) {
   app.write({ 'x/a.jpg': endless, 'x/b.jpg': endless });
   await app.tap(t.clean.scan);
   await app.tap(system.allow);
-  await check('scanning', t.job.stage.comparing);
+  await check('scanning', t.job.stage.comparing, { isWorking: true });
   app.signalEngine('KILL');
   await check('failed', t.clean.failed.title);
   await app.tap(t.clean.scan);
@@ -48,7 +48,9 @@ export async function clean({ app, demo, t, system, check }) {
   fs.rmSync(join(demo.root, 'Download/invoice.pdf'));
   app.signalEngine('STOP');
   await app.tap(t.operation.confirm);
-  await check('deleting', t.operation.keepOpen).finally(() => app.signalEngine('CONT'));
+  await check('deleting', t.operation.keepOpen, { isWorking: true }).finally(() =>
+    app.signalEngine('CONT'),
+  );
   await check('summary', t.report.shareReport);
   await app.tap(t.common.done);
 

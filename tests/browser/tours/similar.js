@@ -6,7 +6,9 @@ export async function similar({ app, page, t, system, check }) {
   await app.button(t.similar.start).waitFor();
   app.signalEngine('STOP');
   await app.tap(t.similar.start);
-  await check('searching', t.job.stage.photos).finally(() => app.signalEngine('CONT'));
+  await check('searching', t.job.stage.photos, { isWorking: true }).finally(() =>
+    app.signalEngine('CONT'),
+  );
   await page.getByRole('progressbar').waitFor({ state: 'hidden' });
   await app.tap(new RegExp(`^${t.category.similarPhoto.title}`));
   await app.tap(t.similar.keepBest);
