@@ -100,6 +100,17 @@ describe('a flagged file', () => {
     expect((await reviewed()).keptPaths).toEqual([]);
   });
 
+  test('that was kept stays kept under a name that ends its finding, even with a new date', async () => {
+    phone.remove(path);
+    phone.write({ 'Download/a.bat': {} });
+    const owner = await accept(await reviewed());
+    await owner.rename('Download/a.bat', 'a.txt');
+    owner.closeSheet();
+    expect(owner.keptPaths).toEqual(['Download/a.txt']);
+    phone.write({ 'Download/a.txt': { content: 'Download/a.bat', ageDays: 3 } });
+    expect((await owner.refresh()).keptPaths).toEqual(['Download/a.txt']);
+  });
+
   test.each([
     ['in the app', owner => owner.deleteInFiles([path])],
     ['outside it', () => phone.remove(path)],

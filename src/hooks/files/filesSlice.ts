@@ -6,6 +6,7 @@ import type { Folder } from '../fileIndex/rules/Folder';
 import type { IndexedFile } from '../fileIndex/rules/IndexedFile';
 import { entriesAdded } from '../keepList/keepListSlice';
 import { operationEnded } from '../operations/operationSlice';
+import { hasSheet } from '../operations/rules/operationTable';
 import { NO_SELECTION, type Selection } from '../selection/rules/Selection';
 import {
   endsSelection,
@@ -54,7 +55,8 @@ function foldersAfter(folders: readonly Folder[], action: UnknownAction): readon
     ticksSet.match(action) && action.payload.tab === 'files' && !action.payload.isTicked;
   if (isUntick || entriesAdded.match(action)) return withoutHolders(folders, action.payload.files);
   const run = operationEnded.match(action) ? action.payload.run : null;
-  const isDone = run && run.hasDoneAnything && run.hasTakenAllFiles && !run.undone;
+  const isDone =
+    run && hasSheet(run.name) && run.hasDoneAnything && run.hasTakenAllFiles && !run.undone;
   return isDone || endsSelection('files', action) ? [] : folders;
 }
 

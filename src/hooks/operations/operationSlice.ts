@@ -55,7 +55,9 @@ export function operationReducer(
   if (state.phase === 'running') {
     if (operationAdvanced.match(action)) return { ...state, progress: action.payload };
     if (stopRequested.match(action)) return { ...state, isStopping: true };
-    return operationEnded.match(action) ? { phase: 'done', ...action.payload } : state;
+    // One without a sheet can end while this one waits for the lock.
+    const hasEnded = operationEnded.match(action) && action.payload.run.name === state.name;
+    return hasEnded ? { phase: 'done', ...action.payload } : state;
   }
   if (planProposed.match(action)) return { phase: 'confirming', ...action.payload };
   if (operationStarted.match(action)) {

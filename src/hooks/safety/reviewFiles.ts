@@ -4,9 +4,7 @@ import { listFiles } from '../fileIndex/refreshIndex';
 import type { FileIndex } from '../fileIndex/rules/FileIndex';
 import { obtainAnyAccess } from '../permissions/permissionsSlice';
 import { runJob, type JobControl, type Reading } from '../work/runJob';
-import { stampsFlagged } from './acceptedFindingsSlice';
-import { followReview } from './acceptFinding';
-import { stampOf } from './rules/reviewScope';
+import { followReview } from './followReview';
 import { runReview } from './runReview';
 import { reviewEnded } from './safetySlice';
 
@@ -16,9 +14,7 @@ function review(index: FileIndex, reading: Reading, control: JobControl): AppThu
     const { flaggedStamps } = getState().acceptedFindings;
     const results = await runReview({ storage, index, earlier, flaggedStamps, reading, control });
     dispatch(reviewEnded(results));
-    const stamps = results.findings.map(({ file }) => stampOf(file));
-    if (stamps.some(stamp => !flaggedStamps.includes(stamp))) dispatch(stampsFlagged(stamps));
-    dispatch(followReview(results));
+    await dispatch(followReview(results));
   };
 }
 
