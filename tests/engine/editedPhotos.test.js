@@ -134,7 +134,7 @@ test('two files of one camera time that were written together are two shots', as
 describe('files that differ only by a camera’s marks', () => {
   const [COVER, ORIGINAL] = ['PORTRAIT-01.COVER.jpg', 'PORTRAIT-02.ORIGINAL.jpg'];
 
-  test('are no retakes and no copies of each other, until one is renamed', async () => {
+  test('are no retakes and no copies of each other, until one is renamed alone', async () => {
     const photo = await shotOf(9, 900);
     const owner = await searched({
       [`${CAMERA}/a.${COVER}`]: shotOf(8, 0),
@@ -143,7 +143,7 @@ describe('files that differ only by a camera’s marks', () => {
       [`${CAMERA}/b.LONG_EXPOSURE-02.ORIGINAL.jpg`]: photo,
     });
     expect(owner.photoGroups).toEqual([]);
-    await owner.rename(`${CAMERA}/a.${ORIGINAL}`, 'c.jpg');
+    await owner.rename(`${CAMERA}/a.${ORIGINAL}`, 'c.jpg', false);
     expect(owner.photoGroups).toEqual([`retakes: ${CAMERA}/a.${COVER} > ${CAMERA}/c.jpg`]);
   });
 

@@ -142,9 +142,10 @@ export class Owner {
     return this.transfer('copy', ...what);
   }
 
-  async rename(path, name) {
+  async rename(path, name, takesCompanions = true) {
     this.closeSheet();
-    return (await this.does(filing.renameTo(this.choose([path]), name))).summary;
+    return (await this.does(filing.renameTo({ ...this.choose([path]), takesCompanions }, name)))
+      .summary;
   }
 
   async makeFolder(parent, name) {

@@ -12,7 +12,8 @@ export function undo(run?: EndedRun): AppThunk<Promise<unknown>> {
     const { operation, history, undoable } = getState();
     const done = run ?? (operation.phase === 'done' ? operation.run : null);
     const row = done && rowOf(done.name).undo;
-    if (!done?.plan || !row || (run && !undoable.includes(run))) return null;
+    if (!done?.plan || !done.hasDoneAnything || !row || (run && !undoable.includes(run)))
+      return null;
     const { plan, arrivals, origin, keepEntries } = done;
     // The saved record has fewer lines, but knows what later operations have changed.
     const saved = history.records.find(({ id }) => id === done.record?.id);
