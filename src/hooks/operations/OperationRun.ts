@@ -121,7 +121,7 @@ export class OperationRun {
       this.counted = { ...emptyRecord(this.id, this.now()), source: this.origin, asked, binnedMs };
   }
 
-  /** What its record is to hold of a file that goes to `absolutePath`, if anything. */
+  /** What its record is to hold of a file that goes to, or below, `absolutePath`, if anything. */
   shareOf(item: PlanItem, absolutePath: string | null): Share | null {
     return this.counted && this.counts(item, absolutePath) ? shareOf(item.countedAs ?? item) : null;
   }

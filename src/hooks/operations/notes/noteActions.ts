@@ -19,9 +19,13 @@ export function writeNote(
 ): AppThunk<Promise<boolean>> {
   return async (_, __, { services: { storage, now } }) => {
     if (!plan.index.access.allFiles) return false;
-    for (const line of linesOfNote(run, plan, followers, now()))
-      if (!(await storage.appendToNote(run.id, line))) return false;
-    return true;
+    // Each line is put together while the one before it is written.
+    let written = Promise.resolve(true);
+    for (const line of linesOfNote(run, plan, followers, now())) {
+      if (!(await written)) return false;
+      written = storage.appendToNote(run.id, line);
+    }
+    return written;
   };
 }
 

@@ -6,7 +6,6 @@ import type { Follower } from '../../keepList/rules/Follower';
 import type { OperationRun } from '../OperationRun';
 import { OPERATIONS, type OperationName } from '../rules/operationTable';
 import type { Plan } from '../rules/Plan';
-import { pathAfter } from '../rules/Route';
 import type { Note, NotedFile } from './rules/Note';
 
 // A note is lines of JSON: its head, and then its files, some in each line.
@@ -43,31 +42,51 @@ const headSchema = v.object({
   fileCount: v.nullable(v.number()),
 });
 
-/** Files that go from one folder to one other. A row has a name, a size, a date, the record's reason, and a new name if it gets one. */
+/**
+ * Files that go from one folder to one other, and that the record counts alike. Each list is one text, which costs a
+ * fraction of what an array does to write. No name holds a slash, and an empty date or new name stands for none.
+ */
 const groupSchema = v.object({
   from: v.string(),
   to: v.nullable(v.string()),
-  counted: v.nullable(v.object({ source: v.string(), isOnCard: v.boolean() })),
-  rows: v.array(v.tuple([v.string(), v.number(), v.nullable(v.number()), v.string(), v.string()])),
+  counted: v.nullable(v.object({ reason: v.string(), source: v.string(), isOnCard: v.boolean() })),
+  names: v.string(),
+  newNames: v.string(),
+  sizes: v.string(),
+  dates: v.string(),
 });
 
 type Group = v.InferOutput<typeof groupSchema>;
 
-function groupsOf(run: OperationRun, { items, routes }: Plan, start: number): Group[] {
-  const groups: Group[] = [];
-  items.slice(start, start + FILES_PER_LINE).forEach((item, at) => {
-    const route = routes[start + at];
-    const [from, to] = [item.folder.prefix, route?.prefix ?? null];
-    const share = run.shareOf(item, route ? pathAfter(route) : null);
-    let group = groups.at(-1);
-    if (group?.from !== from || group.to !== to || group.counted?.source !== share?.source) {
-      const counted = share && { source: share.source, isOnCard: share.isOnCard };
-      groups.push((group = { from, to, counted, rows: [] }));
-    }
-    const { name, sizeBytes, modifiedMs } = item;
-    group.rows.push([name, sizeBytes, modifiedMs, share?.reason ?? '', route?.name ?? '']);
+const [NAME_SEPARATOR, NUMBER_SEPARATOR] = ['/', '_'];
+
+function groupsOf(run: OperationRun, plan: Plan, start: number): Group[] {
+  const [items, routes] = [
+    plan.items.slice(start, start + FILES_PER_LINE),
+    plan.routes.slice(start, start + FILES_PER_LINE),
+  ];
+  const heads: (Pick<Group, 'from' | 'to' | 'counted'> & { first: number })[] = [];
+  items.forEach((item, first) => {
+    const [from, to] = [item.folder.prefix, routes[first]?.prefix ?? null];
+    const [counted, last] = [run.shareOf(item, to), heads.at(-1)];
+    const isAlike =
+      last?.counted?.reason === counted?.reason && last?.counted?.source === counted?.source;
+    if (last?.from !== from || last.to !== to || !isAlike) heads.push({ from, to, counted, first });
   });
-  return groups;
+  return heads.map(({ first, ...head }, at) => {
+    const end = heads[at + 1]?.first;
+    const [own, newNames] = [
+      items.slice(first, end),
+      routes.slice(first, end).map(each => each.name),
+    ];
+    return {
+      ...head,
+      names: own.map(item => item.name).join(NAME_SEPARATOR),
+      newNames: newNames.some(Boolean) ? newNames.join(NAME_SEPARATOR) : '',
+      sizes: own.map(item => item.sizeBytes).join(NUMBER_SEPARATOR),
+      dates: own.map(item => item.modifiedMs).join(NUMBER_SEPARATOR),
+    };
+  });
 }
 
 export function* linesOfNote(
@@ -99,14 +118,20 @@ export function* linesOfNote(
     yield JSON.stringify(groupsOf(run, plan, start));
 }
 
-const filesOf = ({ from, to, counted, rows }: Group): NotedFile[] =>
-  rows.map(([name, sizeBytes, modifiedMs, reason, newName]) => ({
-    from: from + name,
-    to: to && to + (newName || name),
-    sizeBytes,
-    modifiedMs,
-    share: counted && { ...counted, reason, sizeBytes },
-  }));
+function filesOf({ from, to, counted, ...lists }: Group): NotedFile[] {
+  const newNames = lists.newNames.split(NAME_SEPARATOR);
+  const [sizes, dates] = [lists.sizes.split(NUMBER_SEPARATOR), lists.dates.split(NUMBER_SEPARATOR)];
+  return lists.names.split(NAME_SEPARATOR).map((name, at) => {
+    const sizeBytes = Number(sizes[at]);
+    return {
+      from: from + name,
+      to: to && to + (newNames[at] || name),
+      sizeBytes,
+      modifiedMs: dates[at] ? Number(dates[at]) : null,
+      share: counted && { ...counted, sizeBytes },
+    };
+  });
+}
 
 const line = <Schema extends v.GenericSchema>(
   schema: Schema,
