@@ -1,6 +1,6 @@
 import type { FileIndex } from '../../fileIndex/rules/FileIndex';
 import { absolutePathOf, type IndexedFile } from '../../fileIndex/rules/IndexedFile';
-import { eachOf, type Work } from '../../work/rules/Work';
+import { eachOf, mapped, type Work } from '../../work/rules/Work';
 import { plainItem, type PlanItem } from './Plan';
 import { prefixAbove } from './Route';
 
@@ -39,19 +39,31 @@ export function* filesByPath(
   return listed;
 }
 
+const isAlike = (file: IndexedFile, { item }: FileAtPlace): boolean =>
+  file.sizeBytes === item.sizeBytes && file.modifiedMs === item.modifiedMs;
+
 export function* findIn(index: FileIndex, wanted: readonly FileAtPlace[]): Work<Lookup> {
+  const lookup: Lookup = { found: [], missing: [] };
+  const take = (file: IndexedFile, { item }: FileAtPlace): unknown =>
+    lookup.found.push(Object.assign(plainItem(file, 0), { countedAs: item }));
+  const byIds = yield* mapped(wanted, each => {
+    const file = index.byId[each.item.id];
+    return file && isAlike(file, each) && absolutePathOf(file) === each.absolutePath ? file : null;
+  });
+  // Mostly each still has its id, and no other file has to be looked at.
+  if (!byIds.includes(null)) {
+    yield* eachOf(wanted, (each, at) => take(byIds[at] as IndexedFile, each));
+    return lookup;
+  }
   const prefixes = new Set<string>();
   yield* eachOf(wanted, ({ absolutePath }) => prefixes.add(prefixAbove(absolutePath)));
   const listed = yield* filesByPath(index, prefixes);
-  const lookup: Lookup = { found: [], missing: [] };
-  yield* eachOf(wanted, ({ absolutePath, item }) => {
-    const alike = listed.get(absolutePath) ?? [];
-    const at = alike.findIndex(
-      file => file.sizeBytes === item.sizeBytes && file.modifiedMs === item.modifiedMs,
-    );
-    const [file] = at < 0 ? [] : alike.splice(at, 1);
-    if (file) lookup.found.push(Object.assign(plainItem(file, 0), { countedAs: item }));
-    else lookup.missing.push(item);
+  yield* eachOf(wanted, each => {
+    const namesakes = listed.get(each.absolutePath) ?? [];
+    const at = namesakes.findIndex(file => isAlike(file, each));
+    const [file] = at < 0 ? [] : namesakes.splice(at, 1);
+    if (file) take(file, each);
+    else lookup.missing.push(each.item);
   });
   return lookup;
 }
