@@ -5,10 +5,13 @@ import { restore } from '../../src/hooks/bin/binActions';
 import { confirm } from '../../src/hooks/operations/confirmSheet';
 import { deleteFiles } from '../../src/hooks/operations/deleteFiles';
 import { renameTo, transferTo } from '../../src/hooks/operations/filing/filingActions';
+import { afterEachStep } from '../support/afterEachStep';
 import { many } from '../support/many';
 import { Owner } from '../support/Owner';
 import { PausingPhone } from '../support/PausingPhone';
 import { withRealPhone } from '../support/withRealPhone';
+
+const OVER_A_STEP_MS = 60;
 
 let phone, saved, storage;
 withRealPhone(fresh => ([phone, saved] = [fresh, new Map()]), PausingPhone);
@@ -133,21 +136,22 @@ test('a kept folder that is half on a pulled card stays kept, and nothing else b
     at => `K/${at % 4}/${at}`,
     () => ({ sizeBytes: 5000 }),
   );
-  const owner = await started(
-    { ...kept, ...small('K/top', 'SD/K/other', 'SD/K/1/other') },
-    'delete',
-  );
+  const others = small('K/top', 'SD/K/other', 'SD/K/1/other');
+  const owner = await started({ ...kept, ...others }, 'reserve');
   await owner.keep(['K/top'], true);
   const isOther = path => path.endsWith('other');
-  phone.inPause(
-    () => phone.ejectCard(),
-    () => phone.paths().filter(path => path.startsWith('K/')).length < 38,
-  );
+  // The first file outlasts its step, so the others are still to come when the card is pulled.
+  phone.inPause(() => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, OVER_A_STEP_MS));
+  const pulling = afterEachStep(phone.storage, ({ outcomes }) => {
+    if (outcomes.includes('ok')) phone.ejectCard();
+  });
+  storage.continueOperation = pulling.continueOperation;
   const { failures } = await owner.move(['K/'], 'SD/');
   expect(failures.length).toBeGreaterThan(0);
   expect(await owner.settled()).toBeNull();
 
   phone.insertCard();
+  storage.continueOperation = phone.storage.continueOperation;
   await owner.refresh();
   expect((await owner.settled()).doneCount).toBeGreaterThan(0);
   expect(owner.keptPaths).toEqual(phone.paths().filter(path => !isOther(path)));
