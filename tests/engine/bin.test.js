@@ -86,6 +86,7 @@ test('a file outlives its folder and the app’s data, and comes back with its p
 test.each(['bin', 'restore'])(
   'a kill halfway through 10,000 files leaves each in exactly one place: %s',
   async action => {
+    phone.givePrivateFolder();
     let stepsToLive = Infinity;
     const storage = {
       ...phone.storage,
@@ -107,6 +108,8 @@ test.each(['bin', 'restore'])(
     if (action === 'restore') await toBin();
     stepsToLive = 1;
     expect(await (action === 'bin' ? toBin() : owner.restore())).toMatchObject({ hasEnded: false });
+    const { doneCount, leftCount } = await owner.settled();
+    expect(doneCount + leftCount).toBe(10_000);
 
     const afresh = await (await Owner.of(phone)).refresh();
     expect(afresh.binned.length).toBeGreaterThan(0);
