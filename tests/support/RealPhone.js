@@ -160,8 +160,10 @@ export class RealPhone {
 
   /** Gives the engine its private folder, in which it keeps its notes and what it has learned. */
   givePrivateFolder() {
-    this.#makeFolder(join(this.home, 'private'));
-    this.restartEngine([...(this.javaOptions ?? []), `-Dstate=${join(this.home, 'private')}`]);
+    const folder = join(this.home, 'private');
+    fs.mkdirSync(folder, { recursive: true });
+    fs.chmodSync(folder, 0o777);
+    this.restartEngine([...this.javaOptions, `-Dstate=${folder}`]);
   }
 
   get notes() {
